@@ -1,0 +1,22 @@
+import { getIsoWeekday, listDates } from '../dates.js';
+import { NATIONAL_CALENDAR_DAYS } from './nationalCalendar.js';
+
+export const DAY_TYPES = ['workday', 'rest_day', 'statutory_holiday'];
+
+/** Returns a Map of date to day type: the national calendar, overridden by `companyDays`. */
+export function buildCalendar(companyDays = []) {
+  return new Map([...NATIONAL_CALENDAR_DAYS, ...companyDays].map(day => [day.date, day.dayType]));
+}
+
+export function getDayType(calendar, date) {
+  return calendar.get(date) ?? (getIsoWeekday(date) <= 5 ? 'workday' : 'rest_day');
+}
+
+export function listWorkdays(calendar, from, to) {
+  return listDates(from, to).filter(date => getDayType(calendar, date) === 'workday');
+}
+
+/** Paid days are workdays and statutory holidays. */
+export function listPaidDays(calendar, from, to) {
+  return listDates(from, to).filter(date => getDayType(calendar, date) !== 'rest_day');
+}

@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { formatYuan, sumAmounts, toAmount } from './money.js';
+
+test('rounds half a fen up', () => {
+  assert.equal(toAmount('1.005'), '1.01');
+});
+
+test('drops the sign of an amount that rounds to zero', () => {
+  assert.equal(toAmount('-0.001'), '0.00');
+});
+
+test('sums amounts without binary rounding error', () => {
+  assert.equal(sumAmounts(['0.10', '0.20']).toString(), '0.3');
+});
+
+test('formats a negative amount with thousands separators', () => {
+  assert.equal(formatYuan('-1234567.5'), '-¥1,234,567.50');
+});
