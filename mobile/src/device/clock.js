@@ -1,0 +1,3 @@
+export function getTime() {
+  return new Date();
+}

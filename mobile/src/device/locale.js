@@ -1,0 +1,3 @@
+export function getLanguageTag() {
+  return new Intl.DateTimeFormat().resolvedOptions().locale;
+}
