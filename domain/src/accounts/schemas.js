@@ -44,3 +44,7 @@ export const invitationSchema = z.object({
 });
 
 export const invitationAcceptanceSchema = z.object({ code: identifierSchema.min(1) });
+
+export const CONSENT_KINDS = ['location', 'id_number', 'payout_account'];
+
+export const consentSchema = z.object({ kind: z.enum(CONSENT_KINDS) });

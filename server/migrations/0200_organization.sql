@@ -1,0 +1,128 @@
+-- Up Migration
+CREATE TABLE departments (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  parent_id uuid,
+  name text NOT NULL,
+  sort_order integer NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, parent_id) REFERENCES departments,
+  UNIQUE NULLS NOT DISTINCT (company_id, parent_id, name)
+);
+CALL enable_tenant_isolation('departments');
+
+CREATE TABLE partners (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  name text NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('agency', 'vendor')),
+  tax_id text,
+  contact_name text,
+  contact_phone text,
+  bank_account_encrypted text,
+  bank_name text,
+  alipay_account_encrypted text,
+  PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, name)
+);
+CALL enable_tenant_isolation('partners');
+
+CREATE TABLE employees (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- NULL only for someone who has left and whose department was then deleted.
+  department_id uuid,
+  partner_id uuid,
+  name text NOT NULL,
+  name_pinyin text COLLATE "C" NOT NULL,
+  name_initials text COLLATE "C" NOT NULL,
+  job_title text,
+  worker_type text NOT NULL
+    CHECK (worker_type IN ('fulltime', 'temp', 'dispatched', 'parttime', 'outsourced', 'posted')),
+  payroll_treatment text NOT NULL CHECK (payroll_treatment IN ('full', 'injury_only', 'excluded')),
+  tax_city text NOT NULL,
+  -- The first day of work at any employer, which sets the annual leave entitlement.
+  career_start_date date,
+  phone text,
+  address text,
+  emergency_contact_name text,
+  emergency_contact_phone text,
+  id_type text NOT NULL CHECK (id_type IN ('resident_id', 'passport', 'residence_permit')),
+  id_number_encrypted text,
+  id_number_hash text,
+  bank_account_encrypted text,
+  bank_name text,
+  alipay_account_encrypted text,
+  payout_account_changed_at timestamptz,
+  created_at timestamptz NOT NULL DEFAULT business_now(),
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, department_id) REFERENCES departments ON DELETE SET NULL (department_id),
+  FOREIGN KEY (company_id, partner_id) REFERENCES partners,
+  UNIQUE (company_id, id_number_hash)
+);
+CREATE INDEX ON employees (company_id, name_pinyin, id);
+CREATE INDEX ON employees (company_id, department_id);
+CREATE INDEX ON employees (company_id, phone);
+CALL enable_tenant_isolation('employees');
+
+CREATE TABLE employment_periods (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  employee_id uuid NOT NULL,
+  hire_date date NOT NULL,
+  -- The last day of employment.
+  exit_date date CHECK (exit_date >= hire_date),
+  exit_reason text,
+  is_arrival_confirmed boolean NOT NULL,
+  is_latest boolean NOT NULL DEFAULT true,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees,
+  EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)
+);
+CREATE UNIQUE INDEX ON employment_periods (company_id, employee_id) WHERE is_latest;
+CALL enable_tenant_isolation('employment_periods');
+
+CREATE TABLE pay_rates (
+  company_id uuid NOT NULL,
+  employee_id uuid NOT NULL,
+  effective_from date NOT NULL,
+  pay_basis text NOT NULL CHECK (pay_basis IN ('monthly', 'daily', 'hourly')),
+  base_salary numeric(14, 2) NOT NULL CHECK (base_salary >= 0),
+  PRIMARY KEY (company_id, employee_id, effective_from),
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+);
+CALL enable_tenant_isolation('pay_rates');
+
+CREATE TABLE attendance_rule_assignments (
+  company_id uuid NOT NULL,
+  employee_id uuid NOT NULL,
+  effective_from date NOT NULL,
+  -- NULL ends the previous assignment. The foreign key is added with attendance_rules.
+  attendance_rule_id uuid,
+  PRIMARY KEY (company_id, employee_id, effective_from),
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+);
+CALL enable_tenant_isolation('attendance_rule_assignments');
+
+-- The status follows from the dates, so it changes at midnight without a job.
+CREATE VIEW employment_statuses WITH (security_invoker = true) AS
+SELECT company_id, employee_id, id AS employment_period_id, hire_date, exit_date, exit_reason, is_arrival_confirmed,
+  CASE
+    WHEN exit_date < (SELECT business_today()) THEN 'left'
+    WHEN NOT is_arrival_confirmed OR hire_date > (SELECT business_today()) THEN 'onboarding'
+    WHEN exit_date IS NOT NULL THEN 'leaving'
+    ELSE 'active'
+  END AS status
+FROM employment_periods
+WHERE is_latest;
+
+-- Months whose pay inputs changed. `revision` lets an approval delete only the rows that it has read.
+CREATE TABLE payroll_invalidations (
+  company_id uuid NOT NULL,
+  employee_id uuid NOT NULL,
+  month text NOT NULL,
+  revision integer NOT NULL DEFAULT 1,
+  PRIMARY KEY (company_id, employee_id, month),
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+);
+CALL enable_tenant_isolation('payroll_invalidations');

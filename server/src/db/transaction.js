@@ -1,0 +1,86 @@
+import { toBusinessDate } from '@lingban/domain/dates';
+import pg from 'pg';
+import sql from 'sql-template-tag';
+import { createDatabase } from './database.js';
+
+/**
+ * Calls `callback(context)` in one transaction. The context holds the dependencies, `db`, `now`, `today`
+ * and `runAfterCommit(action)`, whose action runs once the connection is back in the pool.
+ * An error rolls the transaction back, unless its `shouldCommit` is true.
+ */
+export async function runInTransaction(dependencies, callback) {
+  const client = await dependencies.pool.connect();
+  const now = dependencies.clock.getTime();
+  const today = toBusinessDate(now);
+  const afterCommitActions = [];
+  let result;
+  let connectionError;
+
+  try {
+    // Literals, because two statements share a round trip only without parameters.
+    await client.query(
+      `BEGIN; SELECT begin_application_scope(${pg.escapeLiteral(now.toISOString())}, ${pg.escapeLiteral(today)})`,
+    );
+    result = await callback({
+      ...dependencies,
+      db: createDatabase(client),
+      now,
+      today,
+      runAfterCommit: action => afterCommitActions.push(action),
+    });
+    const { command } = await client.query('COMMIT');
+    if (command !== 'COMMIT') {
+      throw new Error('COMMIT rolled back: the callback ignored a failed statement');
+    }
+  } catch (error) {
+    await client.query(error.shouldCommit ? 'COMMIT' : 'ROLLBACK').catch(endError => {
+      connectionError = endError;
+    });
+    throw error;
+  } finally {
+    client.release(connectionError);
+  }
+
+  for (const action of afterCommitActions) {
+    await action();
+  }
+  return result;
+}
+
+/** Limits the rest of the transaction to the rows of `companyId`, and returns the context for it. */
+export async function enterCompany(context, companyId) {
+  const company = await context.db.queryRow(sql`
+    SELECT language, set_config('app.company_id', id::text, true)
+    FROM companies
+    WHERE id = ${companyId}
+  `);
+  return { ...context, companyId, language: context.language ?? company.language };
+}
+
+export function runInCompany(dependencies, companyId, callback) {
+  return runInTransaction(dependencies, async context => callback(await enterCompany(context, companyId)));
+}
+
+/** Runs one transaction per company. A company that fails does not stop the others. */
+export async function runInEachCompany(dependencies, callback) {
+  const { rows: companies } = await dependencies.pool.query('SELECT id FROM companies ORDER BY created_at');
+  const errors = [];
+  for (const company of companies) {
+    await runInCompany(dependencies, company.id, callback).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(
+      errors,
+      `${errors.length} of ${companies.length} companies failed: ${errors[0].message}`,
+    );
+  }
+}
+
+export async function assertRowSecurityActive(dependencies) {
+  const isActive = await runInTransaction(dependencies, ({ db }) =>
+    db.queryValue(sql`SELECT row_security_active('employees')`),
+  );
+  if (!isActive) {
+    throw new Error('Row-level security is inactive: DATABASE_URL must not name a role with BYPASSRLS');
+  }
+}

@@ -1,0 +1,12 @@
+export const messages = {
+  file_missing: { zh: '请选择一个非空文件', en: 'Choose a file that is not empty.' },
+  file_too_large: { zh: '文件不能超过 20 MB', en: 'A file can be at most 20 MB.' },
+  file_type_unsupported: {
+    zh: '不支持这种文件。请上传 PDF、图片、Word、Excel 或 CSV 文件',
+    en: 'This kind of file is not supported. Upload a PDF, image, Word, Excel or CSV file.',
+  },
+  file_type_unexpected: {
+    zh: ({ name }) => `这里不能使用“${name}”这种格式的文件`,
+    en: ({ name }) => `The format of "${name}" cannot be used here.`,
+  },
+};

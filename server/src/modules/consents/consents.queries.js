@@ -1,0 +1,18 @@
+import sql from 'sql-template-tag';
+
+export function selectActiveConsents(db, userId) {
+  return db.queryRows(sql`
+    SELECT id, kind, granted_at
+    FROM consents
+    WHERE user_id = ${userId} AND withdrawn_at IS NULL
+    ORDER BY kind
+  `);
+}
+
+export function upsertConsent(db, userId, kind) {
+  return db.queryRow(sql`
+    INSERT INTO consents (user_id, kind) VALUES (${userId}, ${kind})
+    ON CONFLICT (company_id, user_id, kind) WHERE withdrawn_at IS NULL DO UPDATE SET kind = excluded.kind
+    RETURNING id, kind, granted_at
+  `);
+}

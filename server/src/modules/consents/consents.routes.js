@@ -1,0 +1,24 @@
+import { consentSchema } from '@lingban/domain/accounts/schemas';
+import { offsetPageQuerySchema, slicePage } from '../../http/pagination.js';
+import { ALL_USERS } from '../../http/roles.js';
+import { grantConsent, listConsents } from './consents.service.js';
+
+export const routes = [
+  {
+    method: 'get',
+    path: '/consents',
+    summary: "List the user's active consents",
+    roles: ALL_USERS,
+    query: offsetPageQuerySchema,
+    handler: async (context, { query }) => slicePage(await listConsents(context), query),
+  },
+  {
+    method: 'post',
+    path: '/consents',
+    summary: 'Consent to the use of one kind of sensitive data',
+    roles: ALL_USERS,
+    body: consentSchema,
+    status: 201,
+    handler: (context, { body }) => grantConsent(context, body.kind),
+  },
+];

@@ -1,0 +1,112 @@
+// `readers` is `{ roles?, userIds?, employeeIds? }`: who may download a file besides its uploader.
+import { createHash, randomUUID } from 'node:crypto';
+import { NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
+import { appendFileReaders, findFile, insertFiles, updateFileReaders } from './files.queries.js';
+import { detectMediaType } from './mediaTypes.js';
+
+const NO_READERS = { roles: [], userIds: [], employeeIds: [] };
+const MAX_NAME_LENGTH = 200;
+
+export function toFileUrl(fileId) {
+  return fileId && `/files/${fileId}`;
+}
+
+function buildStorageKey({ companyId }, fileId) {
+  return `${companyId}/${fileId}`;
+}
+
+/** Stores each `{ name, mediaType, content, readers?, uploadedBy? }`. A file without `readers` is unattached. */
+export async function storeFiles(context, files) {
+  const rows = [];
+  for (const { name, mediaType, content, readers, uploadedBy } of files) {
+    const id = randomUUID();
+    await context.fileStorage.writeFile(buildStorageKey(context, id), content);
+    rows.push({
+      id,
+      name: name
+        .replace(/[\p{Cc}/\\]/gu, '_')
+        .slice(-MAX_NAME_LENGTH)
+        .toWellFormed(),
+      mediaType,
+      byteCount: content.length,
+      sha256: createHash('sha256').update(content).digest('hex'),
+      uploadedBy,
+      isAttached: Boolean(readers),
+      ...NO_READERS,
+      ...readers,
+    });
+  }
+  await insertFiles(context.db, rows);
+  return rows.map(({ id, name, mediaType, byteCount, sha256 }) => ({
+    id,
+    url: toFileUrl(id),
+    name,
+    mediaType,
+    byteCount,
+    sha256,
+  }));
+}
+
+/** Stores a route's `file` after checking its type by content. */
+export async function storeUpload(context, file, { readers, field = 'file' } = {}) {
+  if (!file?.content.length) {
+    throw new ValidationError('file_missing', {}, { field });
+  }
+  const mediaType = await detectMediaType(file);
+  if (!mediaType) {
+    throw new ValidationError('file_type_unsupported', {}, { field });
+  }
+  const [storedFile] = await storeFiles(context, [
+    { ...file, mediaType, readers, uploadedBy: context.actor?.userId },
+  ]);
+  return storedFile;
+}
+
+/** Returns the actor's own upload. `mediaTypes` optionally limits its type. */
+export async function getOwnUpload({ db, actor }, fileUrl, mediaTypes) {
+  const file = await findFile(db, fileUrl.split('/').at(-1));
+  if (file?.uploadedBy !== actor.userId) {
+    throw new NotFoundError();
+  }
+  if (mediaTypes && !mediaTypes.includes(file.mediaType)) {
+    throw new ValidationError('file_type_unexpected', { name: file.name });
+  }
+  return file;
+}
+
+/** Attaches the actor's own upload to a record, and returns the file. */
+export async function attachUpload(context, fileUrl, { readers, mediaTypes }) {
+  const file = await getOwnUpload(context, fileUrl, mediaTypes);
+  await appendFileReaders(context.db, [file.id], { ...NO_READERS, ...readers });
+  return file;
+}
+
+export async function replaceFileReaders({ db }, fileIds, readers) {
+  await updateFileReaders(db, fileIds, { ...NO_READERS, ...readers });
+}
+
+async function loadContent(context, file) {
+  return { ...file, content: await context.fileStorage.readFile(buildStorageKey(context, file.id)) };
+}
+
+/** Returns the file with its `content`, without an access check. */
+export async function readFile(context, fileId) {
+  return loadContent(context, requireRecord(await findFile(context.db, fileId)));
+}
+
+function canReadFile(actor, file) {
+  return (
+    file.uploadedBy === actor.userId ||
+    file.readerRoles.includes(actor.role) ||
+    file.readerUserIds.includes(actor.userId) ||
+    file.readerEmployeeIds.includes(actor.employeeId)
+  );
+}
+
+export async function downloadFile(context, fileId) {
+  const file = await findFile(context.db, fileId);
+  if (!file || !canReadFile(context.actor, file)) {
+    throw new NotFoundError();
+  }
+  return loadContent(context, file);
+}
