@@ -1,7 +1,22 @@
 import { normalizePhone } from '@lingban/domain/identifiers/phone';
+import { enterCompany, runInTransaction } from '@lingban/server/db/transaction';
 import { jobs, runPendingJobs } from '@lingban/server/jobRunner';
+import { selectMemberships } from '@lingban/server/modules/auth/auth.queries';
+import { createSession } from '@lingban/server/modules/auth/auth.service';
 import express from 'express';
 import { listTestLogins } from './seed/testLogins.js';
+
+// Sends no one-time code, because a phone gets only a few codes an hour.
+function createSessionForPhone(dependencies, phone) {
+  return runInTransaction(dependencies, async context => {
+    const [membership] = await selectMemberships(context.db, phone);
+    if (!membership) {
+      return null;
+    }
+    const companyContext = await enterCompany(context, membership.companyId);
+    return createSession(companyContext, { phone, userId: membership.userId });
+  });
+}
 
 export function createDevRouter(dependencies) {
   const { clock, smsSender } = dependencies;
@@ -11,6 +26,16 @@ export function createDevRouter(dependencies) {
 
   router.get('/logins', (request, response) => {
     response.json({ items: listTestLogins() });
+  });
+
+  router.post('/sessions', async (request, response) => {
+    const phone = String(request.body?.phone);
+    const session = await createSessionForPhone(dependencies, phone);
+    if (!session) {
+      response.status(404).json({ code: 'not_found', message: `phone ${phone} belongs to no company` });
+      return;
+    }
+    response.json(session);
   });
 
   router.get('/sms-messages', (request, response) => {

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { createDiskFileStorage } from '@lingban/server/adapters/diskFileStorage';
 import { createApp } from '@lingban/server/app';
 import { createPool } from '@lingban/server/db/pool';
@@ -10,38 +9,17 @@ import { getFileStorageDirectory } from './database.js';
 import { createDevRouter } from './devRoutes.js';
 import { createLoggingSmsSender } from './fakes/loggingSmsSender.js';
 import { createSettableClock } from './fakes/settableClock.js';
-import { SetupError } from './SetupError.js';
+import { listenOnPort } from './listenOnPort.js';
+import { allowCrossOrigin, allowFraming } from './previewHeaders.js';
 
 function deriveDevelopmentKey(purpose) {
   return createHash('sha256').update(`lingban development ${purpose}`).digest();
 }
 
-// The browser preview is served from another port.
-function allowCrossOrigin(request, response, next) {
-  response.set({
-    'Access-Control-Allow-Origin': '*',
-    'Access-Control-Allow-Headers': 'Authorization, Content-Type',
-    'Access-Control-Allow-Methods': 'GET, POST, PUT, PATCH, DELETE',
-    'Access-Control-Expose-Headers': '*',
-    'Access-Control-Max-Age': '7200',
-  });
-  if (request.method === 'OPTIONS') {
-    response.sendStatus(204);
-  } else {
-    next();
-  }
-}
-
 /** Serves the production API with fakes, and the /dev routes. Returns `{ url, dependencies, stop }`. */
-export async function startApi({ databaseUrl, host = '127.0.0.1', port = 0, onSmsMessage }) {
+export async function startApi({ databaseUrl, host, port, onSmsMessage }) {
   const app = express();
-  const server = app.listen(port, host);
-  await once(server, 'listening').catch(error => {
-    throw new SetupError(
-      `The API cannot listen on ${host}:${port} (${error.code}). Free that port, or set PORT.`,
-    );
-  });
-  const url = `http://${host}:${server.address().port}`;
+  const { server, url } = await listenOnPort({ app, host, port, portVariable: 'PORT' });
 
   const logger = createLogger('warn');
   const dependencies = {
@@ -58,7 +36,7 @@ export async function startApi({ databaseUrl, host = '127.0.0.1', port = 0, onSm
     fileStorage: createDiskFileStorage(getFileStorageDirectory(databaseUrl)),
   };
 
-  app.use(allowCrossOrigin);
+  app.use(allowCrossOrigin, allowFraming);
   app.use('/dev', createDevRouter(dependencies));
   app.use(createApp(dependencies));
   await assertRowSecurityActive(dependencies);

@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { Fragment } from 'react';
+import { buildAppStorage } from '../appStorage.js';
+import { devApi } from './devApi.js';
+import { usePolledQuery } from './hooks.js';
+import { Section } from './Section.js';
+
+export function LoginsSection({ onSignIn }) {
+  const loginsQuery = usePolledQuery('/logins');
+  const signInMutation = useMutation({
+    mutationFn: ({ phone }) => devApi.post('/sessions', { phone }),
+    onSuccess(session, { language }) {
+      Object.assign(localStorage, buildAppStorage({ session, language }));
+      onSignIn();
+    },
+  });
+  const loginsByCompany = Object.groupBy(loginsQuery.data?.items ?? [], login => login.companyName);
+
+  return (
+    <Section title="Test logins" error={loginsQuery.error ?? signInMutation.error}>
+      {Object.entries(loginsByCompany).map(([companyName, logins]) => (
+        <Fragment key={companyName}>
+          <h3>{companyName}</h3>
+          <div className="controls">
+            {logins.map(login => (
+              <button
+                key={login.phone}
+                disabled={signInMutation.isPending}
+                onClick={() => signInMutation.mutate(login)}
+              >
+                {login.name}
+                <small>
+                  {login.role} · {login.phone}
+                </small>
+              </button>
+            ))}
+          </div>
+        </Fragment>
+      ))}
+    </Section>
+  );
+}
