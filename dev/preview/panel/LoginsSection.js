@@ -21,17 +21,15 @@ export function LoginsSection({ onSignIn }) {
       {Object.entries(loginsByCompany).map(([companyName, logins]) => (
         <Fragment key={companyName}>
           <h3>{companyName}</h3>
-          <div className="controls">
+          <div className="logins">
             {logins.map(login => (
               <button
                 key={login.phone}
                 disabled={signInMutation.isPending}
                 onClick={() => signInMutation.mutate(login)}
               >
-                {login.name}
-                <small>
-                  {login.role} · {login.phone}
-                </small>
+                {login.name} · {login.role}
+                <small>{login.phone}</small>
               </button>
             ))}
           </div>

@@ -147,6 +147,12 @@ label input {
   gap: 6px 10px;
 }
 
+.logins {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 6px;
+}
+
 [role='alert'] {
   color: #b42318;
 }
