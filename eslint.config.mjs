@@ -71,6 +71,7 @@ export default [
       'prefer-const': 'error',
     },
   },
+  { files: ['mobile/src/**/testing/*.js'], languageOptions: { globals: globals.jest } },
   restrictImports(['domain/**/*.js'], [DEV, SERVER, MOBILE]),
   restrictImports(['server/**/*.js'], [DEV, MOBILE]),
   restrictImports(['mobile/**/*.js'], [DEV, SERVER]),

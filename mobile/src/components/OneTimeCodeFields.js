@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextInput } from './form';
+import { ActionButton } from './ui';
+
+const RESEND_DELAY_SECONDS = 60;
+
+/** The `code` input of a form, shown once a code has been sent. */
+export function OneTimeCodeFields({ onResend }) {
+  const { t } = useTranslation();
+  const [seconds, setSeconds] = useState(RESEND_DELAY_SECONDS);
+
+  useEffect(() => {
+    const interval = setInterval(() => setSeconds(current => Math.max(current - 1, 0)), 1000);
+    return () => clearInterval(interval);
+  }, []);
+
+  function resendCode() {
+    setSeconds(RESEND_DELAY_SECONDS);
+    onResend();
+  }
+
+  return (
+    <>
+      <FormTextInput
+        name="code"
+        label={t('common.code.label')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        maxLength={6}
+        autoFocus
+      />
+      <ActionButton
+        variant="text"
+        label={seconds > 0 ? t('common.code.resendIn', { seconds }) : t('common.code.resend')}
+        isDisabled={seconds > 0}
+        onPress={resendCode}
+      />
+    </>
+  );
+}

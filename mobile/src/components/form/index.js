@@ -1,0 +1,15 @@
+export { FieldLayout } from './FieldLayout';
+export { FormDateInput, FormTimeInput } from './FormDateTimeInput';
+export { FormDepartmentSelect } from './FormDepartmentSelect';
+export { FormEmployeeSelect } from './FormEmployeeSelect';
+export { FormFileInput } from './FormFileInput';
+export { FormMonthInput } from './FormMonthInput';
+export { FormNumberInput } from './FormNumberInput';
+export { FormScreen } from './FormScreen';
+export { FormSegmentedControl } from './FormSegmentedControl';
+export { FormSelect } from './FormSelect';
+export { FormSheet } from './FormSheet';
+export { FormSwitch } from './FormSwitch';
+export { FormTextInput } from './FormTextInput';
+export { PickerField } from './PickerField';
+export { useSchemaForm } from './useSchemaForm';

@@ -1,0 +1,32 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../services/httpClient';
+import { showErrorToast } from '../../utils/toast';
+
+/** Returns a submit function that ignores a second tap and shows a refusal's `fields` at their inputs. */
+export function useFormSubmit(form, onSubmit) {
+  const { t } = useTranslation();
+  const isSubmittingRef = useRef(false);
+
+  return async function submitForm() {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(
+        values => onSubmit(values),
+        () => showErrorToast(t('common.form.checkFields')),
+      )();
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      for (const [name, message] of Object.entries(error.fields ?? {})) {
+        form.setError(name, { message });
+      }
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  };
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../utils/describeError';
+import { EmptyPlaceholder } from './EmptyPlaceholder';
+import { InlineAlert } from './InlineAlert';
+import { LoadingIndicator } from './LoadingIndicator';
+
+/** Shows a query's loading, offline or error state, else `children(data)`. Refetches when its screen regains focus. */
+export function QueryBoundary({ query, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data, error, isPaused, refetch } = query;
+  const retryAction = { label: t('common.retry'), onPress: refetch };
+
+  useEffect(
+    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  if (data !== undefined) {
+    return (
+      <>
+        {error && error.code !== 'offline' && (
+          <InlineAlert color="warning" message={t('common.refreshFailed')} action={retryAction} />
+        )}
+        {children(data)}
+      </>
+    );
+  }
+  if (isPaused) {
+    return (
+      <EmptyPlaceholder
+        icon="wifi-off"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <EmptyPlaceholder
+        icon="alert-circle"
+        title={t('common.loadFailed')}
+        message={describeError(t, error)}
+        action={retryAction}
+      />
+    );
+  }
+  return <LoadingIndicator />;
+}

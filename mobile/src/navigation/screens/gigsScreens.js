@@ -1,0 +1,1 @@
+export const gigsScreens = { management: {}, shared: {} };

@@ -1,0 +1,55 @@
+import axios from 'axios';
+
+const TIMEOUT_MS = 15_000;
+
+/** `status` is undefined when no response arrived; `code` is then "timeout" or "offline". */
+export class ApiError extends Error {
+  constructor({ status, code, message, fields }) {
+    super(`API request failed with status ${status} and code ${code}`);
+    this.status = status;
+    this.code = code;
+    this.serverMessage = message;
+    this.fields = fields;
+  }
+}
+
+function convertAxiosError(error) {
+  if (error.response) {
+    return new ApiError({ ...error.response.data, status: error.response.status });
+  }
+  return new ApiError({ code: error.code === 'ETIMEDOUT' ? 'timeout' : 'offline' });
+}
+
+export function buildRequestHeaders({ token, language }) {
+  return {
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(language && { 'Accept-Language': language }),
+  };
+}
+
+/** Returns an axios instance whose requests resolve to the response body and reject with an ApiError. */
+export function createHttpClient({ baseUrl, token, language, onReachabilityChange, onUnauthenticated }) {
+  const httpClient = axios.create({
+    baseURL: baseUrl,
+    timeout: TIMEOUT_MS,
+    headers: buildRequestHeaders({ token, language }),
+    transitional: { clarifyTimeoutError: true },
+  });
+  httpClient.interceptors.response.use(
+    response => {
+      onReachabilityChange?.(true);
+      return response.data;
+    },
+    axiosError => {
+      const error = convertAxiosError(axiosError);
+      if (error.code !== 'timeout') {
+        onReachabilityChange?.(error.code !== 'offline');
+      }
+      if (error.status === 401) {
+        onUnauthenticated?.();
+      }
+      throw error;
+    },
+  );
+  return httpClient;
+}

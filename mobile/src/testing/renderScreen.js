@@ -1,0 +1,70 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { AppProviders } from '../AppProviders';
+import { SESSION_STORAGE_KEY } from '../context/SessionContext';
+import { startApiStub } from './apiStub';
+import { createFakeDevice } from './fakeDevice';
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+const Stack = createNativeStackNavigator();
+
+configure({ asyncUtilTimeout: 15_000 });
+notifyManager.setNotifyFunction(notify => act(notify));
+// The cache's garbage collection timers must not keep Jest's process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timeout => clearTimeout(timeout),
+  clearInterval: interval => clearInterval(interval),
+});
+
+export function buildSession(user = {}) {
+  return {
+    token: 'token-1',
+    phone: '13800138000',
+    user: {
+      id: 'user-1',
+      companyId: 'company-1',
+      phone: '13800138000',
+      name: 'Tina Lin',
+      role: 'admin',
+      employeeId: null,
+      hasLeft: false,
+      ...user,
+    },
+    company: { id: 'company-1', name: 'Test Company' },
+  };
+}
+
+/**
+ * Renders `Screen` inside the app's providers, against a stub API. `onNavigate` receives each navigation
+ * action that leaves the screen.
+ */
+export async function renderScreen(
+  Screen,
+  { params, responses = {}, session = buildSession(), device = createFakeDevice() } = {},
+) {
+  const api = await startApiStub({ 'GET /auth/session': session, ...responses });
+  const onNavigate = jest.fn();
+  const navigationRef = createNavigationContainerRef();
+  device.config.apiBaseUrl = api.url;
+  await device.storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+
+  render(
+    <AppProviders device={device} windowMetrics={WINDOW_METRICS}>
+      <NavigationContainer ref={navigationRef} onUnhandledAction={onNavigate}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 60_000 });
+  return { api, device, onNavigate };
+}
