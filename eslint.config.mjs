@@ -31,6 +31,25 @@ const NATIVE = {
   message: 'Screens reach native libraries through useDevice().',
 };
 
+const HERMES_MESSAGE = 'Hermes does not implement this, so it fails only on a phone.';
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'TextDecoder'].map(name => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      ['Array', 'fromAsync'],
+      ['Intl', 'ListFormat'],
+      ['Intl', 'RelativeTimeFormat'],
+      ['Intl', 'Segmenter'],
+      ['Map', 'groupBy'],
+      ['Object', 'groupBy'],
+    ].map(([object, property]) => ({ object, property, message: HERMES_MESSAGE })),
+  ],
+};
+
 function restrictImports(files, patterns, ignores = []) {
   return {
     files,
@@ -72,6 +91,7 @@ export default [
     },
   },
   { files: ['mobile/src/**/testing/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['domain/**/*.js', 'mobile/src/**/*.js'], ignores: TEST_FILES, rules: HERMES_RULES },
   restrictImports(['domain/**/*.js'], [DEV, SERVER, MOBILE]),
   restrictImports(['server/**/*.js'], [DEV, MOBILE]),
   restrictImports(['mobile/**/*.js'], [DEV, SERVER]),

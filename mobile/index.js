@@ -1,5 +1,6 @@
-// Hermes has neither crypto.getRandomValues, which uuid needs, nor Array.prototype.toSorted.
+// Hermes lacks crypto.getRandomValues (for uuid), Intl.PluralRules (for i18next) and Array.prototype.toSorted.
 import 'react-native-get-random-values';
+import 'intl-pluralrules';
 import 'array.prototype.tosorted/auto';
 import './global.css';
 

@@ -1,6 +1,8 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, Text, View } from 'react-native';
+import { View } from 'react-native';
+import { ActionButton } from '../components/ui/ActionButton';
+import { BottomSheet } from '../components/ui/BottomSheet';
 import { formatPickerValue, parsePickerValue, PICKER_TIME_ZONE } from './pickerValue';
 
 export function DateTimePicker({
@@ -15,26 +17,26 @@ export function DateTimePicker({
 }) {
   const [selectedDate, setSelectedDate] = useState(() => parsePickerValue(mode, value));
 
+  const footer = (
+    <>
+      <ActionButton label={confirmLabel} onPress={() => onConfirm(formatPickerValue(mode, selectedDate))} />
+      <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
+    </>
+  );
+
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View className="flex-1 justify-end bg-black/40">
-        <View className="items-center rounded-t-xl bg-white pb-8">
-          <View className="w-full flex-row items-center justify-between p-2">
-            <Button title={cancelLabel} onPress={() => onCancel()} />
-            <Text accessibilityRole="header">{title}</Text>
-            <Button title={confirmLabel} onPress={() => onConfirm(formatPickerValue(mode, selectedDate))} />
-          </View>
-          <NativeDateTimePicker
-            accessibilityLabel={title}
-            mode={mode}
-            display="spinner"
-            locale={language}
-            timeZoneName={PICKER_TIME_ZONE}
-            value={selectedDate}
-            onValueChange={(_event, date) => setSelectedDate(date)}
-          />
-        </View>
+    <BottomSheet title={title} footer={footer} onClose={onCancel}>
+      <View className="items-center">
+        <NativeDateTimePicker
+          accessibilityLabel={title}
+          mode={mode}
+          display="spinner"
+          locale={language}
+          timeZoneName={PICKER_TIME_ZONE}
+          value={selectedDate}
+          onValueChange={(_event, date) => setSelectedDate(date)}
+        />
       </View>
-    </Modal>
+    </BottomSheet>
   );
 }

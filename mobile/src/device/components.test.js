@@ -13,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'NativeDateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: key => key }) }));
 jest.mock('react-native-camera-kit', () => ({ Camera: 'Camera' }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock(
