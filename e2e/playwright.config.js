@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testMatch: '*.spec.js',
+  // The workers load the server, which needs no transpilation.
+  build: { external: ['**/domain/src/**', '**/server/src/**'] },
   fullyParallel: true,
   workers: 2,
   reporter: 'list',

@@ -1,5 +1,5 @@
 // Events between the side panel and the app's frame: scans, links, notifications and shared text.
-export const CHANNEL_NAME = 'lingban.preview';
+const CHANNEL_NAME = 'lingban.preview';
 
 export function publishEvent(type, payload) {
   const channel = new BroadcastChannel(CHANNEL_NAME);

@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { Fragment } from 'react';
+import { flushSync } from 'react-dom';
 import { buildAppStorage } from '../appStorage.js';
 import { devApi } from './devApi.js';
 import { usePolledQuery } from './hooks.js';
 import { Section } from './Section.js';
 
-export function LoginsSection({ onSignIn }) {
+export function LoginsSection({ onRestart }) {
   const loginsQuery = usePolledQuery('/logins');
   const signInMutation = useMutation({
     mutationFn: ({ phone }) => devApi.post('/sessions', { phone }),
     onSuccess(session, { language }) {
+      // The running app stops first, so that it cannot store its own session over the new one.
+      flushSync(onRestart);
       Object.assign(localStorage, buildAppStorage({ session, language }));
-      onSignIn();
     },
   });
   const loginsByCompany = Object.groupBy(loginsQuery.data?.items ?? [], login => login.companyName);

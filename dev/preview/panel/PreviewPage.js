@@ -25,16 +25,20 @@ export function PreviewPage() {
       <aside>
         <h1>Lingban preview</h1>
         <div className="sections">
-          <LoginsSection onSignIn={restartApp} />
-          <SmsSection />
-          <DeviceSection onRestart={restartApp} />
-          <PositionSection />
-          <TimeSection />
-          <JobsSection />
-          <PaymentsSection />
-          <NotificationsSection />
-          <ScannerSection />
-          <SharedTextSection />
+          <div>
+            <LoginsSection onRestart={restartApp} />
+            <SmsSection />
+            <NotificationsSection />
+            <SharedTextSection />
+          </div>
+          <div>
+            <DeviceSection onRestart={restartApp} />
+            <PositionSection />
+            <TimeSection />
+            <ScannerSection />
+            <JobsSection />
+            <PaymentsSection />
+          </div>
         </div>
       </aside>
     </main>

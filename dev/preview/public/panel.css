@@ -31,7 +31,8 @@ aside {
 }
 
 .sections {
-  columns: 340px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
   column-gap: 12px;
 }
 
