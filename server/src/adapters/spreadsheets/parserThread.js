@@ -1,0 +1,121 @@
+// The worker thread of parseWorkbook. It posts `{ sheets }` or `{ refusalCode }`.
+import { createRequire } from 'node:module';
+import { parentPort, workerData } from 'node:worker_threads';
+import { MAX_DECLARED_CELL_COUNT, MAX_UNPACKED_BYTES } from './limits.js';
+
+// Only the CommonJS build of SheetJS includes the code pages of .xls files. `require` also lets each
+// thread load only the libraries that its file format needs.
+const require = createRequire(import.meta.url);
+const XLSX = require('@e965/xlsx');
+
+const ZIP_SIGNATURE = '504b0304';
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+// `raw` keeps the values of a CSV file as text, so that long numbers lose no digit.
+const READ_OPTIONS = {
+  dense: true,
+  raw: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  cellFormula: false,
+};
+
+class SizeLimitError extends Error {}
+
+// SheetJS inflates without a limit, so it receives an uncompressed copy of bounded size.
+function decompressArchive(content) {
+  const { unzipSync, zipSync } = require('fflate');
+  let unpackedByteCount = 0;
+  const entries = unzipSync(content, {
+    filter: ({ name, size, originalSize }) => {
+      if (name.startsWith('xl/media/')) {
+        return false;
+      }
+      unpackedByteCount += Math.max(size, originalSize);
+      if (unpackedByteCount > MAX_UNPACKED_BYTES) {
+        throw new SizeLimitError();
+      }
+      return true;
+    },
+  });
+  return Buffer.from(zipSync(entries, { level: 0 }).buffer);
+}
+
+function decodeText(content) {
+  const detectEncodings = ['UTF-8', 'GB18030', 'UTF-16'];
+  return require('iconv-lite').decode(
+    content,
+    require('jschardet').detect(content, { detectEncodings }).encoding,
+  );
+}
+
+function readWorkbook(content) {
+  switch (content.toString('hex', 0, 4)) {
+    case ZIP_SIGNATURE:
+      return XLSX.read(decompressArchive(content), READ_OPTIONS);
+    case COMPOUND_FILE_SIGNATURE:
+      return XLSX.read(content, READ_OPTIONS);
+    default:
+      return XLSX.read(decodeText(content), { ...READ_OPTIONS, type: 'string' });
+  }
+}
+
+function convertCell(cell, date1904) {
+  if (cell?.v === undefined) {
+    return undefined;
+  }
+  if (cell.t === 'e') {
+    return XLSX.utils.format_cell(cell);
+  }
+  if (cell.t === 'n') {
+    return cell.z && XLSX.SSF.is_date(cell.z)
+      ? XLSX.SSF.format('yyyy-mm-dd', cell.v, { date1904 }) || cell.v
+      : cell.v;
+  }
+  // Text copied from a chat or a contact list carries invisible format characters.
+  return (
+    String(cell.v)
+      .replace(/\p{Cf}/gu, '')
+      .trim() || undefined
+  );
+}
+
+/** A cell that is merged down several rows applies to each of them. */
+function fillMergedCells(rowsByIndex, merges = []) {
+  for (const { s: start, e: end } of merges) {
+    for (let rowIndex = start.r + 1; rowIndex <= end.r && rowsByIndex.has(rowIndex); rowIndex += 1) {
+      rowsByIndex.get(rowIndex).cells[start.c] = rowsByIndex.get(start.r)?.cells[start.c];
+    }
+  }
+}
+
+function listRows(sheet, date1904) {
+  const { e: lastCell } = XLSX.utils.decode_range(sheet['!ref'] ?? 'A1');
+  if ((lastCell.r + 1) * (lastCell.c + 1) > MAX_DECLARED_CELL_COUNT) {
+    throw new SizeLimitError();
+  }
+  const rowsByIndex = new Map();
+  sheet['!data']?.forEach((row, rowIndex) => {
+    const cells = row.map(cell => convertCell(cell, date1904));
+    if (cells.some(cell => cell !== undefined)) {
+      rowsByIndex.set(rowIndex, { rowNumber: rowIndex + 1, cells });
+    }
+  });
+  fillMergedCells(rowsByIndex, sheet['!merges']);
+  return [...rowsByIndex.values()];
+}
+
+function listVisibleSheets({ SheetNames, Sheets, Workbook }) {
+  return SheetNames.filter((name, index) => !Workbook?.Sheets?.[index]?.Hidden).map(name => ({
+    name,
+    rows: listRows(Sheets[name], Workbook?.WBProps?.date1904),
+  }));
+}
+
+try {
+  parentPort.postMessage({ sheets: listVisibleSheets(readWorkbook(Buffer.from(workerData))) });
+} catch (error) {
+  parentPort.postMessage({
+    refusalCode: error instanceof SizeLimitError ? 'spreadsheet_too_large' : 'spreadsheet_unreadable',
+  });
+}
