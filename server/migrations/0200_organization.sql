@@ -37,6 +37,7 @@ CREATE TABLE employees (
   name_pinyin text COLLATE "C" NOT NULL,
   name_initials text COLLATE "C" NOT NULL,
   job_title text,
+  -- These three columns repeat the latest row of employment_terms, for lists and filters.
   worker_type text NOT NULL
     CHECK (worker_type IN ('fulltime', 'temp', 'dispatched', 'parttime', 'outsourced', 'posted')),
   payroll_treatment text NOT NULL CHECK (payroll_treatment IN ('full', 'injury_only', 'excluded')),
@@ -92,6 +93,20 @@ CREATE TABLE pay_rates (
   FOREIGN KEY (company_id, employee_id) REFERENCES employees
 );
 CALL enable_tenant_isolation('pay_rates');
+
+-- A month is paid under the latest row whose from_month is not after it.
+CREATE TABLE employment_terms (
+  company_id uuid NOT NULL,
+  employee_id uuid NOT NULL,
+  from_month text NOT NULL CHECK (from_month ~ '^\d{4}-\d{2}$'),
+  worker_type text NOT NULL
+    CHECK (worker_type IN ('fulltime', 'temp', 'dispatched', 'parttime', 'outsourced', 'posted')),
+  payroll_treatment text NOT NULL CHECK (payroll_treatment IN ('full', 'injury_only', 'excluded')),
+  tax_city text NOT NULL,
+  PRIMARY KEY (company_id, employee_id, from_month),
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+);
+CALL enable_tenant_isolation('employment_terms');
 
 CREATE TABLE attendance_rule_assignments (
   company_id uuid NOT NULL,

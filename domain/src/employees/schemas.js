@@ -13,6 +13,7 @@ import {
   makeOptional,
   phoneSchema,
 } from '../validation/fields.js';
+import { citySchema } from './cities.js';
 import { ID_TYPES, PAY_BASES, PAYROLL_TREATMENTS, WORKER_TYPES } from './workerTypes.js';
 
 const MINIMUM_AGE_MONTHS = 16 * 12;
@@ -62,7 +63,7 @@ export const employeeFieldsSchema = z.object({
   careerStartDate: makeOptional(dateSchema),
   payBasis: z.enum(PAY_BASES).default('monthly'),
   baseSalary: amountSchema,
-  taxCity: buildTextSchema(50),
+  taxCity: citySchema,
   phone: makeOptional(phoneSchema),
   idType: z.enum(ID_TYPES).default('resident_id'),
   idNumber: makeOptional(idNumberSchema),

@@ -96,6 +96,9 @@ export function insertEmployees(db, employees) {
     ), new_periods AS (
       INSERT INTO employment_periods (employee_id, hire_date, is_arrival_confirmed)
       SELECT id, "hireDate", "isArrivalConfirmed" FROM input
+    ), new_terms AS (
+      INSERT INTO employment_terms (employee_id, from_month, worker_type, payroll_treatment, tax_city)
+      SELECT id, to_char("hireDate", 'YYYY-MM'), "workerType", "payrollTreatment", "taxCity" FROM input
     ), new_pay_rates AS (
       INSERT INTO pay_rates (employee_id, effective_from, pay_basis, base_salary)
       SELECT id, "hireDate", "payBasis", "baseSalary" FROM input
