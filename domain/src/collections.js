@@ -14,3 +14,9 @@ export function groupBy(items, getKey) {
 export function indexBy(items, getKey) {
   return new Map(items.map(item => [getKey(item), item]));
 }
+
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

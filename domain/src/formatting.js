@@ -23,6 +23,12 @@ export function formatDate(date, language) {
   return language === 'zh' ? `${year}年${monthDay}` : `${monthDay} ${year}`;
 }
 
+/** Omits the year, and gives one date if `from` equals `to`. */
+export function formatDateRange(from, to, language) {
+  const separator = language === 'zh' ? '至' : ' – ';
+  return [...new Set([from, to])].map(date => formatMonthDay(date, language)).join(separator);
+}
+
 export function formatWeekday(date, language) {
   return WEEKDAYS[language][getIsoWeekday(date) - 1];
 }
