@@ -5,6 +5,10 @@ CREATE TABLE users (
   phone text NOT NULL,
   name text,
   role text NOT NULL CHECK (role IN ('admin', 'hr', 'interviewer', 'employee', 'leader')),
+  -- Sorts the member list, with the few users who have extra permissions first.
+  role_rank integer GENERATED ALWAYS AS (
+    array_position(ARRAY['admin', 'hr', 'interviewer', 'leader', 'employee'], role)
+  ) STORED,
   employee_id uuid,
   dashboard_layout jsonb,
   created_at timestamptz NOT NULL DEFAULT business_now(),
@@ -16,6 +20,7 @@ CREATE TABLE users (
 );
 CREATE UNIQUE INDEX ON users (company_id, phone) WHERE removed_at IS NULL;
 CREATE UNIQUE INDEX ON users (company_id, employee_id) WHERE removed_at IS NULL;
+CREATE INDEX ON users (company_id, role_rank, phone) WHERE removed_at IS NULL;
 CALL enable_tenant_isolation('users');
 
 CREATE VIEW user_names WITH (security_invoker = true) AS
@@ -40,6 +45,7 @@ CREATE TABLE invitations (
   FOREIGN KEY (company_id, employee_id) REFERENCES employees,
   FOREIGN KEY (company_id, created_by) REFERENCES users
 );
+CREATE INDEX ON invitations (company_id, created_at, id);
 CALL enable_tenant_isolation('invitations');
 
 CREATE TABLE consents (
@@ -69,6 +75,8 @@ CREATE TABLE memberships (
 
 CREATE TABLE sessions (
   token_hash text PRIMARY KEY,
+  -- Shared by the tokens that one device gets by switching company, so that sign-out revokes them all.
+  sign_in_id uuid NOT NULL DEFAULT gen_random_uuid(),
   phone text NOT NULL,
   -- NULL until the phone creates or joins a company.
   company_id uuid,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { describeIssue } from '../validation/errorMap.js';
+import { describeIssue, LANGUAGES } from '../validation/errorMap.js';
 import {
   buildTextSchema,
   identifierSchema,
@@ -21,7 +21,18 @@ export const signInSchema = z.object({
   phone: phoneSchema,
   code: oneTimeCodeSchema,
   idNumberSuffix: makeOptional(idNumberSuffixSchema),
+  // Signs in without a company, for someone who was given a recycled number.
+  isNewPhoneOwner: z.boolean().optional(),
 });
+
+export const idNumberCheckSchema = z.object({ idNumberSuffix: idNumberSuffixSchema });
+
+export const companySwitchSchema = z.object({
+  companyId: idSchema,
+  idNumberSuffix: makeOptional(idNumberSuffixSchema),
+});
+
+export const phoneChangeSchema = z.object({ phone: phoneSchema, code: oneTimeCodeSchema });
 
 // A wrong checksum never blocks sign-up: the app asks for confirmation with isValidTaxId.
 const taxIdSchema = identifierSchema.refine(
@@ -36,12 +47,23 @@ export const companySchema = z.object({
   legalRepresentative: makeOptional(buildTextSchema(50)),
 });
 
+export const companySettingsSchema = companySchema.extend({ language: z.enum(LANGUAGES) }).partial();
+
+export const displayNameSchema = z.object({ name: buildTextSchema(50) });
+
+export const userAccessSchema = z.object({
+  role: z.enum(USER_ROLES).optional(),
+  employeeId: makeOptional(idSchema),
+});
+
 export const invitationSchema = z.object({
   phone: phoneSchema,
   role: z.enum(USER_ROLES),
   employeeId: makeOptional(idSchema),
   name: makeOptional(buildTextSchema(50)),
 });
+
+export const departmentInvitationSchema = z.object({ departmentId: idSchema });
 
 export const invitationAcceptanceSchema = z.object({ code: identifierSchema.min(1) });
 

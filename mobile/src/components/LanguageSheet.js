@@ -5,6 +5,11 @@ import { useDevice } from '../context/DeviceContext';
 import { getDeviceLanguage, LANGUAGE_STORAGE_KEY } from '../i18n/LanguageProvider';
 import { OptionSheet } from './ui';
 
+export const LANGUAGE_OPTIONS = [
+  { value: 'zh', label: '简体中文' },
+  { value: 'en', label: 'English' },
+];
+
 export function LanguageSheet({ onClose }) {
   const { t, i18n } = useTranslation();
   const device = useDevice();
@@ -22,11 +27,7 @@ export function LanguageSheet({ onClose }) {
     await queryClient.invalidateQueries({ refetchType: 'none' });
   }
 
-  const options = [
-    { value: 'device', label: t('auth.deviceLanguage') },
-    { value: 'zh', label: '简体中文' },
-    { value: 'en', label: 'English' },
-  ];
+  const options = [{ value: 'device', label: t('auth.deviceLanguage') }, ...LANGUAGE_OPTIONS];
   return (
     <OptionSheet
       title={t('auth.language')}

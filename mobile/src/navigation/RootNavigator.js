@@ -1,7 +1,10 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSession } from '../context/SessionContext';
+import { NotificationListener } from '../screens/notifications/NotificationListener';
 import { colors } from '../theme/colors';
+import { InvitationRedirect, useInvitationLink } from './invitationLink';
 import { ManagementNavigator } from './ManagementNavigator';
 import { SignInNavigator } from './SignInNavigator';
 import { WorkerNavigator } from './WorkerNavigator';
@@ -18,13 +21,28 @@ function selectNavigator(user) {
   return isManagerRole(user.role) && !user.hasLeft ? ManagementNavigator : WorkerNavigator;
 }
 
-export function RootNavigator() {
-  const { user } = useSession();
+/** Mounts `children` once they can navigate. */
+function SessionNavigation({ user, children }) {
+  const [isReady, setReady] = useState(false);
   const Navigator = selectNavigator(user);
-  // The key discards the open screens when the user switches company.
   return (
-    <NavigationContainer key={user?.id} theme={NAVIGATION_THEME}>
+    <NavigationContainer theme={NAVIGATION_THEME} onReady={() => setReady(true)}>
       <Navigator />
+      {isReady && children}
     </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const { session, user } = useSession();
+  const { invitationCode, clearInvitationCode } = useInvitationLink();
+  // The key discards the open screens when the user signs in, or creates, joins or switches company.
+  return (
+    <SessionNavigation key={session?.token} user={user}>
+      {session && invitationCode && (
+        <InvitationRedirect code={invitationCode} onRedirect={clearInvitationCode} />
+      )}
+      {user && <NotificationListener />}
+    </SessionNavigation>
   );
 }

@@ -1,5 +1,5 @@
 import { useSession } from '../context/SessionContext';
-import { useApiMutation } from './apiHooks';
+import { useApiMutation, useListQuery } from './apiHooks';
 
 function useSessionMutation(path) {
   const { startSession } = useSession();
@@ -22,4 +22,25 @@ export function useCreateCompany() {
 
 export function useAcceptInvitation() {
   return useSessionMutation('/invitations/accept');
+}
+
+export function useOwnCompanies() {
+  return useListQuery('/auth/companies');
+}
+
+export function useSwitchCompany() {
+  return useSessionMutation('/auth/switch');
+}
+
+export function useSendPhoneChangeCode() {
+  return useApiMutation((httpClient, phone) => httpClient.post('/auth/phone/code', { phone }));
+}
+
+export function useChangePhone() {
+  return useSessionMutation('/auth/phone');
+}
+
+export function useSignOutEverywhere() {
+  const { signOut } = useSession();
+  return useApiMutation(httpClient => httpClient.delete('/auth/sessions'), { onSuccess: signOut });
 }

@@ -1,1 +1,3 @@
-export const notificationsScreens = { management: {}, shared: {} };
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
+
+export const notificationsScreens = { management: {}, shared: { Notifications: NotificationsScreen } };

@@ -1,27 +1,76 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageSheet } from '../../components/LanguageSheet';
-import { ListItem, ListSection, ScreenLayout } from '../../components/ui';
+import { NavigationItem } from '../../components/NavigationItem';
+import { NotificationsAction } from '../../components/NotificationsAction';
+import { ListItem, ListSection, NameBadge, ScreenLayout, useConfirmation } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
+import { useSignOutEverywhere } from '../../services/auth.service';
+import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function AccountScreen() {
   const { t } = useTranslation();
   const { user, company, signOut } = useSession();
-  const [isLanguageOpen, setLanguageOpen] = useState(false);
+  const requestConfirmation = useConfirmation();
+  const signOutEverywhere = useSignOutEverywhere();
+  const [openSheet, setOpenSheet] = useState(null);
+  const roleName = user.hasLeft ? t('common.employeeStatuses.left') : t(`common.roles.${user.role}`);
+
+  async function confirmSignOutEverywhere() {
+    const isConfirmed = await requestConfirmation({
+      title: t('members.account.signOutEverywhere'),
+      message: t('members.account.signOutEverywhereMessage'),
+      confirmLabel: t('common.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      signOutEverywhere.mutate();
+    }
+  }
+
   return (
-    <ScreenLayout title={t('menu.account')}>
+    <ScreenLayout title={t('menu.account')} actions={<NotificationsAction />}>
       <ListSection>
         <ListItem
+          leading={<NameBadge name={user.name ?? roleName} />}
           title={user.name ?? user.phone}
-          subtitle={company.name}
-          value={t(`common.roles.${user.role}`)}
+          subtitle={roleName}
         />
       </ListSection>
       <ListSection>
-        <ListItem icon="globe" title={t('auth.language')} onPress={() => setLanguageOpen(true)} />
-        <ListItem icon="log-out" color="danger" title={t('auth.signOut')} onPress={signOut} />
+        <NavigationItem
+          icon="briefcase"
+          title={t('members.account.switchCompany')}
+          subtitle={company.name}
+          screen="CompanySwitcher"
+        />
+        {!user.employeeId && (
+          <ListItem
+            icon="edit-2"
+            title={t('members.account.displayName')}
+            subtitle={user.name ?? t('common.notSet')}
+            onPress={() => setOpenSheet('name')}
+          />
+        )}
+        <NavigationItem
+          icon="smartphone"
+          title={t('members.signInPhone')}
+          subtitle={user.phone}
+          screen="PhoneChange"
+        />
+        <ListItem icon="globe" title={t('auth.language')} onPress={() => setOpenSheet('language')} />
       </ListSection>
-      {isLanguageOpen && <LanguageSheet onClose={() => setLanguageOpen(false)} />}
+      <ListSection>
+        <ListItem icon="log-out" color="danger" title={t('auth.signOut')} onPress={signOut} />
+        <ListItem
+          icon="shield-off"
+          color="danger"
+          title={t('members.account.signOutEverywhere')}
+          onPress={confirmSignOutEverywhere}
+        />
+      </ListSection>
+      {openSheet === 'name' && <DisplayNameSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'language' && <LanguageSheet onClose={() => setOpenSheet(null)} />}
     </ScreenLayout>
   );
 }

@@ -1,10 +1,11 @@
 import { signInSchema } from '@lingban/domain/accounts/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, FormTextInput, useSchemaForm } from '../../components/form';
+import { FormScreen, useSchemaForm } from '../../components/form';
 import { OneTimeCodeFields } from '../../components/OneTimeCodeFields';
-import { AppText } from '../../components/ui';
+import { ActionButton, AppText, useConfirmation } from '../../components/ui';
 import { useSendSignInCode, useSignIn } from '../../services/auth.service';
+import { IdNumberSuffixInput } from './IdNumberSuffixInput';
 
 export function CodeEntryScreen({ route }) {
   const { phone } = route.params;
@@ -12,11 +13,23 @@ export function CodeEntryScreen({ route }) {
   const form = useSchemaForm(signInSchema, { phone, code: '', idNumberSuffix: '' });
   const sendCode = useSendSignInCode();
   const signIn = useSignIn();
+  const requestConfirmation = useConfirmation();
   const [needsIdNumberSuffix, setNeedsIdNumberSuffix] = useState(false);
 
   function handleRefusal(error) {
     if (error.code === 'id_number_suffix_required') {
       setNeedsIdNumberSuffix(true);
+    }
+  }
+
+  async function signInAsNewOwner() {
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.newPhoneOwner'),
+      message: t('auth.newPhoneOwnerMessage'),
+      confirmLabel: t('common.confirm'),
+    });
+    if (isConfirmed) {
+      signIn.mutate({ phone, code: form.getValues('code'), isNewPhoneOwner: true });
     }
   }
 
@@ -30,15 +43,13 @@ export function CodeEntryScreen({ route }) {
       <AppText color="secondary" className="px-1">
         {t('auth.codeSent', { phone })}
       </AppText>
-      {needsIdNumberSuffix && (
-        <FormTextInput
-          name="idNumberSuffix"
-          label={t('auth.idNumberSuffix')}
-          autoCapitalize="characters"
-          maxLength={6}
-        />
-      )}
       <OneTimeCodeFields onResend={() => sendCode.mutate(phone)} />
+      {needsIdNumberSuffix && (
+        <>
+          <IdNumberSuffixInput />
+          <ActionButton variant="text" label={t('auth.newPhoneOwner')} onPress={signInAsNewOwner} />
+        </>
+      )}
     </FormScreen>
   );
 }

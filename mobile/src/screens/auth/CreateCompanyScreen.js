@@ -1,7 +1,8 @@
 import { companySchema } from '@lingban/domain/accounts/schemas';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, FormTextInput, useSchemaForm } from '../../components/form';
+import { FormScreen, useSchemaForm } from '../../components/form';
 import { useCreateCompany } from '../../services/auth.service';
+import { CompanyFields } from './CompanyFields';
 import { useTaxIdConfirmation } from './useTaxIdConfirmation';
 
 export function CreateCompanyScreen() {
@@ -23,14 +24,7 @@ export function CreateCompanyScreen() {
       submitLabel={t('auth.create')}
       onSubmit={submitCompany}
     >
-      <FormTextInput name="name" label={t('auth.companyName')} />
-      <FormTextInput
-        name="taxId"
-        label={t('auth.taxId')}
-        hint={t('auth.taxIdHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CompanyFields />
     </FormScreen>
   );
 }

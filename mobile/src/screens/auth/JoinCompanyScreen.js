@@ -5,6 +5,7 @@ import { FormScreen, FormTextInput, useSchemaForm } from '../../components/form'
 import { QrScannerSheet } from '../../components/QrScannerSheet';
 import { ActionButton } from '../../components/ui';
 import { useAcceptInvitation } from '../../services/auth.service';
+import { parseInvitationUrl } from '../../utils/invitationLinks';
 
 export function JoinCompanyScreen({ route }) {
   const { t } = useTranslation();
@@ -12,9 +13,13 @@ export function JoinCompanyScreen({ route }) {
   const acceptInvitation = useAcceptInvitation();
   const [isScanning, setScanning] = useState(false);
 
-  // The QR code holds lingban://join/<code>.
   function fillScannedCode(text) {
-    form.setValue('code', text.split('/').pop(), { shouldValidate: true });
+    const code = parseInvitationUrl(text);
+    if (code) {
+      form.setValue('code', code, { shouldValidate: true });
+    } else {
+      form.setError('code', { message: t('auth.notAnInvitation') });
+    }
   }
 
   return (

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { maskAccount } from '@lingban/domain/identifiers/identifiers';
+import { buildPage } from '../../http/pagination.js';
 import { messages } from '../../i18n/translate.js';
-import { insertAuditEntries } from './audit.queries.js';
+import { insertAuditEntries, selectAuditEntriesByIds, selectAuditEntryPage } from './audit.queries.js';
+import { findActionsByLabel, formatAuditEntry } from './auditFormatting.js';
 
 const SENSITIVE_FIELDS = [
   'idNumber',
@@ -44,4 +46,16 @@ export async function recordAuditEntries({ db, actor }, entries) {
 
 export function recordAuditEntry(context, entry) {
   return recordAuditEntries(context, [entry]);
+}
+
+export async function listAuditEntries({ db, language }, query) {
+  const matchingActions = query.search && findActionsByLabel(language, query.search);
+  const rows = await selectAuditEntryPage(db, { ...query, matchingActions });
+  const entries = rows.map(row => formatAuditEntry(language, row));
+  return buildPage(entries, query.limit, entry => [entry.id]);
+}
+
+export async function getAuditEntries({ db, language }, entryIds) {
+  const rows = await selectAuditEntriesByIds(db, entryIds);
+  return rows.map(row => formatAuditEntry(language, row));
 }

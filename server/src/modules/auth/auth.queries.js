@@ -3,26 +3,37 @@ import sql from 'sql-template-tag';
 /** The most recently used membership comes first. */
 export function selectMemberships(db, phone) {
   return db.queryRows(sql`
-    SELECT company_id, user_id, last_active_at
+    SELECT company_id, companies.name AS company_name, user_id, last_active_at
     FROM memberships
+    JOIN companies ON companies.id = memberships.company_id
     WHERE phone = ${phone}
     ORDER BY last_active_at DESC
   `);
 }
 
-export function insertSession(db, { tokenHash, phone, companyId, userId }) {
+export function insertSession(db, { tokenHash, previousTokenHash, phone, companyId, userId }) {
   return db.executeStatement(sql`
     WITH activity AS (
       UPDATE memberships SET last_active_at = business_now()
       WHERE company_id = ${companyId} AND user_id = ${userId}
     )
-    INSERT INTO sessions (token_hash, phone, company_id, user_id)
-    VALUES (${tokenHash}, ${phone}, ${companyId}, ${userId})
+    INSERT INTO sessions (token_hash, phone, company_id, user_id, sign_in_id)
+    VALUES (
+      ${tokenHash}, ${phone}, ${companyId}, ${userId},
+      coalesce((SELECT sign_in_id FROM sessions WHERE token_hash = ${previousTokenHash}), gen_random_uuid())
+    )
   `);
 }
 
-export function deleteSession(db, tokenHash) {
-  return db.executeStatement(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+export function deleteDeviceSessions(db, { phone, tokenHash }) {
+  return db.executeStatement(sql`
+    DELETE FROM sessions
+    WHERE phone = ${phone} AND sign_in_id = (SELECT sign_in_id FROM sessions WHERE token_hash = ${tokenHash})
+  `);
+}
+
+export function deletePhoneSessions(db, phone) {
+  return db.executeStatement(sql`DELETE FROM sessions WHERE phone = ${phone}`);
 }
 
 export function findEncryptedIdNumber(db, userId) {

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@lingban/domain/dates';
 import { decryptField, hashField } from '../../db/encryption.js';
 import { enterCompany } from '../../db/transaction.js';
-import { ValidationError } from '../../http/errors.js';
+import { requireRecord, ValidationError } from '../../http/errors.js';
 import {
   assertSecretCorrect,
   consumeOneTimeCode,
@@ -10,7 +10,8 @@ import {
   verifyOneTimeCode,
 } from '../one-time-codes/oneTimeCodes.service.js';
 import {
-  deleteSession,
+  deleteDeviceSessions,
+  deletePhoneSessions,
   findEncryptedIdNumber,
   findSessionUser,
   insertSession,
@@ -37,21 +38,28 @@ export async function describeSession({ db }, { phone, userId }) {
 export async function createSession(context, { phone, userId = null }) {
   const token = randomBytes(32).toString('base64url');
   const companyId = userId && context.companyId;
-  await insertSession(context.db, { tokenHash: hashField(context.config, token), phone, companyId, userId });
+  await insertSession(context.db, {
+    tokenHash: hashField(context.config, token),
+    previousTokenHash: context.actor?.tokenHash,
+    phone,
+    companyId,
+    userId,
+  });
   return { token, ...(await describeSession(context, { phone, userId })) };
 }
 
-/** Carriers recycle numbers, so a long-inactive user of `context`'s company also proves their ID number. */
-export async function verifyPhoneOwner(context, { phone, idNumberSuffix }) {
-  const memberships = await selectMemberships(context.db, phone);
-  const membership = memberships.find(candidate => candidate.companyId === context.companyId);
-  if (!membership || context.now - membership.lastActiveAt < MAX_INACTIVITY_MS) {
-    return;
-  }
-  const idNumber = decryptField(context.config, await findEncryptedIdNumber(context.db, membership.userId));
-  if (!idNumber) {
-    return;
-  }
+/**
+ * Enters the company of `membership`. Carriers recycle numbers, so after a long inactivity the result's
+ * `requiredIdNumber` is the user's ID number, if one is on file.
+ */
+async function enterMembership(context, { companyId, userId, lastActiveAt }) {
+  const companyContext = await enterCompany(context, companyId);
+  const isInactive = context.now - lastActiveAt >= MAX_INACTIVITY_MS;
+  const encryptedIdNumber = isInactive ? await findEncryptedIdNumber(context.db, userId) : null;
+  return { companyContext, requiredIdNumber: decryptField(context.config, encryptedIdNumber) };
+}
+
+async function verifyIdNumberSuffix(context, idNumber, { phone, idNumberSuffix }) {
   const field = 'idNumberSuffix';
   if (!idNumberSuffix) {
     throw new ValidationError('id_number_suffix_required', {}, { field });
@@ -60,17 +68,58 @@ export async function verifyPhoneOwner(context, { phone, idNumberSuffix }) {
   await assertSecretCorrect(context, { phone, isCorrect, errorCode: 'id_number_suffix_incorrect', field });
 }
 
-export async function signIn(context, { phone, code, idNumberSuffix }) {
+async function createMembershipSession(context, membership, { phone, idNumberSuffix }) {
+  const { companyContext, requiredIdNumber } = await enterMembership(context, membership);
+  if (requiredIdNumber) {
+    await verifyIdNumberSuffix(context, requiredIdNumber, { phone, idNumberSuffix });
+  }
+  return createSession(companyContext, { phone, userId: membership.userId });
+}
+
+export async function signIn(context, { phone, code, idNumberSuffix, isNewPhoneOwner }) {
   const credentials = { phone, purpose: SIGN_IN_PURPOSE, code };
   // The code is consumed last, so that it stays usable while the user corrects idNumberSuffix.
   await verifyOneTimeCode(context, credentials);
-  const [membership] = await selectMemberships(context.db, phone);
-  const sessionContext = membership ? await enterCompany(context, membership.companyId) : context;
-  await verifyPhoneOwner(sessionContext, { phone, idNumberSuffix });
+  const [membership] = isNewPhoneOwner ? [] : await selectMemberships(context.db, phone);
+  const session = membership
+    ? await createMembershipSession(context, membership, { phone, idNumberSuffix })
+    : await createSession(context, { phone });
   await consumeOneTimeCode(context, credentials);
-  return createSession(sessionContext, { phone, userId: membership?.userId });
+  return session;
+}
+
+/** Returns the memberships of the actor's phone. The transaction is left in the last one's company. */
+export async function listMemberships(context) {
+  const memberships = [];
+  for (const membership of await selectMemberships(context.db, context.actor.phone)) {
+    const { requiredIdNumber } = await enterMembership(context, membership);
+    memberships.push({ ...membership, needsIdNumberSuffix: Boolean(requiredIdNumber) });
+  }
+  return memberships;
+}
+
+/** A company that needs the ID check may be that of the number's previous owner, so its name is masked. */
+export async function listOwnCompanies(context) {
+  const memberships = await listMemberships(context);
+  return memberships.map(({ companyId, companyName, needsIdNumberSuffix }) => ({
+    id: companyId,
+    name: needsIdNumberSuffix ? `${[...companyName][0]}****` : companyName,
+    needsIdNumberSuffix,
+  }));
+}
+
+/** The actor's token stays valid, because the app sends that user's queued clock events with it. */
+export async function switchCompany(context, { companyId, idNumberSuffix }) {
+  const { phone } = context.actor;
+  const memberships = await selectMemberships(context.db, phone);
+  const membership = requireRecord(memberships.find(candidate => candidate.companyId === companyId));
+  return createMembershipSession(context, membership, { phone, idNumberSuffix });
 }
 
 export async function signOut({ db, actor }) {
-  await deleteSession(db, actor.tokenHash);
+  await deleteDeviceSessions(db, actor);
+}
+
+export async function signOutEverywhere({ db, actor }) {
+  await deletePhoneSessions(db, actor.phone);
 }

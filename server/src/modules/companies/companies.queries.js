@@ -15,3 +15,12 @@ export function findCurrentCompany(db) {
     WHERE id = current_company_id()
   `);
 }
+
+export function updateCurrentCompany(db, { name, taxId, address, legalRepresentative, language }) {
+  return db.executeStatement(sql`
+    UPDATE companies
+    SET name = ${name}, tax_id = ${taxId}, address = ${address},
+      legal_representative = ${legalRepresentative}, language = ${language}
+    WHERE id = current_company_id()
+  `);
+}

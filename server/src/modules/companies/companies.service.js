@@ -1,8 +1,8 @@
 import { enterCompany } from '../../db/transaction.js';
-import { recordAuditEntry } from '../audit/audit.service.js';
+import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { createSession } from '../auth/auth.service.js';
 import { createUser } from '../users/users.service.js';
-import { findCurrentCompany, insertCompany } from './companies.queries.js';
+import { findCurrentCompany, insertCompany, updateCurrentCompany } from './companies.queries.js';
 
 export function getCompany({ db }) {
   return findCurrentCompany(db);
@@ -19,4 +19,19 @@ export async function createCompany(context, company) {
     { action: 'company_created', recordType: 'company', recordId: companyId, recordName: company.name },
   );
   return createSession(companyContext, { phone, userId });
+}
+
+export async function updateCompany(context, settings) {
+  await context.db.acquireLock('company');
+  const company = await getCompany(context);
+  const updatedCompany = { ...company, ...settings };
+  await updateCurrentCompany(context.db, updatedCompany);
+  await recordAuditEntry(context, {
+    action: 'company_updated',
+    recordType: 'company',
+    recordId: company.id,
+    recordName: updatedCompany.name,
+    changes: describeChanges(company, settings),
+  });
+  return updatedCompany;
 }

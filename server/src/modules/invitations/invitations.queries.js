@@ -1,9 +1,47 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
+import { buildContainsPattern } from '../../db/search.js';
 
+const SELECT_INVITATIONS = sql`
+  SELECT invitations.id, invitations.phone, coalesce(employees.name, invitations.name) AS name,
+    invitations.role, invitations.employee_id, invitations.code_encrypted, invitations.created_at,
+    invitations.expires_at, invitations.expires_at <= business_now() AS is_expired
+  FROM invitations
+  LEFT JOIN employees ON employees.id = invitations.employee_id
+`;
+
+function buildSearchCondition(search) {
+  const pattern = buildContainsPattern(search.toLowerCase());
+  return sql`AND (
+    coalesce(employees.name, invitations.name) ILIKE ${pattern} OR invitations.phone LIKE ${pattern}
+    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
+  )`;
+}
+
+export function selectInvitationPage(db, { search, cursor, limit }) {
+  return db.queryRows(sql`
+    ${SELECT_INVITATIONS}
+    WHERE true
+      ${search ? buildSearchCondition(search) : empty}
+      ${cursor ? sql`AND (invitations.created_at, invitations.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY invitations.created_at DESC, invitations.id DESC
+    LIMIT ${limit + 1}
+  `);
+}
+
+export function findInvitation(db, invitationId) {
+  return db.queryRow(sql`${SELECT_INVITATIONS} WHERE invitations.id = ${invitationId}`);
+}
+
+export function deleteInvitation(db, invitationId) {
+  return db.executeStatement(sql`DELETE FROM invitations WHERE id = ${invitationId}`);
+}
+
+/** Returns the deleted invitations. */
 export function deleteInvitationsByInvitee(db, phones, employeeIds) {
-  return db.executeStatement(sql`
+  return db.queryRows(sql`
     DELETE FROM invitations
     WHERE phone = ANY (${phones}) OR employee_id = ANY (${employeeIds})
+    RETURNING role, expires_at <= business_now() AS is_expired
   `);
 }
 
@@ -17,16 +55,56 @@ export function insertInvitations(db, createdBy, invitations) {
   `);
 }
 
-/** Deletes and returns the invitation, if it is for `phone` and has not expired. */
+/**
+ * Deletes and returns the invitation, if it is for `phone` and has not expired.
+ * `inviterRole` is null once the inviter has been removed or has left.
+ */
 export function consumeInvitation(db, invitationId, phone) {
   return db.queryRow(sql`
     DELETE FROM invitations
-    USING users inviter
     WHERE invitations.id = ${invitationId}
       AND invitations.phone = ${phone}
       AND invitations.expires_at > business_now()
-      AND inviter.id = invitations.created_by
     RETURNING invitations.phone, invitations.name, invitations.role, invitations.employee_id,
-      inviter.role AS inviter_role
+      (
+        SELECT inviter.role
+        FROM users inviter
+        LEFT JOIN employment_statuses employment ON employment.employee_id = inviter.employee_id
+        WHERE inviter.id = invitations.created_by
+          AND inviter.removed_at IS NULL AND employment.status IS DISTINCT FROM 'left'
+      ) AS inviter_role
+  `);
+}
+
+/** Returns the IDs of the department and its descendants, or null if it does not exist. */
+export function selectDepartmentSubtreeIds(db, departmentId) {
+  return db.queryValue(sql`
+    WITH RECURSIVE subtree AS (
+      SELECT id FROM departments WHERE id = ${departmentId}
+      UNION ALL
+      SELECT departments.id FROM departments JOIN subtree ON departments.parent_id = subtree.id
+    )
+    SELECT array_agg(id) FROM subtree
+  `);
+}
+
+export function selectDepartmentInvitees(db, departmentIds) {
+  return db.queryRows(sql`
+    WITH pending_invitations AS (
+      SELECT phone, employee_id FROM invitations WHERE expires_at > business_now()
+    )
+    SELECT employees.id AS employee_id, employees.name, employees.phone,
+      employee_user.id IS NOT NULL AS has_account,
+      phone_user.role AS phone_user_role, phone_user.employee_id AS phone_user_employee_id,
+      (
+        employees.id IN (SELECT employee_id FROM pending_invitations)
+        OR employees.phone IN (SELECT phone FROM pending_invitations)
+      ) IS TRUE AS is_invited
+    FROM employees
+    JOIN employment_statuses employment ON employment.employee_id = employees.id
+    LEFT JOIN users employee_user ON employee_user.employee_id = employees.id AND employee_user.removed_at IS NULL
+    LEFT JOIN users phone_user ON phone_user.phone = employees.phone AND phone_user.removed_at IS NULL
+    WHERE employees.department_id = ANY (${departmentIds}) AND employment.status <> 'left'
+    ORDER BY employees.name_pinyin, employees.id
   `);
 }

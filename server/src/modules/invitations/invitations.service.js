@@ -1,27 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { isManagerRole } from '@lingban/domain/accounts/roles';
+import { canManageRole } from '@lingban/domain/accounts/roles';
 import { indexBy } from '@lingban/domain/collections';
 import { DAY_MS } from '@lingban/domain/dates';
-import { encryptField } from '../../db/encryption.js';
-import { ConflictError, ForbiddenError, ValidationError } from '../../http/errors.js';
+import { decryptField, encryptField } from '../../db/encryption.js';
+import { ConflictError, requireRecord, ValidationError } from '../../http/errors.js';
+import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
 import { createSession } from '../auth/auth.service.js';
 import { getCompany } from '../companies/companies.service.js';
 import { createLinkCodes, resolveLinkCode } from '../link-codes/linkCodes.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
-import { createUser, findUsers, setUserAccess } from '../users/users.service.js';
-import { consumeInvitation, deleteInvitationsByInvitee, insertInvitations } from './invitations.queries.js';
+import { assertCanManageRoles, createUser, findUsers, setUserAccess } from '../users/users.service.js';
+import {
+  consumeInvitation,
+  deleteInvitation,
+  deleteInvitationsByInvitee,
+  findInvitation,
+  insertInvitations,
+  selectDepartmentInvitees,
+  selectDepartmentSubtreeIds,
+  selectInvitationPage,
+} from './invitations.queries.js';
 
 const LINK_KIND = 'invitation';
 const CODE_LENGTH = 8;
 const LIFETIME_MS = 7 * DAY_MS;
 
 function assertInvitationAllowed({ phone, role, employeeId }, { inviterRole, phoneUser, employeeUser }) {
-  if (inviterRole !== 'admin' && (isManagerRole(role) || isManagerRole(phoneUser?.role))) {
-    throw new ForbiddenError('admin_required');
-  }
+  assertCanManageRoles(inviterRole, [role, phoneUser?.role]);
   if (employeeId && employeeUser) {
-    throw new ConflictError('employee_already_linked');
+    throw new ConflictError('employee_already_linked', {}, { field: 'employeeId' });
   }
   // An existing user can be invited only to link a first employee record, as when a pool member is hired.
   if (phoneUser && (phoneUser.employeeId || !employeeId)) {
@@ -54,7 +62,11 @@ export async function createInvitations(context, invitees) {
     code: codes[index],
     expiresAt,
   }));
-  await deleteInvitationsByInvitee(db, phones, employeeIds);
+  const replacedInvitations = await deleteInvitationsByInvitee(db, phones, employeeIds);
+  assertCanManageRoles(
+    actor.role,
+    replacedInvitations.filter(invitation => !invitation.isExpired).map(invitation => invitation.role),
+  );
   await insertInvitations(
     db,
     actor.userId,
@@ -75,15 +87,78 @@ export async function createInvitations(context, invitees) {
   );
   await recordAuditEntries(
     context,
-    invitations.map(({ id, phone, role, employeeId }) => ({
+    invitations.map(({ id, name, phone, role, employeeId }) => ({
       action: 'invitation_created',
       recordType: 'invitation',
       recordId: id,
+      recordName: name,
       employeeId,
       changes: describeChanges({}, { phone, role }),
     })),
   );
   return invitations;
+}
+
+function findSkipReason(invitee, inviterRole) {
+  if (invitee.hasAccount) {
+    return 'has_account';
+  }
+  if (invitee.isInvited) {
+    return 'already_invited';
+  }
+  if (!invitee.phone) {
+    return 'no_phone';
+  }
+  if (invitee.phoneUserEmployeeId) {
+    return 'phone_in_use';
+  }
+  return canManageRole(inviterRole, invitee.phoneUserRole) ? null : 'admin_required';
+}
+
+/** Invites the current employees of a department and of its descendants. */
+export async function inviteDepartment(context, departmentId) {
+  const departmentIds = requireRecord(await selectDepartmentSubtreeIds(context.db, departmentId));
+  const invitees = [];
+  const skipped = [];
+  for (const invitee of await selectDepartmentInvitees(context.db, departmentIds)) {
+    const { employeeId, name, phone } = invitee;
+    const reason = findSkipReason(invitee, context.actor.role);
+    if (reason) {
+      skipped.push({ employeeId, name, reason });
+    } else {
+      invitees.push({ employeeId, phone, role: 'employee' });
+    }
+  }
+  await createInvitations(context, invitees);
+  return { invitedCount: invitees.length, skipped };
+}
+
+function decryptInvitation(config, { codeEncrypted, ...invitation }) {
+  return { ...invitation, code: decryptField(config, codeEncrypted) };
+}
+
+export async function getInvitation({ db, config }, invitationId) {
+  return decryptInvitation(config, requireRecord(await findInvitation(db, invitationId)));
+}
+
+export async function listInvitations({ db, config }, query) {
+  const rows = await selectInvitationPage(db, query);
+  const invitations = rows.map(row => decryptInvitation(config, row));
+  return buildPage(invitations, query.limit, invitation => [invitation.createdAt, invitation.id]);
+}
+
+export async function revokeInvitation(context, invitationId) {
+  const { name, phone, role, employeeId } = await getInvitation(context, invitationId);
+  assertCanManageRoles(context.actor.role, [role]);
+  await deleteInvitation(context.db, invitationId);
+  await recordAuditEntry(context, {
+    action: 'invitation_revoked',
+    recordType: 'invitation',
+    recordId: invitationId,
+    recordName: name,
+    employeeId,
+    changes: describeChanges({}, { phone, role }),
+  });
 }
 
 async function applyInvitation(context, invitation) {

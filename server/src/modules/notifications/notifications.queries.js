@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 
 export function insertNotifications(db, notifications) {
   return db.executeStatement(sql`
@@ -18,5 +18,38 @@ export function selectManagers(db) {
     FROM users
     LEFT JOIN employment_statuses employment ON employment.employee_id = users.employee_id
     WHERE users.role IN ('admin', 'hr') AND users.removed_at IS NULL AND employment.status IS DISTINCT FROM 'left'
+  `);
+}
+
+export function selectNotifications(db, userId, { isUnreadOnly, cursor, limit }) {
+  return db.queryRows(sql`
+    SELECT id, kind, parameters, target, created_at, read_at
+    FROM notifications
+    WHERE user_id = ${userId}
+      ${isUnreadOnly ? sql`AND read_at IS NULL` : empty}
+      ${cursor ? sql`AND id < ${cursor[0]}` : empty}
+    ORDER BY id DESC
+    LIMIT ${limit}
+  `);
+}
+
+export function countUnreadNotifications(db, userId) {
+  return db.queryValue(sql`
+    SELECT count(*)::integer FROM notifications WHERE user_id = ${userId} AND read_at IS NULL
+  `);
+}
+
+/** Returns undefined if the notification is not the user's. */
+export function updateNotificationReadTime(db, userId, notificationId) {
+  return db.queryRow(sql`
+    UPDATE notifications SET read_at = coalesce(read_at, business_now())
+    WHERE user_id = ${userId} AND id = ${notificationId}
+    RETURNING id, kind, parameters, target, created_at, read_at
+  `);
+}
+
+export function updateAllNotificationReadTimes(db, userId) {
+  return db.executeStatement(sql`
+    UPDATE notifications SET read_at = business_now() WHERE user_id = ${userId} AND read_at IS NULL
   `);
 }

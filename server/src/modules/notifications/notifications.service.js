@@ -1,5 +1,17 @@
-import { messages } from '../../i18n/translate.js';
-import { insertNotifications, selectManagers } from './notifications.queries.js';
+import { requireRecord } from '../../http/errors.js';
+import { buildPage } from '../../http/pagination.js';
+import { messages, translateMessage } from '../../i18n/translate.js';
+import {
+  countUnreadNotifications,
+  insertNotifications,
+  selectManagers,
+  selectNotifications,
+  updateAllNotificationReadTimes,
+  updateNotificationReadTime,
+} from './notifications.queries.js';
+
+// Android shows only a few dozen notifications of one app.
+const MAX_POLLED_NOTIFICATIONS = 20;
 
 function hasMessages({ kind }) {
   return messages.has(`notification_${kind}_title`) && messages.has(`notification_${kind}_body`);
@@ -26,4 +38,38 @@ export async function notifyManagers(context, notification) {
     context,
     recipients.map(manager => ({ ...notification, userId: manager.id })),
   );
+}
+
+function formatNotification(language, { parameters, ...notification }) {
+  return {
+    ...notification,
+    title: translateMessage(language, `notification_${notification.kind}_title`, parameters),
+    body: translateMessage(language, `notification_${notification.kind}_body`, parameters),
+  };
+}
+
+export async function listNotifications({ db, actor, language }, { cursor, limit }) {
+  const rows = await selectNotifications(db, actor.userId, { cursor, limit: limit + 1 });
+  const notifications = rows.map(row => formatNotification(language, row));
+  return buildPage(notifications, limit, notification => [notification.id]);
+}
+
+export async function summarizeUnreadNotifications({ db, actor, language }) {
+  const rows = await selectNotifications(db, actor.userId, {
+    isUnreadOnly: true,
+    limit: MAX_POLLED_NOTIFICATIONS,
+  });
+  return {
+    unreadCount: await countUnreadNotifications(db, actor.userId),
+    latestUnread: rows.map(row => formatNotification(language, row)),
+  };
+}
+
+export async function markNotificationRead({ db, actor, language }, notificationId) {
+  const row = await updateNotificationReadTime(db, actor.userId, notificationId);
+  return formatNotification(language, requireRecord(row));
+}
+
+export async function markAllNotificationsRead({ db, actor }) {
+  await updateAllNotificationReadTimes(db, actor.userId);
 }

@@ -1,4 +1,37 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
+import { buildContainsPattern } from '../../db/search.js';
+
+const SELECT_USERS = sql`
+  SELECT users.id, users.company_id, users.phone, coalesce(employees.name, users.name) AS name,
+    users.role, users.role_rank, users.employee_id, employment.status AS employee_status, users.created_at
+  FROM users
+  LEFT JOIN employees ON employees.id = users.employee_id
+  LEFT JOIN employment_statuses employment ON employment.employee_id = users.employee_id
+  WHERE users.removed_at IS NULL
+`;
+
+function buildSearchCondition(search) {
+  const pattern = buildContainsPattern(search.toLowerCase());
+  return sql`AND (
+    coalesce(employees.name, users.name) ILIKE ${pattern} OR users.phone LIKE ${pattern}
+    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
+  )`;
+}
+
+export function selectUserPage(db, { search, role, cursor, limit }) {
+  return db.queryRows(sql`
+    ${SELECT_USERS}
+      ${search ? buildSearchCondition(search) : empty}
+      ${role ? sql`AND users.role = ${role}` : empty}
+      ${cursor ? sql`AND (users.role_rank, users.phone) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY users.role_rank, users.phone
+    LIMIT ${limit + 1}
+  `);
+}
+
+export function findUser(db, userId) {
+  return db.queryRow(sql`${SELECT_USERS} AND users.id = ${userId}`);
+}
 
 export function insertUser(db, { phone, name, role, employeeId }) {
   return db.queryValue(sql`
@@ -25,4 +58,26 @@ export function updateUserAccess(db, userId, { role, employeeId }) {
   return db.executeStatement(
     sql`UPDATE users SET role = ${role}, employee_id = ${employeeId} WHERE id = ${userId}`,
   );
+}
+
+export function updateUserName(db, userId, name) {
+  return db.executeStatement(sql`UPDATE users SET name = ${name} WHERE id = ${userId}`);
+}
+
+export function updateUserPhone(db, userId, phone) {
+  return db.executeStatement(sql`UPDATE users SET phone = ${phone} WHERE id = ${userId}`);
+}
+
+/** Deleting the membership cascades to the user's sessions. */
+export function markUserRemoved(db, userId) {
+  return db.executeStatement(sql`
+    WITH removed_user AS (
+      UPDATE users SET removed_at = business_now() WHERE id = ${userId}
+    )
+    DELETE FROM memberships WHERE company_id = current_company_id() AND user_id = ${userId}
+  `);
+}
+
+export function selectAdminsWithoutExit(db) {
+  return db.queryRows(sql`${SELECT_USERS} AND users.role = 'admin' AND employment.exit_date IS NULL`);
 }

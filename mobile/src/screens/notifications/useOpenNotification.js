@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMarkNotificationRead } from '../../services/notifications.service';
+
+const INBOX_TARGET = { screen: 'Notifications' };
+
+/** Returns a function that marks a notification as read and opens its target. */
+export function useOpenNotification() {
+  const navigation = useNavigation();
+  const markRead = useMarkNotificationRead();
+
+  return function openNotification({ id, target }) {
+    markRead.mutate(id);
+    // The target is not registered if the user has lost the role for which they were notified.
+    const { screen, params } = navigation.getState().routeNames.includes(target?.screen)
+      ? target
+      : INBOX_TARGET;
+    navigation.navigate(screen, params);
+  };
+}
