@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextInput } from './form';
-import { ActionButton } from './ui';
+import { ActionButton, AppText } from './ui';
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -30,12 +30,13 @@ export function OneTimeCodeFields({ onResend }) {
         maxLength={6}
         autoFocus
       />
-      <ActionButton
-        variant="text"
-        label={seconds > 0 ? t('common.code.resendIn', { seconds }) : t('common.code.resend')}
-        isDisabled={seconds > 0}
-        onPress={resendCode}
-      />
+      {seconds > 0 ? (
+        <AppText color="secondary" className="py-3 text-center">
+          {t('common.code.resendIn', { seconds })}
+        </AppText>
+      ) : (
+        <ActionButton variant="text" label={t('common.code.resend')} onPress={resendCode} />
+      )}
     </>
   );
 }

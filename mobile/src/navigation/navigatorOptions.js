@@ -14,7 +14,8 @@ export function useTabBarOptions() {
     headerShown: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.tertiary,
-    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+    // The label also uses its tab's padding, so that "Dashboard" fits among five tabs at 360 points.
+    tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, marginHorizontal: -5 },
     tabBarAllowFontScaling: false,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
   };

@@ -13,18 +13,20 @@ export function ScreenHeader({ title, actions }) {
   const hasPreviousScreen = useNavigationState(
     state => state.type === 'stack' && state.routes[0].key !== route.key,
   );
+  // Both sides have the same width, which keeps the title centred.
+  const sideWidthClass = actions ? 'w-[88px]' : 'w-11';
   return (
     <View className="border-b-hairline border-line bg-surface" style={{ paddingTop: insets.top }}>
       <View className="min-h-12 flex-row items-center px-1">
-        <View className="w-[88px] flex-row">
+        <View className={`flex-row ${sideWidthClass}`}>
           {hasPreviousScreen && (
             <IconAction icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
           )}
         </View>
-        <AppText role="heading" variant="title" numberOfLines={2} className="flex-1 text-center">
+        <AppText role="heading" variant="title" numberOfLines={2} className="flex-1 py-1 text-center">
           {title}
         </AppText>
-        <View className="w-[88px] flex-row justify-end">{actions}</View>
+        <View className={`flex-row justify-end ${sideWidthClass}`}>{actions}</View>
       </View>
     </View>
   );
