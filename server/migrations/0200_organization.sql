@@ -55,13 +55,17 @@ CREATE TABLE employees (
   bank_name text,
   alipay_account_encrypted text,
   payout_account_changed_at timestamptz,
+  search_text text COLLATE "C" GENERATED ALWAYS AS (
+    replace(lower(normalize(name, NFKC)), ' ', '')
+      || ' ' || name_pinyin || ' ' || name_initials || ' ' || coalesce(phone, '')
+  ) STORED,
   created_at timestamptz NOT NULL DEFAULT business_now(),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, department_id) REFERENCES departments ON DELETE SET NULL (department_id),
   FOREIGN KEY (company_id, partner_id) REFERENCES partners,
   UNIQUE (company_id, id_number_hash)
 );
-CREATE INDEX ON employees (company_id, name_pinyin, id);
+CREATE INDEX ON employees (company_id, name_pinyin, id) INCLUDE (search_text);
 CREATE INDEX ON employees (company_id, department_id);
 CREATE INDEX ON employees (company_id, phone);
 CALL enable_tenant_isolation('employees');
@@ -73,7 +77,10 @@ CREATE TABLE employment_periods (
   hire_date date NOT NULL,
   -- The last day of employment.
   exit_date date CHECK (exit_date >= hire_date),
-  exit_reason text,
+  exit_reason text CHECK (exit_reason IN (
+    'resignation', 'mutual_agreement', 'contract_end', 'no_fault_dismissal', 'no_fault_dismissal_without_notice',
+    'misconduct_dismissal', 'unlawful_dismissal', 'retirement'
+  )),
   is_arrival_confirmed boolean NOT NULL,
   is_latest boolean NOT NULL DEFAULT true,
   PRIMARY KEY (company_id, id),

@@ -35,7 +35,7 @@ export const companySwitchSchema = z.object({
 export const phoneChangeSchema = z.object({ phone: phoneSchema, code: oneTimeCodeSchema });
 
 // A wrong checksum never blocks sign-up: the app asks for confirmation with isValidTaxId.
-const taxIdSchema = identifierSchema.refine(
+export const taxIdSchema = identifierSchema.refine(
   taxId => /^[0-9A-Z]{1,30}$/.test(taxId),
   describeIssue({ zh: '税号只能包含数字和字母，最多 30 位', en: 'A tax ID has up to 30 letters and digits' }),
 );

@@ -3,19 +3,22 @@ import { buildContainsPattern } from '../../db/search.js';
 
 // Before the hire date, the rate that starts on the hire date is the current one.
 const SELECT_EMPLOYEES = sql`
-  SELECT employees.id, employees.name, employees.name_pinyin, employees.job_title, employees.phone,
-    employees.department_id, departments.name AS department_name, employees.partner_id,
+  SELECT employees.id, employees.company_id, employees.name, employees.name_pinyin, employees.job_title, employees.phone,
+    employees.department_id, departments.name AS department_name,
+    employees.partner_id, partners.name AS partner_name,
     employees.worker_type, employees.payroll_treatment, employees.tax_city, employees.career_start_date,
     employees.address, employees.emergency_contact_name, employees.emergency_contact_phone,
     employees.id_type, employees.id_number_encrypted,
     employees.bank_account_encrypted, employees.bank_name, employees.alipay_account_encrypted,
     employment.status, employment.hire_date, employment.exit_date, employment.exit_reason,
-    pay_rate.pay_basis, pay_rate.base_salary, rule_assignment.attendance_rule_id
+    employment.is_arrival_confirmed, pay_rate.pay_basis, pay_rate.base_salary,
+    pay_rate.effective_from AS pay_rate_effective_from, rule_assignment.attendance_rule_id
   FROM employees
   JOIN employment_statuses employment ON employment.employee_id = employees.id
   LEFT JOIN departments ON departments.id = employees.department_id
+  LEFT JOIN partners ON partners.id = employees.partner_id
   LEFT JOIN LATERAL (
-    SELECT pay_basis, base_salary
+    SELECT effective_from, pay_basis, base_salary
     FROM pay_rates
     WHERE employee_id = employees.id AND effective_from <= greatest(business_today(), employment.hire_date)
     ORDER BY effective_from DESC
@@ -34,23 +37,41 @@ export function selectEmployeesByIds(db, employeeIds) {
   return db.queryRows(sql`${SELECT_EMPLOYEES} WHERE employees.id = ANY (${employeeIds})`);
 }
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (
-    employees.name ILIKE ${pattern} OR employees.name_pinyin LIKE ${pattern}
-    OR employees.name_initials LIKE ${pattern} OR employees.phone LIKE ${pattern}
-  )`;
+function buildFilterConditions({ search, workerType, status, departmentIds, partnerId }) {
+  const statuses = status === 'current' ? ['onboarding', 'active', 'leaving'] : [status];
+  return sql`true
+    ${search ? sql`AND search_text LIKE ${buildContainsPattern(search)}` : empty}
+    ${workerType ? sql`AND worker_type = ${workerType}` : empty}
+    ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
+    ${partnerId ? sql`AND partner_id = ${partnerId}` : empty}
+    ${status ? sql`AND id IN (SELECT employee_id FROM employment_statuses WHERE status = ANY (${statuses}))` : empty}
+  `;
 }
 
-export function selectEmployeePage(db, { search, cursor, limit }) {
+// The inner query selects the page first, so that the joins run for its rows only.
+export function selectEmployeePage(db, { cursor, limit, ...filters }) {
   return db.queryRows(sql`
     ${SELECT_EMPLOYEES}
-    WHERE true
-      ${search ? buildSearchCondition(search) : empty}
-      ${cursor ? sql`AND (employees.name_pinyin, employees.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    WHERE employees.id = ANY (ARRAY(
+      SELECT id
+      FROM employees
+      WHERE ${buildFilterConditions(filters)}
+        ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ORDER BY name_pinyin, id
+      LIMIT ${limit + 1}
+    ))
     ORDER BY employees.name_pinyin, employees.id
-    LIMIT ${limit + 1}
   `);
+}
+
+export function selectAllEmployees(db) {
+  return db.queryRows(sql`${SELECT_EMPLOYEES} ORDER BY employees.name_pinyin, employees.id`);
+}
+
+export function selectTaxCities(db) {
+  return db.queryRows(
+    sql`SELECT tax_city AS city FROM employees GROUP BY tax_city ORDER BY count(*) DESC, tax_city`,
+  );
 }
 
 export function findEmployeeByIdNumberHash(db, idNumberHash) {
@@ -66,17 +87,21 @@ export function findCurrentEmployeeByPhone(db, phone) {
   `);
 }
 
-/** Inserts each employee with a first employment period, pay rate and attendance rule. */
+const EMPLOYEE_INPUT_COLUMNS = sql`
+  id uuid, "departmentId" uuid, "partnerId" uuid, name text, "namePinyin" text, "nameInitials" text,
+  "jobTitle" text, "workerType" text, "payrollTreatment" text, "taxCity" text, "careerStartDate" date,
+  phone text, address text, "emergencyContactName" text, "emergencyContactPhone" text,
+  "idType" text, "idNumberEncrypted" text, "idNumberHash" text,
+  "bankAccountEncrypted" text, "bankName" text, "alipayAccountEncrypted" text
+`;
+
+/** Inserts each employee with a first employment period, terms, pay rate and attendance rule. */
 export function insertEmployees(db, employees) {
   return db.executeStatement(sql`
     WITH input AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(employees)}) AS input (
-        id uuid, "departmentId" uuid, "partnerId" uuid, name text, "namePinyin" text, "nameInitials" text,
-        "jobTitle" text, "workerType" text, "payrollTreatment" text, "taxCity" text, "careerStartDate" date,
-        phone text, address text, "emergencyContactName" text, "emergencyContactPhone" text,
-        "idType" text, "idNumberEncrypted" text, "idNumberHash" text,
-        "bankAccountEncrypted" text, "bankName" text, "alipayAccountEncrypted" text,
-        "hireDate" date, "isArrivalConfirmed" boolean, "payBasis" text, "baseSalary" numeric,
+        ${EMPLOYEE_INPUT_COLUMNS},
+        "hireDate" date, "exitDate" date, "isArrivalConfirmed" boolean, "payBasis" text, "baseSalary" numeric,
         "attendanceRuleId" uuid
       )
     ), new_employees AS (
@@ -94,8 +119,8 @@ export function insertEmployees(db, employees) {
         "bankAccountEncrypted", "bankName", "alipayAccountEncrypted"
       FROM input
     ), new_periods AS (
-      INSERT INTO employment_periods (employee_id, hire_date, is_arrival_confirmed)
-      SELECT id, "hireDate", "isArrivalConfirmed" FROM input
+      INSERT INTO employment_periods (employee_id, hire_date, exit_date, is_arrival_confirmed)
+      SELECT id, "hireDate", "exitDate", "isArrivalConfirmed" FROM input
     ), new_terms AS (
       INSERT INTO employment_terms (employee_id, from_month, worker_type, payroll_treatment, tax_city)
       SELECT id, to_char("hireDate", 'YYYY-MM'), "workerType", "payrollTreatment", "taxCity" FROM input
@@ -105,5 +130,24 @@ export function insertEmployees(db, employees) {
     )
     INSERT INTO attendance_rule_assignments (employee_id, effective_from, attendance_rule_id)
     SELECT id, business_today(), "attendanceRuleId" FROM input WHERE "attendanceRuleId" IS NOT NULL
+  `);
+}
+
+export function updateEmployeeRows(db, employees) {
+  return db.executeStatement(sql`
+    UPDATE employees
+    SET department_id = "departmentId", partner_id = "partnerId", name = input.name, name_pinyin = "namePinyin",
+      name_initials = "nameInitials", job_title = "jobTitle", worker_type = "workerType",
+      payroll_treatment = "payrollTreatment", tax_city = "taxCity", career_start_date = "careerStartDate",
+      phone = input.phone, address = input.address, emergency_contact_name = "emergencyContactName",
+      emergency_contact_phone = "emergencyContactPhone", id_type = "idType",
+      id_number_encrypted = "idNumberEncrypted", id_number_hash = "idNumberHash",
+      bank_account_encrypted = "bankAccountEncrypted", bank_name = "bankName",
+      alipay_account_encrypted = "alipayAccountEncrypted",
+      payout_account_changed_at = coalesce("payoutAccountChangedAt", payout_account_changed_at)
+    FROM json_to_recordset(${JSON.stringify(employees)}) AS input (
+      ${EMPLOYEE_INPUT_COLUMNS}, "payoutAccountChangedAt" timestamptz
+    )
+    WHERE employees.id = input.id
   `);
 }

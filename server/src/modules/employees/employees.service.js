@@ -1,50 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_PAYROLL_TREATMENTS } from '@lingban/domain/employees/workerTypes';
-import { maskAccount, maskIdentifier } from '@lingban/domain/identifiers/identifiers';
-import { decryptField, encryptField, hashField } from '../../db/encryption.js';
+import { hashField } from '../../db/encryption.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
-import { recordAuditEntries } from '../audit/audit.service.js';
+import { recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
+import { listSubtreeIds } from '../departments/departments.service.js';
+import { buildEmployeeRow, decryptEmployee, maskEmployee } from './employeeRecords.js';
 import {
   findCurrentEmployeeByPhone,
   findEmployeeByIdNumberHash,
   insertEmployees,
+  selectAllEmployees,
   selectEmployeePage,
   selectEmployeesByIds,
+  selectTaxCities,
 } from './employees.queries.js';
-import { buildNameSearchKeys } from './nameSearchKeys.js';
+import { normalizeSearch } from './nameSearchKeys.js';
 
-function decryptEmployee(
-  config,
-  { idNumberEncrypted, bankAccountEncrypted, alipayAccountEncrypted, ...employee },
-) {
-  return {
-    ...employee,
-    idNumber: decryptField(config, idNumberEncrypted),
-    bankAccount: decryptField(config, bankAccountEncrypted),
-    alipayAccount: decryptField(config, alipayAccountEncrypted),
-  };
-}
+const REVEAL_ACTIONS = {
+  idNumber: 'id_number_revealed',
+  bankAccount: 'bank_account_revealed',
+  alipayAccount: 'alipay_account_revealed',
+};
 
-function maskEmployee(employee) {
-  return {
-    ...employee,
-    idNumber: employee.idNumber && maskIdentifier(employee.idNumber),
-    bankAccount: employee.bankAccount && maskAccount(employee.bankAccount),
-    alipayAccount: employee.alipayAccount && maskAccount(employee.alipayAccount),
-  };
-}
-
-function buildEmployeeRow(config, { idNumber, bankAccount, alipayAccount, ...employee }) {
-  return {
-    ...employee,
-    ...buildNameSearchKeys(employee.name),
-    payrollTreatment: employee.payrollTreatment ?? DEFAULT_PAYROLL_TREATMENTS[employee.workerType],
-    idNumberEncrypted: encryptField(config, idNumber),
-    idNumberHash: hashField(config, idNumber),
-    bankAccountEncrypted: encryptField(config, bankAccount),
-    alipayAccountEncrypted: encryptField(config, alipayAccount),
-  };
+export function buildEmployeeAuditEntry(action, employeeId, changes) {
+  return { action, recordType: 'employee', recordId: employeeId, employeeId, changes };
 }
 
 /** Returns full ID and account numbers. A caller that shows or exports them records an audit entry. */
@@ -53,15 +32,44 @@ export async function listUnmaskedEmployees({ db, config }, employeeIds) {
   return rows.map(row => decryptEmployee(config, row));
 }
 
+export async function listAllUnmaskedEmployees({ db, config }) {
+  const rows = await selectAllEmployees(db);
+  return rows.map(row => decryptEmployee(config, row));
+}
+
 export async function getEmployee(context, employeeId) {
   const [employee] = await listUnmaskedEmployees(context, [employeeId]);
   return maskEmployee(requireRecord(employee));
 }
 
-export async function listEmployees({ db, config }, query) {
-  const rows = await selectEmployeePage(db, query);
-  const employees = rows.map(row => maskEmployee(decryptEmployee(config, row)));
+/** Returns the employee with full numbers, and holds the lock that every change of employees takes. */
+export async function lockEmployee(context, employeeId) {
+  await context.db.acquireLock('employees');
+  const [employee] = await listUnmaskedEmployees(context, [employeeId]);
+  return requireRecord(employee);
+}
+
+export async function revealEmployeeField(context, employeeId, field) {
+  const [employee] = await listUnmaskedEmployees(context, [employeeId]);
+  const value = requireRecord(employee)[field];
+  await recordAuditEntry(context, buildEmployeeAuditEntry(REVEAL_ACTIONS[field], employeeId));
+  return { value };
+}
+
+export async function listEmployees(context, { search, departmentId, includesSubdepartments, ...query }) {
+  const departmentIds =
+    departmentId && (includesSubdepartments ? await listSubtreeIds(context, departmentId) : [departmentId]);
+  const rows = await selectEmployeePage(context.db, {
+    ...query,
+    departmentIds,
+    search: search && normalizeSearch(search),
+  });
+  const employees = rows.map(row => maskEmployee(decryptEmployee(context.config, row)));
   return buildPage(employees, query.limit, employee => [employee.namePinyin, employee.id]);
+}
+
+export function listTaxCities({ db }) {
+  return selectTaxCities(db);
 }
 
 /** Returns the new IDs. The caller holds the "employees" lock and has checked phones and ID numbers. */
@@ -74,17 +82,13 @@ export async function createEmployees(context, employees, { isArrivalConfirmed =
   await insertEmployees(context.db, rows);
   await recordAuditEntries(
     context,
-    rows.map(({ id }) => ({
-      action: 'employee_created',
-      recordType: 'employee',
-      recordId: id,
-      employeeId: id,
-    })),
+    rows.map(({ id }) => buildEmployeeAuditEntry('employee_created', id)),
   );
   return rows.map(row => row.id);
 }
 
-async function assertIdentityUnused({ db, config }, { idNumber, phone }) {
+/** An ID number is unique in the company, and a phone among the employees who have not left. */
+export async function assertIdentityUnused({ db, config }, { idNumber, phone }) {
   const idNumberOwner = idNumber && (await findEmployeeByIdNumberHash(db, hashField(config, idNumber)));
   if (idNumberOwner) {
     throw new ConflictError('employee_id_number_taken', idNumberOwner, { field: 'idNumber' });

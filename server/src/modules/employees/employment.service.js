@@ -1,0 +1,109 @@
+import { addDays, addMonths, getEarlierDate, getLaterDate, getMonth } from '@lingban/domain/dates';
+import { ConflictError, ValidationError } from '../../http/errors.js';
+import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
+import {
+  assertIdentityUnused,
+  buildEmployeeAuditEntry,
+  getEmployee,
+  lockEmployee,
+} from './employees.service.js';
+import { updateEmployee } from './employeeUpdates.service.js';
+import {
+  insertLatestPeriod,
+  markArrivalConfirmed,
+  selectEmploymentPeriods,
+  selectEmploymentTerms,
+  updateExit,
+} from './employment.queries.js';
+import { deletePayRates } from './payRates.queries.js';
+import { storePayRates } from './payRates.service.js';
+
+/** Both lists start with the latest entry. */
+export async function getEmploymentHistory(context, employeeId) {
+  const employee = await getEmployee(context, employeeId);
+  return {
+    periods: await selectEmploymentPeriods(context.db, employee.id),
+    terms: await selectEmploymentTerms(context.db, employee.id),
+  };
+}
+
+export async function confirmArrival(context, employeeId, { hireDate } = {}) {
+  const employee = await updateEmployee(context, employeeId, { hireDate });
+  if (employee.isArrivalConfirmed) {
+    throw new ConflictError('employee_already_arrived', { name: employee.name });
+  }
+  await markArrivalConfirmed(context.db, employeeId);
+  await invalidatePayroll(context, [{ employeeId, from: employee.hireDate }]);
+  await recordAuditEntry(context, buildEmployeeAuditEntry('employee_arrived', employeeId));
+  return getEmployee(context, employeeId);
+}
+
+async function storeExit(context, employee, exit, action) {
+  await updateExit(context.db, employee.id, exit);
+  const from = getEarlierDate(employee.exitDate ?? exit.exitDate, exit.exitDate ?? employee.exitDate);
+  await invalidatePayroll(context, [{ employeeId: employee.id, from }]);
+  await recordAuditEntry(
+    context,
+    buildEmployeeAuditEntry(action, employee.id, describeChanges(employee, exit)),
+  );
+}
+
+/** The department may have been deleted, and the phone given to a colleague, since the employee left. */
+async function assertCanReturn(context, { name, departmentId, phone }) {
+  if (!departmentId) {
+    throw new ValidationError('employee_department_required', { name }, { field: 'departmentId' });
+  }
+  await assertIdentityUnused(context, { phone });
+}
+
+/** Sets or corrects the last day of `employee`, which comes from lockEmployee. */
+export async function recordExit(context, employee, { exitDate, exitReason }) {
+  if (exitDate < employee.hireDate) {
+    throw new ValidationError(
+      'exit_before_hire_date',
+      { hireDate: employee.hireDate },
+      { field: 'exitDate' },
+    );
+  }
+  if (employee.status === 'left' && exitDate >= context.today) {
+    await assertCanReturn(context, employee);
+  }
+  await storeExit(context, employee, { exitDate, exitReason }, 'exit_recorded');
+}
+
+export async function clearExit(context, employee) {
+  if (!employee.exitDate) {
+    throw new ConflictError('exit_not_recorded', { name: employee.name });
+  }
+  if (employee.status === 'left') {
+    throw new ConflictError('exit_already_effective', { name: employee.name });
+  }
+  await storeExit(context, employee, { exitDate: null, exitReason: null }, 'exit_cancelled');
+}
+
+/** Starts another employment period for `employee`, who has left. `rehire` is the output of rehireSchema. */
+export async function startEmploymentPeriod(context, employee, rehire, { isArrivalConfirmed = true } = {}) {
+  const { hireDate, payBasis = employee.payBasis, baseSalary = employee.baseSalary, ...fields } = rehire;
+  const { id: employeeId, exitDate } = employee;
+  if (employee.status !== 'left') {
+    throw new ConflictError('employee_has_not_left', { name: employee.name });
+  }
+  if (hireDate <= exitDate) {
+    throw new ValidationError('hire_date_overlaps_period', { exitDate }, { field: 'hireDate' });
+  }
+  await assertCanReturn(context, { ...employee, ...fields });
+
+  await insertLatestPeriod(context.db, employeeId, { hireDate, isArrivalConfirmed });
+  // A raise that was planned for after the exit never took effect.
+  await deletePayRates(context.db, { employeeId, from: addDays(exitDate, 1), to: null });
+  await storePayRates(context, [{ employeeId, effectiveFrom: hireDate, payBasis, baseSalary }]);
+  // A month has one set of terms. The exit month keeps the previous ones, unless those paid nothing.
+  const firstFreeMonth = addMonths(getMonth(exitDate), employee.payrollTreatment === 'excluded' ? 0 : 1);
+  await updateEmployee(context, employeeId, {
+    ...fields,
+    effectiveMonth: getLaterDate(getMonth(hireDate), firstFreeMonth),
+  });
+  const changes = describeChanges(employee, { hireDate, payBasis, baseSalary });
+  await recordAuditEntry(context, buildEmployeeAuditEntry('employee_rehired', employeeId, changes));
+}

@@ -1,0 +1,37 @@
+import { isManagerRole } from '@lingban/domain/accounts/roles';
+import { ForbiddenError } from '../../http/errors.js';
+import { getEmployee, lockEmployee } from '../employees/employees.service.js';
+import { clearExit, recordExit, startEmploymentPeriod } from '../employees/employment.service.js';
+import { assertAdminRemains, findUsers } from '../users/users.service.js';
+
+// An exit suspends the user's role and a rehire restores it, and only an Admin changes Admin and HR access.
+async function assertCanChangeAccess(context, employee) {
+  const [user] = await findUsers(context, { employeeIds: [employee.id] });
+  if (user && isManagerRole(user.role) && context.actor.role !== 'admin') {
+    throw new ForbiddenError('manager_employment_requires_admin', { name: employee.name });
+  }
+}
+
+/** Records the last day and the reason, or corrects them. */
+export async function startExit(context, employeeId, exit) {
+  const employee = await lockEmployee(context, employeeId);
+  await assertAdminRemains(context, { employeeId });
+  await assertCanChangeAccess(context, employee);
+  await recordExit(context, employee, exit);
+  return getEmployee(context, employeeId);
+}
+
+export async function cancelExit(context, employeeId) {
+  const employee = await lockEmployee(context, employeeId);
+  await assertCanChangeAccess(context, employee);
+  await clearExit(context, employee);
+  return getEmployee(context, employeeId);
+}
+
+/** `options.isArrivalConfirmed` is false for a hired candidate. */
+export async function rehireEmployee(context, employeeId, rehire, options) {
+  const employee = await lockEmployee(context, employeeId);
+  await assertCanChangeAccess(context, employee);
+  await startEmploymentPeriod(context, employee, rehire, options);
+  return getEmployee(context, employeeId);
+}

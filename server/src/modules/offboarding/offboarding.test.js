@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildResidentId } from '@lingban/dev/testing/fictionalData';
+import { startTestBackend } from '@lingban/dev/testing/testBackend';
+
+const backend = await startTestBackend();
+
+async function setUpEmployee(fields) {
+  const admin = await backend.createCompany();
+  const employee = await backend.createEmployee(admin, fields);
+  return { admin, employee, path: `/employees/${employee.id}` };
+}
+
+function startExit(client, employee, exitDate) {
+  return client.post(`/employees/${employee.id}/exit`, { exitDate, exitReason: 'resignation' });
+}
+
+test('changes the status from leaving to left at the end of the last day', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  assert.equal((await startExit(admin, employee, '2026-03-02')).status, 'leaving');
+
+  await backend.setTime('2026-03-03T00:00:00+08:00');
+
+  assert.equal((await admin.get(path)).status, 'left');
+});
+
+test('refuses a last day before the hire date', async () => {
+  const { admin, employee } = await setUpEmployee();
+
+  await assert.rejects(startExit(admin, employee, '2025-12-31'), /exit_before_hire_date/);
+});
+
+test('cancels an exit on its last day', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  await startExit(admin, employee, '2026-03-02');
+
+  assert.deepEqual(await admin.delete(`${path}/exit`), employee);
+});
+
+test('refuses to cancel an exit after its last day', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  await startExit(admin, employee, '2026-03-01');
+
+  await assert.rejects(admin.delete(`${path}/exit`), /exit_already_effective/);
+});
+
+test('corrects a last day that has passed', async () => {
+  const { admin, employee } = await setUpEmployee();
+  await startExit(admin, employee, '2026-01-31');
+
+  assert.equal((await startExit(admin, employee, '2026-03-31')).status, 'leaving');
+});
+
+test('refuses the exit of the last Admin', async () => {
+  const { admin, employee } = await setUpEmployee();
+  const linkedAdmin = await backend.inviteUser(admin, {
+    phone: admin.session.user.phone,
+    role: 'admin',
+    employeeId: employee.id,
+  });
+
+  await assert.rejects(startExit(linkedAdmin, employee, '2026-03-31'), /last_admin/);
+});
+
+test('refuses to let HR restore the access of a former Admin by a rehire', async () => {
+  const owner = await backend.createCompany();
+  const { employee } = await backend.createWorker(owner, { role: 'admin' });
+  const hr = await backend.inviteUser(owner, { role: 'hr' });
+  await startExit(owner, employee, '2026-02-01');
+
+  await assert.rejects(
+    hr.post(`/employees/${employee.id}/rehire`, { hireDate: '2026-03-01' }),
+    /manager_employment_requires_admin/,
+  );
+});
+
+test('keeps one record with two periods and two pay rates after a rehire', async () => {
+  const { admin, employee, path } = await setUpEmployee({ idNumber: buildResidentId(1) });
+  await admin.post(`${path}/pay-rates`, { effectiveFrom: '2026-09-01', baseSalary: '15000' });
+  await startExit(admin, employee, '2026-03-31');
+  await backend.setTime('2026-07-01T08:00:00+08:00');
+
+  await admin.post(`${path}/rehire`, { hireDate: '2026-07-01', baseSalary: '12000' });
+
+  const { periods } = await admin.get(`${path}/employment-history`);
+  const { items: payRates } = await admin.get(`${path}/pay-rates`);
+  assert.deepEqual(
+    periods.map(period => [period.hireDate, period.exitDate]),
+    [
+      ['2026-07-01', null],
+      ['2026-01-01', '2026-03-31'],
+    ],
+  );
+  assert.deepEqual(
+    payRates.map(rate => rate.baseSalary),
+    ['12000.00', '10000.00'],
+  );
+});
+
+test('refuses a rehire on the previous last day', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  await startExit(admin, employee, '2026-02-01');
+
+  await assert.rejects(admin.post(`${path}/rehire`, { hireDate: '2026-02-01' }), /hire_date_overlaps_period/);
+});
+
+test('refuses a rehire with a phone that a colleague has taken over', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  await startExit(admin, employee, '2026-02-01');
+  await backend.createEmployee(admin, { phone: employee.phone });
+
+  await assert.rejects(admin.post(`${path}/rehire`, { hireDate: '2026-03-01' }), /employee_phone_taken/);
+});
