@@ -75,3 +75,8 @@ export function buildDayPlans({ employees, ruleVersions, templateVersions, calen
 
   return new Map(employees.map(employee => [employee.id, buildEmployeePlans(employee)]));
 }
+
+/** A rule's default shift or flexible hours are on the schedule only from the day it is assigned. */
+export function isScheduledToWork({ isWorkExpected, isRuleAssigned, shifts }) {
+  return isWorkExpected && (isRuleAssigned || shifts.some(shift => shift.isPublished));
+}

@@ -31,3 +31,10 @@ export function sortShifts(shifts) {
 export function sumWorkMin(shifts) {
   return shifts.reduce((total, shift) => total + shift.workMin, 0);
 }
+
+export function formatShiftHours({ start, end }, language) {
+  if (!isOvernight({ start, end })) {
+    return `${start}–${end}`;
+  }
+  return language === 'zh' ? `${start}–次日 ${end}` : `${start}–${end} next day`;
+}

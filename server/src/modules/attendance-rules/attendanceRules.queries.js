@@ -26,9 +26,11 @@ export function countEmployeesByRule(db) {
   `);
 }
 
-export function selectRuleEmployeeIds(db, ruleId) {
+export function selectRuleEmployeeIds(db, ruleIds) {
   return db.queryValue(sql`
-    SELECT ARRAY(SELECT DISTINCT employee_id FROM attendance_rule_assignments WHERE attendance_rule_id = ${ruleId})
+    SELECT ARRAY(
+      SELECT DISTINCT employee_id FROM attendance_rule_assignments WHERE attendance_rule_id = ANY (${ruleIds})
+    )
   `);
 }
 

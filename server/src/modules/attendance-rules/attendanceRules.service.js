@@ -42,9 +42,9 @@ export async function getAttendanceRule(context, ruleId) {
   return requireRecord(rules.find(rule => rule.id === ruleId));
 }
 
-/** Returns everyone to whom the rule is or was assigned. */
-export function listRuleEmployeeIds({ db }, ruleId) {
-  return selectRuleEmployeeIds(db, ruleId);
+/** Returns everyone to whom one of the rules is or was assigned. */
+export function listRuleEmployeeIds({ db }, ruleIds) {
+  return selectRuleEmployeeIds(db, ruleIds);
 }
 
 async function assertDefaultShiftExists(context, { defaultShiftTemplateId }) {

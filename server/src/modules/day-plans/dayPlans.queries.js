@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 
 function buildStatement({ employeeCondition, assignmentCondition, from, to }) {
   return sql`
@@ -6,7 +6,7 @@ function buildStatement({ employeeCondition, assignmentCondition, from, to }) {
       (
         SELECT coalesce(json_agg(employee), '[]')
         FROM (
-          SELECT id,
+          SELECT id, name,
             ARRAY(
               SELECT json_build_object(
                 'hireDate', hire_date, 'exitDate', exit_date, 'isArrivalConfirmed', is_arrival_confirmed
@@ -73,4 +73,13 @@ export function selectDayPlanInputs(db, { employeeIds, from, to, includesDrafts 
     statement,
     isSingleEmployee && !includesDrafts ? { name: 'select-day-plan-inputs' } : {},
   );
+}
+
+export function selectEmployedIds(db, { from, to, departmentIds }) {
+  return db.queryValue(sql`
+    SELECT coalesce(json_agg(DISTINCT employee_id), '[]')
+    FROM employment_periods
+    WHERE hire_date <= ${to} AND (exit_date IS NULL OR exit_date >= ${from})
+      ${departmentIds ? sql`AND employee_id IN (SELECT id FROM employees WHERE department_id = ANY (${departmentIds}))` : empty}
+  `);
 }

@@ -48,7 +48,7 @@ export async function createShiftTemplate(context, fields) {
   return getShiftTemplate(context, id);
 }
 
-/** Returns `{ template, hasNewHours }`. New hours apply from `template.effectiveFrom`. */
+/** Returns `{ previous, template, hasNewHours }`. New hours apply from `template.effectiveFrom`. */
 export async function saveShiftTemplate(context, templateId, fieldChanges) {
   const { db, now, language } = context;
   await db.acquireLock('schedule');
@@ -66,7 +66,7 @@ export async function saveShiftTemplate(context, templateId, fieldChanges) {
     await replaceTemplateVersions(db, templateId, effectiveFrom, fields);
   }
   await recordTemplateAudit(context, 'shift_template_updated', { id: templateId, ...fields }, changes);
-  return { template: await getShiftTemplate(context, templateId), hasNewHours };
+  return { previous, template: await getShiftTemplate(context, templateId), hasNewHours };
 }
 
 export async function deleteShiftTemplate(context, templateId) {

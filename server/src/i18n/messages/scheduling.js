@@ -1,0 +1,41 @@
+import { formatDateRange, formatMonthDay } from '@lingban/domain/formatting';
+import { formatShiftHours } from '@lingban/domain/scheduling/shifts';
+import { VIOLATION_MESSAGES } from '@lingban/domain/scheduling/violationMessages';
+
+const DAY_TEXTS = {
+  zh: { flexible: '弹性工时', off: '休息', separator: '；' },
+  en: { flexible: 'flexible hours', off: 'off', separator: '; ' },
+};
+
+function formatDayList(plans, language) {
+  const { flexible, off, separator } = DAY_TEXTS[language];
+  return plans
+    .map(({ date, shifts, isWorkExpected }) => {
+      const hours = shifts.map(shift => formatShiftHours(shift, language)).join(' + ');
+      return `${formatMonthDay(date, language)} ${hours || (isWorkExpected ? flexible : off)}`;
+    })
+    .join(separator);
+}
+
+export const messages = {
+  ...VIOLATION_MESSAGES,
+  schedule_day_list: {
+    zh: ({ plans }) => formatDayList(plans, 'zh'),
+    en: ({ plans }) => formatDayList(plans, 'en'),
+  },
+  notification_shifts_published_title: { zh: '排班已更新', en: 'Your schedule was updated' },
+  notification_shifts_published_body: {
+    zh: ({ from, to }) => `请查看你${formatDateRange(from, to, 'zh')}的班次。`,
+    en: ({ from, to }) => `Check your shifts for ${formatDateRange(from, to, 'en')}.`,
+  },
+  sms_shifts_changed: {
+    zh: ({ dayList }) => `【灵班】你的排班有变动：${dayList}。详情请在灵班查看。`,
+    en: ({ dayList }) => `[Lingban] Your shifts have changed: ${dayList}. Open Lingban for details.`,
+  },
+
+  audit_shifts_published: { zh: '发布排班', en: 'Published shifts' },
+  audit_field_schedule_shifts: { zh: '班次', en: 'Shifts' },
+  audit_schedule_rule_updated: { zh: '修改排班规则', en: 'Changed the scheduling rules' },
+  audit_field_schedule_rule_maxConsecutiveDays: { zh: '最多连续上班天数', en: 'Maximum consecutive days' },
+  audit_field_schedule_rule_minRestHours: { zh: '班次间最少休息（小时）', en: 'Minimum rest (hours)' },
+};
