@@ -11,6 +11,7 @@ export { ListSection } from './ListSection';
 export { LoadingIndicator } from './LoadingIndicator';
 export { MenuSheet } from './MenuSheet';
 export { MetricPanel } from './MetricPanel';
+export { MonthGrid } from './MonthGrid';
 export { NameBadge } from './NameBadge';
 export { OptionSheet } from './OptionSheet';
 export { OutlineIcon } from './OutlineIcon';
