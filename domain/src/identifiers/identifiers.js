@@ -1,4 +1,4 @@
-import residentId from 'stdnum/lib/cjs/cn/ric.js';
+import { validate as validateResidentId } from 'stdnum/lib/cjs/cn/ric.js';
 
 const TAX_ID_ALPHABET = '0123456789ABCDEFGHJKLMNPQRTUWXY';
 
@@ -18,7 +18,7 @@ export function isValidTaxId(taxId) {
 }
 
 export function isValidResidentId(idNumber) {
-  return residentId.validate(idNumber).isValid;
+  return validateResidentId(idNumber).isValid;
 }
 
 export function getResidentIdBirthDate(idNumber) {
