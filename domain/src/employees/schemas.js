@@ -9,6 +9,7 @@ import {
   bankAccountSchema,
   buildTextSchema,
   dateSchema,
+  fileUrlSchema,
   identifierSchema,
   idSchema,
   makeOptional,
@@ -147,4 +148,21 @@ export const partnerSchema = z.object({
   contactName: makeOptional(buildTextSchema(50)),
   contactPhone: makeOptional(buildTextSchema(40)),
   ...payoutAccountsSchema.shape,
+});
+
+/** `defaults` fill the blank cells of new employees. */
+export const importOptionsSchema = z.object({
+  defaults: z
+    .object({
+      departmentId: makeOptional(idSchema),
+      workerType: makeOptional(z.enum(WORKER_TYPES)),
+      taxCity: makeOptional(citySchema),
+    })
+    .default({}),
+  effectiveMonth: makeOptional(monthSchema),
+});
+
+export const employeeImportSchema = importOptionsSchema.extend({
+  fileUrl: fileUrlSchema,
+  dryRun: z.boolean(),
 });

@@ -79,7 +79,7 @@ function parseAmount(cell) {
     return { value: toAmount(cell.toPrecision(15)) };
   }
   const text = toHalfWidth(cell).replace(/[\s¥元]|RMB|CNY/gi, '');
-  if (/^-?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d{1,2}(0{2,})?)?$/.test(text)) {
+  if (/^-?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d{1,2}|\.\d\d0{2,})?$/.test(text)) {
     return { value: toAmount(text.replaceAll(',', '')) };
   }
   const hasDecimalComma = /^-?(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$/.test(text);

@@ -1,0 +1,127 @@
+import { hasAnyField } from '@lingban/domain/employees/changes';
+import { PAY_RATE_FIELDS, TERMS_FIELDS } from '@lingban/domain/employees/workerTypes';
+import { selectLabel } from '../../adapters/spreadsheets/labels.js';
+import { readSpreadsheet } from '../../adapters/spreadsheets/readSpreadsheet.js';
+import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { createDepartments, listDepartmentTree } from '../departments/departments.service.js';
+import { createEmployees, listAllUnmaskedEmployees } from '../employees/employees.service.js';
+import { createUpdateValidator, updateEmployees } from '../employees/employeeUpdates.service.js';
+import { listFuturePayRates } from '../employees/payRates.service.js';
+import { getOwnUpload, readFile } from '../files/files.service.js';
+import { listPartners } from '../partners/partners.service.js';
+import { createDepartmentResolver } from './departmentResolver.js';
+import { planImport } from './importPlan.js';
+import { ROSTER_COLUMNS } from './rosterColumns.js';
+import { buildRosterEntries, isValidEntry } from './rosterEntries.js';
+
+const MAX_REPORTED_ITEMS = 500;
+const COLUMN_KEYS_BY_FIELD = { departmentId: 'department', partnerId: 'partnerName' };
+const DEFAULTABLE_FIELDS = ['departmentId', 'workerType', 'taxCity'];
+
+/** A pay change to a paid month starts in the next one, so a repeated import finds it among the future rates. */
+async function removeScheduledPayChanges(context, entries) {
+  const toRateKey = (employeeId, { payBasis, baseSalary }) => `${employeeId} ${payBasis} ${baseSalary}`;
+  const rateKeys = new Set((await listFuturePayRates(context)).map(rate => toRateKey(rate.employeeId, rate)));
+  for (const { employee, changes } of entries) {
+    if (employee && rateKeys.has(toRateKey(employee.id, { ...employee, ...changes }))) {
+      PAY_RATE_FIELDS.forEach(field => delete changes[field]);
+    }
+  }
+}
+
+async function buildPlan(context, table, defaults) {
+  const { resolvePath, newDepartments } = createDepartmentResolver(await listDepartmentTree(context));
+  const entries = buildRosterEntries(table.rows, {
+    language: context.language,
+    partners: await listPartners(context),
+    resolvePath,
+  });
+  planImport(context, entries, {
+    employees: await listAllUnmaskedEmployees(context),
+    // A roster without a worker type column lists full-time staff; a blank cell in that column is an omission.
+    defaults: {
+      ...defaults,
+      workerType: defaults.workerType ?? (table.columnNames.workerType ? undefined : 'fulltime'),
+    },
+    findFieldErrors: await createUpdateValidator(context),
+  });
+  const validEntries = entries.filter(isValidEntry);
+  await removeScheduledPayChanges(context, validEntries);
+  const changedEntries = validEntries.filter(({ changes }) => Object.keys(changes).length > 0);
+  return {
+    entries,
+    newDepartments,
+    creations: changedEntries.filter(entry => !entry.employee),
+    updates: changedEntries.filter(entry => entry.employee),
+    unchangedCount: validEntries.length - changedEntries.length,
+  };
+}
+
+function buildReport({ language }, table, { entries, newDepartments, creations, updates, unchangedCount }) {
+  function getColumnName(field) {
+    const key = COLUMN_KEYS_BY_FIELD[field] ?? field;
+    return (
+      table.columnNames[key] ??
+      selectLabel(ROSTER_COLUMNS.find(column => column.key === key).headers, language)
+    );
+  }
+
+  function describeEntry({ rowNumber, employee, changes }) {
+    const { name, workerType, hireDate, payBasis, baseSalary } = { ...employee, ...changes };
+    const changedColumns = employee ? Object.keys(changes).map(getColumnName) : [];
+    return { rowNumber, isNew: !employee, name, workerType, hireDate, payBasis, baseSalary, changedColumns };
+  }
+
+  const entryErrors = entries.flatMap(({ rowNumber, issues }) =>
+    Object.entries(issues).map(([key, message]) => ({ rowNumber, columnName: getColumnName(key), message })),
+  );
+  const errors = [...table.errors, ...entryErrors].sort(
+    (first, second) => first.rowNumber - second.rowNumber,
+  );
+  const newEntries = entries.filter(entry => entry.changes && !entry.employee);
+  return {
+    createdCount: creations.length,
+    updatedCount: updates.length,
+    unchangedCount,
+    errorCount: errors.length,
+    errors: errors.slice(0, MAX_REPORTED_ITEMS),
+    rows: [...updates, ...creations].slice(0, MAX_REPORTED_ITEMS).map(describeEntry),
+    newDepartments: newDepartments.slice(0, MAX_REPORTED_ITEMS).map(({ pathNames }) => pathNames.join('/')),
+    blankFields: DEFAULTABLE_FIELDS.filter(field => newEntries.some(({ fields }) => !fields[field])),
+    hasDatedChanges: updates.some(({ changes }) =>
+      hasAnyField(changes, [...PAY_RATE_FIELDS, ...TERMS_FIELDS]),
+    ),
+    unrecognizedColumns: table.unrecognizedColumns,
+    ignoredSheets: table.ignoredSheets,
+  };
+}
+
+/** Writes every row or none. A dry run counts what the valid rows would do. */
+export async function importEmployees(context, { fileUrl, dryRun, defaults, effectiveMonth }) {
+  const file = await readFile(context, (await getOwnUpload(context, fileUrl)).id);
+  const table = await readSpreadsheet(file.content, { columns: ROSTER_COLUMNS, language: context.language });
+  await context.db.acquireLock('employees');
+  await context.db.acquireLock('departments');
+  const plan = await buildPlan(context, table, defaults);
+  const report = buildReport(context, table, plan);
+  if (dryRun) {
+    return report;
+  }
+  if (report.errorCount > 0) {
+    return { ...report, createdCount: 0, updatedCount: 0, rows: [], newDepartments: [] };
+  }
+
+  await createDepartments(context, plan.newDepartments);
+  await updateEmployees(context, plan.updates, effectiveMonth);
+  await createEmployees(
+    context,
+    plan.creations.map(entry => entry.changes),
+  );
+  await recordAuditEntry(context, {
+    action: 'roster_imported',
+    recordType: 'roster',
+    recordName: file.name,
+    changes: describeChanges({}, { createdCount: report.createdCount, updatedCount: report.updatedCount }),
+  });
+  return report;
+}

@@ -1,0 +1,51 @@
+// An entry is one roster row: `{ rowNumber, fields, status?, issues, hasErrors }`. `fields` holds its valid
+// employee fields, `issues` maps a column key to a message, and `hasErrors` marks a cell that the reader refused.
+import { indexBy } from '@lingban/domain/collections';
+import { MAX_DEPARTMENT_DEPTH } from '@lingban/domain/employees/departmentTree';
+import { employeeFieldsSchema } from '@lingban/domain/employees/schemas';
+import { createErrorMap } from '@lingban/domain/validation/errorMap';
+import { translateMessage } from '../../i18n/translate.js';
+
+function parseFields(values, parseOptions) {
+  const fields = {};
+  const issues = {};
+  for (const [field, value] of Object.entries(values)) {
+    const { success, data, error } = employeeFieldsSchema.shape[field].safeParse(value, parseOptions);
+    if (success) {
+      fields[field] = data;
+    } else {
+      issues[field] = error.issues[0].message;
+    }
+  }
+  return { fields, issues };
+}
+
+export function buildRosterEntries(rows, { language, partners, resolvePath }) {
+  const parseOptions = { error: createErrorMap(language) };
+  const partnersByName = indexBy(partners, partner => partner.name.normalize('NFKC'));
+
+  return rows.map(
+    ({ rowNumber, hasErrors, values: { department, partnerName, status, exitDate, ...values } }) => {
+      const { fields, issues } = parseFields(values, parseOptions);
+      fields.exitDate = exitDate;
+      if (department) {
+        const { departmentId, errorCode } = resolvePath(department);
+        fields.departmentId = departmentId;
+        if (errorCode) {
+          issues.department = translateMessage(language, errorCode, { maxDepth: MAX_DEPARTMENT_DEPTH });
+        }
+      }
+      if (partnerName) {
+        fields.partnerId = partnersByName.get(partnerName.normalize('NFKC'))?.id;
+        if (!fields.partnerId) {
+          issues.partnerName = translateMessage(language, 'roster_partner_unknown');
+        }
+      }
+      return { rowNumber, hasErrors, fields, status, issues };
+    },
+  );
+}
+
+export function isValidEntry({ hasErrors, issues }) {
+  return !hasErrors && Object.keys(issues).length === 0;
+}
