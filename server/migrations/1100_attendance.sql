@@ -54,12 +54,13 @@ CREATE TABLE attendance_requests (
   to_date date NOT NULL CHECK (to_date >= from_date),
   reason text,
 
-  -- Leave. pay_percent is copied from the type, and charged_dates are the working days of the range.
+  -- Leave. The category and pay_percent are copied from the type, and charged_dates are the working days of the range.
   leave_type_id uuid,
+  leave_category text,
   portion text CHECK (portion IN ('full', 'first_half', 'second_half')),
   pay_percent integer,
   charged_dates date[],
-  -- A correction has clock_kind and start_at; requested overtime has start_at and end_at.
+  -- A correction or a clock event has clock_kind and start_at; requested overtime has start_at and end_at.
   clock_kind text CHECK (clock_kind IN ('in', 'out')),
   start_at timestamptz,
   end_at timestamptz,
@@ -79,10 +80,10 @@ CREATE TABLE attendance_requests (
   FOREIGN KEY (company_id, created_by) REFERENCES users,
   FOREIGN KEY (company_id, reviewed_by) REFERENCES users,
   CHECK (CASE kind
-    WHEN 'leave' THEN num_nulls(leave_type_id, portion, pay_percent, charged_dates) = 0
+    WHEN 'leave' THEN num_nulls(leave_type_id, leave_category, portion, pay_percent, charged_dates) = 0
     WHEN 'correction' THEN num_nulls(clock_kind, start_at) = 0
     WHEN 'overtime' THEN overtime_min IS NOT NULL
-    ELSE clock_event_id IS NOT NULL
+    ELSE num_nulls(clock_kind, start_at, clock_event_id) = 0
   END),
   CONSTRAINT leave_does_not_overlap EXCLUDE USING gist (
     employee_id WITH =,
@@ -120,8 +121,8 @@ CREATE TABLE attendance_days (
   rest_day_overtime_min integer NOT NULL DEFAULT 0,
   holiday_overtime_min integer NOT NULL DEFAULT 0,
   leave_min integer NOT NULL DEFAULT 0,
-  sick_leave_min integer NOT NULL DEFAULT 0,
   paid_leave_min numeric(6, 2) NOT NULL DEFAULT 0,
+  sick_leave_min numeric(6, 2) NOT NULL DEFAULT 0,
   paid_sick_leave_min numeric(6, 2) NOT NULL DEFAULT 0,
   unpaid_min numeric(6, 2) NOT NULL DEFAULT 0,
   -- The accounting period and its daily hours, under a comprehensive rule.
@@ -147,3 +148,13 @@ CREATE TABLE attendance_checkpoints (
   FOREIGN KEY (company_id, employment_period_id) REFERENCES employment_periods ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('attendance_checkpoints');
+
+-- What HR must decide before the dates can be paid.
+CREATE VIEW undecided_attendance WITH (security_invoker = true) AS
+SELECT company_id, employee_id, 'day' AS kind, date AS from_date, date AS to_date
+FROM attendance_days
+WHERE status IN ('absent', 'missing') AND decision IS NULL
+UNION ALL
+SELECT company_id, employee_id, 'request', from_date, to_date
+FROM attendance_requests
+WHERE status = 'pending' AND from_date <= (SELECT business_today());

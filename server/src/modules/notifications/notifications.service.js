@@ -30,10 +30,14 @@ export async function createNotifications({ db }, notifications) {
   await insertNotifications(db, notifications);
 }
 
-/** Notifies every Admin and HR user except the actor. */
+/** Returns every Admin and HR user except the actor. */
+export async function listOtherManagers({ db, actor }) {
+  const managers = await selectManagers(db);
+  return managers.filter(manager => manager.id !== actor?.userId);
+}
+
 export async function notifyManagers(context, notification) {
-  const managers = await selectManagers(context.db);
-  const recipients = managers.filter(manager => manager.id !== context.actor?.userId);
+  const recipients = await listOtherManagers(context);
   await createNotifications(
     context,
     recipients.map(manager => ({ ...notification, userId: manager.id })),

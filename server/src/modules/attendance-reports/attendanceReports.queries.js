@@ -1,0 +1,107 @@
+import sql, { empty } from 'sql-template-tag';
+import { buildContainsPattern } from '../../db/search.js';
+import { normalizeSearch } from '../employees/nameSearchKeys.js';
+
+/** Matches the employees of the filter who were employed at some time from `from` to `to`. */
+function buildEmployeeCondition({
+  from,
+  to,
+  employeeId,
+  departmentIds,
+  partnerId,
+  hasPartner,
+  search,
+  cursor,
+}) {
+  return sql`
+    EXISTS (
+      SELECT FROM employment_periods
+      WHERE employee_id = employees.id AND hire_date <= ${to} AND (exit_date IS NULL OR exit_date >= ${from})
+    )
+    ${employeeId ? sql`AND employees.id = ${employeeId}` : empty}
+    ${departmentIds ? sql`AND employees.department_id = ANY (${departmentIds})` : empty}
+    ${partnerId ? sql`AND employees.partner_id = ${partnerId}` : empty}
+    ${hasPartner ? sql`AND employees.partner_id IS NOT NULL` : empty}
+    ${search ? sql`AND employees.search_text LIKE ${buildContainsPattern(normalizeSearch(search))}` : empty}
+    ${cursor ? sql`AND (employees.name_pinyin, employees.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+  `;
+}
+
+export function countDaysByStatus(db, date) {
+  return db.queryRows(sql`
+    SELECT status, count(*)::integer AS day_count
+    FROM attendance_days
+    WHERE date = ${date} AND status IS NOT NULL
+    GROUP BY status
+  `);
+}
+
+export function selectEmployeeIdsWithoutStatus(db, date) {
+  return db.queryValue(sql`
+    SELECT coalesce(json_agg(employee_id), '[]')
+    FROM (
+      SELECT employee_id FROM attendance_rule_assignments WHERE effective_from <= ${date}
+      EXCEPT
+      SELECT employee_id FROM attendance_days WHERE date = ${date} AND status IS NOT NULL
+    ) unrecorded
+  `);
+}
+
+/** `statuses` limits the stored status; its "none" matches an employee without one. */
+export function selectDailyRows(db, { date, statuses, limit, ...filter }) {
+  return db.queryRows(sql`
+    SELECT employees.id AS employee_id, employees.name AS employee_name, employees.name_pinyin,
+      (SELECT name FROM departments WHERE id = employees.department_id) AS department_name,
+      status, decision, first_in_at, last_out_at, worked_min, late_min, early_min
+    FROM employees
+    LEFT JOIN attendance_days ON employee_id = employees.id AND date = ${date}
+    WHERE ${buildEmployeeCondition({ ...filter, from: date, to: date })}
+      ${statuses ? sql`AND coalesce(status, 'none') = ANY (${statuses})` : empty}
+    ORDER BY employees.name_pinyin, employees.id
+    LIMIT ${limit}
+  `);
+}
+
+/** Returns one row of totals per employee. Without `limit`, returns every employee of the filter. */
+export function selectSummaries(db, { limit, ...filter }) {
+  return db.queryRows(sql`
+    SELECT employee.id AS employee_id, employee.name AS employee_name, name_pinyin, partner_id,
+      (SELECT name FROM departments WHERE id = department_id) AS department_name,
+      (SELECT name FROM partners WHERE id = partner_id) AS partner_name,
+      totals.*
+    FROM (
+      SELECT id, name, name_pinyin, department_id, partner_id
+      FROM employees
+      WHERE ${buildEmployeeCondition(filter)}
+      ORDER BY name_pinyin, id
+      ${limit ? sql`LIMIT ${limit + 1}` : empty}
+    ) employee,
+    LATERAL (
+      SELECT count(*) FILTER (WHERE worked_min > 0)::integer AS worked_day_count,
+        count(*) FILTER (WHERE late_min > 0)::integer AS late_count,
+        count(*) FILTER (WHERE early_min > 0)::integer AS early_count,
+        count(*) FILTER (WHERE status = 'absent')::integer AS absent_count,
+        count(*) FILTER (WHERE status = 'missing')::integer AS missing_count,
+        coalesce(sum(worked_min), 0)::integer AS worked_min,
+        coalesce(sum(late_min), 0)::integer AS late_min,
+        coalesce(sum(leave_min), 0)::integer AS leave_min,
+        coalesce(sum(regular_min), 0)::integer AS regular_min,
+        coalesce(sum(workday_overtime_min), 0)::integer AS workday_overtime_min,
+        coalesce(sum(rest_day_overtime_min), 0)::integer AS rest_day_overtime_min,
+        coalesce(sum(holiday_overtime_min), 0)::integer AS holiday_overtime_min
+      FROM attendance_days
+      WHERE employee_id = employee.id AND date BETWEEN ${filter.from} AND ${filter.to}
+    ) totals
+    ORDER BY name_pinyin, employee.id
+  `);
+}
+
+export function selectExportedDays(db, filter) {
+  return db.queryRows(sql`
+    SELECT employees.name AS employee_name, date, status, first_in_at, last_out_at, worked_min, late_min, early_min
+    FROM employees
+    JOIN attendance_days ON employee_id = employees.id
+    WHERE ${buildEmployeeCondition(filter)} AND date BETWEEN ${filter.from} AND ${filter.to} AND status IS NOT NULL
+    ORDER BY name_pinyin, employees.id, date
+  `);
+}

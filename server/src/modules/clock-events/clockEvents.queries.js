@@ -1,0 +1,49 @@
+import sql, { empty } from 'sql-template-tag';
+
+const EVENT_COLUMNS = sql`
+  id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
+  lat, lng, accuracy_m, is_location_mocked, distance_m, valid, review_reason
+`;
+
+const SELECT_EVENTS = sql`
+  SELECT ${EVENT_COLUMNS}, request_id, review_status
+  FROM clock_events
+  LEFT JOIN (
+    SELECT clock_event_id, id AS request_id, status AS review_status FROM attendance_requests
+  ) review ON review.clock_event_id = clock_events.id
+`;
+
+/** Returns undefined if an event with this ID is already stored. */
+export function insertClockEvent(db, event) {
+  return db.queryRow(
+    sql`
+      INSERT INTO clock_events (
+        id, user_id, employee_id, gig_task_id, kind, at, sent_at,
+        lat, lng, accuracy_m, is_location_mocked, distance_m, review_reason
+      )
+      VALUES (
+        ${event.id}, ${event.userId}, ${event.employeeId}, ${event.gigTaskId}, ${event.kind}, ${event.at},
+        ${event.sentAt}, ${event.lat}, ${event.lng}, ${event.accuracyM}, ${Boolean(event.isLocationMocked)},
+        ${event.distanceM}, ${event.reviewReason}
+      )
+      ON CONFLICT (company_id, id) DO NOTHING
+      RETURNING ${EVENT_COLUMNS}, NULL AS request_id, NULL AS review_status
+    `,
+    { name: 'insert-clock-event' },
+  );
+}
+
+export function findClockEvent(db, eventId) {
+  return db.queryRow(sql`${SELECT_EVENTS} WHERE id = ${eventId}`);
+}
+
+/** Without `limit`, returns every attendance event of the employee from `fromAt` until before `toAt`. */
+export function selectClockEvents(db, { employeeId, fromAt, toAt, cursor, limit }) {
+  return db.queryRows(sql`
+    ${SELECT_EVENTS}
+    WHERE employee_id = ${employeeId} AND gig_task_id IS NULL AND at >= ${fromAt} AND at < ${toAt}
+      ${cursor ? sql`AND (at, id) > (${new Date(cursor[0])}, ${cursor[1]})` : empty}
+    ORDER BY at, id
+    ${limit ? sql`LIMIT ${limit + 1}` : empty}
+  `);
+}
