@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createDiskFileStorage } from './adapters/diskFileStorage.js';
 import { createGatewaySmsSender } from './adapters/gatewaySmsSender.js';
+import { createPaymentChannels } from './adapters/paymentChannels.js';
 import { createApp } from './app.js';
 import { createPool } from './db/pool.js';
 import { assertRowSecurityActive } from './db/transaction.js';
@@ -25,6 +26,15 @@ const dependencies = {
     token: environment.SMS_GATEWAY_TOKEN,
   }),
   fileStorage: createDiskFileStorage(environment.FILE_STORAGE_DIRECTORY),
+  paymentChannels: createPaymentChannels({
+    urls: {
+      alipay: 'https://openapi.alipay.com',
+      wechatPay: 'https://api.mch.weixin.qq.com',
+      wechatAuthorization: 'https://open.weixin.qq.com',
+      wechatApi: 'https://api.weixin.qq.com',
+    },
+    timeoutMs: 15_000,
+  }),
 };
 
 await assertRowSecurityActive(dependencies);

@@ -1,0 +1,62 @@
+import sql from 'sql-template-tag';
+
+function buildUnexportedFilter(batchId) {
+  return sql`
+    method = 'bank_file' AND state = 'open' AND bank_file_id IS NULL
+    AND payment_id IN (SELECT id FROM payments WHERE batch_id = ${batchId})
+  `;
+}
+
+function buildBankFileQuery(condition) {
+  return sql`
+    SELECT file.id, file.batch_id, file.layout, file.created_at,
+      count(*)::integer AS line_count, sum(attempt.amount) AS total_amount,
+      count(*) FILTER (WHERE attempt.state = 'open')::integer AS pending_count,
+      coalesce(sum(attempt.amount) FILTER (WHERE attempt.state = 'open'), 0.00) AS pending_amount,
+      count(*) FILTER (WHERE attempt.state = 'succeeded')::integer AS sent_count,
+      count(*) FILTER (WHERE attempt.state = 'closed')::integer AS failed_count
+    FROM bank_files file
+    JOIN payment_attempts attempt ON attempt.bank_file_id = file.id
+    WHERE ${condition}
+    GROUP BY file.company_id, file.id
+    ORDER BY file.created_at
+  `;
+}
+
+export function insertBankFile(db, { batchId, layout }) {
+  return db.queryValue(
+    sql`INSERT INTO bank_files (batch_id, layout) VALUES (${batchId}, ${layout}) RETURNING id`,
+  );
+}
+
+export function attachUnexportedAttempts(db, batchId, bankFileId) {
+  return db.queryRows(sql`
+    UPDATE payment_attempts SET bank_file_id = ${bankFileId} WHERE ${buildUnexportedFilter(batchId)} RETURNING payment_id
+  `);
+}
+
+export function deleteUnexportedAttempts(db, batchId) {
+  return db.queryRows(
+    sql`DELETE FROM payment_attempts WHERE ${buildUnexportedFilter(batchId)} RETURNING payment_id`,
+  );
+}
+
+export function selectBankFiles(db, batchId) {
+  return db.queryRows(buildBankFileQuery(sql`file.batch_id = ${batchId}`));
+}
+
+export function findBankFile(db, bankFileId) {
+  return db.queryRow(buildBankFileQuery(sql`file.id = ${bankFileId}`));
+}
+
+export function selectBankFileLines(db, bankFileId) {
+  return db.queryRows(sql`
+    SELECT attempt.id, attempt.payment_id, attempt.payee_name, attempt.account_encrypted, attempt.bank_name,
+      attempt.amount, payment.title,
+      CASE attempt.state WHEN 'open' THEN 'pending' WHEN 'succeeded' THEN 'sent' ELSE 'failed' END AS status
+    FROM payment_attempts attempt
+    JOIN payments payment ON payment.id = attempt.payment_id
+    WHERE attempt.bank_file_id = ${bankFileId}
+    ORDER BY attempt.payee_name, attempt.id
+  `);
+}

@@ -1,0 +1,71 @@
+// Disbursing and retrying are routes of payroll, gigs and referrals, which check their own rules first.
+import { externalPaymentSchema } from '@lingban/domain/payments/schemas';
+import { idSchema } from '@lingban/domain/validation/fields';
+import { z } from 'zod';
+import {
+  buildPageQuerySchema,
+  offsetPageQuerySchema,
+  searchSchema,
+  slicePage,
+} from '../../http/pagination.js';
+import { ALL_USERS, MANAGERS } from '../../http/roles.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { previewChannels } from './destinations.js';
+import {
+  getAccessiblePayment,
+  getBatchSummary,
+  listPayments,
+  recordExternalPayments,
+} from './payments.service.js';
+
+export const routes = [
+  {
+    method: 'get',
+    path: '/payments',
+    summary: "List a batch's payments",
+    roles: MANAGERS,
+    query: buildPageQuerySchema(idSchema).extend({
+      batchId: idSchema,
+      status: z.enum(['pending', 'sent', 'failed']).optional(),
+      search: searchSchema,
+    }),
+    handler: (context, { query }) => listPayments(context, query),
+  },
+  {
+    method: 'get',
+    path: '/payments/:id',
+    summary: 'Get a payment with its reason or receipt',
+    roles: ALL_USERS,
+    params: idParamsSchema,
+    handler: (context, { params }) => getAccessiblePayment(context, params.id),
+  },
+  {
+    method: 'get',
+    path: '/payment-batches/:id',
+    summary: "Get the progress of a payroll run's or a gig task's payments",
+    roles: MANAGERS,
+    params: idParamsSchema,
+    handler: (context, { params }) => getBatchSummary(context, params.id),
+  },
+  {
+    method: 'get',
+    path: '/payment-batches/:id/channels',
+    summary: 'Preview what each channel would pay of a batch, or of one of its payments',
+    roles: MANAGERS,
+    params: idParamsSchema,
+    query: offsetPageQuerySchema.extend({ paymentId: idSchema.optional() }),
+    handler: async (context, { params, query }) => {
+      const filter = { batchId: params.id, paymentIds: query.paymentId && [query.paymentId] };
+      return slicePage(await previewChannels(context, filter), query);
+    },
+  },
+  {
+    method: 'post',
+    path: '/payment-batches/:id/external-payments',
+    summary: 'Record payments that were made outside the app',
+    roles: MANAGERS,
+    params: idParamsSchema,
+    body: externalPaymentSchema,
+    handler: (context, { params, body }) => recordExternalPayments(context, { ...body, batchId: params.id }),
+  },
+];
