@@ -1,1 +1,3 @@
-export const dashboardScreens = { management: {}, shared: {} };
+import { DashboardLayoutScreen } from '../../screens/admin/dashboard/DashboardLayoutScreen';
+
+export const dashboardScreens = { management: {}, shared: { DashboardLayout: DashboardLayoutScreen } };

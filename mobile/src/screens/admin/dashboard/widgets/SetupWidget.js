@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NavigationItem } from '../../../../components/NavigationItem';
+import { AppText, ListSection, ProgressIndicator, StatusIndicator } from '../../../../components/ui';
+
+const MAX_LISTED_STEPS = 3;
+
+const STEP_SCREENS = {
+  department: 'PeopleTab',
+  attendanceRule: 'AttendanceRules',
+  employee: 'PeopleTab',
+  ruleAssignment: 'AttendanceRuleAssignment',
+  invitation: 'DepartmentInvitation',
+  clockIn: 'DailyAttendance',
+  contributionRates: 'ContributionRates',
+  payrollRun: 'PayrollRuns',
+  payment: 'PayrollRuns',
+};
+
+/** Lists the next steps of a new company, and renders nothing once all are done. */
+export function SetupWidget({ title, data: steps }) {
+  const { t } = useTranslation();
+  const [isExpanded, setExpanded] = useState(false);
+  const openSteps = steps.filter(({ isDone }) => !isDone);
+  if (openSteps.length === 0) {
+    return null;
+  }
+  const doneCount = steps.length - openSteps.length;
+  const progressText = t('dashboard.setup.progress', { doneCount, stepCount: steps.length });
+  const listedSteps = isExpanded ? steps : openSteps.slice(0, MAX_LISTED_STEPS);
+  const toggleAction = {
+    label: isExpanded ? t('dashboard.setup.showNext') : t('dashboard.setup.showAll'),
+    onPress: () => setExpanded(!isExpanded),
+  };
+  return (
+    <ListSection title={title} action={toggleAction}>
+      <View className="gap-2 px-4 py-3">
+        <AppText variant="footnote" color="secondary">
+          {progressText}
+        </AppText>
+        <ProgressIndicator progress={doneCount / steps.length} label={progressText} />
+      </View>
+      {listedSteps.map(({ step, isDone }) => (
+        <NavigationItem
+          key={step}
+          icon={isDone ? 'check-circle' : 'circle'}
+          title={t(`dashboard.setup.${step}.title`)}
+          subtitle={!isDone && t(`dashboard.setup.${step}.hint`)}
+          status={isDone && <StatusIndicator label={t('dashboard.setup.done')} color="success" />}
+          screen={STEP_SCREENS[step]}
+        />
+      ))}
+    </ListSection>
+  );
+}

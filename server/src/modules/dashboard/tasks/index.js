@@ -1,0 +1,17 @@
+import { approvalsTask } from './approvals.js';
+import { exitsTask } from './exits.js';
+import { onboardingTask } from './onboarding.js';
+
+/**
+ * The kinds of pending task, most urgent first. Each has:
+ *   kind        names the messages `task_<kind>` and `task_<kind>_detail`, which receives a record
+ *   icon        a Feather icon name
+ *   statement   selects the pending records in display order, each with `id` and `name`
+ *   getTarget(record), listTarget   the `{ screen, params }` that open one record and all of them
+ *   formatName(record, language)    optional; replaces `name`
+ */
+export const TASK_KINDS = [
+  approvalsTask,
+  onboardingTask,
+  exitsTask,
+];

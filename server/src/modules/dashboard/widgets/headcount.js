@@ -1,0 +1,23 @@
+import { MANAGER_ROLES } from '@lingban/domain/accounts/roles';
+import { WORKER_TYPES } from '@lingban/domain/employees/workerTypes';
+import sql from 'sql-template-tag';
+
+const SELECT_HEADCOUNTS = sql`
+  SELECT employees.worker_type, count(*)::integer AS headcount
+  FROM employees
+  JOIN employment_statuses employment ON employment.employee_id = employees.id
+  WHERE employment.status IN ('active', 'leaving')
+  GROUP BY employees.worker_type
+`;
+
+async function loadHeadcount({ db }) {
+  const byWorkerType = Object.fromEntries(WORKER_TYPES.map(workerType => [workerType, 0]));
+  let total = 0;
+  for (const { workerType, headcount } of await db.queryRows(SELECT_HEADCOUNTS)) {
+    byWorkerType[workerType] = headcount;
+    total += headcount;
+  }
+  return { total, byWorkerType };
+}
+
+export const headcountWidget = { roles: MANAGER_ROLES, isVisibleByDefault: true, loadData: loadHeadcount };
