@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { act, configure, renderAsync, waitFor } from '@testing-library/react-native';
 import { AppProviders } from '../AppProviders';
 import { SESSION_STORAGE_KEY } from '../context/SessionContext';
 import { startApiStub } from './apiStub';
@@ -42,28 +42,33 @@ export function buildSession(user = {}) {
   };
 }
 
-/**
- * Renders `Screen` inside the app's providers, against a stub API. `onNavigate` receives each navigation
- * action that leaves the screen.
- */
-export async function renderScreen(
-  Screen,
-  { params, responses = {}, session = buildSession(), device = createFakeDevice() } = {},
+/** Renders `element` inside the app's providers, against a stub API. */
+export async function renderWithProviders(
+  element,
+  { responses = {}, session = buildSession(), device = createFakeDevice() } = {},
 ) {
   const api = await startApiStub({ 'GET /auth/session': session, ...responses });
-  const onNavigate = jest.fn();
-  const navigationRef = createNavigationContainerRef();
   device.config.apiBaseUrl = api.url;
   await device.storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
-
-  render(
+  await renderAsync(
     <AppProviders device={device} windowMetrics={WINDOW_METRICS}>
-      <NavigationContainer ref={navigationRef} onUnhandledAction={onNavigate}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
-        </Stack.Navigator>
-      </NavigationContainer>
+      {element}
     </AppProviders>,
+  );
+  return { api, device };
+}
+
+/** Takes the options of renderWithProviders. `onNavigate` receives each navigation action that leaves the screen. */
+export async function renderScreen(Screen, { params, ...options } = {}) {
+  const onNavigate = jest.fn();
+  const navigationRef = createNavigationContainerRef();
+  const { api, device } = await renderWithProviders(
+    <NavigationContainer ref={navigationRef} onUnhandledAction={onNavigate}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    options,
   );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 60_000 });
   return { api, device, onNavigate };

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { seedOnce } from '@lingban/dev/seed/seed';
+import { listTestLogins } from '@lingban/dev/seed/testLogins';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql, { raw } from 'sql-template-tag';
+import { messages } from '../i18n/translate.js';
+import { findFieldLabelKey } from '../modules/audit/auditFormatting.js';
 
 // These are read before the company is known. Every other table must be isolated.
 const GLOBAL_TABLES = [
@@ -81,4 +84,38 @@ test("answers 404 for a reference to another company's record", async () => {
   const response = await admin.sendRequest('post', '/departments', { name: 'East', parentId: parent.id });
 
   assert.equal(response.status, 404);
+});
+
+// The audit log's labels are tested in this file, because it is the one that creates the demo data.
+async function listAuditedChanges() {
+  const demoAdmin = await backend.signIn(listTestLogins().find(login => login.role === 'admin').phone);
+  return backend.runAsUser(demoAdmin, ({ db }) =>
+    db.queryRows(sql`
+      SELECT DISTINCT record_type, change.key AS field, change.value -> 'from' AS "from", change.value -> 'to' AS "to"
+      FROM audit_entries, jsonb_each(changes) change
+    `),
+  );
+}
+
+test('every audited field of the demo data has a label', async () => {
+  const changes = await listAuditedChanges();
+
+  const missingKeys = changes
+    .filter(({ recordType, field }) => !findFieldLabelKey(recordType, field))
+    .map(({ recordType, field }) => `audit_field_${recordType}_${field}`);
+
+  assert.notEqual(changes.length, 0);
+  assert.deepEqual([...new Set(missingKeys)], []);
+});
+
+test('every audited enum value of the demo data has a label', async () => {
+  const changes = await listAuditedChanges();
+
+  const missingKeys = changes
+    .flatMap(({ field, from, to }) => [from, to].flat().map(value => ({ field, value })))
+    .filter(({ value }) => typeof value === 'string' && /^[a-z_]+$/.test(value))
+    .map(({ field, value }) => `audit_value_${field}_${value}`)
+    .filter(key => !messages.has(key));
+
+  assert.deepEqual([...new Set(missingKeys)], []);
 });

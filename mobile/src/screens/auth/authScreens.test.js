@@ -12,6 +12,18 @@ function submitPhone(phone) {
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
 
+async function submitCodeOfInactiveUser() {
+  const refusal = buildRefusal(422, { code: 'id_number_suffix_required', message: 'Enter your ID number.' });
+  const { api } = await renderScreen(CodeEntryScreen, {
+    session: null,
+    params: { phone: '13800138000' },
+    responses: { 'POST /auth/verify': refusal },
+  });
+  fireEvent.changeText(screen.getByLabelText('Code'), '123456');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  return api;
+}
+
 test("uses the phone's language by default", async () => {
   await renderScreen(SignInScreen, {
     session: null,
@@ -70,17 +82,19 @@ test('shows the offline banner when the device loses its network', async () => {
 });
 
 test('adds the ID number input when the server requires it', async () => {
-  const refusal = buildRefusal(422, { code: 'id_number_suffix_required', message: 'Enter your ID number.' });
-  await renderScreen(CodeEntryScreen, {
-    session: null,
-    params: { phone: '13800138000' },
-    responses: { 'POST /auth/verify': refusal },
-  });
-
-  fireEvent.changeText(screen.getByLabelText('Code'), '123456');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await submitCodeOfInactiveUser();
 
   expect(await screen.findByLabelText('Last 6 characters of your ID number')).toBeOnTheScreen();
+});
+
+test('lets the new owner of a recycled number skip the ID check', async () => {
+  const api = await submitCodeOfInactiveUser();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'I recently got this number' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+
+  await waitFor(() => expect(api.listRequests('POST /auth/verify')).toHaveLength(2));
+  expect(api.listRequests('POST /auth/verify')[1].body.isNewPhoneOwner).toBe(true);
 });
 
 test('requests confirmation of a tax ID that fails its checksum', async () => {

@@ -1,3 +1,11 @@
+const ROLE_NAMES = {
+  admin: { zh: '管理员', en: 'Admin' },
+  hr: { zh: '人事', en: 'HR' },
+  interviewer: { zh: '面试官', en: 'Interviewer' },
+  employee: { zh: '员工', en: 'Employee' },
+  leader: { zh: '团长', en: 'Group leader' },
+};
+
 export const messages = {
   code_incorrect: { zh: '验证码不正确或已过期', en: 'The code is wrong or has expired.' },
   phone_locked: {
@@ -67,6 +75,11 @@ export const messages = {
     en: ({ companyName, code }) =>
       `[Lingban] ${companyName} invites you. Sign in to Lingban with this number and enter ${code} within 7 days.`,
   },
+  notification_role_changed_title: { zh: '你的角色已变更', en: 'Your role has changed' },
+  notification_role_changed_body: {
+    zh: ({ role }) => `你现在的角色是${ROLE_NAMES[role].zh}。`,
+    en: ({ role }) => `Your role is now ${ROLE_NAMES[role].en}.`,
+  },
   audit_company_created: { zh: '创建公司', en: 'Created the company' },
   audit_invitation_created: { zh: '发出邀请', en: 'Sent an invitation' },
   audit_invitation_accepted: { zh: '接受邀请', en: 'Accepted an invitation' },
@@ -89,11 +102,11 @@ export const messages = {
   audit_field_user_phone: { zh: '手机号', en: 'Mobile number' },
   audit_value_language_zh: { zh: '简体中文', en: 'Chinese' },
   audit_value_language_en: { zh: '英文', en: 'English' },
-  audit_value_role_admin: { zh: '管理员', en: 'Admin' },
-  audit_value_role_hr: { zh: '人事', en: 'HR' },
-  audit_value_role_interviewer: { zh: '面试官', en: 'Interviewer' },
-  audit_value_role_employee: { zh: '员工', en: 'Employee' },
-  audit_value_role_leader: { zh: '团长', en: 'Group leader' },
+  audit_value_role_admin: ROLE_NAMES.admin,
+  audit_value_role_hr: ROLE_NAMES.hr,
+  audit_value_role_interviewer: ROLE_NAMES.interviewer,
+  audit_value_role_employee: ROLE_NAMES.employee,
+  audit_value_role_leader: ROLE_NAMES.leader,
   audit_value_true: { zh: '是', en: 'Yes' },
   audit_value_false: { zh: '否', en: 'No' },
 };

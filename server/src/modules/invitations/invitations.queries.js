@@ -76,18 +76,6 @@ export function consumeInvitation(db, invitationId, phone) {
   `);
 }
 
-/** Returns the IDs of the department and its descendants, or null if it does not exist. */
-export function selectDepartmentSubtreeIds(db, departmentId) {
-  return db.queryValue(sql`
-    WITH RECURSIVE subtree AS (
-      SELECT id FROM departments WHERE id = ${departmentId}
-      UNION ALL
-      SELECT departments.id FROM departments JOIN subtree ON departments.parent_id = subtree.id
-    )
-    SELECT array_agg(id) FROM subtree
-  `);
-}
-
 export function selectDepartmentInvitees(db, departmentIds) {
   return db.queryRows(sql`
     WITH pending_invitations AS (

@@ -8,6 +8,7 @@ import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
 import { createSession } from '../auth/auth.service.js';
 import { getCompany } from '../companies/companies.service.js';
+import { listSubtreeIds } from '../departments/departments.service.js';
 import { createLinkCodes, resolveLinkCode } from '../link-codes/linkCodes.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
 import { assertCanManageRoles, createUser, findUsers, setUserAccess } from '../users/users.service.js';
@@ -18,7 +19,6 @@ import {
   findInvitation,
   insertInvitations,
   selectDepartmentInvitees,
-  selectDepartmentSubtreeIds,
   selectInvitationPage,
 } from './invitations.queries.js';
 
@@ -117,7 +117,7 @@ function findSkipReason(invitee, inviterRole) {
 
 /** Invites the current employees of a department and of its descendants. */
 export async function inviteDepartment(context, departmentId) {
-  const departmentIds = requireRecord(await selectDepartmentSubtreeIds(context.db, departmentId));
+  const departmentIds = await listSubtreeIds(context, departmentId);
   const invitees = [];
   const skipped = [];
   for (const invitee of await selectDepartmentInvitees(context.db, departmentIds)) {

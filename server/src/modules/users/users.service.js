@@ -3,6 +3,7 @@ import { maskIdentifier } from '@lingban/domain/identifiers/identifiers';
 import { ConflictError, ForbiddenError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { createNotifications } from '../notifications/notifications.service.js';
 import {
   findUser,
   insertUser,
@@ -97,6 +98,9 @@ export async function changeUserAccess(context, userId, access) {
     employeeId ? updatedUser : user,
     describeChanges(describeAccess(user), describeAccess(updatedUser)),
   );
+  if (role !== user.role) {
+    await createNotifications(context, [{ userId, kind: 'role_changed', parameters: { role } }]);
+  }
   return updatedUser;
 }
 

@@ -1,0 +1,184 @@
+import { fileUrlSchema } from '@lingban/domain/validation/fields';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { z } from 'zod';
+import { useApiQuery } from '../services/apiHooks';
+import { createHttpClient } from '../services/httpClient';
+import { buildRefusal, startApiStub } from '../testing/apiStub';
+import { createFakeDevice } from '../testing/fakeDevice';
+import { renderScreen, renderWithProviders } from '../testing/renderScreen';
+import { FormFileInput, FormScreen, FormSheet, FormTextInput, useSchemaForm } from './form';
+import { AppText, QueryBoundary } from './ui';
+
+const COMPANY = { name: 'Green Field' };
+
+function withholdResponse() {
+  return new Promise(() => {});
+}
+
+describe('QueryBoundary', () => {
+  function CompanyScreen() {
+    return (
+      <QueryBoundary query={useApiQuery('/company')}>
+        {company => <AppText>{company.name}</AppText>}
+      </QueryBoundary>
+    );
+  }
+
+  function renderOffline() {
+    const device = createFakeDevice();
+    device.network.setOnline(false);
+    return renderScreen(CompanyScreen, { device, responses: { 'GET /company': COMPANY } });
+  }
+
+  test('shows a spinner while the request is pending', async () => {
+    await renderScreen(CompanyScreen, { responses: { 'GET /company': withholdResponse } });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('loads the data on a retry after an error', async () => {
+    const refusal = buildRefusal(409, { code: 'conflict', message: 'Not now.' });
+    const { api } = await renderScreen(CompanyScreen, { responses: { 'GET /company': refusal } });
+    await screen.findByText('Not now.');
+    api.responses['GET /company'] = COMPANY;
+
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('Green Field')).toBeOnTheScreen();
+  });
+
+  test('shows the offline state without a network', async () => {
+    await renderOffline();
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
+  test('loads the data when the network returns', async () => {
+    const { device } = await renderOffline();
+
+    act(() => device.network.setOnline(true));
+
+    expect(await screen.findByText('Green Field')).toBeOnTheScreen();
+  });
+});
+
+describe('httpClient', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  async function sendDelayedRequest(delayMs) {
+    const api = await startApiStub({
+      'GET /company': () => {
+        jest.advanceTimersByTime(delayMs);
+        return COMPANY;
+      },
+    });
+    return createHttpClient({ baseUrl: api.url }).get('/company');
+  }
+
+  test('accepts a response just within 15 s', async () => {
+    await expect(sendDelayedRequest(14_999)).resolves.toEqual(COMPANY);
+  });
+
+  test('rejects with the code timeout after 15 s', async () => {
+    await expect(sendDelayedRequest(15_000)).rejects.toMatchObject({ code: 'timeout' });
+  });
+});
+
+describe('FormFileInput', () => {
+  async function renderFailedUpload() {
+    const onSubmit = jest.fn();
+    function UploadScreen() {
+      const form = useSchemaForm(z.object({ fileUrl: fileUrlSchema }), { fileUrl: null });
+      return (
+        <FormScreen title="Upload" form={form} onSubmit={onSubmit}>
+          <FormFileInput name="fileUrl" label="File" />
+        </FormScreen>
+      );
+    }
+    const { device } = await renderScreen(UploadScreen);
+    device.files.pickDocument.mockResolvedValue({ uri: 'file:///contract.pdf', name: 'contract.pdf' });
+    device.files.uploadFile.mockRejectedValue(new Error('Connection reset'));
+    fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
+    await screen.findByText('"contract.pdf" was not uploaded.');
+    return { device, onSubmit };
+  }
+
+  test('blocks submission after a failed upload', async () => {
+    const { onSubmit } = await renderFailedUpload();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await screen.findByText('Check the marked fields');
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('submits the URL of a retried upload', async () => {
+    const fileUrl = '/files/00000000-0000-4000-8000-000000000000';
+    const { device, onSubmit } = await renderFailedUpload();
+    device.files.uploadFile.mockResolvedValue({ status: 201, body: { url: fileUrl } });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await waitFor(() => expect(screen.queryByText('"contract.pdf" was not uploaded.')).toBeNull());
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ fileUrl }));
+  });
+});
+
+describe('FormSheet', () => {
+  async function closeEditedSheet() {
+    const onClose = jest.fn();
+    function NameSheet() {
+      const form = useSchemaForm(z.object({ name: z.string() }), { name: '' });
+      return (
+        <FormSheet title="Rename" form={form} onClose={onClose}>
+          <FormTextInput name="name" label="Name" />
+        </FormSheet>
+      );
+    }
+    await renderScreen(NameSheet);
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen');
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    return onClose;
+  }
+
+  test('stays open when the discard confirmation is cancelled', async () => {
+    const onClose = await closeEditedSheet();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('closes when the discard is confirmed', async () => {
+    const onClose = await closeEditedSheet();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+
+    expect(onClose).toHaveBeenCalled();
+  });
+});
+
+describe('ErrorBoundary', () => {
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  test('mounts the app again after a rendering error', async () => {
+    let shouldThrow = true;
+    function FailingComponent() {
+      if (shouldThrow) {
+        throw new Error('Rendering failed');
+      }
+      return <AppText>Recovered</AppText>;
+    }
+    await renderWithProviders(<FailingComponent />);
+    const restartButton = await screen.findByRole('button', { name: 'Restart' });
+    shouldThrow = false;
+
+    fireEvent.press(restartButton);
+
+    expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+  });
+});

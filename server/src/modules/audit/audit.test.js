@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, test } from 'node:test';
+import { postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
+import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import { describeChanges, recordAuditEntry } from './audit.service.js';
+
+const backend = await startTestBackend({ now: '2026-03-02T08:00:00+08:00' });
+let admin;
+
+beforeEach(async () => {
+  admin = await backend.createCompany();
+});
+
+async function getLatestEntry() {
+  return (await admin.get('/audit-entries', { limit: 1 })).items[0];
+}
+
+async function searchActions(search) {
+  return (await admin.get('/audit-entries', { search })).items.map(entry => entry.action);
+}
+
+test('describes a changed enum field with labels', async () => {
+  const worker = await backend.createWorker(admin);
+
+  await admin.patch(`/users/${worker.session.user.id}`, { role: 'leader' });
+
+  assert.deepEqual((await getLatestEntry()).changes, [
+    { field: 'role', label: 'Role', from: 'Employee', to: 'Group leader' },
+  ]);
+});
+
+for (const [description, value, expectedText] of [
+  ['a date', '2026-03-02', '2 Mar 2026'],
+  ['a month', '2026-03', 'Mar 2026'],
+  ['an instant', '2026-03-02T01:07:00.000Z', '2 Mar 2026 09:07'],
+  ['an amount', '10000.00', '¥10,000.00'],
+  ['a rate', '0.08', '0.08'],
+  ['a boolean', false, 'No'],
+  ['an array', ['2026-03', '2026-04'], 'Mar 2026, Apr 2026'],
+  ['a record ID', randomUUID(), null],
+]) {
+  test(`formats ${description} as ${expectedText}`, async () => {
+    const changes = describeChanges({}, { name: value });
+    await backend.runAsUser(admin, context =>
+      recordAuditEntry(context, { action: 'company_updated', recordType: 'company', changes }),
+    );
+
+    assert.equal((await getLatestEntry()).changes[0].to, expectedText);
+  });
+}
+
+test('masks a phone number', async () => {
+  await admin.post('/invitations', { phone: '13700137000', role: 'employee' });
+
+  const { changes } = await getLatestEntry();
+
+  assert.equal(changes.find(change => change.field === 'phone').to, '****7000');
+});
+
+test('finds entries by the label of the action', async () => {
+  await admin.post('/departments', { name: 'Kitchen' });
+
+  assert.deepEqual(await searchActions('created the COMPANY'), ['company_created']);
+});
+
+test('finds entries by record name', async () => {
+  await admin.post('/departments', { name: 'Kitchen' });
+
+  assert.deepEqual(await searchActions('kitchen'), ['department_created']);
+});
+
+test('finds entries by actor name', async () => {
+  await backend.inviteUser(admin, { role: 'hr', name: '林雨桐' });
+
+  assert.deepEqual(await searchActions('雨桐'), ['invitation_accepted', 'invitation_created']);
+});
+
+test("pages an employee's activity, newest first", async () => {
+  const worker = await backend.createWorker(admin);
+  const path = `/employees/${worker.employee.id}/activity`;
+
+  const firstPage = await worker.get(path, { limit: 2 });
+  const secondPage = await worker.get(path, { cursor: firstPage.nextCursor });
+
+  assert.deepEqual(
+    [...firstPage.items, ...secondPage.items].map(item => item.auditEntry.action),
+    ['invitation_accepted', 'invitation_created', 'employee_created'],
+  );
+});
+
+test("refuses a worker who reads another employee's activity", async () => {
+  const worker = await backend.createWorker(admin);
+  const colleague = await backend.createEmployee(admin);
+
+  assert.equal((await worker.sendRequest('get', `/employees/${colleague.id}/activity`)).status, 404);
+});
+
+test("merges clock events into an employee's activity by time", async () => {
+  const worker = await backend.createWorker(admin);
+  await backend.setTime('2026-03-02T10:00:00+08:00');
+  await admin.patch(`/users/${worker.session.user.id}`, { role: 'leader' });
+  await postClockEvent(backend, worker, 'in', '2026-03-02T09:00');
+
+  const { items } = await admin.get(`/employees/${worker.employee.id}/activity`, { limit: 3 });
+
+  assert.deepEqual(
+    items.map(item => item.auditEntry?.action ?? item.clockEvent.kind),
+    ['user_access_changed', 'in', 'invitation_accepted'],
+  );
+});
