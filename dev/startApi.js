@@ -8,6 +8,7 @@ import { createLogger } from '@lingban/server/logger';
 import express from 'express';
 import { getFileStorageDirectory } from './database.js';
 import { createDevRouter } from './devRoutes.js';
+import { createDevelopmentSeal } from './fakes/developmentSeal.js';
 import { createLoggingSmsSender } from './fakes/loggingSmsSender.js';
 import { startPaymentProviders } from './fakes/paymentProviders/startPaymentProviders.js';
 import { createSettableClock } from './fakes/settableClock.js';
@@ -34,6 +35,7 @@ export async function startApi({ databaseUrl, host, port, onSmsMessage }) {
       trustedProxyCount: 0,
       encryptionKeys: [{ version: '1', key: deriveDevelopmentKey('encryption') }],
       hmacKey: deriveDevelopmentKey('hmac'),
+      documentSeal: createDevelopmentSeal(deriveDevelopmentKey('seal')),
     },
     clock: createSettableClock(),
     logger,

@@ -1,3 +1,4 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 
 const KEY_BYTES = 32;
@@ -21,6 +22,19 @@ const versionedKeysSchema = z
   )
   .pipe(z.array(z.object({ version: z.string(), key: keySchema })));
 
+// PEM text in base64 fits on one line.
+function buildPemSchema(description, parsePem) {
+  return z.string().transform((base64, context) => {
+    const pem = Buffer.from(base64, 'base64').toString();
+    try {
+      parsePem(pem);
+    } catch {
+      context.addIssue(`must be ${description} in base64-encoded PEM`);
+    }
+    return pem;
+  });
+}
+
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().min(1),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
@@ -33,6 +47,8 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATA_ENCRYPTION_KEYS: versionedKeysSchema,
   DATA_HMAC_KEY: keySchema,
+  DOCUMENT_SEAL_KEY: buildPemSchema('an unencrypted private key', createPrivateKey),
+  DOCUMENT_SEAL_CERTIFICATE: buildPemSchema('an X.509 certificate', pem => new X509Certificate(pem)),
   FILE_STORAGE_DIRECTORY: z.string().min(1),
   SMS_GATEWAY_URL: z.url(),
   SMS_GATEWAY_TOKEN: z.string().min(1),

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createDiskFileStorage } from './adapters/diskFileStorage.js';
 import { createGatewaySmsSender } from './adapters/gatewaySmsSender.js';
 import { createPaymentChannels } from './adapters/paymentChannels.js';
+import { assertUsableSeal } from './adapters/pdf/seal.js';
 import { createApp } from './app.js';
 import { createPool } from './db/pool.js';
 import { assertRowSecurityActive } from './db/transaction.js';
@@ -18,6 +19,10 @@ const dependencies = {
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     encryptionKeys: environment.DATA_ENCRYPTION_KEYS,
     hmacKey: environment.DATA_HMAC_KEY,
+    documentSeal: {
+      privateKey: environment.DOCUMENT_SEAL_KEY,
+      certificate: environment.DOCUMENT_SEAL_CERTIFICATE,
+    },
   },
   clock: { getTime: () => new Date() },
   logger,
@@ -37,6 +42,7 @@ const dependencies = {
   }),
 };
 
+assertUsableSeal(dependencies.config.documentSeal, dependencies.clock.getTime());
 await assertRowSecurityActive(dependencies);
 await startJobRunner(dependencies);
 const server = createApp(dependencies).listen(environment.PORT, environment.HOST);

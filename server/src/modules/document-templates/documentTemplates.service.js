@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { indexBy } from '@lingban/domain/collections';
+import { runPdfTask } from '../../adapters/pdf/runPdfTask.js';
+import { requireRecord, ValidationError } from '../../http/errors.js';
+import { recordAuditEntry } from '../audit/audit.service.js';
+import { getCompany } from '../companies/companies.service.js';
+import { BUILT_IN_TEMPLATES } from './builtInTemplates.js';
+import { deleteTemplateRow, selectTemplates, upsertTemplate } from './documentTemplates.queries.js';
+import { assertValidTemplate, fillTemplate, listFormFields, listPlaceholders } from './templateText.js';
+
+/** Returns the built-in templates as the company has edited them, then the company's own. */
+export async function listTemplates({ db, language }) {
+  const templatesById = indexBy(
+    BUILT_IN_TEMPLATES.map(template => ({ ...template, isBuiltIn: true, isEdited: false })),
+    template => template.id,
+  );
+  for (const row of await selectTemplates(db)) {
+    templatesById.set(row.id, { isBuiltIn: false, ...templatesById.get(row.id), ...row, isEdited: true });
+  }
+  return [...templatesById.values()].map(({ englishName, ...template }) => ({
+    ...template,
+    name: language === 'en' && englishName ? englishName : template.title,
+    formFields: listFormFields(template.body, language),
+  }));
+}
+
+export async function getTemplate(context, templateId) {
+  return requireRecord((await listTemplates(context)).find(template => template.id === templateId));
+}
+
+function recordTemplateChange(context, action, { title }) {
+  return recordAuditEntry(context, { action, recordType: 'document_template', recordName: title });
+}
+
+async function storeTemplate(context, template) {
+  assertValidTemplate(template.body);
+  await upsertTemplate(context.db, template);
+  await recordTemplateChange(context, 'document_template_saved', template);
+  return getTemplate(context, template.id);
+}
+
+export function createTemplate(context, template) {
+  return storeTemplate(context, { ...template, id: randomUUID() });
+}
+
+export async function updateTemplate(context, templateId, changes) {
+  const template = await getTemplate(context, templateId);
+  if (template.isBuiltIn && changes.kind && changes.kind !== template.kind) {
+    throw new ValidationError('template_kind_fixed', {}, { field: 'kind' });
+  }
+  return storeTemplate(context, { ...template, ...changes });
+}
+
+/** A built-in template returns to its original text. */
+export async function deleteTemplate(context, templateId) {
+  const template = await getTemplate(context, templateId);
+  await deleteTemplateRow(context.db, templateId);
+  await recordTemplateChange(
+    context,
+    template.isBuiltIn ? 'document_template_restored' : 'document_template_deleted',
+    template,
+  );
+}
+
+/** Renders a PDF that is marked as a preview. A required field without a value shows its name. */
+export async function renderPreview(context, { title, body }, valuesByName = new Map()) {
+  const company = await getCompany(context);
+  const values = listPlaceholders(body).map(({ name, isOptional }) => [
+    name,
+    valuesByName.get(name) ?? (isOptional ? null : `【${name}】`),
+  ]);
+  const { content } = await runPdfTask('renderOriginalPdf', {
+    title,
+    lines: fillTemplate(body, Object.fromEntries(values)),
+    companyName: company.name,
+    createdAt: context.now,
+  });
+  return { name: `${title}.pdf`, mediaType: 'application/pdf', content };
+}

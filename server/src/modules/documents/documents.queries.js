@@ -1,0 +1,129 @@
+import sql, { empty } from 'sql-template-tag';
+import { buildContainsPattern } from '../../db/search.js';
+
+/** Joins the recipient of `documents` as `employees`, their current user as `signers`, and `payee_profiles`. */
+export const JOIN_RECIPIENT = sql`
+  LEFT JOIN employees ON employees.id = documents.employee_id
+  LEFT JOIN users employee_users
+    ON employee_users.employee_id = documents.employee_id AND employee_users.removed_at IS NULL
+  LEFT JOIN users signers ON signers.id = coalesce(documents.user_id, employee_users.id)
+  LEFT JOIN payee_profiles ON payee_profiles.user_id = documents.user_id
+`;
+
+const SELECT_DOCUMENTS = sql`
+  SELECT documents.id, documents.sequence_id, documents.employee_id, documents.user_id,
+    documents.kind, documents.status, documents.title, documents.body IS NULL AS is_paper,
+    documents.term_start, documents.term_end, documents.probation_end, documents.batch_id, documents.is_queued,
+    documents.verification_code, documents.created_at, documents.sent_at, documents.reminded_at,
+    documents.signed_at, documents.voided_at, documents.void_reason,
+    coalesce(employees.name, payee_profiles.legal_name, signers.name, signers.phone) AS recipient_name,
+    coalesce(signers.phone, employees.phone) AS recipient_phone, signers.id AS signer_user_id,
+    files.id AS file_id, files.name AS file_name, files.sha256
+  FROM documents
+  ${JOIN_RECIPIENT}
+  LEFT JOIN files ON files.id = coalesce(documents.signed_file_id, documents.original_file_id)
+`;
+
+export function findDocument(db, documentId) {
+  return db.queryRow(sql`${SELECT_DOCUMENTS} WHERE documents.id = ${documentId}`);
+}
+
+export function lockDocumentRow(db, documentId) {
+  return db.queryRow(sql`SELECT signature_top FROM documents WHERE id = ${documentId} FOR UPDATE`);
+}
+
+function buildSearchCondition(search) {
+  const pattern = buildContainsPattern(search.toLowerCase());
+  return sql`AND (
+    documents.title ILIKE ${pattern}
+    OR coalesce(employees.name, payee_profiles.legal_name, signers.name) ILIKE ${pattern}
+    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
+  )`;
+}
+
+function buildRecipientCondition({ employeeId, userId }) {
+  return sql`
+    AND documents.status <> 'draft' AND (documents.employee_id = ${employeeId} OR documents.user_id = ${userId})
+  `;
+}
+
+export function selectDocumentPage(
+  db,
+  { recipient, employeeId, batchId, kind, status, search, cursor, limit },
+) {
+  return db.queryRows(sql`
+    ${SELECT_DOCUMENTS}
+    WHERE true
+      ${recipient ? buildRecipientCondition(recipient) : empty}
+      ${employeeId ? sql`AND documents.employee_id = ${employeeId}` : empty}
+      ${batchId ? sql`AND documents.batch_id = ${batchId}` : empty}
+      ${kind ? sql`AND documents.kind = ${kind}` : empty}
+      ${status ? sql`AND documents.status = ${status}` : empty}
+      ${search ? buildSearchCondition(search) : empty}
+      ${cursor ? sql`AND documents.sequence_id < ${cursor[0]}` : empty}
+    ORDER BY documents.sequence_id DESC
+    LIMIT ${limit + 1}
+  `);
+}
+
+export function insertPaperDocument(db, document) {
+  const { employeeId, kind, title, termStart, termEnd, probationEnd, fileId, signedAt } = document;
+  return db.queryValue(sql`
+    INSERT INTO documents (
+      status, employee_id, kind, title, term_start, term_end, probation_end, signed_file_id, signed_at
+    )
+    VALUES ('signed', ${employeeId}, ${kind}, ${title}, ${termStart}, ${termEnd}, ${probationEnd}, ${fileId}, ${signedAt})
+    RETURNING id
+  `);
+}
+
+export function markDocumentsSent(db, sentDocuments) {
+  return db.executeStatement(sql`
+    UPDATE documents
+    SET status = 'sent', is_queued = false, sent_at = business_now(),
+      verification_code = "verificationCode", original_file_id = "fileId", signature_top = "signatureTop"
+    FROM json_to_recordset(${JSON.stringify(sentDocuments)}) AS input (
+      id uuid, "verificationCode" text, "fileId" uuid, "signatureTop" real
+    )
+    WHERE documents.id = input.id
+  `);
+}
+
+export function markDocumentReminded(db, documentId) {
+  return db.executeStatement(sql`UPDATE documents SET reminded_at = business_now() WHERE id = ${documentId}`);
+}
+
+export function markDocumentWithdrawn(db, documentId) {
+  return db.executeStatement(sql`
+    UPDATE documents
+    SET status = 'draft', sent_at = NULL, reminded_at = NULL,
+      verification_code = NULL, original_file_id = NULL, signature_top = NULL
+    WHERE id = ${documentId}
+  `);
+}
+
+export function markDocumentSigned(db, documentId, { signatureFileId, signedFileId }) {
+  return db.executeStatement(sql`
+    UPDATE documents
+    SET status = 'signed', signed_at = business_now(),
+      signature_file_id = ${signatureFileId}, signed_file_id = ${signedFileId}
+    WHERE id = ${documentId}
+  `);
+}
+
+export function markDocumentVoided(db, documentId, reason) {
+  return db.executeStatement(sql`
+    UPDATE documents SET status = 'voided', voided_at = business_now(), void_reason = ${reason} WHERE id = ${documentId}
+  `);
+}
+
+export function findVerification(db, documentId, verificationCode) {
+  return db.queryRow(sql`
+    SELECT kind, status, sent_at, signed_at, voided_at,
+      original_files.sha256 AS original_sha256, signed_files.sha256 AS signed_sha256
+    FROM documents
+    JOIN files original_files ON original_files.id = documents.original_file_id
+    LEFT JOIN files signed_files ON signed_files.id = documents.signed_file_id
+    WHERE documents.id = ${documentId} AND verification_code = ${verificationCode}
+  `);
+}

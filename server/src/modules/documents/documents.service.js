@@ -1,0 +1,112 @@
+import { MANAGER_ROLES } from '@lingban/domain/accounts/roles';
+import { toInstant } from '@lingban/domain/dates';
+import { ConflictError, NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
+import { buildPage } from '../../http/pagination.js';
+import { translateMessage } from '../../i18n/translate.js';
+import { recordAuditEntries } from '../audit/audit.service.js';
+import { listFormFields } from '../document-templates/templateText.js';
+import { getEmployee } from '../employees/employees.service.js';
+import { attachUpload, toFileUrl } from '../files/files.service.js';
+import {
+  findDocument,
+  insertPaperDocument,
+  lockDocumentRow,
+  selectDocumentPage,
+} from './documents.queries.js';
+import { loadDrafts } from './draftContent.service.js';
+
+function formatDocument({ fileId, ...document }) {
+  return { ...document, fileUrl: toFileUrl(fileId) };
+}
+
+export function isRecipient(actor, { employeeId, userId }) {
+  return employeeId ? employeeId === actor.employeeId : userId === actor.userId;
+}
+
+export function buildFileReaders({ employeeId, userId }) {
+  return { roles: MANAGER_ROLES, ...(employeeId ? { employeeIds: [employeeId] } : { userIds: [userId] }) };
+}
+
+export function recordDocumentChanges(context, action, documents, changes) {
+  return recordAuditEntries(
+    context,
+    documents.map(({ id, title, employeeId }) => ({
+      action,
+      recordType: 'document',
+      recordId: id,
+      recordName: title,
+      employeeId,
+      changes,
+    })),
+  );
+}
+
+export function assertTermOrdered({ termStart, termEnd, probationEnd }) {
+  if (termStart && termEnd && termEnd < termStart) {
+    throw new ValidationError('term_end_before_start', { termStart }, { field: 'termEnd' });
+  }
+  if (probationEnd && (!termStart || probationEnd < termStart || (termEnd && probationEnd > termEnd))) {
+    throw new ValidationError('probation_outside_term', {}, { field: 'probationEnd' });
+  }
+}
+
+/** Locks the document, and refuses unless its status is `expectedStatus`. */
+export async function lockDocument({ db }, documentId, expectedStatus) {
+  const lockedRow = requireRecord(await lockDocumentRow(db, documentId));
+  const document = await findDocument(db, documentId);
+  if (document.status !== expectedStatus) {
+    throw new ConflictError(`document_is_${document.status}`);
+  }
+  return { ...document, ...lockedRow };
+}
+
+async function describeDraft(context, documentId) {
+  const [{ body, fields, problems }] = await loadDrafts(context, [documentId]);
+  return {
+    fields,
+    formFields: listFormFields(body, context.language),
+    problems: problems.map(({ target, code, parameters }) => ({
+      target,
+      code,
+      message: translateMessage(context.language, code, parameters),
+    })),
+  };
+}
+
+/** A draft also has `fields`, `formFields` and `problems`, and is hidden from its recipient. */
+export async function getDocument(context, documentId) {
+  const document = formatDocument(requireRecord(await findDocument(context.db, documentId)));
+  const isDraft = document.status === 'draft';
+  if (!context.actor.isManager && !isRecipient(context.actor, document)) {
+    throw new NotFoundError();
+  }
+  if (!context.actor.isManager && isDraft) {
+    throw new NotFoundError('document_is_draft');
+  }
+  return isDraft ? { ...document, ...(await describeDraft(context, documentId)) } : document;
+}
+
+export async function listDocuments({ db, actor }, query) {
+  const recipient = actor.isManager && !query.isOwn ? undefined : actor;
+  const rows = await selectDocumentPage(db, { ...query, recipient });
+  return buildPage(rows.map(formatDocument), query.limit, document => [document.sequenceId]);
+}
+
+/** Files a document that was signed on paper. Its probation is a fact, so it is recorded even if unlawful. */
+export async function filePaperDocument(
+  context,
+  { fileUrl, signedDate, termStart, termEnd, probationEnd, ...document },
+) {
+  const { hireDate } = await getEmployee(context, document.employeeId);
+  const term =
+    document.kind === 'contract' ? { termStart: termStart ?? hireDate, termEnd, probationEnd } : {};
+  assertTermOrdered(term);
+  if (signedDate && signedDate > context.today) {
+    throw new ValidationError('signed_date_in_future', {}, { field: 'signedDate' });
+  }
+  const file = await attachUpload(context, fileUrl, { readers: buildFileReaders(document) });
+  const signedAt = signedDate ? toInstant(signedDate) : context.now;
+  const id = await insertPaperDocument(context.db, { ...document, ...term, fileId: file.id, signedAt });
+  await recordDocumentChanges(context, 'document_uploaded', [{ ...document, id }]);
+  return getDocument(context, id);
+}
