@@ -1,13 +1,13 @@
 import { groupBy, indexBy } from '../collections.js';
 import { findChanges } from './changes.js';
 
-function toComparableText(text) {
-  return text?.normalize('NFKC').replace(/[\u200B-\u200F\u202A-\u202E]/g, '');
+/** Removes the differences that a spreadsheet does not preserve: character width, spaces and invisible characters. */
+export function toComparableText(text) {
+  return text?.normalize('NFKC').replace(/[\s\u200B-\u200F\u202A-\u202E]/g, '');
 }
 
-// Chinese rosters pad two-character names with spaces to align them.
 function toNameKey(name) {
-  return toComparableText(name).replace(/\s/g, '').toLowerCase();
+  return toComparableText(name).toLowerCase();
 }
 
 function toNameAndDepartmentKey({ name, departmentId }) {
@@ -18,7 +18,7 @@ function hasConflict(employee, fields, field) {
   return Boolean(employee[field] && fields[field]) && employee[field] !== fields[field];
 }
 
-/** Like findChanges, but ignores differences in character width and invisible characters. */
+/** Like findChanges, but compares through toComparableText. */
 export function findRosterChanges(employee, fields) {
   const changes = Object.entries(findChanges(employee, fields));
   return Object.fromEntries(

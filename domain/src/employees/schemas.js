@@ -109,6 +109,10 @@ export const payoutAccountsSchema = employeeFieldsSchema.pick({
   alipayAccount: true,
 });
 
+export const bankPayoutSchema = payoutAccountsSchema.extend({ bankAccount: bankAccountSchema });
+
+export const alipayPayoutSchema = z.object({ alipayAccount: alipayAccountSchema });
+
 export const payRateSchema = employeeFieldsSchema.pick({ baseSalary: true }).extend({
   effectiveFrom: dateSchema,
   payBasis: z.enum(PAY_BASES).optional(),
@@ -122,6 +126,8 @@ export const rehireSchema = employeeChangesSchema
     departmentId: true,
     jobTitle: true,
     workerType: true,
+    partnerId: true,
+    payrollTreatment: true,
     payBasis: true,
     baseSalary: true,
     taxCity: true,

@@ -8,6 +8,8 @@ import { SERIAL_DATE_EPOCH } from './workbookXml.js';
 // A formula's error value, or bytes that were not valid in the file's encoding.
 const CORRUPT_VALUE = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#+)$|\uFFFD/;
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+// Chinese tables pad a two-character name with a space, to align it with three-character names.
+const PADDED_NAME = /^(\p{Script=Han}) (\p{Script=Han})$/u;
 // Excel keeps 15 significant digits.
 const FIRST_ROUNDED_NUMBER = 1e15;
 
@@ -17,7 +19,12 @@ function toHalfWidth(cell) {
 
 // Full-width punctuation is correct in Chinese text, so only letters and digits are converted.
 function parseText(cell) {
-  return { value: String(cell).replace(/[０-９Ａ-Ｚａ-ｚ\u00A0]/g, toHalfWidth) };
+  return {
+    value: String(cell)
+      .replace(/[０-９Ａ-Ｚａ-ｚ]/g, toHalfWidth)
+      .replace(/\s+/g, ' ')
+      .replace(PADDED_NAME, '$1$2'),
+  };
 }
 
 function parseIdentifier(cell) {

@@ -1,6 +1,14 @@
 // Changes of an employee that also concern attendance, which depends on the employees module.
-import { countDaysBetween } from '@lingban/domain/dates';
+import {
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  getMonth,
+  getMonthStart,
+} from '@lingban/domain/dates';
+import { findChanges } from '@lingban/domain/employees/changes';
 import { NotFoundError, ValidationError } from '../../http/errors.js';
+import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import { getAttendanceRule } from '../attendance-rules/attendanceRules.service.js';
 import { describeChanges, recordAuditEntries } from '../audit/audit.service.js';
 import { listSubtreeIds } from '../departments/departments.service.js';
@@ -40,19 +48,45 @@ export async function assignAttendanceRule(
     return buildEmployeeAuditEntry('employee_rule_assigned', assignee.id, changes);
   });
   await recordAuditEntries(context, auditEntries);
+  await recalculateAttendance(
+    context,
+    assignees.map(({ id }) => ({ employeeId: id, from: date })),
+  );
   return { assignedCount: assignees.length };
 }
 
+/** Each update is `{ employee, changes }`. The hire date bounds attendance, and the worker type decides overtime. */
+export function recalculateUpdatedAttendance(context, updates, effectiveMonth) {
+  const ranges = [];
+  for (const { employee, changes } of updates) {
+    const employeeId = employee.id;
+    if (changes.hireDate) {
+      const hireDates = [employee.hireDate, changes.hireDate];
+      ranges.push({ employeeId, from: getEarlierDate(...hireDates), to: getLaterDate(...hireDates) });
+    }
+    if (changes.workerType) {
+      ranges.push({ employeeId, from: getMonthStart(effectiveMonth ?? getMonth(context.today)) });
+    }
+  }
+  return recalculateAttendance(context, ranges);
+}
+
 export async function changeEmployee(context, employeeId, { attendanceRuleId, ...fields }) {
-  const before = await lockEmployee(context, employeeId);
-  if (attendanceRuleId !== undefined && attendanceRuleId !== before.attendanceRuleId) {
+  const employee = await lockEmployee(context, employeeId);
+  if (attendanceRuleId !== undefined && attendanceRuleId !== employee.attendanceRuleId) {
     await assignAttendanceRule(context, { attendanceRuleId, employeeIds: [employeeId] });
   }
-  const after = await updateEmployee(context, employeeId, fields);
-  return after;
+  const updatedEmployee = await updateEmployee(context, employeeId, fields);
+  const update = { employee, changes: findChanges(employee, fields) };
+  await recalculateUpdatedAttendance(context, [update], fields.effectiveMonth);
+  return updatedEmployee;
 }
 
 export async function confirmEmployeeArrival(context, employeeId, arrival) {
-  const after = await confirmArrival(context, employeeId, arrival);
-  return after;
+  const { hireDate: plannedHireDate } = await lockEmployee(context, employeeId);
+  const employee = await confirmArrival(context, employeeId, arrival);
+  await recalculateAttendance(context, [
+    { employeeId, from: getEarlierDate(plannedHireDate, employee.hireDate) },
+  ]);
+  return employee;
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, indexBy } from '@lingban/domain/collections';
 import { MAX_DEPARTMENT_DEPTH, PATH_SEPARATOR } from '@lingban/domain/employees/departmentTree';
+import { toComparableText } from '@lingban/domain/employees/rosterMatching';
 import { departmentSchema } from '@lingban/domain/employees/schemas';
 
 function toPathKey(pathNames) {
-  return `/${pathNames.join('/')}`.normalize('NFKC');
+  return toComparableText(`/${pathNames.join('/')}`);
 }
 
 /**

@@ -4,6 +4,7 @@ import { selectLabel } from '../../adapters/spreadsheets/labels.js';
 import { readSpreadsheet } from '../../adapters/spreadsheets/readSpreadsheet.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { createDepartments, listDepartmentTree } from '../departments/departments.service.js';
+import { recalculateUpdatedAttendance } from '../employee-changes/employeeChanges.service.js';
 import { createEmployees, listAllUnmaskedEmployees } from '../employees/employees.service.js';
 import { createUpdateValidator, updateEmployees } from '../employees/employeeUpdates.service.js';
 import { listFuturePayRates } from '../employees/payRates.service.js';
@@ -113,6 +114,7 @@ export async function importEmployees(context, { fileUrl, dryRun, defaults, effe
 
   await createDepartments(context, plan.newDepartments);
   await updateEmployees(context, plan.updates, effectiveMonth);
+  await recalculateUpdatedAttendance(context, plan.updates, effectiveMonth);
   await createEmployees(
     context,
     plan.creations.map(entry => entry.changes),

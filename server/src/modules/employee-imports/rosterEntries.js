@@ -2,6 +2,7 @@
 // employee fields, `issues` maps a column key to a message, and `hasErrors` marks a cell that the reader refused.
 import { indexBy } from '@lingban/domain/collections';
 import { MAX_DEPARTMENT_DEPTH } from '@lingban/domain/employees/departmentTree';
+import { toComparableText } from '@lingban/domain/employees/rosterMatching';
 import { employeeFieldsSchema } from '@lingban/domain/employees/schemas';
 import { createErrorMap } from '@lingban/domain/validation/errorMap';
 import { translateMessage } from '../../i18n/translate.js';
@@ -22,7 +23,7 @@ function parseFields(values, parseOptions) {
 
 export function buildRosterEntries(rows, { language, partners, resolvePath }) {
   const parseOptions = { error: createErrorMap(language) };
-  const partnersByName = indexBy(partners, partner => partner.name.normalize('NFKC'));
+  const partnersByName = indexBy(partners, partner => toComparableText(partner.name));
 
   return rows.map(
     ({ rowNumber, hasErrors, values: { department, partnerName, status, exitDate, ...values } }) => {
@@ -36,7 +37,7 @@ export function buildRosterEntries(rows, { language, partners, resolvePath }) {
         }
       }
       if (partnerName) {
-        fields.partnerId = partnersByName.get(partnerName.normalize('NFKC'))?.id;
+        fields.partnerId = partnersByName.get(toComparableText(partnerName))?.id;
         if (!fields.partnerId) {
           issues.partnerName = translateMessage(language, 'roster_partner_unknown');
         }

@@ -12,7 +12,8 @@ const SELECT_EMPLOYEES = sql`
     employees.bank_account_encrypted, employees.bank_name, employees.alipay_account_encrypted,
     employment.status, employment.hire_date, employment.exit_date, employment.exit_reason,
     employment.is_arrival_confirmed, pay_rate.pay_basis, pay_rate.base_salary,
-    pay_rate.effective_from AS pay_rate_effective_from, rule_assignment.attendance_rule_id
+    pay_rate.effective_from AS pay_rate_effective_from, rule_assignment.attendance_rule_id,
+    (SELECT count(*) > 0 FROM users WHERE employee_id = employees.id AND removed_at IS NULL) AS has_user
   FROM employees
   JOIN employment_statuses employment ON employment.employee_id = employees.id
   LEFT JOIN departments ON departments.id = employees.department_id

@@ -321,6 +321,28 @@ describe('attendance rule assignment', () => {
     );
   });
 
+  test('from a past date calculates the days since then, until a later hire date removes them', async () => {
+    const { admin, employee, path } = await setUpEmployee();
+    const { id: attendanceRuleId } = await createStandardRule(admin);
+    await admin.post('/attendance-rule-assignments', {
+      attendanceRuleId,
+      employeeIds: [employee.id],
+      effectiveFrom: '2026-02-25',
+    });
+
+    await admin.patch(path, { hireDate: '2026-02-27' });
+
+    const { items } = await admin.get('/attendance-days', {
+      employeeId: employee.id,
+      from: '2026-02-01',
+      to: '2026-02-27',
+    });
+    assert.deepEqual(
+      items.map(day => day.date),
+      ['2026-02-27'],
+    );
+  });
+
   test("refuses another company's employee", async () => {
     const { employee } = await setUpEmployee();
     const otherAdmin = await backend.createCompany();

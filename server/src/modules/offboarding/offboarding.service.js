@@ -1,7 +1,10 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
+import { getEarlierDate } from '@lingban/domain/dates';
 import { ForbiddenError } from '../../http/errors.js';
+import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import { getEmployee, lockEmployee } from '../employees/employees.service.js';
 import { clearExit, recordExit, startEmploymentPeriod } from '../employees/employment.service.js';
+import { removeShiftsAfter } from '../shift-assignments/shiftAssignments.service.js';
 import { assertAdminRemains, findUsers } from '../users/users.service.js';
 
 // An exit suspends the user's role and a rehire restores it, and only an Admin changes Admin and HR access.
@@ -18,6 +21,9 @@ export async function startExit(context, employeeId, exit) {
   await assertAdminRemains(context, { employeeId });
   await assertCanChangeAccess(context, employee);
   await recordExit(context, employee, exit);
+  await removeShiftsAfter(context, employeeId, exit.exitDate);
+  const from = getEarlierDate(exit.exitDate, employee.exitDate ?? exit.exitDate);
+  await recalculateAttendance(context, [{ employeeId, from }]);
   return getEmployee(context, employeeId);
 }
 
@@ -25,6 +31,7 @@ export async function cancelExit(context, employeeId) {
   const employee = await lockEmployee(context, employeeId);
   await assertCanChangeAccess(context, employee);
   await clearExit(context, employee);
+  await recalculateAttendance(context, [{ employeeId, from: employee.exitDate }]);
   return getEmployee(context, employeeId);
 }
 
@@ -33,5 +40,6 @@ export async function rehireEmployee(context, employeeId, rehire, options) {
   const employee = await lockEmployee(context, employeeId);
   await assertCanChangeAccess(context, employee);
   await startEmploymentPeriod(context, employee, rehire, options);
+  await recalculateAttendance(context, [{ employeeId, from: rehire.hireDate }]);
   return getEmployee(context, employeeId);
 }

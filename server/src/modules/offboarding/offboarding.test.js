@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildResidentId } from '@lingban/dev/testing/fictionalData';
+import {
+  createShiftTemplate,
+  createStandardRule,
+  publishShifts,
+} from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import sql from 'sql-template-tag';
 
 const backend = await startTestBackend();
 
@@ -110,4 +116,37 @@ test('refuses a rehire with a phone that a colleague has taken over', async () =
   await backend.createEmployee(admin, { phone: employee.phone });
 
   await assert.rejects(admin.post(`${path}/rehire`, { hireDate: '2026-03-01' }), /employee_phone_taken/);
+});
+
+test('removes the shifts after the last day', async () => {
+  const { admin, employee } = await setUpEmployee();
+  const { id: templateId } = await createShiftTemplate(admin);
+  await publishShifts(
+    admin,
+    ['2026-03-10', '2026-03-11'].map(date => ({ employeeId: employee.id, date, templateId })),
+  );
+
+  await startExit(admin, employee, '2026-03-10');
+
+  const shifts = await backend.runAsUser(admin, ({ db }) =>
+    db.queryRows(sql`SELECT date FROM shift_assignments`),
+  );
+  assert.deepEqual(shifts, [{ date: '2026-03-10' }]);
+});
+
+test('leaves no absence between a backdated exit on 31 March and a rehire on 1 July', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  await admin.patch(path, { attendanceRuleId: (await createStandardRule(admin)).id });
+  await backend.setTime('2026-07-02T08:00:00+08:00');
+  await backend.runJob('finalize-attendance');
+
+  await startExit(admin, employee, '2026-03-31');
+  await admin.post(`${path}/rehire`, { hireDate: '2026-07-01' });
+
+  const { items } = await admin.get('/attendance-days', {
+    employeeId: employee.id,
+    from: '2026-03-31',
+    to: '2026-07-01',
+  });
+  assert.deepEqual(items.map(day => day.date).sort(), ['2026-03-31', '2026-07-01']);
 });
