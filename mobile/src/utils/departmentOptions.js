@@ -1,15 +1,9 @@
-import { groupBy } from '@lingban/domain/collections';
+import { listDescendants } from '@lingban/domain/employees/departmentTree';
 
 /** Returns select options in tree order, each labelled with its full path. */
 export function buildDepartmentOptions(departments = []) {
-  const childrenByParentId = groupBy(departments, department => department.parentId);
-
-  function listOptions(parentId, parentPath) {
-    return (childrenByParentId.get(parentId) ?? []).flatMap(({ id, name }) => [
-      { value: id, label: `${parentPath}${name}` },
-      ...listOptions(id, `${parentPath}${name} / `),
-    ]);
-  }
-
-  return listOptions(null, '');
+  return listDescendants(departments).map(({ id, pathNames }) => ({
+    value: id,
+    label: pathNames.join(' / '),
+  }));
 }

@@ -25,3 +25,4 @@ export { SegmentedControl } from './SegmentedControl';
 export { SelectableItem } from './SelectableItem';
 export { StatusIndicator } from './StatusIndicator';
 export { SwitchItem } from './SwitchItem';
+export { VirtualizedSection } from './VirtualizedSection';

@@ -1,1 +1,3 @@
-export const rosterScreens = { management: {}, shared: {} };
+import { RosterImportScreen } from '../../screens/admin/roster/RosterImportScreen';
+
+export const rosterScreens = { management: { RosterImport: RosterImportScreen }, shared: {} };

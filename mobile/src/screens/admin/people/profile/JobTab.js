@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { JobSection } from '../../../../components/employees/JobSection';
+import { NavigationItem } from '../../../../components/NavigationItem';
+import { ListSection } from '../../../../components/ui';
+import { useAttendanceRules } from '../../../../services/attendanceRules.service';
+import { EmploymentActions } from './EmploymentActions';
+import { EmploymentHistory } from './EmploymentHistory';
+import { PayHistory } from './PayHistory';
+
+export function JobTab({ employee }) {
+  const { t } = useTranslation();
+  const { data: rules } = useAttendanceRules();
+  const { id: employeeId, attendanceRuleId, payrollTreatment } = employee;
+  const ruleName = attendanceRuleId
+    ? rules?.find(rule => rule.id === attendanceRuleId)?.name
+    : t('people.noRule');
+  return (
+    <>
+      <JobSection employee={employee} />
+      <ListSection>
+        <NavigationItem
+          icon="clock"
+          title={t('people.attendance')}
+          subtitle={ruleName}
+          screen="EmployeeAttendance"
+          params={{ employeeId }}
+        />
+        <NavigationItem
+          icon="percent"
+          title={t('people.paySettings')}
+          subtitle={t(`people.payrollTreatments.${payrollTreatment}`)}
+          screen="EmployeePaySettings"
+          params={{ employeeId }}
+        />
+      </ListSection>
+      <PayHistory employee={employee} />
+      <EmploymentHistory employeeId={employeeId} />
+      <EmploymentActions employee={employee} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { importOptionsSchema } from '@lingban/domain/employees/schemas';
+import { WORKER_TYPES } from '@lingban/domain/employees/workerTypes';
+import { useTranslation } from 'react-i18next';
+import {
+  FormDepartmentSelect,
+  FormMonthInput,
+  FormSelect,
+  FormSheet,
+  FormTextInput,
+  useSchemaForm,
+} from '../../../components/form';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
+
+export function ImportOptionsSheet({ report: { blankFields, hasDatedChanges }, options, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(importOptionsSchema, options);
+  const defaultFieldProps = { hint: t('roster.defaultHint'), isOptional: true };
+  return (
+    <FormSheet
+      title={t('roster.options')}
+      form={form}
+      submitLabel={t('roster.previewAgain')}
+      onSubmit={onSubmit}
+      onClose={onClose}
+    >
+      {blankFields.includes('departmentId') && (
+        <FormDepartmentSelect
+          name="defaults.departmentId"
+          label={t('people.fields.department')}
+          emptyMessage={t('roster.noDepartments')}
+          {...defaultFieldProps}
+        />
+      )}
+      {blankFields.includes('workerType') && (
+        <FormSelect
+          name="defaults.workerType"
+          label={t('people.fields.workerType')}
+          options={buildTranslatedOptions(t, 'common.workerTypes', WORKER_TYPES)}
+          {...defaultFieldProps}
+        />
+      )}
+      {blankFields.includes('taxCity') && (
+        <FormTextInput name="defaults.taxCity" label={t('people.fields.taxCity')} {...defaultFieldProps} />
+      )}
+      {hasDatedChanges && (
+        <FormMonthInput
+          name="effectiveMonth"
+          label={t('people.form.effectiveMonth')}
+          placeholder={t('people.form.effectiveMonthDefault')}
+          hint={t('people.form.effectiveMonthHint')}
+          isOptional
+        />
+      )}
+    </FormSheet>
+  );
+}

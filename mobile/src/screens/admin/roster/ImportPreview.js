@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPayRate } from '../../../components/employees/formatPayRate';
+import {
+  InlineAlert,
+  ListItem,
+  ListSection,
+  MetricPanel,
+  StatusIndicator,
+  VirtualizedSection,
+} from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { ImportOptionsSheet } from './ImportOptionsSheet';
+
+const MAX_LISTED_NAMES = 12;
+
+function joinNames(t, names) {
+  const suffix = names.length > MAX_LISTED_NAMES ? '…' : '';
+  return names.slice(0, MAX_LISTED_NAMES).join(t('roster.listSeparator')) + suffix;
+}
+
+function ReportSummary({ fileName, report, onEditOptions }) {
+  const { t } = useTranslation();
+  const { errorCount, newDepartments, unrecognizedColumns, ignoredSheets, blankFields } = report;
+  const metrics = [
+    { label: t('roster.new'), value: report.createdCount },
+    { label: t('roster.updated'), value: report.updatedCount },
+    { label: t('roster.unchanged'), value: report.unchangedCount },
+    { label: t('roster.errors'), value: errorCount, color: errorCount > 0 ? 'danger' : undefined },
+  ];
+  return (
+    <>
+      <MetricPanel metrics={metrics} />
+      <ListSection>
+        <ListItem icon="file-text" title={fileName} />
+        {newDepartments.length > 0 && (
+          <ListItem
+            icon="git-branch"
+            title={t('roster.newDepartments')}
+            subtitle={joinNames(t, newDepartments)}
+          />
+        )}
+        {unrecognizedColumns.length > 0 && (
+          <ListItem
+            icon="eye-off"
+            title={t('roster.unrecognizedColumns')}
+            subtitle={joinNames(t, unrecognizedColumns)}
+          />
+        )}
+        {blankFields.length > 0 && (
+          <ListItem
+            icon="edit-3"
+            color="accent"
+            title={t('roster.fillBlanks')}
+            subtitle={joinNames(
+              t,
+              blankFields.map(field => t(`roster.blankFields.${field}`)),
+            )}
+            onPress={onEditOptions}
+          />
+        )}
+        {report.hasDatedChanges && (
+          <ListItem
+            icon="calendar"
+            color="accent"
+            title={t('roster.chooseMonth')}
+            subtitle={t('roster.chooseMonthHint')}
+            onPress={onEditOptions}
+          />
+        )}
+      </ListSection>
+      {ignoredSheets.length > 0 && (
+        <InlineAlert
+          color="warning"
+          message={t('roster.ignoredSheets', { names: joinNames(t, ignoredSheets) })}
+        />
+      )}
+      {errorCount > 0 && <InlineAlert color="danger" message={t('roster.fixErrors')} />}
+      {errorCount === 0 && report.rows.length === 0 && (
+        <InlineAlert color="success" message={t('roster.noChanges')} />
+      )}
+    </>
+  );
+}
+
+function ErrorItem({ error: { rowNumber, columnName, message } }) {
+  const { t } = useTranslation();
+  return <ListItem title={t('roster.errorCell', { rowNumber, columnName })} subtitle={message} />;
+}
+
+function PersonItem({ row }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const details = [
+    t(`common.workerTypes.${row.workerType}`),
+    formatPayRate(t, row),
+    formatDate(row.hireDate),
+  ];
+  return (
+    <ListItem
+      title={row.name}
+      subtitle={row.isNew ? details.join(' · ') : joinNames(t, row.changedColumns)}
+      status={
+        <StatusIndicator
+          label={row.isNew ? t('roster.new') : t('roster.updated')}
+          color={row.isNew ? 'success' : 'warning'}
+        />
+      }
+    />
+  );
+}
+
+/** Lists the errors of `report`, or without any, the people whom the import adds or changes. */
+export function ImportPreview({ fileName, report, options, onChangeOptions }) {
+  const [isEditingOptions, setEditingOptions] = useState(false);
+  const hasErrors = report.errorCount > 0;
+  return (
+    <>
+      <VirtualizedSection
+        items={hasErrors ? report.errors : report.rows}
+        getItemKey={(item, index) => String(index)}
+        header={
+          <ReportSummary fileName={fileName} report={report} onEditOptions={() => setEditingOptions(true)} />
+        }
+        renderItem={item => (hasErrors ? <ErrorItem error={item} /> : <PersonItem row={item} />)}
+      />
+      {isEditingOptions && (
+        <ImportOptionsSheet
+          report={report}
+          options={options}
+          onSubmit={onChangeOptions}
+          onClose={() => setEditingOptions(false)}
+        />
+      )}
+    </>
+  );
+}
