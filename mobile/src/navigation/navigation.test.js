@@ -58,6 +58,23 @@ describe('session', () => {
 
     expect(await screen.findByText('Second Company')).toBeOnTheScreen();
   });
+
+  test('sends no request with the revoked token after a phone change', async () => {
+    const { api } = await renderApp({
+      responses: { 'POST /auth/phone/code': {}, 'POST /auth/phone': { ...buildSession(), token: 'token-2' } },
+    });
+    fireEvent.press(await screen.findByLabelText('Account'));
+    await pressButton(/Sign-in number/);
+    fireEvent.changeText(await screen.findByLabelText('New mobile number'), '13700137000');
+    await pressButton('Send code');
+    fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
+    await waitFor(() => expect(api.listRequests('GET /dashboard')).toHaveLength(2));
+
+    await pressButton('Change number');
+
+    await waitFor(() => expect(api.listRequests('GET /dashboard')).toHaveLength(3));
+    expect(api.listRequests('GET /dashboard')[2].headers.authorization).toBe('Bearer token-2');
+  });
 });
 
 describe('invitation link', () => {

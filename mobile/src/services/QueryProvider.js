@@ -20,8 +20,9 @@ function createQueryClient() {
     },
     // One write can change counts, tasks and pay on many screens, so each write refetches every mounted query.
     mutationCache: new MutationCache({
-      onSettled: () => {
-        queryClient.invalidateQueries();
+      onSettled: (data, error, variables, onMutateResult, mutation) => {
+        // A new session remounts every screen, and the mounted queries still hold the previous token.
+        queryClient.invalidateQueries({ refetchType: mutation.meta?.replacesSession ? 'none' : 'active' });
       },
     }),
   });

@@ -4,6 +4,7 @@ import { useApiMutation, useListQuery } from './apiHooks';
 function useSessionMutation(path) {
   const { startSession } = useSession();
   return useApiMutation((httpClient, body) => httpClient.post(path, body), {
+    meta: { replacesSession: true },
     onSuccess: session => startSession(session),
   });
 }
@@ -42,5 +43,8 @@ export function useChangePhone() {
 
 export function useSignOutEverywhere() {
   const { signOut } = useSession();
-  return useApiMutation(httpClient => httpClient.delete('/auth/sessions'), { onSuccess: signOut });
+  return useApiMutation(httpClient => httpClient.delete('/auth/sessions'), {
+    meta: { replacesSession: true },
+    onSuccess: signOut,
+  });
 }
