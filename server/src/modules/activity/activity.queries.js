@@ -1,13 +1,13 @@
 import sql, { empty } from 'sql-template-tag';
 
 /** `at` is cut to milliseconds, as in a cursor, and an audit entry's ID is padded so that it sorts as text. */
-export function selectActivityPage(db, employeeId, { cursor, limit }) {
+export function selectActivityPage(db, employeeId, { excludedActions, cursor, limit }) {
   return db.queryRows(sql`
     SELECT *
     FROM (
       SELECT lpad(id::text, 19, '0') AS id, created_at AS at, id AS audit_entry_id, NULL::json AS clock_event
       FROM audit_entries
-      WHERE employee_id = ${employeeId}
+      WHERE employee_id = ${employeeId} AND action <> ALL (${excludedActions})
       UNION ALL
       SELECT clock_events.id::text, date_trunc('milliseconds', at), NULL,
         json_build_object(
