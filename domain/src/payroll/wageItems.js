@@ -1,0 +1,158 @@
+// A segment is a result of listPaySegments with `attendance`: the totals of its days, shaped like NO_ATTENDANCE.
+import Big from 'big.js';
+import { toAmount } from '../money.js';
+import { getMonthlyWage, HOURS_PER_PAY_UNIT, PAID_DAYS_PER_MONTH } from './payRates.js';
+
+export const NO_ATTENDANCE = {
+  isRostered: false,
+  scheduledMin: 0,
+  workedDayCount: 0,
+  // Non-overtime work and the paid share of leave, in minutes and in whole shifts.
+  paidMin: 0,
+  paidShiftCount: 0,
+  // Docked absence and the unpaid share of leave.
+  unpaidMin: 0,
+  unpaidDayCount: 0,
+  sickMin: 0,
+  paidSickMin: 0,
+  sickDayCount: 0,
+  workdayOvertimeMin: 0,
+  restDayOvertimeMin: 0,
+  holidayOvertimeMin: 0,
+  // The excess of a comprehensive period. It is also part of paidMin, in this month or an earlier one.
+  periodOvertimeMin: 0,
+  hasUndecidedDay: false,
+  hasPendingRequest: false,
+};
+
+const OVERTIME_TYPES = [
+  { type: 'workday', field: 'workdayOvertimeMin', multiplier: 1.5 },
+  { type: 'rest_day', field: 'restDayOvertimeMin', multiplier: 2 },
+  { type: 'holiday', field: 'holidayOvertimeMin', multiplier: 3 },
+  { type: 'period', field: 'periodOvertimeMin', multiplier: 1.5 },
+];
+const SICK_PAY_FLOOR_RATIO = '0.8';
+
+function prorateAmount(amount, numerator, denominator) {
+  return toAmount(numerator === denominator ? amount : new Big(amount).times(numerator).div(denominator));
+}
+
+function calculateMinutesPay({ payBasis, baseSalary }, minutes) {
+  return prorateAmount(baseSalary, minutes, HOURS_PER_PAY_UNIT[payBasis] * 60);
+}
+
+function sumSegments(segments, getValue) {
+  return segments.reduce((total, segment) => total + getValue(segment), 0);
+}
+
+function buildBasePayItem({ from, to, baseSalary }, method, quantity, divisor) {
+  const amount = prorateAmount(baseSalary, quantity, divisor);
+  return { code: 'base_pay', method, from, to, baseSalary, quantity, divisor, amount };
+}
+
+function listTimeRateItems(segment) {
+  const { payBasis, baseSalary, attendance } = segment;
+  const basePay =
+    payBasis === 'daily'
+      ? buildBasePayItem(segment, 'daily', attendance.paidShiftCount, 1)
+      : buildBasePayItem(segment, 'hourly', attendance.paidMin, 60);
+  const minutes = attendance.periodOvertimeMin;
+  if (minutes === 0) {
+    return [basePay];
+  }
+  const amount = calculateMinutesPay(segment, -minutes);
+  return [basePay, { code: 'period_overtime_offset', payBasis, baseSalary, minutes, amount }];
+}
+
+function countEmployedDays({ paidDayCount, attendance }, isWholeMonth) {
+  return isWholeMonth ? paidDayCount : Math.max(paidDayCount, attendance.workedDayCount);
+}
+
+function summarizeMonth(segments, monthPaidDayCount) {
+  const isWholeMonth =
+    monthPaidDayCount > 0 && sumSegments(segments, segment => segment.paidDayCount) === monthPaidDayCount;
+  const employedDayCount = sumSegments(segments, segment => countEmployedDays(segment, isWholeMonth));
+  return {
+    isWholeMonth,
+    isMostlyUnpaid:
+      sumSegments(segments, segment => segment.attendance.unpaidDayCount) > monthPaidDayCount / 2,
+    // A divisor above 21.75 caps a joiner's or leaver's pay at the salary.
+    divisor: isWholeMonth ? monthPaidDayCount : Math.max(PAID_DAYS_PER_MONTH, employedDayCount),
+  };
+}
+
+function buildUnpaidTimeItem({ baseSalary, attendance }, basePay) {
+  const [method, baseAmount, quantity, divisor] = attendance.isRostered
+    ? ['rostered', basePay.amount, attendance.unpaidMin, attendance.scheduledMin]
+    : ['days', baseSalary, attendance.unpaidDayCount, PAID_DAYS_PER_MONTH];
+  return {
+    code: 'unpaid_time',
+    method,
+    baseAmount,
+    quantity,
+    divisor,
+    amount: prorateAmount(baseAmount, -quantity, divisor),
+  };
+}
+
+function listSalaryItems(segment, { isWholeMonth, isMostlyUnpaid, divisor }) {
+  const { isRostered, unpaidDayCount } = segment.attendance;
+  const dayCount = countEmployedDays(segment, isWholeMonth);
+  if (isMostlyUnpaid && !isRostered) {
+    return [
+      buildBasePayItem(segment, 'mostly_unpaid', Math.max(0, dayCount - unpaidDayCount), PAID_DAYS_PER_MONTH),
+    ];
+  }
+  const basePay = buildBasePayItem(
+    segment,
+    isWholeMonth ? 'whole_month' : 'partial_month',
+    dayCount,
+    divisor,
+  );
+  return unpaidDayCount > 0 ? [basePay, buildUnpaidTimeItem(segment, basePay)] : [basePay];
+}
+
+function calculateFullSickPay(segment, basePay) {
+  const { isRostered, scheduledMin, sickMin, sickDayCount } = segment.attendance;
+  if (segment.payBasis !== 'monthly') {
+    return new Big(segment.baseSalary).times(sickMin).div(HOURS_PER_PAY_UNIT[segment.payBasis] * 60);
+  }
+  return isRostered
+    ? new Big(basePay.amount).times(sickMin).div(scheduledMin)
+    : new Big(segment.baseSalary).times(sickDayCount).div(PAID_DAYS_PER_MONTH);
+}
+
+/** Raises sick pay to 80% of the minimum wage for that time, but never above the employee's normal pay. */
+function listSickPayItems(segment, basePay, minimumWage) {
+  const { sickMin, paidSickMin } = segment.attendance;
+  if (sickMin === 0 || !minimumWage || Number(segment.baseSalary) === 0) {
+    return [];
+  }
+  const floorRatio = new Big(minimumWage).times(SICK_PAY_FLOOR_RATIO).div(getMonthlyWage(segment));
+  const missingRatio = new Big(floorRatio.gt(1) ? 1 : floorRatio).minus(new Big(paidSickMin).div(sickMin));
+  const amount = toAmount(missingRatio.times(calculateFullSickPay(segment, basePay)));
+  return Number(amount) > 0 ? [{ code: 'sick_pay_supplement', minutes: sickMin, minimumWage, amount }] : [];
+}
+
+function listOvertimeItems(segment) {
+  const { payBasis, baseSalary, attendance } = segment;
+  return OVERTIME_TYPES.filter(({ field }) => attendance[field] > 0).map(({ type, field, multiplier }) => {
+    const minutes = attendance[field];
+    const amount = calculateMinutesPay(segment, minutes * multiplier);
+    return { code: 'overtime', type, payBasis, baseSalary, minutes, multiplier, amount };
+  });
+}
+
+/** Returns one month's base pay, unpaid time, sick pay supplement and overtime. */
+export function calculateWageItems({ segments, monthPaidDayCount, monthlyMinimumWage }) {
+  const monthSummary = summarizeMonth(segments, monthPaidDayCount);
+  return segments.flatMap(segment => {
+    const items =
+      segment.payBasis === 'monthly' ? listSalaryItems(segment, monthSummary) : listTimeRateItems(segment);
+    return [
+      ...items,
+      ...listSickPayItems(segment, items[0], monthlyMinimumWage),
+      ...listOvertimeItems(segment),
+    ];
+  });
+}
