@@ -1,0 +1,170 @@
+// Each query reads one table for a batch of employees, so that no plan depends on table statistics.
+import { addMonths, getYear } from '@lingban/domain/dates';
+import sql from 'sql-template-tag';
+
+export function selectCandidateIds(db, { month, startDate, endDate }) {
+  return db.queryValue(sql`
+    SELECT ARRAY(
+      SELECT employee_id FROM employment_periods
+      WHERE is_arrival_confirmed AND hire_date <= ${endDate} AND (exit_date IS NULL OR exit_date >= ${startDate})
+      UNION
+      SELECT employee_id FROM pay_items WHERE month = ${month}
+      UNION
+      SELECT employee_id FROM payroll_invalidations WHERE month <= ${month}
+      ORDER BY 1
+    )
+  `);
+}
+
+export function selectPayees(db, employeeIds) {
+  return db.queryRows(sql`
+    SELECT id, name, name_pinyin, department_id, payout_account_changed_at,
+      (SELECT name FROM departments WHERE id = employees.department_id) AS department_name
+    FROM employees
+    WHERE id = ANY (${employeeIds})
+    ORDER BY id
+  `);
+}
+
+export function selectEmploymentPeriods(db, employeeIds) {
+  return db.queryRows(sql`
+    SELECT employee_id, hire_date, exit_date
+    FROM employment_periods
+    WHERE employee_id = ANY (${employeeIds}) AND is_arrival_confirmed
+    ORDER BY hire_date
+  `);
+}
+
+export function selectPayRates(db, employeeIds) {
+  return db.queryRows(sql`
+    SELECT employee_id, effective_from, pay_basis, base_salary
+    FROM pay_rates
+    WHERE employee_id = ANY (${employeeIds})
+    ORDER BY effective_from
+  `);
+}
+
+export function selectTerms(db, employeeIds) {
+  return db.queryRows(sql`
+    SELECT employee_id, from_month, worker_type, payroll_treatment, tax_city
+    FROM employment_terms
+    WHERE employee_id = ANY (${employeeIds})
+    ORDER BY from_month
+  `);
+}
+
+export function selectContributionOverrides(db, employeeIds) {
+  return db.queryRows(sql`
+    SELECT employee_id, month, si_employee, si_employer, hf_employee, hf_employer, reason
+    FROM contribution_overrides
+    WHERE employee_id = ANY (${employeeIds})
+  `);
+}
+
+export function selectPayHistories(db, employeeIds, { month, taxMonth, approvedRunIds }) {
+  const inTaxYear = sql`tax_month BETWEEN ${`${getYear(taxMonth)}-01`} AND ${taxMonth}`;
+  const inPreviousTaxMonth = sql`tax_month = ${addMonths(taxMonth, -1)} AND ${inTaxYear}`;
+  const inPreviousMonth = sql`month = ${addMonths(month, -1)}`;
+  return db.queryRows(sql`
+    SELECT employee_id, min(month) AS first_month, sum(carried_forward - carried_in) AS carried_balance,
+      max(array_position(${approvedRunIds}::uuid[], run_id)) - 1 AS last_run_index,
+      string_agg(tax_month, ',') FILTER (WHERE ${inTaxYear}) AS tax_months,
+      coalesce(sum(wage_income) FILTER (WHERE ${inTaxYear}), 0) AS wage_income,
+      coalesce(sum(si_employee + hf_employee) FILTER (WHERE ${inTaxYear}), 0) AS contributions,
+      coalesce(sum(wage_tax) FILTER (WHERE ${inTaxYear}), 0) AS wage_tax,
+      coalesce(sum(annual_bonus) FILTER (WHERE ${inTaxYear}), 0) AS annual_bonus,
+      coalesce(sum(annual_bonus_tax) FILTER (WHERE ${inTaxYear}), 0) AS annual_bonus_tax,
+      min(tax_month) FILTER (WHERE annual_bonus > 0 AND ${inTaxYear}) AS annual_bonus_tax_month,
+      coalesce(sum(severance) FILTER (WHERE ${inTaxYear}), 0) AS severance,
+      coalesce(sum(severance_tax) FILTER (WHERE ${inTaxYear}), 0) AS severance_tax,
+      sum(wage_income) FILTER (WHERE ${inPreviousTaxMonth}) AS previous_income,
+      sum(wage_tax) FILTER (WHERE ${inPreviousTaxMonth}) AS previous_tax,
+      max(ytd_taxable) FILTER (WHERE ${inPreviousTaxMonth}) AS previous_taxable,
+      sum(gross) FILTER (WHERE ${inPreviousMonth}) AS previous_gross,
+      sum(overtime_pay) FILTER (WHERE ${inPreviousMonth}) AS previous_overtime_pay,
+      sum(pay_item_total) FILTER (WHERE ${inPreviousMonth}) AS previous_pay_item_total,
+      sum(gross) FILTER (WHERE month = ${month}) AS gross,
+      sum(overtime_pay) FILTER (WHERE month = ${month}) AS overtime_pay,
+      sum(pay_item_total) FILTER (WHERE month = ${month}) AS pay_item_total
+    FROM pay_lines
+    WHERE employee_id = ANY (${employeeIds}) AND ${buildRunCondition(approvedRunIds)}
+    GROUP BY employee_id
+  `);
+}
+
+// Unlike "run_id = ANY", this cannot use the run index, which would read every employee's lines for each batch.
+function buildRunCondition(runIds) {
+  return sql`array_position(${runIds}::uuid[], run_id) IS NOT NULL`;
+}
+
+/** `monthsByEmployee` maps an employee ID to the months whose approved items are needed. */
+export function selectApprovedMonths(db, monthsByEmployee, approvedRunIds) {
+  return db.queryRows(sql`
+    SELECT employee_id, breakdown
+    FROM pay_lines
+    WHERE employee_id = ANY (${Object.keys(monthsByEmployee)}) AND ${buildRunCondition(approvedRunIds)}
+      AND ${JSON.stringify(monthsByEmployee)}::jsonb -> employee_id::text ?| item_months
+    ORDER BY array_position(${approvedRunIds}::uuid[], run_id)
+  `);
+}
+
+/** Returns one row per segment, in their order. Days after today count only toward scheduled_min. */
+export function selectAttendanceTotals(db, segments) {
+  const listValues = field => segments.map(segment => segment[field]);
+  const isPast = sql`date <= segment.last_past_date`;
+  return db.queryRows(sql`
+    SELECT totals.*
+    FROM (
+      SELECT *, (SELECT business_today()) AS last_past_date
+      FROM unnest(
+        ${listValues('employeeId')}::uuid[], ${listValues('from')}::date[], ${listValues('to')}::date[],
+        ${listValues('payBasis')}::text[]
+      ) WITH ORDINALITY AS input (employee_id, from_date, to_date, pay_basis, position)
+    ) segment
+    CROSS JOIN LATERAL (
+      SELECT coalesce(bool_or(is_rostered AND scheduled_min > 0), false) AS is_rostered,
+        coalesce(sum(scheduled_min), 0)::integer AS scheduled_min,
+        count(*) FILTER (WHERE ${isPast} AND regular_min > 0)::integer AS worked_day_count,
+        coalesce(sum(paid_min) FILTER (WHERE ${isPast} AND pay_basis = 'hourly'), 0)::float8 AS paid_min,
+        coalesce(sum(paid_min / shift_min) FILTER (WHERE ${isPast} AND pay_basis = 'daily'), 0)::float8
+          AS paid_shift_count,
+        coalesce(sum(docked_min) FILTER (WHERE ${isPast} AND has_absence), 0)::float8 AS unpaid_min,
+        coalesce(sum(docked_min / scheduled_min) FILTER (WHERE ${isPast} AND has_absence), 0)::float8
+          AS unpaid_day_count,
+        coalesce(sum(sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8 AS sick_min,
+        coalesce(sum(paid_sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8 AS paid_sick_min,
+        coalesce(sum(sick_leave_min::numeric / scheduled_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8
+          AS sick_day_count,
+        coalesce(sum(workday_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS workday_overtime_min,
+        coalesce(sum(rest_day_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS rest_day_overtime_min,
+        coalesce(sum(holiday_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS holiday_overtime_min
+      FROM (
+        SELECT *, unpaid_min > 0 OR sick_leave_min > 0 AS has_absence,
+          regular_min + paid_leave_min + paid_sick_leave_min AS paid_min,
+          unpaid_min + sick_leave_min - paid_sick_leave_min AS docked_min,
+          -- A daily rate is for the whole shift, up to 8 hours.
+          least(nullif(scheduled_min, 0), 480) AS shift_min
+        FROM attendance_days
+        WHERE employee_id = segment.employee_id AND date BETWEEN segment.from_date AND segment.to_date
+      ) day
+    ) totals
+    ORDER BY segment.position
+  `);
+}
+
+export function selectUndecidedAttendance(db, { employeeIds, from, to }) {
+  return db.queryRows(sql`
+    SELECT employee_id, kind, from_date, to_date
+    FROM undecided_attendance
+    WHERE employee_id = ANY (${employeeIds}) AND from_date <= ${to} AND to_date >= ${from}
+  `);
+}
+
+export function selectPaidMonths(db, employeeId) {
+  return db.queryRows(sql`
+    SELECT month, sum(gross - severance) AS wage, sum(overtime_pay) AS overtime_pay
+    FROM approved_pay_lines
+    WHERE employee_id = ${employeeId}
+    GROUP BY month
+  `);
+}

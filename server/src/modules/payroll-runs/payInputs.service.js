@@ -1,0 +1,146 @@
+import { groupBy, indexBy } from '@lingban/domain/collections';
+import { getEarlierDate, getYear } from '@lingban/domain/dates';
+import { planPayMonths } from '@lingban/domain/payroll/monthPlans';
+import { NO_PAY_HISTORY } from '@lingban/domain/payroll/payLine';
+import { listPeriodSettlements } from '../attendance-days/periodBalances.service.js';
+import { listPayItemsInMonths } from '../pay-items/payItems.service.js';
+import { getPaySettings } from '../pay-settings/paySettings.service.js';
+import {
+  selectApprovedMonths,
+  selectAttendanceTotals,
+  selectContributionOverrides,
+  selectEmploymentPeriods,
+  selectPayees,
+  selectPayHistories,
+  selectPayRates,
+  selectTerms,
+  selectUndecidedAttendance,
+} from './payInputs.queries.js';
+
+/** Returns a function of an employee ID that gives that employee's `rows`. */
+function createRowLookup(rows) {
+  const rowsByEmployee = groupBy(rows, row => row.employeeId);
+  return employeeId => rowsByEmployee.get(employeeId) ?? [];
+}
+
+function buildPayHistory(row, approvedRuns) {
+  if (!row) {
+    return NO_PAY_HISTORY;
+  }
+  return {
+    firstMonth: row.firstMonth,
+    lastApprovedAt: approvedRuns[row.lastRunIndex].approvedAt,
+    carriedBalance: row.carriedBalance,
+    wages: {
+      taxMonths: row.taxMonths?.split(',') ?? [],
+      income: row.wageIncome,
+      contributions: row.contributions,
+      tax: row.wageTax,
+      previousMonth: row.previousTax && {
+        income: row.previousIncome,
+        tax: row.previousTax,
+        taxable: row.previousTaxable,
+      },
+    },
+    annualBonus: { income: row.annualBonus, tax: row.annualBonusTax },
+    severance: { income: row.severance, tax: row.severanceTax },
+    annualBonusTaxMonth: row.annualBonusTaxMonth,
+    previousMonthPay: row.previousGross && {
+      gross: row.previousGross,
+      overtimePay: row.previousOvertimePay,
+      payItemTotal: row.previousPayItemTotal,
+    },
+    sameMonthPay: row.gross && {
+      gross: row.gross,
+      overtimePay: row.overtimePay,
+      payItemTotal: row.payItemTotal,
+    },
+  };
+}
+
+async function loadEmployees(context, run, employeeIds, invalidations) {
+  const { db } = context;
+  const listInvalidations = createRowLookup(invalidations);
+  const listInvalidatedMonths = employeeId => listInvalidations(employeeId).map(({ month }) => month);
+  const monthsByEmployee = Object.fromEntries(
+    employeeIds.map(id => [id, [run.month, ...listInvalidatedMonths(id)]]),
+  );
+  const fromMonth = invalidations.map(({ month }) => month).reduce(getEarlierDate, run.month);
+  const laterRunIds = run.approvedRuns.filter(({ month }) => month >= fromMonth).map(({ id }) => id);
+
+  const settings = await getPaySettings(context, employeeIds);
+  const listBases = createRowLookup(settings.contributionBases);
+  const listTaxDeductions = createRowLookup(settings.taxDeductions);
+  const listBasicDeductions = createRowLookup(settings.basicDeductions);
+  const listOpeningBalances = createRowLookup(settings.openingBalances);
+  const listPeriods = createRowLookup(await selectEmploymentPeriods(db, employeeIds));
+  const listPayRates = createRowLookup(await selectPayRates(db, employeeIds));
+  const listTerms = createRowLookup(await selectTerms(db, employeeIds));
+  const listOverrides = createRowLookup(await selectContributionOverrides(db, employeeIds));
+  const listPayItems = createRowLookup(
+    await listPayItemsInMonths(context, { employeeIds, fromMonth, toMonth: run.month }),
+  );
+  const listApprovedLines = createRowLookup(
+    laterRunIds.length > 0 ? await selectApprovedMonths(db, monthsByEmployee, laterRunIds) : [],
+  );
+  const histories = indexBy(await selectPayHistories(db, employeeIds, run), row => row.employeeId);
+
+  return (await selectPayees(db, employeeIds)).map(payee => ({
+    ...payee,
+    employmentPeriods: listPeriods(payee.id),
+    payRates: listPayRates(payee.id),
+    terms: listTerms(payee.id),
+    declaredBases: listBases(payee.id),
+    contributionOverrides: listOverrides(payee.id),
+    payItems: listPayItems(payee.id),
+    taxDeductions: listTaxDeductions(payee.id),
+    basicDeductionMethod: listBasicDeductions(payee.id).find(
+      ({ taxYear }) => taxYear === getYear(run.taxMonth),
+    )?.method,
+    openingBalances: listOpeningBalances(payee.id),
+    invalidatedMonths: listInvalidatedMonths(payee.id),
+    approvedMonths: listApprovedLines(payee.id).flatMap(line => line.breakdown.months),
+    history: buildPayHistory(histories.get(payee.id), run.approvedRuns),
+  }));
+}
+
+/** Sets `attendance` on each segment of the month plans of `inputs`. */
+async function addAttendance(context, run, inputs) {
+  const entries = inputs.flatMap(({ employee, monthPlans }) =>
+    monthPlans.flatMap(plan =>
+      plan.segments.map(segment => ({ ...segment, employeeId: employee.id, segment })),
+    ),
+  );
+  const range = {
+    employeeIds: inputs.map(({ employee }) => employee.id),
+    from: entries.map(entry => entry.from).reduce(getEarlierDate, run.throughDate),
+    to: run.getPayMonth(run.month).endDate,
+  };
+  const totals = await selectAttendanceTotals(context.db, entries);
+  const listSettlements = createRowLookup(await listPeriodSettlements(context, range));
+  const listUndecided = createRowLookup(await selectUndecidedAttendance(context.db, range));
+
+  entries.forEach(({ employeeId, from, to, segment }, index) => {
+    const settlements = listSettlements(employeeId).filter(({ date }) => date >= from && date <= to);
+    const undecided = listUndecided(employeeId).filter(
+      ({ fromDate, toDate }) => fromDate <= to && toDate >= from,
+    );
+    segment.attendance = {
+      ...totals[index],
+      periodOvertimeMin: settlements.reduce((total, { overtimeMin }) => total + overtimeMin, 0),
+      hasUndecidedDay: undecided.some(({ kind }) => kind === 'day'),
+      hasPendingRequest: undecided.some(({ kind }) => kind === 'request'),
+    };
+  });
+}
+
+/** Returns the `{ employee, monthPlans }` arguments of calculatePayLine for a batch of employees, in order of ID. */
+export async function loadPayInputs(context, run, employeeIds, invalidations) {
+  const employees = await loadEmployees(context, run, employeeIds, invalidations);
+  const inputs = employees.map(employee => ({
+    employee,
+    monthPlans: planPayMonths(run, employee, run.getPayMonth),
+  }));
+  await addAttendance(context, run, inputs);
+  return inputs;
+}

@@ -1,0 +1,78 @@
+import { addMonths, getMonthStart } from '@lingban/domain/dates';
+import sql, { empty } from 'sql-template-tag';
+
+// One-off pay items of this many earlier months are reported if no run holds them.
+const OMITTED_ITEM_MONTH_COUNT = 3;
+
+/** Selects the IDs of the people in the run's scope whom a partner pays. */
+function buildExcludedIdsQuery({ month, throughDate, employeeIds }) {
+  return sql`
+    SELECT employee_id
+    FROM (
+      SELECT DISTINCT ON (employee_id) employee_id, payroll_treatment
+      FROM employment_terms
+      WHERE from_month <= ${month} ${employeeIds ? sql`AND employee_id = ANY (${employeeIds})` : empty}
+      ORDER BY employee_id, from_month DESC
+    ) terms
+    WHERE payroll_treatment = 'excluded'
+    INTERSECT
+    SELECT employee_id
+    FROM employment_periods
+    WHERE is_arrival_confirmed AND hire_date <= ${throughDate}
+      AND (exit_date IS NULL OR exit_date >= ${getMonthStart(month)})
+  `;
+}
+
+export function selectExcludedEmployeePage(db, run, { cursor, limit }) {
+  return db.queryRows(sql`
+    SELECT id, name, name_pinyin, worker_type,
+      (SELECT name FROM partners WHERE id = employees.partner_id) AS partner_name
+    FROM employees
+    WHERE id = ANY (ARRAY(${buildExcludedIdsQuery(run)}))
+      ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY name_pinyin, id
+    LIMIT ${limit + 1}
+  `);
+}
+
+function buildCodeCountsQuery(runId, column) {
+  return sql`
+    SELECT coalesce(json_object_agg(code, line_count), '{}')
+    FROM (
+      SELECT code, count(*) AS line_count FROM pay_lines, unnest(${column}) AS code WHERE run_id = ${runId} GROUP BY code
+    ) counts
+  `;
+}
+
+export function selectRunSummary(db, run) {
+  return db.queryRow(sql`
+    SELECT count(*)::integer AS line_count,
+      count(*) FILTER (WHERE transfer_amount > 0)::integer AS payee_count,
+      coalesce(sum(gross), 0.00) AS gross_total, coalesce(sum(si_employee), 0.00) AS si_employee_total,
+      coalesce(sum(hf_employee), 0.00) AS hf_employee_total, coalesce(sum(tax), 0.00) AS tax_total,
+      coalesce(sum(net), 0.00) AS net_total, coalesce(sum(transfer_amount), 0.00) AS transfer_total,
+      coalesce(sum(gross + si_employer + hf_employer), 0.00) AS employer_cost_total,
+      array_remove(array_agg(DISTINCT city_without_rates), NULL) AS cities_without_rates,
+      (${buildCodeCountsQuery(run.id, sql`blockers`)}) AS blocker_counts,
+      (${buildCodeCountsQuery(run.id, sql`flags`)}) AS flag_counts,
+      (SELECT count(*)::integer FROM (${buildExcludedIdsQuery(run)}) excluded) AS excluded_count,
+      (
+        SELECT sum((summary ->> 'grossTotal')::numeric)
+        FROM payroll_runs
+        WHERE state = 'approved' AND kind = 'regular' AND month = ${addMonths(run.month, -1)}
+      ) AS previous_gross_total,
+      (
+        SELECT count(*)::integer
+        FROM pay_items item
+        WHERE item.month < ${run.month} AND NOT item.is_recurring AND item.month >= ${addMonths(run.month, -OMITTED_ITEM_MONTH_COUNT)}
+          AND (
+            SELECT count(*) = 0
+            FROM pay_lines line
+            WHERE line.employee_id = item.employee_id AND item.id = ANY (line.pay_item_ids)
+              AND (SELECT state FROM payroll_runs WHERE id = line.run_id) <> 'voided'
+          )
+      ) AS omitted_item_count
+    FROM pay_lines
+    WHERE run_id = ${run.id}
+  `);
+}
