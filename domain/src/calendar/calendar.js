@@ -8,8 +8,12 @@ export function buildCalendar(companyDays = []) {
   return new Map([...NATIONAL_CALENDAR_DAYS, ...companyDays].map(day => [day.date, day.dayType]));
 }
 
+export function getOrdinaryDayType(date) {
+  return getIsoWeekday(date) <= 5 ? 'workday' : 'rest_day';
+}
+
 export function getDayType(calendar, date) {
-  return calendar.get(date) ?? (getIsoWeekday(date) <= 5 ? 'workday' : 'rest_day');
+  return calendar.get(date) ?? getOrdinaryDayType(date);
 }
 
 export function listWorkdays(calendar, from, to) {

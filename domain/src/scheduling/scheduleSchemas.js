@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getIsoWeekday, listDates } from '../dates.js';
 import { checkDateRange, dateRangeSchema } from '../validation/dateRange.js';
 import { describeIssue } from '../validation/errorMap.js';
 import { dateSchema, idSchema, makeOptional } from '../validation/fields.js';
@@ -26,10 +27,20 @@ export const scheduleScopeSchema = dateRangeSchema.extend({ departmentId: makeOp
 /** `date` is any day of the week to fill. */
 export const copyWeekSchema = z.object({ date: dateSchema, departmentId: makeOptional(idSchema) });
 
+export function listEntryDates({ from, to, weekdays }) {
+  return listDates(from, to).filter(date => weekdays.includes(getIsoWeekday(date)));
+}
+
 export const shiftEntrySchema = dateRangeSchema
   .extend({
     employeeIds: z.array(idSchema).min(1).max(80),
     weekdays: z.array(z.int().min(1).max(7)).min(1),
     templateIds: z.array(idSchema).min(1),
   })
-  .check(checkDateRange(31));
+  .check(checkDateRange(31))
+  .refine(
+    entry => entry.to < entry.from || listEntryDates(entry).length > 0,
+    describeIssue({ zh: '所选日期内没有这些星期', en: 'None of these weekdays is within the dates' }, [
+      'weekdays',
+    ]),
+  );

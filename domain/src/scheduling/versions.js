@@ -1,10 +1,17 @@
-import { groupBy } from '../collections.js';
+import { groupBy, indexBy } from '../collections.js';
 import { addDays, toBusinessDate, toBusinessTime } from '../dates.js';
 import { buildShift } from './shifts.js';
 
 /** `versions` is sorted by `effectiveFrom`. The earliest version also covers earlier dates. */
 export function findVersion(versions, date) {
   return versions.findLast(version => version.effectiveFrom <= date) ?? versions[0];
+}
+
+/** Returns the latest version of each template that has not been deleted. */
+export function listActiveTemplates(templateVersions) {
+  return [...indexBy(templateVersions, version => version.id).values()].filter(
+    template => !template.isArchived,
+  );
 }
 
 /** Returns a memoized `getShift(templateId, date)`, which uses the template's version of that date. */

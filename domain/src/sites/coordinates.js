@@ -57,3 +57,7 @@ export function convertPastedCoordinates({ source, text }) {
   const [lng, lat] = gcoord.transform([pasted.lng, pasted.lat], COORDINATE_SYSTEMS[source], gcoord.WGS84);
   return roundPosition({ lat, lng });
 }
+
+export function formatPosition({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -1,12 +1,14 @@
 import { toBusinessTime } from '@lingban/domain/dates';
 import {
   formatDate,
+  formatDateRange,
   formatDateTime,
   formatDuration,
   formatMonth,
   formatMonthDay,
   formatWeekday,
 } from '@lingban/domain/formatting';
+import { formatShiftHours } from '@lingban/domain/scheduling/shifts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,10 +17,12 @@ export function useFormatters() {
   return useMemo(
     () => ({
       formatDate: date => formatDate(date, language),
+      formatDateRange: (from, to) => formatDateRange(from, to, language),
       formatDateTime: instant => formatDateTime(instant, language),
       formatDuration: minutes => formatDuration(minutes, language),
       formatMonth: month => formatMonth(month, language),
       formatMonthDay: date => formatMonthDay(date, language),
+      formatShiftHours: shift => formatShiftHours(shift, language),
       formatTime: toBusinessTime,
       formatWeekday: date => formatWeekday(date, language),
     }),

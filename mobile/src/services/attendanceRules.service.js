@@ -1,7 +1,11 @@
-import { useApiMutation, useListQuery } from './apiHooks';
+import { useApiMutation, useApiQuery, useListQuery } from './apiHooks';
 
 export function useAttendanceRules() {
   return useListQuery('/attendance-rules');
+}
+
+export function useAttendanceRule(ruleId) {
+  return useApiQuery(`/attendance-rules/${ruleId}`);
 }
 
 /** Creates a rule, or updates the one with `ruleId`. */

@@ -9,6 +9,7 @@ export { FormScreen } from './FormScreen';
 export { FormSegmentedControl } from './FormSegmentedControl';
 export { FormSelect } from './FormSelect';
 export { FormSheet } from './FormSheet';
+export { FormSiteInput } from './FormSiteInput';
 export { FormSwitch } from './FormSwitch';
 export { FormTextInput } from './FormTextInput';
 export { PickerField } from './PickerField';

@@ -21,7 +21,7 @@ export const routes = [
   {
     method: 'get',
     path: '/schedule/summary',
-    summary: "Get a period's daily totals and draft count, with the templates and the schedule rule",
+    summary: "Get a period's daily totals and draft count",
     roles: MANAGERS,
     query: scheduleScopeSchema.check(checkDateRange(MAX_DAY_COUNT)),
     handler: (context, { query }) => getScheduleSummary(context, query),

@@ -32,7 +32,8 @@ export async function listScheduleRows(context, query) {
   const { from, to, limit } = query;
   const rows = await selectScheduleRowPage(context.db, await resolveScope(context, query));
   const { items, nextCursor } = buildPage(rows, limit, row => [row.namePinyin, row.id]);
-  const marginDays = getCheckMarginDays(await getScheduleRule(context));
+  const scheduleRule = await getScheduleRule(context);
+  const marginDays = getCheckMarginDays(scheduleRule);
   const inputs = await loadDayPlanInputs(context, {
     employeeIds: items.map(row => row.id),
     from: addDays(from, -marginDays),
@@ -55,7 +56,12 @@ export async function listScheduleRows(context, query) {
     };
   }
 
-  return { items: items.map(buildRow), nextCursor };
+  return {
+    items: items.map(buildRow),
+    nextCursor,
+    scheduleRule,
+    templateVersions: await listTemplateVersions(context),
+  };
 }
 
 async function listDailyTotals(context, scope) {
@@ -78,13 +84,11 @@ async function listDailyTotals(context, scope) {
   return days;
 }
 
-/** Returns what the rows of listScheduleRows share. The daily totals count drafts and default shifts. */
+/** The daily totals count drafts and default shifts. */
 export async function getScheduleSummary(context, scope) {
   return {
     days: await listDailyTotals(context, scope),
     draftDayCount: await getDraftDayCount(context, scope),
-    scheduleRule: await getScheduleRule(context),
-    templateVersions: await listTemplateVersions(context),
   };
 }
 

@@ -1,7 +1,6 @@
-import { indexBy } from '@lingban/domain/collections';
 import { getLaterDate } from '@lingban/domain/dates';
 import { shiftTemplateSchema } from '@lingban/domain/scheduling/ruleSchemas';
-import { getEffectiveDate } from '@lingban/domain/scheduling/versions';
+import { getEffectiveDate, listActiveTemplates } from '@lingban/domain/scheduling/versions';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
@@ -29,10 +28,8 @@ export function listTemplateVersions({ db }) {
   return selectTemplateVersions(db);
 }
 
-/** Returns the latest version of each template. */
 export async function listShiftTemplates(context) {
-  const latestVersions = indexBy(await listTemplateVersions(context), version => version.id);
-  return [...latestVersions.values()].filter(template => !template.isArchived);
+  return listActiveTemplates(await listTemplateVersions(context));
 }
 
 export async function getShiftTemplate(context, templateId) {

@@ -1,0 +1,40 @@
+import { Pressable, View } from 'react-native';
+import { useFormatters } from '../i18n/useFormatters';
+import { AppText } from './ui';
+
+/** A cell of MonthGrid: the day's number above a short `caption`. Screen readers get `description`. */
+export function CalendarDay({
+  date,
+  description,
+  caption,
+  captionColor,
+  isMuted,
+  isSelected = false,
+  onPress,
+}) {
+  const { formatMonthDay } = useFormatters();
+  const numberColor = isMuted ? 'tertiary' : 'primary';
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${formatMonthDay(date)}: ${description}`}
+      aria-selected={isSelected}
+      disabled={!onPress}
+      onPress={onPress}
+      className="min-h-[52px] items-center py-0.5 active:opacity-60"
+    >
+      <View
+        className={`min-h-8 min-w-8 items-center justify-center rounded-full ${isSelected ? 'bg-accent' : ''}`}
+      >
+        <AppText variant={isMuted ? 'body' : 'strong'} color={isSelected ? 'surface' : numberColor}>
+          {Number(date.slice(8))}
+        </AppText>
+      </View>
+      {Boolean(caption) && (
+        <AppText variant="caption" color={captionColor} numberOfLines={1} className="max-w-full">
+          {caption}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}

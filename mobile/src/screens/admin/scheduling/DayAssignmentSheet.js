@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  BottomSheet,
+  IconAction,
+  InlineAlert,
+  ListItem,
+  ListSection,
+  SelectableItem,
+} from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { ShiftTemplateSheet } from '../rules/ShiftTemplateSheet';
+
+/** `onAssign(templateIds)` takes an entry of `assignedDays`, and returns a message if it is refused. */
+export function DayAssignmentSheet({ row, date, shifts, onAssign, onClose }) {
+  const { t } = useTranslation();
+  const { formatMonthDay, formatShiftHours, formatWeekday } = useFormatters();
+  const [violationMessage, setViolationMessage] = useState(null);
+  const [isCreatingTemplate, setCreatingTemplate] = useState(false);
+  const assignedIds = row.assignedDays[date];
+
+  function assignTemplates(templateIds) {
+    const message = onAssign(templateIds);
+    setViolationMessage(message);
+    if (!message) {
+      onClose();
+    }
+  }
+
+  function renderShift(shift) {
+    const { templateId, name } = shift;
+    const isSelected = Boolean(assignedIds?.includes(templateId));
+    return (
+      <SelectableItem
+        key={templateId}
+        title={name}
+        subtitle={formatShiftHours(shift)}
+        isSelected={isSelected}
+        onPress={() => assignTemplates([templateId])}
+        accessory={
+          assignedIds?.length > 0 &&
+          !isSelected && (
+            <IconAction
+              icon="plus-circle"
+              color="accent"
+              label={t('scheduling.grid.addSplitShift', { name })}
+              onPress={() => assignTemplates([...assignedIds, templateId])}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  const footer = violationMessage && (
+    <View role="alert">
+      <InlineAlert color="danger" title={t('scheduling.grid.refused')} message={violationMessage} />
+    </View>
+  );
+  return (
+    <BottomSheet
+      title={`${row.name} · ${formatMonthDay(date)} ${formatWeekday(date)}`}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ListSection note={assignedIds?.length > 0 && t('scheduling.grid.splitHint')}>
+        {shifts.map(renderShift)}
+        {shifts.length === 0 && (
+          <ListItem
+            icon="plus"
+            color="accent"
+            title={t('scheduling.templates.add')}
+            onPress={() => setCreatingTemplate(true)}
+          />
+        )}
+      </ListSection>
+      <ListSection>
+        <SelectableItem
+          title={t('scheduling.grid.restDay')}
+          isSelected={assignedIds?.length === 0}
+          onPress={() => assignTemplates([])}
+        />
+        {assignedIds && (
+          <ListItem
+            color="danger"
+            title={
+              date in row.defaultDays ? t('scheduling.grid.restoreDefault') : t('scheduling.grid.clearDay')
+            }
+            onPress={() => assignTemplates(undefined)}
+          />
+        )}
+      </ListSection>
+      {isCreatingTemplate && <ShiftTemplateSheet onClose={() => setCreatingTemplate(false)} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { findEmploymentPeriod } from '@lingban/domain/scheduling/dayPlans';
+import { sortShifts } from '@lingban/domain/scheduling/shifts';
+
+function getCellContent({ assignedDays, defaultDays, employmentPeriods }, date, getShift, t) {
+  if (!findEmploymentPeriod(employmentPeriods, date)) {
+    return { kind: 'unemployed', lines: [] };
+  }
+  if (assignedDays[date]?.length === 0) {
+    return { kind: 'rest', lines: [t('scheduling.grid.restMark')] };
+  }
+  if (assignedDays[date]) {
+    const shifts = sortShifts(assignedDays[date].map(templateId => getShift(templateId, date)));
+    return { kind: 'assigned', lines: shifts.map(shift => shift.name) };
+  }
+  if (defaultDays[date] === undefined) {
+    return { kind: 'empty', lines: [] };
+  }
+  return {
+    kind: 'default',
+    lines: [defaultDays[date] ? getShift(defaultDays[date], date).name : t('scheduling.grid.flexible')],
+  };
+}
+
+/** Returns `{ date, kind, lines, isDraft }` for each of `dates`, with one line per shift. */
+export function buildRowCells(row, dates, getShift, t) {
+  return dates.map(date => ({
+    date,
+    isDraft: row.draftDates.includes(date),
+    ...getCellContent(row, date, getShift, t),
+  }));
+}
+
+/** Returns the entry of `assignedDays` that dragging from `date` repeats. An empty cell clears the others. */
+export function getRepeatedTemplateIds({ assignedDays, defaultDays }, date) {
+  return assignedDays[date] ?? (defaultDays[date] ? [defaultDays[date]] : undefined);
+}

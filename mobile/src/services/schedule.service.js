@@ -1,0 +1,90 @@
+import { applyScheduleEdits } from '@lingban/domain/scheduling/scheduleEdits';
+import { useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../context/SessionContext';
+import { PERSISTED_QUERY_OPTIONS, useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+
+const ROW_PAGE_SIZE = 30;
+
+// The last page is the newest, so it has every template that a row refers to.
+function mergeSchedulePages({ pages }) {
+  const { scheduleRule, templateVersions } = pages.at(-1);
+  return { rows: pages.flatMap(page => page.items), scheduleRule, templateVersions };
+}
+
+export function useSchedule(scope, search) {
+  return usePagedQuery(
+    '/schedule',
+    { ...scope, search, limit: ROW_PAGE_SIZE },
+    { select: mergeSchedulePages },
+  );
+}
+
+export function useScheduleSummary(scope) {
+  return useApiQuery('/schedule/summary', scope);
+}
+
+export function useDraftReview(scope) {
+  // A confirmation must not show the figures of an earlier review.
+  return useApiQuery('/schedule/draft-review', scope, { gcTime: 0 });
+}
+
+export function useMyShifts(range) {
+  return useApiQuery('/my-shifts', range, PERSISTED_QUERY_OPTIONS);
+}
+
+function postEdits(httpClient, edits) {
+  return httpClient.post('/shift-assignments', edits);
+}
+
+export function useSaveAssignments() {
+  return useApiMutation(postEdits);
+}
+
+function applyRowEdits(row, edits) {
+  return {
+    ...row,
+    assignedDays: applyScheduleEdits(row.assignedDays, edits),
+    draftDates: [...new Set([...row.draftDates, ...edits.removals.map(removal => removal.date)])].sort(),
+  };
+}
+
+/** Takes `{ row, edits }`, shows the edited row at once, and restores it if the save fails. */
+export function useEditScheduleRow() {
+  const queryClient = useQueryClient();
+  const rowQueries = { queryKey: [useSession().user.id, '/schedule'] };
+
+  function replaceRow(row) {
+    const replaceInPage = page => ({
+      ...page,
+      items: page.items.map(item => (item.id === row.id ? row : item)),
+    });
+    queryClient.setQueriesData(rowQueries, data => data && { ...data, pages: data.pages.map(replaceInPage) });
+  }
+
+  return useApiMutation(async (httpClient, { row, edits }) => {
+    await queryClient.cancelQueries(rowQueries);
+    replaceRow(applyRowEdits(row, edits));
+    try {
+      await postEdits(httpClient, edits);
+    } catch (error) {
+      replaceRow(row);
+      throw error;
+    }
+  });
+}
+
+export function useCopyPreviousWeek() {
+  return useApiMutation((httpClient, week) => httpClient.post('/shift-assignments/copy-week', week));
+}
+
+export function useDiscardDrafts() {
+  return useApiMutation((httpClient, scope) => httpClient.post('/shift-assignments/discard', scope));
+}
+
+export function usePublishSchedule() {
+  return useApiMutation((httpClient, scope) => httpClient.post('/shift-assignments/publish', scope));
+}
+
+export function useSaveScheduleRule() {
+  return useApiMutation((httpClient, scheduleRule) => httpClient.put('/schedule-rule', scheduleRule));
+}
