@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildCalendar, getDayType, listPaidDays, listWorkdays } from './calendar.js';
+import { buildCalendar, listMissingYears, getDayType, listPaidDays, listWorkdays } from './calendar.js';
 import { NATIONAL_CALENDAR_YEARS } from './nationalCalendar.js';
 
 for (const year of NATIONAL_CALENDAR_YEARS) {
@@ -25,4 +25,11 @@ test('overrides the national calendar with a company day', () => {
   const calendar = buildCalendar([{ date: '2026-09-20', dayType: 'rest_day' }]);
 
   assert.equal(getDayType(calendar, '2026-09-20'), 'rest_day');
+});
+
+test('asks for the next year from December', () => {
+  assert.deepEqual(
+    ['2027-11-30', '2027-12-01'].map(today => listMissingYears(today, [])),
+    [[], [2028]],
+  );
 });

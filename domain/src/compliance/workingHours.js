@@ -1,8 +1,8 @@
 // Labour Law arts. 38 and 41, and Labour Contract Law art. 68.
+import { STANDARD_DAY_MIN } from '../attendance/expectedWork.js';
 import { groupBy } from '../collections.js';
 import { addDays, getMonth, getMonthEnd, getMonthStart, getWeekStart } from '../dates.js';
 
-const REGULAR_DAY_MIN = 8 * 60;
 const DAILY_OVERTIME_LIMIT_MIN = 3 * 60;
 const MONTHLY_OVERTIME_LIMIT_MIN = 36 * 60;
 const PARTTIME_WEEKLY_LIMIT_MIN = 24 * 60;
@@ -29,7 +29,7 @@ function findDailyOvertimeExcesses(days) {
   const totals = days.map(({ date, workedMin }) => ({
     from: date,
     to: date,
-    actualMin: workedMin - REGULAR_DAY_MIN,
+    actualMin: workedMin - STANDARD_DAY_MIN,
   }));
   return findExcesses('overtime_limit_exceeded', 'day', DAILY_OVERTIME_LIMIT_MIN, totals);
 }

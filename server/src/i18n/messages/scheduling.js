@@ -1,4 +1,4 @@
-import { formatDateRange, formatMonthDay } from '@lingban/domain/formatting';
+import { formatDateRange, formatDuration, formatMonthDay } from '@lingban/domain/formatting';
 import { formatShiftHours } from '@lingban/domain/scheduling/shifts';
 import { VIOLATION_MESSAGES } from '@lingban/domain/scheduling/violationMessages';
 
@@ -19,6 +19,24 @@ function formatDayList(plans, language) {
 
 export const messages = {
   ...VIOLATION_MESSAGES,
+  schedule_overtime_limit_exceeded: {
+    zh: ({ employeeName, from, to, period, actualMin, limitMin }) =>
+      `${employeeName}在${formatDateRange(from, to, 'zh')}加班 ${formatDuration(actualMin, 'zh')}，超过${period === 'day' ? '每天' : '每月'} ${formatDuration(limitMin, 'zh')}的法定上限`,
+    en: ({ employeeName, from, to, period, actualMin, limitMin }) =>
+      `${employeeName}, ${formatDateRange(from, to, 'en')}: ${formatDuration(actualMin, 'en')} of overtime. The legal limit is ${formatDuration(limitMin, 'en')} a ${period}.`,
+  },
+  schedule_weekly_rest_missing: {
+    zh: ({ employeeName, from, to }) =>
+      `${employeeName}在${formatDateRange(from, to, 'zh')}没有休息日，法律要求每周至少休息一天`,
+    en: ({ employeeName, from, to }) =>
+      `${employeeName}, ${formatDateRange(from, to, 'en')}: no rest day. The law requires one each week.`,
+  },
+  schedule_parttime_hours_exceeded: {
+    zh: ({ employeeName, from, to, actualMin, limitMin }) =>
+      `${employeeName}在${formatDateRange(from, to, 'zh')}排班 ${formatDuration(actualMin, 'zh')}，超过非全日制每周 ${formatDuration(limitMin, 'zh')}的法定上限`,
+    en: ({ employeeName, from, to, actualMin, limitMin }) =>
+      `${employeeName}, ${formatDateRange(from, to, 'en')}: ${formatDuration(actualMin, 'en')} of work. The legal limit for a part-timer is ${formatDuration(limitMin, 'en')} a week.`,
+  },
   schedule_day_list: {
     zh: ({ plans }) => formatDayList(plans, 'zh'),
     en: ({ plans }) => formatDayList(plans, 'en'),

@@ -1,5 +1,13 @@
-import { addDays } from '@lingban/domain/dates';
+import {
+  addDays,
+  getLaterDate,
+  getMonth,
+  getMonthEnd,
+  getMonthStart,
+  getWeekStart,
+} from '@lingban/domain/dates';
 import { buildShift } from '@lingban/domain/scheduling/shifts';
+import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import {
   listAttendanceRules,
   listRuleEmployeeIds,
@@ -12,19 +20,16 @@ import { checkTemplateShifts } from '../shift-assignments/shiftAssignments.servi
 import { saveShiftTemplate } from '../shift-templates/shiftTemplates.service.js';
 import { isShortNotice, sendShiftNotices } from './shiftNotices.js';
 
-async function recalculateDays(context, employeeIds, from, to) {
-  const ranges = [...new Set(employeeIds)].map(employeeId => ({ employeeId, from, to }));
-  await invalidatePayroll(context, ranges);
+function recalculateFrom(context, employeeIds, from) {
+  return recalculateAttendance(
+    context,
+    employeeIds.map(employeeId => ({ employeeId, from })),
+  );
 }
 
 export async function updateAttendanceRule(context, ruleId, changes) {
   const rule = await saveAttendanceRule(context, ruleId, changes);
-  await recalculateDays(
-    context,
-    await listRuleEmployeeIds(context, [ruleId]),
-    context.today,
-    rule.effectiveFrom,
-  );
+  await recalculateFrom(context, await listRuleEmployeeIds(context, [ruleId]), context.today);
   return rule;
 }
 
@@ -59,7 +64,7 @@ export async function updateShiftTemplate(context, templateId, changes) {
       ...employees.map(({ id }) => id),
       ...(await listDefaultShiftEmployeeIds(context, templateId)),
     ];
-    await recalculateDays(context, employeeIds, effectiveFrom, effectiveFrom);
+    await recalculateFrom(context, employeeIds, effectiveFrom);
     await announceNewHours(context, previous, employees);
   }
   return template;
@@ -69,8 +74,21 @@ export async function updateCalendarDays(context, days) {
   const changedDays = await saveCalendarDays(context, days);
   const dates = changedDays.map(day => day.date).sort();
   if (dates.length > 0) {
-    const range = { from: dates[0], to: dates.at(-1) };
-    await recalculateDays(context, await listEmployedIds(context, range), range.from, range.to);
+    // A day's type also sets the overtime threshold of its week, and the hours of its accounting period.
+    const [from, to] = [getWeekStart(dates[0]), dates.at(-1)];
+    const payRange = {
+      from: getMonthStart(getMonth(dates[0])),
+      to: getLaterDate(getMonthEnd(getMonth(to)), context.today),
+    };
+    const employeeIds = await listEmployedIds(context, { ...payRange, from: getWeekStart(payRange.from) });
+    await recalculateAttendance(
+      context,
+      employeeIds.map(employeeId => ({ employeeId, from, to })),
+    );
+    await invalidatePayroll(
+      context,
+      employeeIds.map(employeeId => ({ employeeId, ...payRange })),
+    );
   }
   return { items: days, nextCursor: null };
 }

@@ -3,6 +3,7 @@ import { checkDateRange, dateRangeSchema } from '@lingban/domain/validation/date
 import { buildTextSchema, idSchema } from '@lingban/domain/validation/fields';
 import { buildPageQuerySchema, searchSchema } from '../../http/pagination.js';
 import { MANAGERS, STAFF } from '../../http/roles.js';
+import { reviewDrafts } from './draftReview.service.js';
 import { getScheduleSummary, listOwnShifts, listScheduleRows } from './schedule.service.js';
 
 const MAX_DAY_COUNT = 62;
@@ -25,6 +26,14 @@ export const routes = [
     roles: MANAGERS,
     query: scheduleScopeSchema.check(checkDateRange(MAX_DAY_COUNT)),
     handler: (context, { query }) => getScheduleSummary(context, query),
+  },
+  {
+    method: 'get',
+    path: '/schedule/draft-review',
+    summary: "Count a period's drafts and list their working-hour warnings",
+    roles: MANAGERS,
+    query: scheduleScopeSchema.check(checkDateRange(MAX_DAY_COUNT)),
+    handler: (context, { query }) => reviewDrafts(context, query),
   },
   {
     method: 'get',
