@@ -28,13 +28,13 @@ function useFileTransfer() {
 }
 
 /** The mutation takes a local file and resolves to `{ url, name, mediaType }`. `progress` is from 0 to 1. */
-export function useUploadFile() {
+export function useUploadFile(url = '/files') {
   const { files } = useDevice();
   const runTransfer = useFileTransfer();
   const [progress, setProgress] = useState(0);
   const mutation = useApiMutation(async (httpClient, file) => {
     setProgress(0);
-    const { body } = await runTransfer(files.uploadFile, { url: '/files', file, onProgress: setProgress });
+    const { body } = await runTransfer(files.uploadFile, { url, file, onProgress: setProgress });
     return body;
   });
   return { ...mutation, progress };

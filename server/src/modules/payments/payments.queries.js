@@ -10,6 +10,10 @@ const PAYEE_JOINS = sql`
 const PAYEE_NAME = sql`coalesce(employee.name, partner.name, profile.legal_name, users.name, users.phone)`;
 const PAYEE_ID = sql`coalesce(payment.employee_id, payment.user_id, payment.partner_id)`;
 const IS_PAYABLE = sql`(payment.status = 'failed' OR payment.channel IS NULL)`;
+// Pending on a provider or a payee, as opposed to being sent now or belonging to a bank file.
+const IS_WAITING = sql`
+  payment.status = 'pending' AND payment.reason_code NOT IN ('awaiting_export', 'awaiting_bank_result')
+`;
 
 const PAYMENT_RECORDS = sql`
   SELECT payment.id, payment.batch_id, payment.title, ${PAYEE_NAME} AS payee_name, payment.employee_id,
@@ -24,6 +28,10 @@ const PAYMENT_RECORDS = sql`
 
 function buildBatchFilter({ batchId, paymentIds }) {
   return sql`payment.batch_id = ${batchId} ${paymentIds ? sql`AND payment.id = ANY (${paymentIds})` : empty}`;
+}
+
+function buildStatusFilter(status) {
+  return status === 'waiting' ? IS_WAITING : sql`payment.status = ${status}`;
 }
 
 export function insertPayments(db, { batchId, title, payments }) {
@@ -44,7 +52,7 @@ export function selectPaymentPage(db, { batchId, status, search, cursor, limit }
   return db.queryRows(sql`
     ${PAYMENT_RECORDS}
     WHERE payment.batch_id = ${batchId}
-      ${status ? sql`AND payment.status = ${status}` : empty}
+      ${status ? sql`AND ${buildStatusFilter(status)}` : empty}
       ${search ? sql`AND concat_ws(' ', ${PAYEE_NAME}, employee.name_pinyin) ILIKE ${buildContainsPattern(search)}` : empty}
       ${cursor ? sql`AND payment.id > ${cursor[0]}` : empty}
     ORDER BY payment.id
@@ -105,6 +113,7 @@ export function selectBatchSummary(db, batchId) {
       count(*) FILTER (WHERE reason_code = 'awaiting_export')::integer AS unexported_count,
       coalesce(sum(amount) FILTER (WHERE reason_code = 'awaiting_export'), 0.00) AS unexported_amount,
       count(*) FILTER (WHERE status = 'pending' AND channel IS NOT NULL AND reason_code IS NULL)::integer AS sending_count,
+      count(*) FILTER (WHERE ${IS_WAITING})::integer AS waiting_count,
       EXISTS (
         SELECT FROM payments attempted
         JOIN payment_attempts attempt ON attempt.payment_id = attempted.id

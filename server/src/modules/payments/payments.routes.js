@@ -26,7 +26,7 @@ export const routes = [
     roles: MANAGERS,
     query: buildPageQuerySchema(idSchema).extend({
       batchId: idSchema,
-      status: z.enum(['pending', 'sent', 'failed']).optional(),
+      status: z.enum(['pending', 'waiting', 'sent', 'failed']).optional(),
       search: searchSchema,
     }),
     handler: (context, { query }) => listPayments(context, query),

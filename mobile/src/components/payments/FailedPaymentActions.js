@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListItem, ListSection } from '../ui';
+import { ChannelSheet } from './ChannelSheet';
+import { ExternalPaymentSheet } from './ExternalPaymentSheet';
+
+export function FailedPaymentActions({ payment, onRetry, onActionDone }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState(null);
+  const sheetProps = { batchId: payment.batchId, payment, onClose: () => setOpenSheet(null) };
+
+  function openAccount() {
+    onActionDone?.();
+    if (payment.employeeId) {
+      navigation.navigate('PayoutAccounts', { employeeId: payment.employeeId });
+    } else {
+      navigation.navigate('Partners');
+    }
+  }
+
+  async function retryPayment(channel) {
+    await onRetry(payment.id, channel);
+    onActionDone?.();
+  }
+
+  return (
+    <>
+      <ListSection note={payment.userId && t('payments.payeeCorrectsAccount')}>
+        <ListItem
+          icon="refresh-cw"
+          color="accent"
+          title={t('payments.retry')}
+          onPress={() => setOpenSheet('channel')}
+        />
+        {!payment.userId && (
+          <ListItem icon="edit-2" color="accent" title={t('payments.correctAccount')} onPress={openAccount} />
+        )}
+        <ListItem
+          icon="check-square"
+          color="accent"
+          title={t('payments.external.action')}
+          onPress={() => setOpenSheet('external')}
+        />
+      </ListSection>
+      {openSheet === 'channel' && <ChannelSheet {...sheetProps} onPay={retryPayment} />}
+      {openSheet === 'external' && <ExternalPaymentSheet {...sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export { DisburseAction } from './DisburseAction';
+export { DisbursementPanel } from './DisbursementPanel';
+export { PaymentSection } from './PaymentSection';
+export { PaymentStatusIndicator } from './PaymentStatusIndicator';
+export { WechatLinkItem } from './WechatLinkItem';
