@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
+import { draftContract } from '@lingban/dev/testing/documentBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { describeChanges, recordAuditEntry } from './audit.service.js';
 
@@ -108,4 +109,13 @@ test("merges clock events into an employee's activity by time", async () => {
     items.map(item => item.auditEntry?.action ?? item.clockEvent.kind),
     ['user_access_changed', 'in', 'invitation_accepted'],
   );
+});
+
+test("omits a draft document from the worker's own activity", async () => {
+  const worker = await backend.createWorker(admin);
+  await draftContract(admin, worker.employee.id);
+
+  const { items } = await worker.get(`/employees/${worker.employee.id}/activity`);
+
+  assert.equal(items[0].auditEntry.action, 'invitation_accepted');
 });

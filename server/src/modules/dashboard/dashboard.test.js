@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 import { createAttendanceCompany, postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
+import { approveMonth, createMonthEndDraft, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 
 const backend = await startTestBackend({ now: '2026-03-02T10:00:00+08:00' });
@@ -134,4 +135,44 @@ test('gives an interviewer only the interviews widget, whatever layout they save
   await interviewer.put('/dashboard/layout', { layout: [{ widget: 'tasks', isVisible: true }] });
 
   assert.deepEqual(Object.keys(await getWidgets(interviewer)), ['interviews']);
+});
+
+describe('payroll tasks', () => {
+  let worker;
+
+  beforeEach(async () => {
+    worker = await backend.createWorker(admin, { hireDate: '2026-03-01' });
+    await createSimpleRates(admin);
+  });
+
+  test('open a draft run', async () => {
+    const run = await createMonthEndDraft(backend, admin, '2026-03');
+
+    const [{ target }] = (await getTaskGroup('payroll_approval')).records;
+
+    assert.deepEqual(target, { screen: 'PayrollRun', params: { runId: run.id } });
+  });
+
+  test('list an approved run that is not disbursed', async () => {
+    await approveMonth(backend, admin, '2026-03');
+
+    assert.equal((await getTaskGroup('payroll_disbursement')).records[0].name, 'Mar 2026');
+  });
+
+  test('list the failed payment of an employee without an account', async () => {
+    const run = await approveMonth(backend, admin, '2026-03');
+    await admin.post('/dev/payment-credentials');
+
+    await admin.post(`/payroll-runs/${run.id}/disburse`, { channel: 'alipay' });
+
+    assert.equal((await getTaskGroup('failed_payments')).records[0].detail, 'Mar 2026 · ¥8,152.50');
+  });
+
+  test('list an unanswered payslip question', async () => {
+    const { lines } = await approveMonth(backend, admin, '2026-03');
+
+    await worker.post(`/payslips/${lines[0].id}/questions`, { question: 'Is my overtime included?' });
+
+    assert.equal((await getTaskGroup('payslip_questions')).count, 1);
+  });
 });

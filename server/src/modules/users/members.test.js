@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
+import { buildClockEvent } from '@lingban/dev/testing/attendanceBuilders';
+import { uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
 import { generatePhone } from '@lingban/dev/testing/fictionalData';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 
@@ -166,6 +168,35 @@ describe('the last Admin', () => {
     );
 
     assert.deepEqual(responses.map(response => response.status).sort(), [200, 409]);
+  });
+});
+
+describe('an employee who has left', () => {
+  async function signInAfterExit({ employee }) {
+    await startExit(employee);
+    await backend.setTime('2026-04-07T09:00:00+08:00');
+    return backend.signIn(employee.phone);
+  }
+
+  test('signs in and lists their documents', async () => {
+    const worker = await backend.createWorker(admin);
+    await uploadPaperContract(admin, worker.employee.id);
+
+    const formerWorker = await signInAfterExit(worker);
+
+    assert.equal((await formerWorker.get('/documents')).items.length, 1);
+  });
+
+  test('cannot clock in', async () => {
+    const formerWorker = await signInAfterExit(await backend.createWorker(admin));
+
+    const response = await formerWorker.sendRequest(
+      'post',
+      '/clock-events',
+      buildClockEvent(backend, 'in', '2026-04-07T09:00'),
+    );
+
+    assert.equal(response.status, 403);
   });
 });
 

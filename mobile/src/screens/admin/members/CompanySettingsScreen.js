@@ -2,7 +2,7 @@ import { companySettingsSchema } from '@lingban/domain/accounts/schemas';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormSegmentedControl, FormTextInput, useSchemaForm } from '../../../components/form';
 import { LANGUAGE_OPTIONS } from '../../../components/LanguageSheet';
-import { QueryBoundary, ScreenLayout } from '../../../components/ui';
+import { QueryScreen } from '../../../components/QueryScreen';
 import { useCompany, useUpdateCompany } from '../../../services/company.service';
 import { showSuccessToast } from '../../../utils/toast';
 import { CompanyFields } from '../../auth/CompanyFields';
@@ -45,12 +45,9 @@ function CompanySettingsForm({ company, onSaved }) {
 export function CompanySettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const companyQuery = useCompany();
-  if (companyQuery.data) {
-    return <CompanySettingsForm company={companyQuery.data} onSaved={navigation.goBack} />;
-  }
   return (
-    <ScreenLayout title={t('menu.companySettings')}>
-      <QueryBoundary query={companyQuery} />
-    </ScreenLayout>
+    <QueryScreen title={t('menu.companySettings')} query={companyQuery}>
+      {company => <CompanySettingsForm company={company} onSaved={navigation.goBack} />}
+    </QueryScreen>
   );
 }

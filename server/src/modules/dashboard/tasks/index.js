@@ -1,6 +1,9 @@
 import { approvalsTask } from './approvals.js';
 import { exitsTask } from './exits.js';
+import { failedPaymentsTask } from './failedPayments.js';
 import { onboardingTask } from './onboarding.js';
+import { payrollApprovalTask, payrollDisbursementTask } from './payrollRuns.js';
+import { payslipQuestionsTask } from './payslipQuestions.js';
 
 /**
  * The kinds of pending task, most urgent first. Each has:
@@ -11,7 +14,11 @@ import { onboardingTask } from './onboarding.js';
  *   formatName(record, language)    optional; replaces `name`
  */
 export const TASK_KINDS = [
+  failedPaymentsTask,
+  payrollApprovalTask,
+  payrollDisbursementTask,
   approvalsTask,
+  payslipQuestionsTask,
   onboardingTask,
   exitsTask,
 ];

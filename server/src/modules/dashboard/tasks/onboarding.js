@@ -11,5 +11,5 @@ export const onboardingTask = {
     ORDER BY employment.hire_date, employees.name_pinyin
   `,
   getTarget: employee => ({ screen: 'EmployeeProfile', params: { employeeId: employee.id, tab: 'job' } }),
-  listTarget: { screen: 'OnboardingList' },
+  listTarget: { screen: 'PeopleTab', params: { view: 'directory', filters: { status: 'onboarding' } } },
 };

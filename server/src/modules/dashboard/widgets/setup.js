@@ -13,7 +13,10 @@ const SELECT_COMPLETED_STEPS = sql`
       UNION ALL
       SELECT FROM invitations WHERE employee_id IS NOT NULL
     ) AS invitation,
-    EXISTS (SELECT FROM clock_events) AS clock_in
+    EXISTS (SELECT FROM clock_events) AS clock_in,
+    EXISTS (SELECT FROM contribution_rates) AS contribution_rates,
+    EXISTS (SELECT FROM payroll_runs WHERE state = 'approved') AS payroll_run,
+    EXISTS (SELECT FROM payments WHERE status = 'sent') AS payment
 `;
 
 async function loadSetupSteps({ db }) {

@@ -6,16 +6,16 @@ import { AppText, ListSection, ProgressIndicator, StatusIndicator } from '../../
 
 const MAX_LISTED_STEPS = 3;
 
-const STEP_SCREENS = {
-  department: 'PeopleTab',
-  attendanceRule: 'AttendanceRules',
-  employee: 'PeopleTab',
-  ruleAssignment: 'AttendanceRuleAssignment',
-  invitation: 'DepartmentInvitation',
-  clockIn: 'DailyAttendance',
-  contributionRates: 'ContributionRates',
-  payrollRun: 'PayrollRuns',
-  payment: 'PayrollRuns',
+const STEP_TARGETS = {
+  department: { screen: 'PeopleTab', params: { view: 'organization' } },
+  attendanceRule: { screen: 'AttendanceRules' },
+  employee: { screen: 'PeopleTab', params: { view: 'directory' } },
+  ruleAssignment: { screen: 'AttendanceRuleAssignment' },
+  invitation: { screen: 'DepartmentInvitation' },
+  clockIn: { screen: 'DailyAttendance' },
+  contributionRates: { screen: 'ContributionRates' },
+  payrollRun: { screen: 'PayrollRuns' },
+  payment: { screen: 'PayrollRuns' },
 };
 
 /** Lists the next steps of a new company, and renders nothing once all are done. */
@@ -48,7 +48,7 @@ export function SetupWidget({ title, data: steps }) {
           title={t(`dashboard.setup.${step}.title`)}
           subtitle={!isDone && t(`dashboard.setup.${step}.hint`)}
           status={isDone && <StatusIndicator label={t('dashboard.setup.done')} color="success" />}
-          screen={STEP_SCREENS[step]}
+          {...STEP_TARGETS[step]}
         />
       ))}
     </ListSection>
