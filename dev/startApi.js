@@ -27,7 +27,8 @@ export async function startApi({ databaseUrl, host, port, onSmsMessage }) {
 
   const logger = createLogger('warn');
   const pool = createPool({ databaseUrl, logger });
-  const paymentProviders = await startPaymentProviders(pool);
+  const clock = createSettableClock();
+  const paymentProviders = await startPaymentProviders({ pool, clock });
   const dependencies = {
     pool,
     config: {
@@ -37,7 +38,7 @@ export async function startApi({ databaseUrl, host, port, onSmsMessage }) {
       hmacKey: deriveDevelopmentKey('hmac'),
       documentSeal: createDevelopmentSeal(deriveDevelopmentKey('seal')),
     },
-    clock: createSettableClock(),
+    clock,
     logger,
     smsSender: createLoggingSmsSender(onSmsMessage),
     fileStorage: createDiskFileStorage(getFileStorageDirectory(databaseUrl)),

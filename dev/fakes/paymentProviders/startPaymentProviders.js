@@ -6,9 +6,9 @@ import { createWechatPayRouter } from './fakeWechatPay.js';
 import { createLedger } from './ledger.js';
 
 /** Serves the fake Alipay and WeChat on a loopback port. `urls` is the option of createPaymentChannels. */
-export async function startPaymentProviders(pool) {
+export async function startPaymentProviders({ pool, clock }) {
   const ledger = await createLedger(pool);
-  const providerState = { ledger, faults: [], delayedTransfers: [] };
+  const providerState = { ledger, clock, faults: [], delayedTransfers: new Set() };
   // Signatures cover the exact text of the body.
   const app = express().use(
     express.text({ type: 'application/json' }),
@@ -25,10 +25,13 @@ export async function startPaymentProviders(pool) {
     providerState.faults.splice(0, Infinity, ...faults);
   }
 
-  /** Executes the transfers that the fault delay_request has held back. */
-  async function deliverDelayedTransfers() {
-    for (const transfer of providerState.delayedTransfers.splice(0)) {
-      await ledger.createTransfer(transfer);
+  /** Executes the transfers that the fault delay_request has held back for at least `minAgeMs`. */
+  async function deliverDelayedTransfers({ minAgeMs = 0 } = {}) {
+    for (const transfer of providerState.delayedTransfers) {
+      if (clock.getTime() - transfer.sentAt >= minAgeMs) {
+        providerState.delayedTransfers.delete(transfer);
+        await ledger.createTransfer(transfer);
+      }
     }
   }
 

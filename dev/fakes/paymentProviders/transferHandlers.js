@@ -17,7 +17,7 @@ export const TRANSFER_FAULTS = [
 
 const OTHER_TRANSFER = { number: 'f'.repeat(32), sequence: '1', state: 'paid' };
 
-export function createTransferHandlers({ ledger, faults, delayedTransfers }, protocol) {
+export function createTransferHandlers({ ledger, clock, faults, delayedTransfers }, protocol) {
   function sendError(response, errorName) {
     const { status, ...body } = protocol.errors[errorName];
     response.status(status).json(body);
@@ -59,7 +59,7 @@ export function createTransferHandlers({ ledger, faults, delayedTransfers }, pro
     }
     const fault = faults.shift() ?? (await ledger.getBehavior(transfer.account));
     if (fault === 'delay_request') {
-      delayedTransfers.push(transfer);
+      delayedTransfers.add({ ...transfer, sentAt: clock.getTime() });
     }
     if (rejectRequest(request, response, fault) || fault === 'timeout') {
       return;

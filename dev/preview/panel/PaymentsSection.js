@@ -14,6 +14,12 @@ export function PaymentsSection() {
   const isSignedIn = Boolean(useSessionToken());
   const accountsQuery = usePolledQuery('/payment-accounts', { enabled: isSignedIn });
   const credentialsMutation = useMutation({ mutationFn: () => devApi.post('/payment-credentials') });
+  const confirmationMutation = useMutation({
+    mutationFn: async () => {
+      await devApi.post('/wechat-confirmations');
+      await devApi.post('/jobs/reconcile-payments');
+    },
+  });
   const behaviorMutation = useMutation({
     mutationFn: ({ account, behavior }) =>
       devApi.put(`/payment-accounts/${encodeURIComponent(account)}`, { behavior }),
@@ -31,11 +37,19 @@ export function PaymentsSection() {
   return (
     <Section
       title="Payments"
-      error={accountsQuery.error ?? credentialsMutation.error ?? behaviorMutation.error}
+      error={
+        accountsQuery.error ??
+        credentialsMutation.error ??
+        confirmationMutation.error ??
+        behaviorMutation.error
+      }
     >
       <div className="controls">
         <button disabled={credentialsMutation.isPending} onClick={() => credentialsMutation.mutate()}>
           Add test payment credentials
+        </button>
+        <button disabled={confirmationMutation.isPending} onClick={() => confirmationMutation.mutate()}>
+          Accept WeChat transfers
         </button>
       </div>
       {credentialsMutation.isSuccess && <p role="status">The company can pay through the test providers.</p>}

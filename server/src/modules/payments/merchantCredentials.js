@@ -3,31 +3,28 @@ import { MAX_CREDENTIAL_LENGTH } from '@lingban/domain/payments/schemas';
 import { decryptField, encryptField } from '../../db/encryption.js';
 import { ValidationError } from '../../http/errors.js';
 
-const PEM_BLOCK = /-----BEGIN ([A-Z ]+)-----([^-]+)-----END/g;
-
-function buildPemBlock(label, base64) {
-  const lines = base64.replace(/\s/g, '').match(/.{1,64}/g);
-  return `-----BEGIN ${label}-----\n${lines.join('\n')}\n-----END ${label}-----\n`;
-}
+const PEM_BLOCK = /-----BEGIN [A-Z ]+-----([^-]+)-----END/g;
 
 // Pasting on a phone loses line breaks, and Alipay's key tool saves a key without BEGIN and END lines.
-function listPemBlocks(text, defaultLabel) {
-  const blocks = [...text.matchAll(PEM_BLOCK)].map(([, label, base64]) => buildPemBlock(label, base64));
-  return blocks.length > 0 ? blocks : [buildPemBlock(defaultLabel, text)];
+function decodePemBlocks(text) {
+  const blocks = [...text.matchAll(PEM_BLOCK)].map(([, base64]) => base64);
+  return (blocks.length > 0 ? blocks : [text]).map(base64 => Buffer.from(base64, 'base64'));
 }
 
+// OpenSSL's PKCS#1 reader also reads PKCS#8.
 function normalizePrivateKey(text) {
-  return createPrivateKey(listPemBlocks(text, 'PRIVATE KEY')[0]).export({ type: 'pkcs8', format: 'pem' });
+  const [key] = decodePemBlocks(text);
+  return createPrivateKey({ key, format: 'der', type: 'pkcs1' }).export({ type: 'pkcs8', format: 'pem' });
 }
 
 function normalizePublicKey(text) {
-  const block = listPemBlocks(text, 'PUBLIC KEY').find(candidate => candidate.includes('PUBLIC KEY'));
-  return createPublicKey(block).export({ type: 'spki', format: 'pem' });
+  const [key] = decodePemBlocks(text);
+  return createPublicKey({ key, format: 'der', type: 'spki' }).export({ type: 'spki', format: 'pem' });
 }
 
 function normalizeCertificates(text) {
-  return listPemBlocks(text, 'CERTIFICATE')
-    .map(block => new X509Certificate(block).toString())
+  return decodePemBlocks(text)
+    .map(certificate => new X509Certificate(certificate).toString())
     .join('');
 }
 
