@@ -170,9 +170,9 @@ async function applyInvitation(context, invitation) {
   if (!phoneUser) {
     return createUser(context, invitation);
   }
-  // Linking an employee record never removes a role that the user already has.
+  // The default role never replaces one that the user already has.
   await setUserAccess(context, phoneUser.id, {
-    role: phoneUser.role === 'employee' ? role : phoneUser.role,
+    role: role === 'employee' ? phoneUser.role : role,
     employeeId,
   });
   return phoneUser.id;

@@ -187,6 +187,14 @@ describe('an employee who has left', () => {
     assert.equal((await formerWorker.get('/documents')).items.length, 1);
   });
 
+  test('does not regain the hr role when the employee record is unlinked', async () => {
+    const formerHr = await signInAfterExit(await backend.createWorker(admin, { role: 'hr' }));
+
+    await admin.patch(getUserPath(formerHr), { employeeId: null });
+
+    assert.equal((await formerHr.sendRequest('get', '/employees')).status, 403);
+  });
+
   test('cannot clock in', async () => {
     const formerWorker = await signInAfterExit(await backend.createWorker(admin));
 
@@ -214,6 +222,22 @@ describe('invitations', () => {
     const { session, employee } = await backend.createWorker(admin, { role: 'interviewer' });
 
     assert.deepEqual([session.user.role, session.user.employeeId], ['interviewer', employee.id]);
+  });
+
+  test('keeps the role of a member who is invited as an employee', async () => {
+    const leader = await backend.inviteUser(admin, { role: 'leader' });
+
+    const { session } = await backend.createWorker(admin, { phone: leader.session.phone });
+
+    assert.equal(session.user.role, 'leader');
+  });
+
+  test('grants any other invited role to an existing member', async () => {
+    const leader = await backend.inviteUser(admin, { role: 'leader' });
+
+    const { session } = await backend.createWorker(admin, { phone: leader.session.phone, role: 'hr' });
+
+    assert.equal(session.user.role, 'hr');
   });
 
   test('accepts a code in lower case with spaces', async () => {

@@ -84,7 +84,10 @@ function describeAccess({ role, employeeId, name }) {
 /** An omitted field keeps its value, and an `employeeId` of null unlinks the employee record. */
 export async function changeUserAccess(context, userId, access) {
   const user = await lockManagedUser(context, userId);
-  const { role = user.role, employeeId = user.employeeId } = access;
+  const { employeeId = user.employeeId } = access;
+  // Only the link to their employee record keeps someone who has left from using their earlier role.
+  const isUnlinkingFormerEmployee = user.employeeStatus === 'left' && employeeId !== user.employeeId;
+  const role = access.role ?? (isUnlinkingFormerEmployee ? 'employee' : user.role);
   assertCanManageRoles(context.actor.role, [role]);
   const [employeeUser] = await findUsers(context, { employeeIds: [employeeId] });
   if (employeeUser && employeeUser.id !== userId) {
