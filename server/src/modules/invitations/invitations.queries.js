@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildPersonSearchCondition } from '../../db/search.js';
 
 const SELECT_INVITATIONS = sql`
   SELECT invitations.id, invitations.phone, coalesce(employees.name, invitations.name) AS name,
@@ -9,19 +9,11 @@ const SELECT_INVITATIONS = sql`
   LEFT JOIN employees ON employees.id = invitations.employee_id
 `;
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (
-    coalesce(employees.name, invitations.name) ILIKE ${pattern} OR invitations.phone LIKE ${pattern}
-    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
-  )`;
-}
-
 export function selectInvitationPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_INVITATIONS}
     WHERE true
-      ${search ? buildSearchCondition(search) : empty}
+      ${search ? sql`AND ${buildPersonSearchCondition(sql`invitations`, search)}` : empty}
       ${cursor ? sql`AND (invitations.created_at, invitations.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY invitations.created_at DESC, invitations.id DESC
     LIMIT ${limit + 1}

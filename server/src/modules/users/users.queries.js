@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildPersonSearchCondition } from '../../db/search.js';
 
 const SELECT_USERS = sql`
   SELECT users.id, users.company_id, users.phone, coalesce(employees.name, users.name) AS name,
@@ -10,18 +10,10 @@ const SELECT_USERS = sql`
   WHERE users.removed_at IS NULL
 `;
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (
-    coalesce(employees.name, users.name) ILIKE ${pattern} OR users.phone LIKE ${pattern}
-    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
-  )`;
-}
-
 export function selectUserPage(db, { search, role, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_USERS}
-      ${search ? buildSearchCondition(search) : empty}
+      ${search ? sql`AND ${buildPersonSearchCondition(sql`users`, search)}` : empty}
       ${role ? sql`AND users.role = ${role}` : empty}
       ${cursor ? sql`AND (users.role_rank, users.phone) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY users.role_rank, users.phone
