@@ -1,9 +1,9 @@
-import { addDays, getIsoWeekday, listDates, toInstant } from '@lingban/domain/dates';
+import { addDays, getIsoWeekday, getWeekStart, listDates, toInstant } from '@lingban/domain/dates';
 import { publishShifts } from '../../testing/schedulingBuilders.js';
 import { DEMO_SITE } from '../demoSite.js';
 
 const PUBLISHED_DAY_COUNT = 14;
-const DRAFT_DAY_COUNT = 5;
+const DRAFT_DAY_COUNT = 7;
 const WAREHOUSE_SITE = { lat: 31.2756, lng: 121.4421 };
 
 // [key, Chinese name, English name, start, end, breakMin]
@@ -124,7 +124,7 @@ function buildDrafts(demo, from, to) {
 /** Adds `shiftTemplates` and `attendanceRules`, by key, to `demo`. */
 export async function seedStep(demo) {
   const { admin, backend, startDate, today } = demo;
-  const lastPublishedDate = addDays(today, PUBLISHED_DAY_COUNT);
+  const lastPublishedDate = addDays(getWeekStart(addDays(today, PUBLISHED_DAY_COUNT)), 6);
   await backend.setTime(toInstant(startDate, '00:20'));
   demo.shiftTemplates = await createTemplates(demo);
   demo.attendanceRules = await createRules(demo);

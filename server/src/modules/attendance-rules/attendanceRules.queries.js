@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 export function selectRuleVersions(db) {
   return db.queryRows(sql`
-    SELECT rules.id, name, effective_from, system, daily_hours::float8,
+    SELECT rules.id, name, created_at, effective_from, system, daily_hours::float8,
       left(core_start::text, 5) AS core_start, left(core_end::text, 5) AS core_end,
       grace_min, period_months, break_min, default_shift_template_id, sites
     FROM attendance_rules rules

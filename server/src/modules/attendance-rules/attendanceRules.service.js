@@ -1,4 +1,5 @@
 import { indexBy } from '@lingban/domain/collections';
+import { addDays, toBusinessDate } from '@lingban/domain/dates';
 import { attendanceRuleSchema } from '@lingban/domain/scheduling/ruleSchemas';
 import { findVersion, getEffectiveDate } from '@lingban/domain/scheduling/versions';
 import { ConflictError, requireRecord } from '../../http/errors.js';
@@ -101,7 +102,11 @@ async function saveRuleVersions({ db, now, today }, ruleId, rule, templateVersio
   const startTimes = [currentVersion, rule].map(
     version => findDefaultShift(version, templateVersions, today)?.start ?? version.coreStart ?? '00:00',
   );
-  const isCreatedToday = versions[0].effectiveFrom >= today;
+  const isCreatedToday = toBusinessDate(currentVersion.createdAt) === today;
+  // The earliest version also covers its employees' earlier days, so it must outlast the edit.
+  if (versions[0].effectiveFrom >= today && (await selectRuleEmployeeIds(db, [ruleId])).length > 0) {
+    await replaceRuleVersions(db, ruleId, addDays(today, -1), versions[0]);
+  }
   await replaceRuleVersions(db, ruleId, today, { ...currentVersion, sites: rule.sites });
   await replaceRuleVersions(db, ruleId, isCreatedToday ? today : getEffectiveDate(now, startTimes), rule);
 }

@@ -100,6 +100,27 @@ test('recalculates today when a rule is corrected on the day of its creation', a
   assert.equal((await findAttendanceDay(admin, employeeId, '2026-03-02')).status, 'normal');
 });
 
+test('leaves earlier days alone when a rule and its shift are edited on the day of their creation', async () => {
+  const company = await createOfficeCompany();
+
+  await company.admin.patch(company.rulePath, { graceMin: 10 });
+  await company.admin.patch(`/shift-templates/${company.rule.defaultShiftTemplateId}`, { start: '10:00' });
+
+  const [{ rule, shifts }] = await listPlans(company, '2026-02-27', '2026-02-27');
+  assert.deepEqual([rule.graceMin, shifts[0].start], [5, '09:00']);
+});
+
+test('gives a backdated shift the corrected hours of a template that was unused', async () => {
+  const company = await createOfficeCompany();
+  const { admin, employeeId } = company;
+  const template = await createShiftTemplate(admin, { start: '07:00' });
+  await admin.patch(`/shift-templates/${template.id}`, { start: '06:00' });
+
+  await publishShifts(admin, [{ employeeId, date: '2026-02-27', templateId: template.id }]);
+
+  assert.equal((await listPlans(company, '2026-02-27', '2026-02-27'))[0].shifts[0].start, '06:00');
+});
+
 test('refuses to delete a rule that an employee has', async () => {
   const { admin, rulePath } = await createOfficeCompany();
 

@@ -55,6 +55,13 @@ export function selectTemplateUsage(db, templateId) {
   `);
 }
 
+export function isTemplateReferenced(db, templateId) {
+  return db.queryValue(sql`
+    SELECT EXISTS (SELECT FROM attendance_rule_versions WHERE default_shift_template_id = ${templateId})
+      OR EXISTS (SELECT FROM shift_assignments WHERE template_id = ${templateId})
+  `);
+}
+
 export function archiveTemplate(db, templateId) {
   return db.executeStatement(sql`UPDATE shift_templates SET is_archived = true WHERE id = ${templateId}`);
 }

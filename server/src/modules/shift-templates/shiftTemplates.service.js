@@ -1,12 +1,13 @@
-import { getLaterDate } from '@lingban/domain/dates';
+import { addDays } from '@lingban/domain/dates';
 import { shiftTemplateSchema } from '@lingban/domain/scheduling/ruleSchemas';
-import { getEffectiveDate, listActiveTemplates } from '@lingban/domain/scheduling/versions';
+import { findVersion, getEffectiveDate, listActiveTemplates } from '@lingban/domain/scheduling/versions';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import {
   archiveTemplate,
   insertTemplate,
+  isTemplateReferenced,
   replaceTemplateVersions,
   selectTemplateUsage,
   selectTemplateVersions,
@@ -45,9 +46,23 @@ export async function createShiftTemplate(context, fields) {
   return getShiftTemplate(context, id);
 }
 
+async function saveTemplateHours({ db, now, today }, templateId, hours) {
+  const versions = (await selectTemplateVersions(db)).filter(version => version.id === templateId);
+  if (!(await isTemplateReferenced(db, templateId))) {
+    await replaceTemplateVersions(db, templateId, versions[0].effectiveFrom, hours);
+    return;
+  }
+  const effectiveFrom = getEffectiveDate(now, [findVersion(versions, today).start, hours.start]);
+  // The earliest version also covers backdated shifts, so it must outlast the edit.
+  if (versions[0].effectiveFrom >= effectiveFrom) {
+    await replaceTemplateVersions(db, templateId, addDays(effectiveFrom, -1), versions[0]);
+  }
+  await replaceTemplateVersions(db, templateId, effectiveFrom, hours);
+}
+
 /** Returns `{ previous, template, hasNewHours }`. New hours apply from `template.effectiveFrom`. */
 export async function saveShiftTemplate(context, templateId, fieldChanges) {
-  const { db, now, language } = context;
+  const { db, language } = context;
   await db.acquireLock('schedule');
   const previous = await getShiftTemplate(context, templateId);
   const fields = parseInput(shiftTemplateSchema, { ...previous, ...fieldChanges }, language);
@@ -56,11 +71,7 @@ export async function saveShiftTemplate(context, templateId, fieldChanges) {
 
   await updateTemplateName(db, templateId, fields.name);
   if (hasNewHours) {
-    const effectiveFrom = getLaterDate(
-      previous.effectiveFrom,
-      getEffectiveDate(now, [previous.start, fields.start]),
-    );
-    await replaceTemplateVersions(db, templateId, effectiveFrom, fields);
+    await saveTemplateHours(context, templateId, fields);
   }
   await recordTemplateAudit(context, 'shift_template_updated', { id: templateId, ...fields }, changes);
   return { previous, template: await getShiftTemplate(context, templateId), hasNewHours };

@@ -17,7 +17,7 @@ export function CalendarDaySheet({ day, onClose }) {
   const saveDays = useSaveCalendarDays();
   return (
     <FormSheet
-      title={`${formatDate(day.date)} ${formatWeekday(day.date)}`}
+      title={t('scheduling.dayTitle', { date: formatDate(day.date), weekday: formatWeekday(day.date) })}
       form={form}
       onSubmit={({ from, to, dayType }) =>
         saveDays.mutateAsync(listDates(from, to).map(date => ({ date, dayType })))

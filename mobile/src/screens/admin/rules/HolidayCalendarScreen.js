@@ -84,7 +84,10 @@ function CalendarMonth({ month, days, onSelectDay }) {
         {exceptions.map(day => (
           <ListItem
             key={day.date}
-            title={`${formatMonthDay(day.date)} ${formatWeekday(day.date)}`}
+            title={t('scheduling.dayTitle', {
+              date: formatMonthDay(day.date),
+              weekday: formatWeekday(day.date),
+            })}
             status={
               <StatusIndicator
                 color={EXCEPTION_COLORS[day.dayType]}

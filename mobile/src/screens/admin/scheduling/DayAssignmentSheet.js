@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  ActionButton,
   BottomSheet,
   IconAction,
   InlineAlert,
@@ -53,14 +54,35 @@ export function DayAssignmentSheet({ row, date, shifts, onAssign, onClose }) {
     );
   }
 
-  const footer = violationMessage && (
-    <View role="alert">
-      <InlineAlert color="danger" title={t('scheduling.grid.refused')} message={violationMessage} />
-    </View>
+  const footer = (
+    <>
+      {violationMessage && (
+        <View role="alert" accessible>
+          <InlineAlert color="danger" title={t('scheduling.grid.refused')} message={violationMessage} />
+        </View>
+      )}
+      <View className="flex-row gap-2">
+        <ActionButton
+          label={t('scheduling.grid.restDay')}
+          variant="secondary"
+          isDisabled={assignedIds?.length === 0}
+          onPress={() => assignTemplates([])}
+          className="flex-1"
+        />
+        {assignedIds && (
+          <ActionButton
+            label={date in row.defaultDays ? t('scheduling.grid.restoreDefault') : t('common.clear')}
+            variant="secondary"
+            onPress={() => assignTemplates(undefined)}
+            className="flex-1"
+          />
+        )}
+      </View>
+    </>
   );
   return (
     <BottomSheet
-      title={`${row.name} · ${formatMonthDay(date)} ${formatWeekday(date)}`}
+      title={`${row.name} · ${t('scheduling.dayTitle', { date: formatMonthDay(date), weekday: formatWeekday(date) })}`}
       footer={footer}
       onClose={onClose}
     >
@@ -72,22 +94,6 @@ export function DayAssignmentSheet({ row, date, shifts, onAssign, onClose }) {
             color="accent"
             title={t('scheduling.templates.add')}
             onPress={() => setCreatingTemplate(true)}
-          />
-        )}
-      </ListSection>
-      <ListSection>
-        <SelectableItem
-          title={t('scheduling.grid.restDay')}
-          isSelected={assignedIds?.length === 0}
-          onPress={() => assignTemplates([])}
-        />
-        {assignedIds && (
-          <ListItem
-            color="danger"
-            title={
-              date in row.defaultDays ? t('scheduling.grid.restoreDefault') : t('scheduling.grid.clearDay')
-            }
-            onPress={() => assignTemplates(undefined)}
           />
         )}
       </ListSection>

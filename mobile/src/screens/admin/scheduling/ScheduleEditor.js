@@ -4,13 +4,14 @@ import { describeViolation } from '@lingban/domain/scheduling/violationMessages'
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/ui';
+import { AppText, InlineAlert } from '../../../components/ui';
 import { useEditScheduleRow } from '../../../services/schedule.service';
 import { showErrorToast } from '../../../utils/toast';
 import { DayAssignmentSheet } from './DayAssignmentSheet';
 import { getRepeatedTemplateIds } from './rowCells';
 import { ScheduleGrid } from './ScheduleGrid';
 import { CELL_STYLES } from './ScheduleRow';
+import { ScheduleRuleSheet } from './ScheduleRuleSheet';
 
 function GridLegend() {
   const { t } = useTranslation();
@@ -26,6 +27,20 @@ function GridLegend() {
       <AppText variant="caption" color="secondary" className="grow text-right">
         {t('scheduling.grid.dragHint')}
       </AppText>
+    </View>
+  );
+}
+
+function ScheduleRulePrompt({ scheduleRule }) {
+  const { t } = useTranslation();
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <View className="bg-surface p-2">
+      <InlineAlert
+        message={t('scheduling.limits.unset')}
+        action={{ label: t('scheduling.limits.setUp'), onPress: () => setEditing(true) }}
+      />
+      {isEditing && <ScheduleRuleSheet scheduleRule={scheduleRule} onClose={() => setEditing(false)} />}
     </View>
   );
 }
@@ -68,6 +83,7 @@ export function ScheduleEditor({ schedule, days, onEndReached, onRefresh }) {
 
   return (
     <>
+      {scheduleRule.id === null && <ScheduleRulePrompt scheduleRule={scheduleRule} />}
       <ScheduleGrid
         rows={rows}
         days={days}

@@ -64,18 +64,18 @@ function DailyTotals({ days, layout }) {
 }
 
 /** Returns the props of the horizontal scroll view, and the `layout` that its rows share. */
-function useGridScroll(initialColumnIndex) {
+function useGridScroll(columnCount, initialColumnIndex) {
   const { width, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
   const [scrollX] = useState(() => new Animated.Value(0));
 
   const layout = useMemo(() => {
-    const { nameWidth, cellWidth } = getColumnWidths({ width, fontScale });
-    const scrollByColumns = columnCount =>
-      scrollViewRef.current.scrollTo({ x: offsetRef.current + columnCount * cellWidth, animated: false });
+    const { nameWidth, cellWidth } = getColumnWidths({ width, fontScale, columnCount });
+    const scrollByColumns = step =>
+      scrollViewRef.current.scrollTo({ x: offsetRef.current + step * cellWidth, animated: false });
     return { nameWidth, cellWidth, windowWidth: width, scrollX, scrollByColumns };
-  }, [width, fontScale, scrollX]);
+  }, [width, fontScale, columnCount, scrollX]);
 
   const onScroll = useMemo(
     () =>
@@ -108,7 +108,7 @@ export function ScheduleGrid({ rows, days, onEndReached, onRefresh, ...rowProps 
   const today = useToday();
   const [from, to] = [days[0].date, days.at(-1).date];
   const dates = useMemo(() => listDates(from, to), [from, to]);
-  const { layout, scrollViewProps } = useGridScroll(Math.max(0, dates.indexOf(today) - 1));
+  const { layout, scrollViewProps } = useGridScroll(dates.length, Math.max(0, dates.indexOf(today) - 1));
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <Animated.ScrollView

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { PinnedCell } from './PinnedCell';
 import { buildRowCells } from './rowCells';
-import { useDragSelection } from './useDragSelection';
+import { LONG_PRESS_MS, useDragSelection } from './useDragSelection';
 
 export const CELL_STYLES = {
   assigned: { className: 'bg-accent-soft', color: 'accent' },
@@ -16,6 +16,9 @@ export const CELL_STYLES = {
   empty: { className: 'border-hairline border-line' },
   unemployed: { className: 'bg-fill' },
 };
+
+// Pressable skips onPress after a long press, so the touch that starts a drag is never also a tap.
+const LONG_PRESS_PROPS = { delayLongPress: LONG_PRESS_MS - 50, onLongPress: () => {} };
 
 function getSelectedRange({ startIndex, endIndex }) {
   return { firstIndex: Math.min(startIndex, endIndex), columnCount: Math.abs(endIndex - startIndex) + 1 };
@@ -39,6 +42,7 @@ function DragArea({ row, dates, layout, onRepeatDay, children }) {
         {children}
         {range && (
           <View
+            testID="drag-selection"
             className="pointer-events-none absolute bottom-0 top-0 rounded-lg border-2 border-accent bg-accent/10"
             style={{ left: range.firstIndex * layout.cellWidth, width: range.columnCount * layout.cellWidth }}
           />
@@ -73,6 +77,7 @@ export const ScheduleRow = memo(function ScheduleRowContent({
         onPress={() => onPressDay(row, date)}
         className="min-h-[52px] px-px py-1 active:opacity-60"
         style={cellStyle}
+        {...LONG_PRESS_PROPS}
       >
         <View className={`grow justify-center rounded-md ${className}`}>
           {lines.map((line, index) => (

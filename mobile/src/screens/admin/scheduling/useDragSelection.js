@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 
 // A touch that moves before this delay fails the gesture, and is left to the scroll views.
-const LONG_PRESS_MS = 350;
+export const LONG_PRESS_MS = 350;
 const EDGE_WIDTH = 16;
 const EDGE_SCROLL_INTERVAL_MS = 250;
 

@@ -36,7 +36,10 @@ function ShiftDayItem({ day, today }) {
   ];
   return (
     <ListItem
-      title={`${formatMonthDay(date)} ${date === today ? t('scheduling.myShifts.today') : formatWeekday(date)}`}
+      title={t('scheduling.dayTitle', {
+        date: formatMonthDay(date),
+        weekday: date === today ? t('scheduling.myShifts.today') : formatWeekday(date),
+      })}
       subtitle={scheduledMin > 0 && `${getDayName(t, day)} · ${formatDuration(scheduledMin)}`}
       value={scheduledMin > 0 ? lines.join('\n') : getDayName(t, day)}
       status={
