@@ -67,14 +67,23 @@ export const positiveAmountSchema = signedAmountSchema.refine(
   describeIssue({ zh: '金额必须大于 0', en: 'The amount must be more than 0' }),
 );
 
+/** Returns a transform that reports `texts` when `normalizeText` returns null. */
+function buildNormalizer(normalizeText, texts) {
+  return (text, context) => {
+    const normalizedText = normalizeText(text);
+    if (normalizedText === null) {
+      context.addIssue({ ...describeIssue(texts), input: text });
+    }
+    return normalizedText;
+  };
+}
+
 export const phoneSchema = z
   .string()
   .max(40)
-  .refine(text => normalizePhone(text) !== null, {
-    ...describeIssue({ zh: '请输入有效的手机号', en: 'Enter a valid mobile number' }),
-    abort: true,
-  })
-  .transform(normalizePhone);
+  .transform(
+    buildNormalizer(normalizePhone, { zh: '请输入有效的手机号', en: 'Enter a valid mobile number' }),
+  );
 
 export const identifierSchema = z.string().max(60).overwrite(normalizeIdentifier);
 
@@ -88,21 +97,23 @@ export const bankAccountSchema = identifierSchema.refine(
   describeIssue({ zh: '银行卡号应为 8 至 30 位数字', en: 'A bank account has 8 to 30 digits' }),
 );
 
+function normalizeAlipayAccount(account) {
+  if (account.includes('@')) {
+    return z.regexes.email.test(account) ? account : null;
+  }
+  return normalizePhone(account);
+}
+
 export const alipayAccountSchema = z
   .string()
   .trim()
   .max(100)
-  .refine(
-    account => (account.includes('@') ? z.regexes.email.test(account) : normalizePhone(account) !== null),
-    {
-      ...describeIssue({
-        zh: '请输入支付宝绑定的手机号或邮箱',
-        en: 'Enter the Alipay phone number or email',
-      }),
-      abort: true,
-    },
-  )
-  .transform(account => (account.includes('@') ? account : normalizePhone(account)));
+  .transform(
+    buildNormalizer(normalizeAlipayAccount, {
+      zh: '请输入支付宝绑定的手机号或邮箱',
+      en: 'Enter the Alipay phone number or email',
+    }),
+  );
 
 /** The `url` that POST /files returns. */
 export const fileUrlSchema = z.string().regex(/^\/files\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);

@@ -11,11 +11,13 @@ import { listFuturePayRates } from '../employees/payRates.service.js';
 import { getOwnUpload, readFile } from '../files/files.service.js';
 import { listPartners } from '../partners/partners.service.js';
 import { createDepartmentResolver } from './departmentResolver.js';
+import { analyzeEmployeeTables } from './employeeImports.queries.js';
 import { planImport } from './importPlan.js';
 import { ROSTER_COLUMNS } from './rosterColumns.js';
 import { buildRosterEntries, isValidEntry } from './rosterEntries.js';
 
 const MAX_REPORTED_ITEMS = 500;
+const MIN_ANALYZED_IMPORT_SIZE = 300;
 const COLUMN_KEYS_BY_FIELD = { departmentId: 'department', partnerId: 'partnerName' };
 const DEFAULTABLE_FIELDS = ['departmentId', 'workerType', 'taxCity'];
 
@@ -97,6 +99,13 @@ function buildReport({ language }, table, { entries, newDepartments, creations, 
   };
 }
 
+// Until its statistics include the company, PostgreSQL expects one row and joins the new ones in quadratic time.
+function refreshStatistics({ pool, logger }) {
+  return analyzeEmployeeTables(pool).catch(error =>
+    logger.warn({ err: error }, 'ANALYZE after an import failed'),
+  );
+}
+
 /** Writes every row or none. A dry run counts what the valid rows would do. */
 export async function importEmployees(context, { fileUrl, dryRun, defaults, effectiveMonth }) {
   const file = await readFile(context, (await getOwnUpload(context, fileUrl)).id);
@@ -125,5 +134,8 @@ export async function importEmployees(context, { fileUrl, dryRun, defaults, effe
     recordName: file.name,
     changes: describeChanges({}, { createdCount: report.createdCount, updatedCount: report.updatedCount }),
   });
+  if (report.createdCount >= MIN_ANALYZED_IMPORT_SIZE) {
+    context.runAfterCommit(() => refreshStatistics(context));
+  }
   return report;
 }

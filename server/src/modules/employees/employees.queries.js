@@ -49,20 +49,22 @@ function buildFilterConditions({ search, workerType, status, departmentIds, part
   `;
 }
 
-// The inner query selects the page first, so that the joins run for its rows only.
-export function selectEmployeePage(db, { cursor, limit, ...filters }) {
-  return db.queryRows(sql`
-    ${SELECT_EMPLOYEES}
-    WHERE employees.id = ANY (ARRAY(
+// Planning the joins takes longer than running them for one page, so they are a prepared statement of their own.
+export async function selectEmployeePage(db, { cursor, limit, ...filters }) {
+  const employeeIds = await db.queryValue(sql`
+    SELECT ARRAY(
       SELECT id
       FROM employees
       WHERE ${buildFilterConditions(filters)}
         ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
       ORDER BY name_pinyin, id
       LIMIT ${limit + 1}
-    ))
-    ORDER BY employees.name_pinyin, employees.id
+    )
   `);
+  return db.queryRows(
+    sql`${SELECT_EMPLOYEES} WHERE employees.id = ANY (${employeeIds}) ORDER BY name_pinyin, employees.id`,
+    { name: 'select_employee_page' },
+  );
 }
 
 export function selectAllEmployees(db) {
