@@ -26,6 +26,14 @@ async function createPartners({ admin, employees, language, selectText }) {
   return { agency, vendor };
 }
 
+async function addContactDetails({ admin, employees, language, selectText }) {
+  employees.employee = await admin.patch(`/employees/${employees.employee.id}`, {
+    address: selectText('上海市普陀区梧桐路 86 弄 3 号', '3, Lane 86, Wutong Road, Putuo, Shanghai'),
+    emergencyContactName: selectText('王建华', 'Jane Wang'),
+    emergencyContactPhone: buildDemoPhone(language, 32),
+  });
+}
+
 function createExtraEmployee({ admin, language, selectText }, index, fields) {
   const phone = buildDemoPhone(language, index);
   return admin.post('/employees', {
@@ -70,6 +78,7 @@ export async function seedStep(demo) {
   const { admin, backend, employees, startDate } = demo;
   await backend.setTime(toInstant(startDate, '00:10'));
   demo.partners = await createPartners(demo);
+  await addContactDetails(demo);
   const leaver = await createLeaver(demo);
 
   const raiseDate = addMonthsToDate(startDate, 2);

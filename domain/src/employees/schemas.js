@@ -103,6 +103,16 @@ export const employeeChangesSchema = employeeFieldsSchema
   })
   .partial();
 
+/** For moving the start of the latest terms back from `fromMonth`. */
+export function buildTermsStartSchema(fromMonth) {
+  return z.object({
+    effectiveMonth: monthSchema.refine(
+      month => month < fromMonth,
+      describeIssue({ zh: '请选择更早的月份', en: 'Choose an earlier month' }),
+    ),
+  });
+}
+
 export const payoutAccountsSchema = employeeFieldsSchema.pick({
   bankAccount: true,
   bankName: true,

@@ -8,7 +8,10 @@ import { maskAccount } from '@lingban/domain/identifiers/identifiers';
 import { InvalidFieldsError } from '../../http/errors.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges, recordAuditEntries } from '../audit/audit.service.js';
-import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
+import {
+  getLastPaidMonths,
+  invalidatePayroll,
+} from '../payroll-invalidations/payrollInvalidations.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
 import { findUsers } from '../users/users.service.js';
 import { buildEmployeeRow } from './employeeRecords.js';
@@ -63,15 +66,17 @@ export async function createUpdateValidator({ db, language }) {
   };
 }
 
-/** Adds `fromMonth`. */
-function addEffectiveMonths(context, updates, effectiveMonth) {
+/** Adds `fromMonth`. Unless `effectiveMonth` names one, it is never a past month or one that is paid. */
+async function addEffectiveMonths(context, updates, effectiveMonth) {
+  const lastPaidMonths = await getLastPaidMonths(context, listEmployeeIds(updates));
+  const currentMonth = getMonth(context.today);
   return updates.map(({ employee, changes }) => {
+    const lastPaidMonth = lastPaidMonths.get(employee.id);
+    const firstUnpaidMonth = lastPaidMonth
+      ? getLaterDate(currentMonth, addMonths(lastPaidMonth, 1))
+      : currentMonth;
     const hireMonth = getMonth(changes.hireDate ?? employee.hireDate);
-    return {
-      employee,
-      changes,
-      fromMonth: getLaterDate(effectiveMonth ?? getMonth(context.today), hireMonth),
-    };
+    return { employee, changes, fromMonth: getLaterDate(effectiveMonth ?? firstUnpaidMonth, hireMonth) };
   });
 }
 
@@ -178,7 +183,7 @@ export async function updateEmployees(context, undatedUpdates, effectiveMonth) {
   await auditUpdates(context, updates);
 }
 
-export async function updateEmployee(context, employeeId, { effectiveMonth, ...fields }) {
+export async function updateEmployee(context, employeeId, fields) {
   const employee = await lockEmployee(context, employeeId);
   const changes = findChanges(employee, fields);
   const findFieldErrors = await createUpdateValidator(context);
@@ -188,7 +193,7 @@ export async function updateEmployee(context, employeeId, { effectiveMonth, ...f
   }
   if (Object.keys(changes).length > 0) {
     await assertIdentityUnused(context, changes);
-    await updateEmployees(context, [{ employee, changes }], effectiveMonth);
+    await updateEmployees(context, [{ employee, changes }], fields.effectiveMonth);
   }
   return getEmployee(context, employeeId);
 }

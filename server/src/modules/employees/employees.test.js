@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { buildResidentId, generatePhone } from '@lingban/dev/testing/fictionalData';
+import { approveMonth, createMonthEndDraft, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import { createStandardRule } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
@@ -284,6 +285,27 @@ describe('worker type, payroll treatment and city', () => {
       '2026-01 fulltime full 上海',
     ]);
     assert.deepEqual(await listInvalidatedMonths(admin), ['2026-03']);
+  });
+
+  test('change from the next month if the current one is approved, with no difference to pay', async () => {
+    await backend.setTime('2026-01-05T08:00:00+08:00');
+    const { admin, path } = await setUpEmployee();
+    await createSimpleRates(admin);
+    await approveMonth(backend, admin, '2026-01');
+
+    await admin.patch(path, { payrollTreatment: 'injury_only' });
+
+    const { lines } = await createMonthEndDraft(backend, admin, '2026-02');
+    assert.deepEqual([lines[0].gross, lines[0].siEmployee], ['10000.00', '0.00']);
+  });
+
+  test('start earlier when the latest value is sent again with an earlier effectiveMonth', async () => {
+    const { admin, path } = await setUpEmployee();
+    await admin.patch(path, { taxCity: '北京' });
+
+    await admin.patch(path, { taxCity: '北京', effectiveMonth: '2026-01' });
+
+    assert.deepEqual(await listTerms(admin, path), ['2026-01 fulltime full 北京']);
   });
 
   test('backdate only the changed field to effectiveMonth', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildResidentId } from '@lingban/dev/testing/fictionalData';
+import { createMonthEndDraft } from '@lingban/dev/testing/payrollBuilders';
 import {
   createShiftTemplate,
   createStandardRule,
@@ -149,4 +150,19 @@ test('leaves no absence between a backdated exit on 31 March and a rehire on 1 J
     to: '2026-07-01',
   });
   assert.deepEqual(items.map(day => day.date).sort(), ['2026-03-31', '2026-07-01']);
+});
+
+test('gives no pay line for a month between an exit and a rehire', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  const colleague = await backend.createEmployee(admin);
+  await startExit(admin, employee, '2026-03-31');
+  await backend.setTime('2026-05-10T08:00:00+08:00');
+  await admin.post(`${path}/rehire`, { hireDate: '2026-07-01' });
+
+  const { lines } = await createMonthEndDraft(backend, admin, '2026-05');
+
+  assert.deepEqual(
+    lines.map(line => line.employeeId),
+    [colleague.id],
+  );
 });

@@ -67,3 +67,12 @@ export function deleteInvalidations(db, invalidations) {
       AND revision = (${JSON.stringify(revisions)}::jsonb -> (employee_id || month))::integer
   `);
 }
+
+export function selectLastPaidMonths(db, employeeIds) {
+  return db.queryRows(sql`
+    SELECT employee_id, max(month) AS month
+    FROM approved_pay_lines
+    WHERE employee_id = ANY (${employeeIds})
+    GROUP BY employee_id
+  `);
+}

@@ -3,6 +3,7 @@ import {
   deleteInvalidations,
   selectInvalidations,
   upsertCityInvalidations,
+  selectLastPaidMonths,
   upsertInvalidations,
   upsertRunInvalidations,
 } from './payrollInvalidations.queries.js';
@@ -41,4 +42,10 @@ export async function clearInvalidations({ db, today }, invalidations) {
     db,
     invalidations.filter(({ month }) => month < getMonth(today)),
   );
+}
+
+/** Maps each of `employeeIds` that has an approved pay line to the latest such month. */
+export async function getLastPaidMonths({ db }, employeeIds) {
+  const rows = await selectLastPaidMonths(db, employeeIds);
+  return new Map(rows.map(({ employeeId, month }) => [employeeId, month]));
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MaskedNumberItem } from '../../../components/employees/MaskedNumberItem';
+import { WechatLinkItem } from '../../../components/payments';
 import {
   InlineAlert,
   ListItem,
@@ -87,6 +88,11 @@ export function PayoutAccountsScreen({ route }) {
               accountTitle={t('people.fields.alipayAccount')}
               AccountSheet={AlipayAccountSheet}
             />
+            {isOwn && (
+              <ListSection>
+                <WechatLinkItem />
+              </ListSection>
+            )}
           </>
         )}
       </QueryBoundary>

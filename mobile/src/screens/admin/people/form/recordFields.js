@@ -2,7 +2,7 @@
 import { formatCity } from '@lingban/domain/employees/cities';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FormDepartmentSelect, FormSelect, FormTextInput } from '../../../../components/form';
@@ -106,12 +106,13 @@ export function CityField() {
   const { t, i18n } = useTranslation();
   const { setValue } = useFormContext();
   const { data: cities = [] } = useTaxCities();
+  const isFilled = Boolean(useWatch({ name: 'taxCity' }));
   const links = cities.slice(0, MAX_SUGGESTED_CITIES).map(({ city }) => {
     const label = formatCity(city, i18n.language);
     return { label, onPress: () => setValue('taxCity', label, AS_USER_INPUT) };
   });
   return (
-    <FieldLinks links={links}>
+    <FieldLinks links={isFilled ? [] : links}>
       <FormTextInput
         name="taxCity"
         label={t('people.fields.taxCity')}
