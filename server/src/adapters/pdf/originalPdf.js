@@ -6,7 +6,8 @@ import { PDF_COLORS, renderPdf, toPrintableText } from './pdfDocument.js';
 export const SIGNATURE_BOX = { left: 262, width: 160, height: 52 };
 
 const CLOSING_HEIGHT = 130;
-const HEADING_CLEARANCE = 64;
+const LINES_WITH_CLOSING = 2;
+const HEADING_CLEARANCE = 80;
 const COMPANY_COLUMN_WIDTH = 186;
 const QR_CODE_SIZE = 80;
 
@@ -89,7 +90,10 @@ export async function renderOriginalPdf({ title, lines, companyName, createdAt, 
   let signatureTop;
   const content = await renderPdf({ title, createdAt }, document => {
     document.fontSize(20).text(toPrintableText(title), { align: 'center' }).moveDown(0.8);
-    lines.forEach(line => drawLine(document, line));
+    lines.slice(0, -LINES_WITH_CLOSING).forEach(line => drawLine(document, line));
+    // Keeps the last lines on the page of the signature.
+    ensureSpace(document, HEADING_CLEARANCE + CLOSING_HEIGHT);
+    lines.slice(-LINES_WITH_CLOSING).forEach(line => drawLine(document, line));
     signatureTop = drawClosing(document, { companyName, createdAt, verification });
     drawFooters(
       document,

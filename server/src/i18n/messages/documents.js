@@ -1,4 +1,5 @@
-import { formatDate } from '@lingban/domain/formatting';
+import { toBusinessDate } from '@lingban/domain/dates';
+import { formatDate, formatMonthDay } from '@lingban/domain/formatting';
 
 function joinFieldNames(fields, language) {
   return fields.map(field => field[language]).join(language === 'zh' ? '、' : ', ');
@@ -29,6 +30,10 @@ export const messages = {
   document_draft_incomplete: {
     zh: ({ fields }) => `这份文件还需填写：${joinFieldNames(fields, 'zh')}`,
     en: ({ fields }) => `This document still needs: ${joinFieldNames(fields, 'en')}.`,
+  },
+  document_too_long: {
+    zh: '文件超过 3 万字或 1000 段，请精简内容',
+    en: 'The document has over 30,000 characters or 1,000 paragraphs. Shorten it.',
   },
   document_phone_missing: {
     zh: ({ name }) => `${name}没有手机号，无法接收签署通知`,
@@ -127,6 +132,12 @@ export const messages = {
   notification_document_signed_body: {
     zh: ({ name, title }) => `${name}已签署《${title}》`,
     en: ({ name, title }) => `${name} signed "${title}".`,
+  },
+
+  task_unsigned_contracts: { zh: '待签合同', en: 'Unsigned contracts' },
+  task_unsigned_contracts_detail: {
+    zh: ({ sentAt }) => (sentAt ? `${formatMonthDay(toBusinessDate(sentAt), 'zh')}已发出` : '草稿，尚未发出'),
+    en: ({ sentAt }) => (sentAt ? `Sent ${formatMonthDay(toBusinessDate(sentAt), 'en')}` : 'Not sent yet'),
   },
 
   verification_title: { zh: '文件验证', en: 'Document check' },

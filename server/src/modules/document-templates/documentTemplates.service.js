@@ -6,7 +6,13 @@ import { recordAuditEntry } from '../audit/audit.service.js';
 import { getCompany } from '../companies/companies.service.js';
 import { BUILT_IN_TEMPLATES } from './builtInTemplates.js';
 import { deleteTemplateRow, selectTemplates, upsertTemplate } from './documentTemplates.queries.js';
-import { assertValidTemplate, fillTemplate, listFormFields, listPlaceholders } from './templateText.js';
+import {
+  assertValidTemplate,
+  exceedsLengthLimit,
+  fillTemplate,
+  listFormFields,
+  listPlaceholders,
+} from './templateText.js';
 
 /** Returns the built-in templates as the company has edited them, then the company's own. */
 export async function listTemplates({ db, language }) {
@@ -69,9 +75,13 @@ export async function renderPreview(context, { title, body }, valuesByName = new
     name,
     valuesByName.get(name) ?? (isOptional ? null : `【${name}】`),
   ]);
+  const lines = fillTemplate(body, Object.fromEntries(values));
+  if (exceedsLengthLimit(lines)) {
+    throw new ValidationError('document_too_long');
+  }
   const { content } = await runPdfTask('renderOriginalPdf', {
     title,
-    lines: fillTemplate(body, Object.fromEntries(values)),
+    lines,
     companyName: company.name,
     createdAt: context.now,
   });

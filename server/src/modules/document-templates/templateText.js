@@ -6,6 +6,10 @@ import { ValidationError } from '../../http/errors.js';
 const SECTION_TYPES = ['#', '^'];
 const FIELD_NAME = /^[\p{L}\p{N} _-]{1,30}$/u;
 const MAX_TAG_COUNT = 100;
+const MAX_CHARACTER_COUNT = 30_000;
+const MAX_LINE_COUNT = 1000;
+// pdfkit's memory is quadratic in the length of unbreakable text, so a paragraph is split after 1,500 characters.
+const PARAGRAPH_PART = /.{1,1500}(?:[ 。]|$)|.{1500}|^$/gsu;
 // Text schemas refuse this character, so a field's value cannot turn into a heading.
 const HEADING_MARK = '\u0001';
 
@@ -74,5 +78,10 @@ export function fillTemplate(body, valuesByName) {
   return new Mustache.Writer()
     .render(body.replace(/^# /gm, HEADING_MARK), valuesByName, undefined, { escape: String })
     .split(/\r\n?|\n/)
+    .flatMap(line => line.match(PARAGRAPH_PART))
     .map(line => ({ text: line.replaceAll(HEADING_MARK, ''), isHeading: line.startsWith(HEADING_MARK) }));
+}
+
+export function exceedsLengthLimit(lines) {
+  return lines.length > MAX_LINE_COUNT || lines.map(line => line.text).join('').length > MAX_CHARACTER_COUNT;
 }

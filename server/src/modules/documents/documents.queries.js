@@ -58,7 +58,7 @@ export function selectDocumentPage(
       ${employeeId ? sql`AND documents.employee_id = ${employeeId}` : empty}
       ${batchId ? sql`AND documents.batch_id = ${batchId}` : empty}
       ${kind ? sql`AND documents.kind = ${kind}` : empty}
-      ${status ? sql`AND documents.status = ${status}` : empty}
+      ${status ? sql`AND documents.status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
       ${search ? buildSearchCondition(search) : empty}
       ${cursor ? sql`AND documents.sequence_id < ${cursor[0]}` : empty}
     ORDER BY documents.sequence_id DESC

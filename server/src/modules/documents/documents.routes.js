@@ -24,7 +24,7 @@ const documentQuerySchema = buildPageQuerySchema(sequenceIdSchema).extend({
   employeeId: makeOptional(idSchema),
   batchId: makeOptional(idSchema),
   kind: makeOptional(z.enum(DOCUMENT_KINDS)),
-  status: makeOptional(z.enum(DOCUMENT_STATUSES)),
+  status: makeOptional(z.enum([...DOCUMENT_STATUSES, 'unsigned'])),
   search: searchSchema,
 });
 

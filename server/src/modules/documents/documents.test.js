@@ -15,6 +15,7 @@ import { hasValidSeal } from '@lingban/dev/testing/pdfSeal';
 import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql, { raw } from 'sql-template-tag';
+import { createDraftContract } from './drafts.service.js';
 
 const backend = await startTestBackend();
 const { config, smsSender } = backend.dependencies;
@@ -175,6 +176,21 @@ describe('drafts', () => {
     );
   });
 
+  for (const [workerType, expected] of [
+    ['fulltime', ['劳动合同', '2026-12-31']],
+    ['parttime', ['非全日制用工协议', '2026-12-31']],
+    ['dispatched', null],
+  ]) {
+    test(`drafts ${expected?.[0] ?? 'no contract'} for a ${workerType} hire`, async () => {
+      const admin = await backend.createCompany();
+      const employee = await backend.createEmployee(admin, { workerType });
+
+      const draft = await backend.runAsUser(admin, context => createDraftContract(context, employee.id));
+
+      assert.deepEqual(draft && [draft.title, draft.termEnd], expected);
+    });
+  }
+
   test('hides a draft from its recipient', async () => {
     const { admin, worker, employeeId } = await createParties();
     const draft = await draftContract(admin, employeeId);
@@ -236,6 +252,25 @@ describe('sending', () => {
       smsSender
         .listMessages(worker.employee.phone)
         .some(({ text }) => text.includes('asks you to sign "劳动合同"')),
+    );
+  });
+
+  test('sends a template of 20,000 characters without a break', async () => {
+    const { admin, employeeId } = await createParties();
+    await admin.patch('/document-templates/fixed_term_contract', { body: '_'.repeat(20_000) });
+
+    const document = await sendContract(admin, employeeId);
+
+    assert.equal((await readPdfText(admin, document.fileUrl)).match(/_/g).length, 20_000);
+  });
+
+  test('refuses a document that its fields make longer than 30,000 characters', async () => {
+    const { admin, employeeId } = await createParties();
+    await admin.patch('/document-templates/fixed_term_contract', { body: '{{用途}}'.repeat(16) });
+
+    await assert.rejects(
+      sendContract(admin, employeeId, { fields: { purpose: '字'.repeat(2000) } }),
+      /422.*document_too_long/,
     );
   });
 
@@ -357,6 +392,17 @@ describe('signing', () => {
     );
 
     assert.deepEqual(results, [true, false, false]);
+  });
+
+  test('ends the dashboard task that opens the unsigned contract', async () => {
+    const { admin, worker, document } = await createSentContract();
+    const hasTask = async () =>
+      JSON.stringify(await admin.get('/dashboard')).includes(`"documentId":"${document.id}"`);
+    assert.equal(await hasTask(), true);
+
+    await signDocument(backend, worker, document);
+
+    assert.equal(await hasTask(), false);
   });
 
   test('prints markup in a name as text', async () => {

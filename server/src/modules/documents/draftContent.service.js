@@ -3,7 +3,7 @@ import { findProbationViolation } from '@lingban/domain/documents/probation';
 import { decryptField } from '../../db/encryption.js';
 import { getCompany } from '../companies/companies.service.js';
 import { listDayPlans } from '../day-plans/dayPlans.service.js';
-import { listPlaceholders } from '../document-templates/templateText.js';
+import { exceedsLengthLimit, fillTemplate, listPlaceholders } from '../document-templates/templateText.js';
 import { selectDrafts } from './drafts.queries.js';
 
 function fillPlaceholders(placeholders, sources) {
@@ -15,7 +15,7 @@ function fillPlaceholders(placeholders, sources) {
 }
 
 /** `target` is where the problem is corrected: "company", "record" or "draft". */
-function listProblems(draft, placeholders) {
+function listProblems(draft, placeholders, lines) {
   const missingFields = placeholders.filter(({ value, isOptional }) => value === null && !isOptional);
 
   function findMissingFieldProblem(target, sources) {
@@ -40,10 +40,11 @@ function listProblems(draft, placeholders) {
       }),
     findMissingFieldProblem('draft', ['term', 'input']),
     probationViolation && { target: 'draft', ...probationViolation },
+    exceedsLengthLimit(lines) && { target: 'draft', code: 'document_too_long' },
   ].filter(Boolean);
 }
 
-/** Returns each draft with `valuesByName`, a Map of its fields' texts, and the `problems` that prevent sending. */
+/** Returns each draft with `valuesByName`, its filled `lines`, and the `problems` that prevent sending. */
 export async function loadDrafts(context, documentIds) {
   const { db, config, today } = context;
   const company = await getCompany(context);
@@ -58,10 +59,8 @@ export async function loadDrafts(context, documentIds) {
       hourSystem: dayPlans.get(row.employeeId)?.[0].rule?.system,
     };
     const placeholders = fillPlaceholders(listPlaceholders(draft.body), { company, draft, today });
-    return {
-      ...draft,
-      valuesByName: new Map(placeholders.map(({ name, value }) => [name, value])),
-      problems: listProblems(draft, placeholders),
-    };
+    const valuesByName = new Map(placeholders.map(({ name, value }) => [name, value]));
+    const lines = fillTemplate(draft.body, Object.fromEntries(valuesByName));
+    return { ...draft, valuesByName, lines, problems: listProblems(draft, placeholders, lines) };
   });
 }

@@ -3,7 +3,6 @@ import { runPdfTask } from '../../adapters/pdf/runPdfTask.js';
 import { ConflictError, ValidationError } from '../../http/errors.js';
 import { describeChanges } from '../audit/audit.service.js';
 import { getCompany } from '../companies/companies.service.js';
-import { fillTemplate } from '../document-templates/templateText.js';
 import { replaceFileReaders, storeFiles } from '../files/files.service.js';
 import { PDF_TYPE } from '../files/mediaTypes.js';
 import { createLinkCodes } from '../link-codes/linkCodes.service.js';
@@ -44,10 +43,10 @@ async function requestSignatures(context, company, documents) {
   );
 }
 
-function renderDraft({ config, now }, company, { title, body, valuesByName }, code) {
+function renderDraft({ config, now }, company, { title, lines }, code) {
   return runPdfTask('renderOriginalPdf', {
     title,
-    lines: fillTemplate(body, Object.fromEntries(valuesByName)),
+    lines,
     companyName: company.name,
     createdAt: now,
     verification: { code, url: `${config.publicBaseUrl}/verify/${code}` },

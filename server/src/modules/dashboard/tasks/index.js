@@ -4,6 +4,7 @@ import { failedPaymentsTask } from './failedPayments.js';
 import { onboardingTask } from './onboarding.js';
 import { payrollApprovalTask, payrollDisbursementTask } from './payrollRuns.js';
 import { payslipQuestionsTask } from './payslipQuestions.js';
+import { unsignedContractsTask } from './unsignedContracts.js';
 
 /**
  * The kinds of pending task, most urgent first. Each has:
@@ -20,5 +21,6 @@ export const TASK_KINDS = [
   approvalsTask,
   payslipQuestionsTask,
   onboardingTask,
+  unsignedContractsTask,
   exitsTask,
 ];

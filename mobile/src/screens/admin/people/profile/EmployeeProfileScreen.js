@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { EmployeeActivityList } from '../../../../components/EmployeeActivityList';
+import { EmployeeDocumentList } from '../../../../components/EmployeeDocumentList';
 import { IconAction, QueryBoundary, ScreenLayout, SegmentedControl } from '../../../../components/ui';
 import { useEmployee } from '../../../../services/employees.service';
 import { buildTranslatedOptions } from '../../../../utils/translatedOptions';
 import { BasicsTab } from './BasicsTab';
 import { JobTab } from './JobTab';
 
-const TABS = ['basics', 'job', 'activity'];
+const TABS = ['basics', 'job', 'activity', 'documents'];
 
 export function EmployeeProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function EmployeeProfileScreen({ navigation, route }) {
             {tab === 'basics' && <BasicsTab employee={employee} />}
             {tab === 'job' && <JobTab employee={employee} />}
             {tab === 'activity' && <EmployeeActivityList employeeId={employeeId} />}
+            {tab === 'documents' && <EmployeeDocumentList employeeId={employeeId} />}
           </>
         )}
       </QueryBoundary>

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useDocuments } from '../services/documents.service';
+import { DocumentItem } from './DocumentItem';
+import { NavigationItem } from './NavigationItem';
+import { EmptyPlaceholder, ListSection, PagedList } from './ui';
+
+/** The Documents tab of a profile. It is a PagedList, for Admin and HR users. */
+export function EmployeeDocumentList({ employeeId }) {
+  const { t } = useTranslation();
+  const documentsQuery = useDocuments({ employeeId });
+  const actions = (
+    <ListSection>
+      <NavigationItem
+        icon="edit-3"
+        color="accent"
+        title={t('documents.newDocument')}
+        screen="DocumentForm"
+        params={{ employeeId }}
+      />
+      <NavigationItem
+        icon="upload"
+        color="accent"
+        title={t('documents.paper.title')}
+        screen="PaperDocumentForm"
+        params={{ employeeId }}
+      />
+    </ListSection>
+  );
+  return (
+    <PagedList
+      query={documentsQuery}
+      header={actions}
+      empty={<EmptyPlaceholder icon="file-text" title={t('documents.emptyTitle')} />}
+      renderItem={document => <DocumentItem document={document} />}
+    />
+  );
+}

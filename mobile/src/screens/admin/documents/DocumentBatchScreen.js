@@ -1,0 +1,116 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentItem } from '../../../components/DocumentItem';
+import {
+  ActionButton,
+  EmptyPlaceholder,
+  IconAction,
+  InlineAlert,
+  MetricPanel,
+  PagedList,
+  ProgressIndicator,
+  QueryBoundary,
+  ScreenLayout,
+  SegmentedControl,
+  useConfirmation,
+} from '../../../components/ui';
+import {
+  useDeleteBatchDrafts,
+  useDocumentBatch,
+  useDocuments,
+  useSendDocumentBatch,
+} from '../../../services/documents.service';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
+
+function BatchSummary({ batch: { totalCount, draftCount, queuedCount, sentCount, signedCount } }) {
+  const { t } = useTranslation();
+  const progressLabel = t('documents.batch.sending', { doneCount: totalCount - queuedCount, totalCount });
+  return (
+    <>
+      <MetricPanel
+        metrics={[
+          { label: t('documents.statuses.draft'), value: draftCount + queuedCount },
+          { label: t('documents.statuses.sent'), value: sentCount },
+          { label: t('documents.statuses.signed'), value: signedCount },
+        ]}
+      />
+      {queuedCount > 0 && <ProgressIndicator progress={1 - queuedCount / totalCount} label={progressLabel} />}
+      {queuedCount > 0 && <InlineAlert message={progressLabel} />}
+      {queuedCount === 0 && draftCount > 0 && <InlineAlert message={t('documents.batch.draftsHint')} />}
+    </>
+  );
+}
+
+export function DocumentBatchScreen({ navigation, route }) {
+  const { batchId } = route.params;
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const [status, setStatus] = useState('');
+  const batchQuery = useDocumentBatch(batchId);
+  const documentsQuery = useDocuments({ batchId, status });
+  const sendBatch = useSendDocumentBatch(batchId);
+  const deleteDrafts = useDeleteBatchDrafts(batchId);
+  const { title, draftCount: count, queuedCount } = batchQuery.data ?? {};
+  const hasIdleDrafts = count > 0 && queuedCount === 0;
+  const { refetch: refetchDocuments } = documentsQuery;
+
+  useEffect(() => {
+    refetchDocuments();
+  }, [queuedCount, refetchDocuments]);
+
+  async function requestSending() {
+    const message = t('documents.batch.sendMessage', { count });
+    if (await requestConfirmation({ title, message, confirmLabel: t('documents.send') })) {
+      sendBatch.mutate();
+    }
+  }
+
+  async function requestDeletion() {
+    const message = t('documents.batch.deleteMessage', { count });
+    if (
+      await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })
+    ) {
+      deleteDrafts.mutate(undefined, { onSuccess: () => navigation.popTo('Documents') });
+    }
+  }
+
+  return (
+    <ScreenLayout
+      title={title ?? t('documents.batch.title')}
+      isScrollable={false}
+      actions={
+        hasIdleDrafts && <IconAction icon="trash-2" label={t('common.delete')} onPress={requestDeletion} />
+      }
+      toolbar={
+        <SegmentedControl
+          options={[
+            { value: '', label: t('common.all') },
+            ...buildTranslatedOptions(t, 'documents.statuses', ['draft', 'sent', 'signed']),
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      footer={
+        hasIdleDrafts && (
+          <ActionButton
+            label={t('documents.batch.send', { count })}
+            isLoading={sendBatch.isPending}
+            onPress={requestSending}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={batchQuery}>
+        {batch => (
+          <PagedList
+            query={documentsQuery}
+            header={<BatchSummary batch={batch} />}
+            empty={<EmptyPlaceholder icon="file-text" title={t('common.noResults')} />}
+            renderItem={document => <DocumentItem document={document} showsRecipient />}
+          />
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,53 @@
+import { isManagerRole } from '@lingban/domain/accounts/roles';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, QueryBoundary, ScreenLayout } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { useDocument } from '../../../services/documents.service';
+import { DocumentActions } from './DocumentActions';
+import { DocumentAlerts } from './DocumentAlerts';
+import { DocumentDetails } from './DocumentDetails';
+import { SendAction } from './SendAction';
+
+export function DocumentScreen({ navigation, route }) {
+  const { documentId } = route.params;
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const documentQuery = useDocument(documentId);
+  const isManager = isManagerRole(user.role) && !user.hasLeft;
+
+  function renderFooter(document) {
+    if (document.status === 'draft') {
+      return <SendAction draft={document} />;
+    }
+    const canSign = document.status === 'sent' && document.signerUserId === user.id;
+    const { title, fileUrl, fileName, sha256 } = document;
+    return (
+      canSign && (
+        <ActionButton
+          label={t('documents.signing.start')}
+          onPress={() =>
+            navigation.navigate('DocumentReading', { documentId, title, fileUrl, fileName, sha256 })
+          }
+        />
+      )
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={documentQuery.data?.title ?? t('documents.document')}
+      onRefresh={documentQuery.refetch}
+      footer={documentQuery.data && renderFooter(documentQuery.data)}
+    >
+      <QueryBoundary query={documentQuery}>
+        {document => (
+          <>
+            {isManager && <DocumentAlerts document={document} />}
+            <DocumentDetails document={document} />
+            {isManager && <DocumentActions document={document} />}
+          </>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}
