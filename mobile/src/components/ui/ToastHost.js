@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { restoreSuccessToast } from '../../utils/toast';
 import { AppText } from './AppText';
 import { OutlineIcon } from './OutlineIcon';
 
@@ -32,5 +34,6 @@ const TOAST_RENDERERS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => restoreSuccessToast, []);
   return <Toast config={TOAST_RENDERERS} topOffset={insets.top + TOP_OFFSET} />;
 }
