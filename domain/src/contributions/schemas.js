@@ -110,8 +110,12 @@ export const contributionRatesSchema = buildRatesSchema(rateSchema)
   .refine(hasOrderedLimits, BASE_LIMITS_ISSUE)
   .transform(expandSimpleRates);
 
-/** The form takes percentages. Its output is an input of contributionRatesSchema. */
-export const contributionRatesFormSchema = buildRatesSchema(percentSchema);
+// The two forms take percentages. Their output is an input of contributionRatesSchema.
+export const schemeRatesFormSchema = buildRatesSchema(percentSchema);
+export const simpleRatesFormSchema = schemeRatesFormSchema
+  .omit({ schemes: true })
+  .extend({ siRate: percentSchema, hfRate: percentSchema, baseMin: amountSchema, baseMax: amountSchema })
+  .refine(hasOrderedLimits, BASE_LIMITS_ISSUE);
 
 export const contributionBaseSchema = z.object({
   employeeId: idSchema,

@@ -22,7 +22,7 @@ export const NO_PAY_HISTORY = {
   sameMonthPay: null,
 };
 
-function sumContributions(items) {
+export function sumContributions(items) {
   const insurance = items.filter(item => item.code === 'contribution' && !isHousingFund(item));
   const housingFund = items.filter(isHousingFund);
   return {

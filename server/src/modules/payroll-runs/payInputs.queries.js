@@ -97,14 +97,14 @@ function buildRunCondition(runIds) {
   return sql`array_position(${runIds}::uuid[], run_id) IS NOT NULL`;
 }
 
-/** `monthsByEmployee` maps an employee ID to the months whose approved items are needed. */
-export function selectApprovedMonths(db, monthsByEmployee, approvedRunIds) {
+/** `monthsByEmployee` maps an employee ID to the months whose items are needed. */
+export function selectLineBreakdowns(db, monthsByEmployee, runIds) {
   return db.queryRows(sql`
     SELECT employee_id, breakdown
     FROM pay_lines
-    WHERE employee_id = ANY (${Object.keys(monthsByEmployee)}) AND ${buildRunCondition(approvedRunIds)}
+    WHERE employee_id = ANY (${Object.keys(monthsByEmployee)}) AND ${buildRunCondition(runIds)}
       AND ${JSON.stringify(monthsByEmployee)}::jsonb -> employee_id::text ?| item_months
-    ORDER BY array_position(${approvedRunIds}::uuid[], run_id)
+    ORDER BY array_position(${runIds}::uuid[], run_id)
   `);
 }
 

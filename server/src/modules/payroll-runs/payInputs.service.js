@@ -6,7 +6,7 @@ import { listPeriodSettlements } from '../attendance-days/periodBalances.service
 import { listPayItemsInMonths } from '../pay-items/payItems.service.js';
 import { getPaySettings } from '../pay-settings/paySettings.service.js';
 import {
-  selectApprovedMonths,
+  selectLineBreakdowns,
   selectAttendanceTotals,
   selectContributionOverrides,
   selectEmploymentPeriods,
@@ -81,7 +81,7 @@ async function loadEmployees(context, run, employeeIds, invalidations) {
     await listPayItemsInMonths(context, { employeeIds, fromMonth, toMonth: run.month }),
   );
   const listApprovedLines = createRowLookup(
-    laterRunIds.length > 0 ? await selectApprovedMonths(db, monthsByEmployee, laterRunIds) : [],
+    laterRunIds.length > 0 ? await selectLineBreakdowns(db, monthsByEmployee, laterRunIds) : [],
   );
   const histories = indexBy(await selectPayHistories(db, employeeIds, run), row => row.employeeId);
 

@@ -1,9 +1,10 @@
+import { sumContributions } from '@lingban/domain/payroll/payLine';
 import { requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { describePaymentReason } from '../payments/payments.service.js';
 import { describePayslipItems } from './itemDescriptions.js';
-import { selectContributionOverrides } from './payInputs.queries.js';
+import { selectContributionOverrides, selectLineBreakdowns } from './payInputs.queries.js';
 import {
   deleteContributionOverride,
   findPayLine,
@@ -11,7 +12,7 @@ import {
   selectApprovedLinePage,
   selectRunLinePage,
 } from './payLines.queries.js';
-import { findStoredRun } from './payrollRuns.queries.js';
+import { findStoredRun, selectApprovedRuns } from './payrollRuns.queries.js';
 import { getPayrollRun, lockDraft } from './payrollRuns.service.js';
 import { storeCalculation } from './runCalculation.service.js';
 
@@ -38,11 +39,23 @@ export async function listApprovedLines({ db, language }, employeeId, query) {
 export async function getPayLine({ db, language }, payLineId) {
   const row = requireRecord(await findPayLine(db, payLineId));
   const { breakdown, ...line } = buildLine(language, row);
-  const overrides = await selectContributionOverrides(db, [line.employeeId]);
+  return { ...line, items: describePayslipItems(language, { ...line, breakdown }) };
+}
+
+/** Adds the contributions of the line's whole month, across runs, and HR's override of them. */
+export async function getPayLineForReview(context, payLineId) {
+  const { db } = context;
+  const line = await getPayLine(context, payLineId);
+  const { employeeId, month, runId } = line;
+  const runIds = [runId, ...(await selectApprovedRuns(db)).map(run => run.id)];
+  const monthItems = (await selectLineBreakdowns(db, { [employeeId]: [month] }, runIds))
+    .flatMap(({ breakdown }) => breakdown.months)
+    .flatMap(entry => (entry.month === month ? entry.items : []));
+  const overrides = await selectContributionOverrides(db, [employeeId]);
   return {
     ...line,
-    items: describePayslipItems(language, { ...line, breakdown }),
-    contributionOverride: overrides.find(override => override.month === line.month) ?? null,
+    monthContributions: sumContributions(monthItems),
+    contributionOverride: overrides.find(override => override.month === month) ?? null,
   };
 }
 

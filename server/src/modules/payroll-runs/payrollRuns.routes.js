@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { buildPageQuerySchema, searchSchema, sequenceIdSchema } from '../../http/pagination.js';
 import { ADMINS, MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { getPayLine, listRunLines, setContributionOverride } from './payLines.service.js';
+import { getPayLineForReview, listRunLines, setContributionOverride } from './payLines.service.js';
 import {
   confirmNegativeNets,
   createPayrollRun,
@@ -23,7 +23,7 @@ import {
   recalculatePayrollRun,
   setZeroOpeningBalances,
 } from './payrollRuns.service.js';
-import { approvePayrollRun, voidPayrollRun } from './runApproval.service.js';
+import { approvePayrollRun, isRunVoidable, voidPayrollRun } from './runApproval.service.js';
 import { disbursePayrollRun, retryPayLine } from './runDisbursement.service.js';
 
 const namePageQuerySchema = buildPageQuerySchema(buildTextSchema(400), idSchema);
@@ -52,7 +52,10 @@ export const routes = [
     summary: 'Get a run with its totals and blockers',
     roles: MANAGERS,
     params: idParamsSchema,
-    handler: (context, { params }) => getPayrollRun(context, params.id),
+    handler: async (context, { params }) => ({
+      ...(await getPayrollRun(context, params.id)),
+      isVoidable: await isRunVoidable(context, params.id),
+    }),
   },
   {
     method: 'delete',
@@ -145,7 +148,7 @@ export const routes = [
     summary: 'Get a pay line with the calculation of each item',
     roles: MANAGERS,
     params: idParamsSchema,
-    handler: (context, { params }) => getPayLine(context, params.id),
+    handler: (context, { params }) => getPayLineForReview(context, params.id),
   },
   {
     method: 'post',

@@ -3,7 +3,7 @@ import { ConflictError, requireRecord } from '../../http/errors.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges } from '../audit/audit.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
-import { cancelBatch, createPayments } from '../payments/payments.service.js';
+import { cancelBatch, createPayments, getBatchSummary } from '../payments/payments.service.js';
 import {
   clearInvalidations,
   invalidateRunMonths,
@@ -71,12 +71,22 @@ export async function approvePayrollRun(context, runId, { revision }) {
   return getPayrollRun(context, runId);
 }
 
+async function isLatestApprovedRun(db, runId) {
+  return (await selectApprovedRuns(db)).at(-1)?.id === runId;
+}
+
+export async function isRunVoidable(context, runId) {
+  return (
+    (await isLatestApprovedRun(context.db, runId)) && !(await getBatchSummary(context, runId)).isAttempted
+  );
+}
+
 /** Only the latest approved run can be voided, because each later run's tax and back pay depend on it. */
 export async function voidPayrollRun(context, runId, { reason }) {
   const { db } = context;
   await db.acquireLock('payroll');
   const run = requireRecord(await findStoredRun(db, runId));
-  if ((await selectApprovedRuns(db)).at(-1)?.id !== runId) {
+  if (!(await isLatestApprovedRun(db, runId))) {
     throw new ConflictError('payroll_run_not_latest');
   }
   await cancelBatch(context, runId);

@@ -26,7 +26,7 @@ async function buildPayslips(db, lines) {
     ),
     row => row.payLineId,
   );
-  return lines.map(({ blockers, flags, contributionOverride, ...line }) => ({
+  return lines.map(({ blockers, flags, ...line }) => ({
     ...line,
     confirmedAt: confirmations.get(line.id)?.confirmedAt ?? null,
   }));

@@ -1,0 +1,108 @@
+import { PAYROLL_EXPORT_KINDS, recalculationSchema } from '@lingban/domain/payroll/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormDateInput, FormSheet, useSchemaForm } from '../../../components/form';
+import { IconAction, MenuSheet, useConfirmation } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { useShareDownload } from '../../../services/files.service';
+import { useDeletePayrollRun, useRecalculateRun } from '../../../services/payrollRuns.service';
+import { VoidRunSheet } from './VoidRunSheet';
+
+function PayDateSheet({ run, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(recalculationSchema, { payDate: run.payDate });
+  const recalculateRun = useRecalculateRun(run.id);
+  return (
+    <FormSheet
+      title={t('payroll.changePayDate')}
+      form={form}
+      onSubmit={recalculateRun.mutateAsync}
+      onClose={onClose}
+    >
+      <FormDateInput
+        name="payDate"
+        label={t('payroll.fields.payDate')}
+        hint={t('payroll.form.payDateHint')}
+      />
+    </FormSheet>
+  );
+}
+
+/** The header actions of a run: its exports, and what can still be changed. */
+export function RunActions({ run }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const requestConfirmation = useConfirmation();
+  const shareDownload = useShareDownload();
+  const deleteRun = useDeletePayrollRun(run.id);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const isDraft = run.status === 'draft';
+  const canVoid = user.role === 'admin' && run.isVoidable;
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t('payroll.deleteDraft'),
+      message: t('payroll.deleteDraftMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteRun.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    }
+  }
+
+  const exportActions = PAYROLL_EXPORT_KINDS.map(kind => {
+    const label = t(`payroll.exports.${kind}`);
+    const download = { url: `/payroll-runs/${run.id}/exports/${kind}`, name: `${label} ${run.month}.xlsx` };
+    return { label, icon: 'file-text', onPress: () => shareDownload.mutate(download) };
+  });
+  const moreActions = [
+    isDraft && {
+      label: t('payrollSettings.items.add'),
+      icon: 'plus-circle',
+      onPress: () => navigation.navigate('PayItemForm', { month: run.month }),
+    },
+    isDraft && {
+      label: t('payroll.changePayDate'),
+      icon: 'calendar',
+      onPress: () => setSheetName('payDate'),
+    },
+    isDraft && {
+      label: t('payroll.deleteDraft'),
+      icon: 'trash-2',
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+    canVoid && {
+      label: t('payroll.void.action'),
+      icon: 'slash',
+      isDestructive: true,
+      onPress: () => setSheetName('void'),
+    },
+  ];
+
+  return (
+    <>
+      <IconAction
+        icon="share"
+        label={t('common.export')}
+        isDisabled={shareDownload.isPending}
+        onPress={() => setSheetName('export')}
+      />
+      {(isDraft || canVoid) && (
+        <IconAction icon="more-horizontal" label={t('common.more')} onPress={() => setSheetName('more')} />
+      )}
+      {sheetName === 'export' && (
+        <MenuSheet title={t('common.export')} actions={exportActions} onClose={closeSheet} />
+      )}
+      {sheetName === 'more' && (
+        <MenuSheet title={t('payroll.runTitle')} actions={moreActions} onClose={closeSheet} />
+      )}
+      {sheetName === 'payDate' && <PayDateSheet run={run} onClose={closeSheet} />}
+      {sheetName === 'void' && <VoidRunSheet run={run} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,152 @@
+import { getMonth } from '@lingban/domain/dates';
+import { formatYuan } from '@lingban/domain/money';
+import { PAY_ITEM_KINDS } from '@lingban/domain/payroll/payItemKinds';
+import { payItemSchema } from '@lingban/domain/payroll/schemas';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  FormEmployeeSelect,
+  FormMonthInput,
+  FormScreen,
+  FormSelect,
+  FormSwitch,
+  FormTextInput,
+  useSchemaForm,
+} from '../../../components/form';
+import { ListItem, ListSection, ScreenLayout } from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useDeletePayItem, useSavePayItem } from '../../../services/payItems.service';
+import { useToday } from '../../../utils/useToday';
+import { DeleteRecordAction } from './DeleteRecordAction';
+import { useSaveAndClose } from './useSaveAndClose';
+
+function LastMonthField() {
+  const { t } = useTranslation();
+  return (
+    <FormMonthInput
+      name="toMonth"
+      label={t('payrollSettings.toMonth')}
+      placeholder={t('payrollSettings.noEnd')}
+      isOptional
+    />
+  );
+}
+
+function PayItemFields() {
+  const { t } = useTranslation();
+  const [kind, isRecurring] = useWatch({ name: ['kind', 'isRecurring'] });
+  const describeTaxMethod = value => t(`payrollSettings.items.taxMethods.${PAY_ITEM_KINDS[value].taxMethod}`);
+  const kindOptions = Object.keys(PAY_ITEM_KINDS).map(value => ({
+    value,
+    label: t(`payrollSettings.items.kinds.${value}`),
+    description: describeTaxMethod(value),
+  }));
+  return (
+    <>
+      <FormEmployeeSelect name="employeeId" label={t('payrollSettings.items.employee')} />
+      <FormSelect
+        name="kind"
+        label={t('payrollSettings.items.kind')}
+        options={kindOptions}
+        hint={describeTaxMethod(kind)}
+      />
+      <FormTextInput name="name" label={t('payrollSettings.items.name')} maxLength={100} />
+      <FormTextInput name="amount" label={t('payrollSettings.items.amount')} inputMode="decimal" />
+      {kind === 'severance' && (
+        <FormTextInput
+          name="taxExemptAmount"
+          label={t('payrollSettings.items.taxExemptAmount')}
+          hint={t('payrollSettings.items.taxExemptHint')}
+          inputMode="decimal"
+          isOptional
+        />
+      )}
+      <FormMonthInput
+        name="month"
+        label={t('payrollSettings.items.month')}
+        hint={t('payrollSettings.items.monthHint')}
+      />
+      {(PAY_ITEM_KINDS[kind].canRecur || isRecurring) && (
+        <FormSwitch name="isRecurring" label={t('payrollSettings.items.isRecurring')} />
+      )}
+      {isRecurring && <LastMonthField />}
+    </>
+  );
+}
+
+function PayItemSummary({ payItem, note }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  return (
+    <ListSection note={note}>
+      <ListItem title={t('payrollSettings.items.employee')} value={payItem.employeeName} />
+      <ListItem
+        title={t('payrollSettings.items.kind')}
+        value={t(`payrollSettings.items.kinds.${payItem.kind}`)}
+      />
+      <ListItem title={payItem.name} value={formatYuan(payItem.amount)} />
+      <ListItem title={t('payrollSettings.items.month')} value={formatMonth(payItem.month)} />
+    </ListSection>
+  );
+}
+
+/** Takes `payItem` to edit, or optionally `employeeId` and `month` for a new one. */
+export function PayItemFormScreen({ route }) {
+  const today = useToday();
+  const { payItem, employeeId = null, month = getMonth(today) } = route.params ?? {};
+  const { t } = useTranslation();
+  const form = useSchemaForm(
+    payItemSchema,
+    payItem ?? {
+      employeeId,
+      month,
+      kind: 'bonus',
+      name: '',
+      amount: '',
+      isRecurring: false,
+      toMonth: null,
+      taxExemptAmount: null,
+    },
+  );
+  const savePayItem = useSaveAndClose(useSavePayItem(payItem?.id));
+  const deletePayItem = useDeletePayItem(payItem?.id);
+  const title = payItem ? t('payrollSettings.items.title') : t('payrollSettings.items.add');
+  const formProps = { title, form, onSubmit: savePayItem };
+
+  if (payItem && payItem.status !== 'pending') {
+    return payItem.isRecurring ? (
+      <FormScreen {...formProps}>
+        <PayItemSummary payItem={payItem} note={t('payrollSettings.items.recurringNote')} />
+        <LastMonthField />
+      </FormScreen>
+    ) : (
+      <ScreenLayout title={title}>
+        <PayItemSummary payItem={payItem} note={t('payrollSettings.items.approvedNote')} />
+      </ScreenLayout>
+    );
+  }
+  if (payItem?.sourceReference) {
+    return (
+      <FormScreen {...formProps}>
+        <PayItemSummary payItem={payItem} note={t('payrollSettings.items.sourceNote')} />
+        <FormMonthInput name="month" label={t('payrollSettings.items.month')} />
+      </FormScreen>
+    );
+  }
+  const deleteAction = payItem && (
+    <DeleteRecordAction
+      form={form}
+      mutation={deletePayItem}
+      title={payItem.name}
+      message={t('payrollSettings.items.deleteMessage', {
+        name: payItem.employeeName,
+        amount: formatYuan(payItem.amount),
+      })}
+    />
+  );
+  return (
+    <FormScreen {...formProps} actions={deleteAction}>
+      <PayItemFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { showSuccessToast } from '../../../utils/toast';
+
+/** Returns a FormScreen's `onSubmit`. */
+export function useSaveAndClose(mutation) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return async function saveValues(values) {
+    await mutation.mutateAsync(values);
+    showSuccessToast(t('common.saved'));
+    navigation.goBack();
+  };
+}

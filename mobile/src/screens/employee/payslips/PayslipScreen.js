@@ -1,0 +1,77 @@
+import { payslipQuestionSchema } from '@lingban/domain/payroll/schemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet, FormTextInput, useSchemaForm } from '../../../components/form';
+import { PaymentSection } from '../../../components/payments';
+import { PayslipBreakdown } from '../../../components/payslips/PayslipBreakdown';
+import { PayslipPdfAction } from '../../../components/payslips/PayslipPdfAction';
+import { PayslipQuestionList } from '../../../components/payslips/PayslipQuestionList';
+import { ActionButton, ListItem, QueryBoundary, ScreenLayout } from '../../../components/ui';
+import { useConfirmPayslip, useCreatePayslipQuestion, usePayslip } from '../../../services/payslips.service';
+import { showSuccessToast } from '../../../utils/toast';
+
+function QuestionSheet({ payslipId, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(payslipQuestionSchema, { question: '' });
+  const createQuestion = useCreatePayslipQuestion(payslipId);
+  return (
+    <FormSheet
+      title={t('payroll.payslip.raiseQuestion')}
+      submitLabel={t('payroll.payslip.send')}
+      form={form}
+      onSubmit={createQuestion.mutateAsync}
+      onClose={onClose}
+    >
+      <FormTextInput name="question" label={t('payroll.payslip.question')} multiline maxLength={500} />
+    </FormSheet>
+  );
+}
+
+export function PayslipScreen({ route }) {
+  const { payslipId } = route.params;
+  const { t } = useTranslation();
+  const payslipQuery = usePayslip(payslipId);
+  const confirmPayslip = useConfirmPayslip(payslipId);
+  const [isQuestionOpen, setQuestionOpen] = useState(false);
+  const payslip = payslipQuery.data;
+
+  const footer = payslip && !payslip.confirmedAt && (
+    <ActionButton
+      label={t('payroll.payslip.confirm')}
+      isLoading={confirmPayslip.isPending}
+      onPress={() =>
+        confirmPayslip.mutate(undefined, {
+          onSuccess: () => showSuccessToast(t('payroll.payslip.confirmed')),
+        })
+      }
+    />
+  );
+  return (
+    <ScreenLayout
+      title={t('payroll.payslip.title')}
+      actions={payslip && <PayslipPdfAction payslip={payslip} />}
+      footer={footer}
+      onRefresh={payslipQuery.refetch}
+    >
+      <QueryBoundary query={payslipQuery}>
+        {({ hasPayment, questions }) => (
+          <>
+            <PayslipBreakdown line={payslip} />
+            {hasPayment && <PaymentSection paymentId={payslipId} />}
+            <PayslipQuestionList payslip={payslip}>
+              {questions.every(question => question.answer) && (
+                <ListItem
+                  icon="message-circle"
+                  color="accent"
+                  title={t('payroll.payslip.raiseQuestion')}
+                  onPress={() => setQuestionOpen(true)}
+                />
+              )}
+            </PayslipQuestionList>
+          </>
+        )}
+      </QueryBoundary>
+      {isQuestionOpen && <QuestionSheet payslipId={payslipId} onClose={() => setQuestionOpen(false)} />}
+    </ScreenLayout>
+  );
+}
