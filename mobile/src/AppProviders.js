@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ConfirmationProvider } from './components/ui/ConfirmationProvider';
 import { ToastHost } from './components/ui/ToastHost';
+import { ClockQueueProvider } from './context/ClockQueueContext';
 import { ConnectionProvider } from './context/ConnectionContext';
 import { DeviceContext } from './context/DeviceContext';
 import { SessionProvider } from './context/SessionContext';
@@ -21,7 +22,9 @@ export function AppProviders({ device, windowMetrics = initialWindowMetrics, chi
               <QueryProvider>
                 <ConnectionProvider>
                   <SessionProvider>
-                    <ConfirmationProvider>{children}</ConfirmationProvider>
+                    <ClockQueueProvider>
+                      <ConfirmationProvider>{children}</ConfirmationProvider>
+                    </ClockQueueProvider>
                   </SessionProvider>
                 </ConnectionProvider>
               </QueryProvider>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CLOCK_KINDS } from '../clock/schemas.js';
-import { countDaysBetween } from '../dates.js';
+import { checkDateRange } from '../validation/dateRange.js';
 import { describeIssue } from '../validation/errorMap.js';
 import { buildTextSchema, dateSchema, idSchema, makeOptional, timeSchema } from '../validation/fields.js';
 
@@ -8,19 +8,6 @@ export const REQUEST_KINDS = ['leave', 'correction', 'overtime', 'clock_event'];
 export const DAILY_FILTERS = ['present', 'late', 'early', 'missing', 'absent', 'not_clocked_in', 'leave'];
 export const MAX_BULK_COUNT = 500;
 const MAX_RANGE_DAY_COUNT = 366;
-
-/** Returns a zod `superRefine` callback for an object whose `fromField` and `toField` are dates. */
-export function checkDateRange(fromField = 'from', toField = 'to') {
-  return (range, context) => {
-    const dayCount = countDaysBetween(range[fromField], range[toField]) + 1;
-    const addIssue = (zh, en) => context.addIssue(describeIssue({ zh, en }, [toField]));
-    if (dayCount < 1) {
-      addIssue('结束日期不能早于开始日期', 'The last day cannot be before the first');
-    } else if (dayCount > MAX_RANGE_DAY_COUNT) {
-      addIssue(`最多 ${MAX_RANGE_DAY_COUNT} 天`, `Choose at most ${MAX_RANGE_DAY_COUNT} days`);
-    }
-  };
-}
 
 export const correctionSchema = z.object({
   employeeId: makeOptional(idSchema),
@@ -61,7 +48,7 @@ export const rangeDecisionSchema = z
     to: dateSchema,
     employeeIds: makeOptional(z.array(idSchema).max(20_000)),
   })
-  .superRefine(checkDateRange());
+  .check(checkDateRange(MAX_RANGE_DAY_COUNT));
 
 export const listedDaysDecisionSchema = z.object({
   decision: dayDecisionSchema,

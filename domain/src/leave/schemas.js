@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { checkDateRange } from '../attendance/schemas.js';
+import { checkDateRange } from '../validation/dateRange.js';
 import { describeIssue } from '../validation/errorMap.js';
 import { buildTextSchema, dateSchema, idSchema, makeOptional } from '../validation/fields.js';
 
 export const LEAVE_CATEGORIES = ['annual', 'sick', 'other'];
 export const LEAVE_PORTIONS = ['full', 'first_half', 'second_half'];
+const MAX_LEAVE_DAY_COUNT = 366;
 
 export const leaveTypeSchema = z
   .object({
@@ -27,4 +28,4 @@ export const leaveRequestSchema = z
     portion: z.enum(LEAVE_PORTIONS).default('full'),
     reason: makeOptional(buildTextSchema(500)),
   })
-  .superRefine(checkDateRange('fromDate', 'toDate'));
+  .check(checkDateRange(MAX_LEAVE_DAY_COUNT, 'fromDate', 'toDate'));

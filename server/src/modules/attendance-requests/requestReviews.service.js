@@ -1,3 +1,4 @@
+import { getCancellationKind } from '@lingban/domain/attendance/requests';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { assertReviewable } from '../attendance-days/dayDecisions.service.js';
 import { lockAttendance, recalculateAttendance } from '../attendance-days/recalculation.service.js';
@@ -61,12 +62,11 @@ export async function reviewRequests(context, { ids, decision, note }) {
 export async function cancelRequest(context, requestId) {
   const { canReview } = await getRequest(context, requestId);
   const [request] = await lockRequests(context, [requestId]);
-  const isWithdrawal = request.status === 'pending' && !request.isAutomatic;
-  const isReversal = request.status === 'approved' || (request.status === 'rejected' && request.isAutomatic);
-  if (!isWithdrawal && !isReversal) {
+  const cancellationKind = getCancellationKind(request);
+  if (!cancellationKind) {
     throw new ConflictError('attendance_request_not_cancellable');
   }
-  if (isReversal && !canReview) {
+  if (cancellationKind === 'reversal' && !canReview) {
     throw new ForbiddenError('attendance_reversal_forbidden');
   }
   const status = request.kind === 'clock_event' ? 'pending' : 'cancelled';

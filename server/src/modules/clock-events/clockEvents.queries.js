@@ -18,13 +18,13 @@ export function insertClockEvent(db, event) {
   return db.queryRow(
     sql`
       INSERT INTO clock_events (
-        id, user_id, employee_id, gig_task_id, kind, at, sent_at,
+        id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
         lat, lng, accuracy_m, is_location_mocked, distance_m, review_reason
       )
       VALUES (
         ${event.id}, ${event.userId}, ${event.employeeId}, ${event.gigTaskId}, ${event.kind}, ${event.at},
-        ${event.sentAt}, ${event.lat}, ${event.lng}, ${event.accuracyM}, ${Boolean(event.isLocationMocked)},
-        ${event.distanceM}, ${event.reviewReason}
+        ${event.sentAt}, ${event.receivedAt}, ${event.lat}, ${event.lng}, ${event.accuracyM},
+        ${Boolean(event.isLocationMocked)}, ${event.distanceM}, ${event.reviewReason}
       )
       ON CONFLICT (company_id, id) DO NOTHING
       RETURNING ${EVENT_COLUMNS}, NULL AS request_id, NULL AS review_status

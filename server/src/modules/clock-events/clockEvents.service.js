@@ -14,6 +14,7 @@ export async function storeClockEvent({ db, actor, now }, event, sites) {
     ...evaluateClockEvent(event, { sites, receivedAt: now }),
     at: new Date(event.at),
     sentAt: new Date(event.sentAt),
+    receivedAt: now,
     userId: actor.userId,
     employeeId: actor.employeeId,
   });

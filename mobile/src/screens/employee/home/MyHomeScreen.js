@@ -1,12 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ScreenLayout } from '../../../components/ui';
+import { View } from 'react-native';
+import { NotificationsAction } from '../../../components/NotificationsAction';
+import { AppText, InlineAlert, ScreenLayout } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
 import { SelfServiceMenu } from './SelfServiceMenu';
+import { TodaySection } from './TodaySection';
+import { UnsentEventsSection } from './UnsentEventsSection';
 
 export function MyHomeScreen() {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { company, user } = useSession();
   return (
-    <ScreenLayout title={t('menu.myHome')}>
+    <ScreenLayout
+      title={t('menu.myHome')}
+      actions={<NotificationsAction />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <View className="px-1">
+        <AppText variant="display">{user.name ?? t('attendance.home.welcome')}</AppText>
+        <AppText color="secondary">{company.name}</AppText>
+      </View>
+      {user.hasLeft && <InlineAlert message={t('attendance.home.hasLeft')} />}
+      {user.employeeId && !user.hasLeft && <TodaySection />}
+      <UnsentEventsSection />
       <SelfServiceMenu />
+      {!user.employeeId && (
+        <AppText variant="footnote" color="secondary" className="px-1">
+          {t('attendance.home.notOnStaff')}
+        </AppText>
+      )}
     </ScreenLayout>
   );
 }

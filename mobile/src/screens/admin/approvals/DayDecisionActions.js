@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton, useConfirmation } from '../../../components/ui';
+import { useDecideDays } from '../../../services/attendance.service';
+import { showSuccessToast } from '../../../utils/toast';
+
+const BUTTON_VARIANTS = { dock: 'secondary', pay: 'primary' };
+
+/** Pays or docks absent and missing `days`. */
+export function DayDecisionActions({ days, onDecided }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const decideDays = useDecideDays();
+
+  function finishDecision() {
+    showSuccessToast(t('common.saved'));
+    onDecided?.();
+  }
+
+  async function confirmDecision(decision) {
+    const isConfirmed = await requestConfirmation({
+      title: t(`approvals.days.${decision}.title`, { count: days.length }),
+      message: t(`approvals.days.${decision}.message`),
+      confirmLabel: t('common.confirm'),
+      isDestructive: decision === 'dock',
+    });
+    if (isConfirmed) {
+      const dayKeys = days.map(({ employeeId, date }) => ({ employeeId, date }));
+      decideDays.mutate({ decision, days: dayKeys }, { onSuccess: finishDecision });
+    }
+  }
+
+  return (
+    <View className="flex-row gap-3">
+      {Object.entries(BUTTON_VARIANTS).map(([decision, variant]) => (
+        <ActionButton
+          key={decision}
+          label={t(`approvals.days.${decision}.label`)}
+          variant={variant}
+          isDisabled={decideDays.isPending || days.every(day => day.decision === decision)}
+          onPress={() => confirmDecision(decision)}
+          className="flex-1"
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyPlaceholder } from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useUndecidedDays } from '../../../services/attendance.service';
+import { AttendanceStatus } from '../../employee/attendance/AttendanceStatus';
+import { describeDay } from '../../employee/attendance/attendanceText';
+import { DayDecisionActions } from './DayDecisionActions';
+import { SelectionList } from './SelectionList';
+
+export function UndecidedDayQueue({ range, tabs, ...layoutProps }) {
+  const { t } = useTranslation();
+  const { formatMonthDay } = useFormatters();
+  const query = useUndecidedDays(range);
+
+  function describeItem(day) {
+    const { employeeId, employeeName, date, status } = day;
+    return {
+      title: employeeName,
+      subtitle: [formatMonthDay(date), describeDay(t, day)].filter(Boolean).join(' · '),
+      status: <AttendanceStatus status={status} />,
+      isSelectable: true,
+      screen: 'AttendanceDay',
+      params: { employeeId, date },
+    };
+  }
+
+  return (
+    <SelectionList
+      {...layoutProps}
+      toolbar={tabs}
+      query={query}
+      empty={
+        <EmptyPlaceholder
+          icon="check-circle"
+          title={t('approvals.days.emptyTitle')}
+          message={t('approvals.days.emptyMessage')}
+        />
+      }
+      getItemKey={day => `${day.employeeId} ${day.date}`}
+      describeItem={describeItem}
+      renderActions={(days, onDone) => <DayDecisionActions days={days} onDecided={onDone} />}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { addMonths } from '@lingban/domain/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyPlaceholder,
+  ListItem,
+  PeriodSelector,
+  QueryBoundary,
+  ScreenLayout,
+} from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { usePartnerHours } from '../../../services/attendance.service';
+import { MinutesSection, PAID_TIME_FIELDS } from '../../employee/attendance/MinutesSection';
+import { useAttendanceExport } from './useAttendanceExport';
+
+export function PartnerHoursScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const [month, setMonth] = useState(route.params.month);
+  const query = usePartnerHours(month);
+  const { exportAttendance, isExporting } = useAttendanceExport();
+
+  function renderPartners(partners) {
+    if (partners.length === 0) {
+      return (
+        <EmptyPlaceholder
+          icon="link"
+          title={t('attendance.partners.emptyTitle')}
+          message={t('attendance.partners.emptyMessage')}
+          action={{ label: t('menu.partners'), onPress: () => navigation.navigate('Partners') }}
+        />
+      );
+    }
+    return partners.map(({ partnerId, partnerName, employeeCount, ...totals }) => (
+      <MinutesSection
+        key={partnerId}
+        title={`${partnerName} · ${t('attendance.partners.people', { count: employeeCount })}`}
+        record={totals}
+        fields={['workedMin', ...PAID_TIME_FIELDS]}
+      >
+        <ListItem
+          icon="share"
+          color="accent"
+          title={t('attendance.partners.export')}
+          disabled={isExporting}
+          onPress={() => exportAttendance({ month, partnerId })}
+        />
+      </MinutesSection>
+    ));
+  }
+
+  return (
+    <ScreenLayout
+      title={t('attendance.partners.title')}
+      toolbar={
+        <PeriodSelector label={formatMonth(month)} onStep={step => setMonth(addMonths(month, step))} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryBoundary query={query}>{renderPartners}</QueryBoundary>
+    </ScreenLayout>
+  );
+}

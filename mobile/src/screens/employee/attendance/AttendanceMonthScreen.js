@@ -1,0 +1,117 @@
+import { indexBy } from '@lingban/domain/collections';
+import { addMonths, getMonth } from '@lingban/domain/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ListItem,
+  ListSection,
+  MetricPanel,
+  MonthGrid,
+  PeriodSelector,
+  QueryBoundary,
+  ScreenLayout,
+} from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useAttendanceMonth } from '../../../services/attendance.service';
+import { useToday } from '../../../utils/useToday';
+import { AttendanceStatus } from './AttendanceStatus';
+import { describeDay, sumOvertimeMin, toHours } from './attendanceText';
+import { CalendarDay } from './CalendarDay';
+import { MinutesSection, PAID_TIME_FIELDS } from './MinutesSection';
+
+function MonthContent({ attendance, today, onOpenDay }) {
+  const { t } = useTranslation();
+  const { formatDateRange, formatMonthDay, formatWeekday } = useFormatters();
+  const { month, days, summary, periodBalances } = attendance;
+  const daysByDate = indexBy(days, day => day.date);
+  const exceptions = days.filter(day => day.status !== 'normal');
+  return (
+    <>
+      {summary && (
+        <MetricPanel
+          metrics={[
+            { label: t('attendance.month.workedDays'), value: summary.workedDayCount },
+            { label: t('attendance.month.workedHours'), value: toHours(summary.workedMin) },
+            { label: t('attendance.month.overtimeHours'), value: toHours(sumOvertimeMin(summary)) },
+          ]}
+        />
+      )}
+      <View className="rounded-xl bg-surface px-1 pb-1 pt-3">
+        <MonthGrid
+          month={month}
+          renderDay={date => (
+            <CalendarDay
+              date={date}
+              status={daysByDate.get(date)?.status}
+              isToday={date === today}
+              onPress={() => onOpenDay(date)}
+            />
+          )}
+        />
+      </View>
+      {exceptions.length > 0 && (
+        <ListSection title={t('attendance.month.exceptions')}>
+          {exceptions.map(day => (
+            <ListItem
+              key={day.date}
+              title={`${formatMonthDay(day.date)} ${formatWeekday(day.date)}`}
+              subtitle={describeDay(t, day)}
+              status={<AttendanceStatus status={day.status} />}
+              onPress={() => onOpenDay(day.date)}
+            />
+          ))}
+        </ListSection>
+      )}
+      {summary && (
+        <MinutesSection
+          title={t('attendance.day.hours')}
+          record={summary}
+          fields={[...PAID_TIME_FIELDS, 'leaveMin']}
+        />
+      )}
+      {periodBalances.map(balance => (
+        <MinutesSection
+          key={balance.from}
+          title={t('attendance.month.period', { range: formatDateRange(balance.from, balance.to) })}
+          note={t('attendance.month.periodHint')}
+          record={balance}
+          fields={['requiredMin', 'creditedMin', 'overtimeMin']}
+        />
+      ))}
+    </>
+  );
+}
+
+export function AttendanceMonthScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const { user } = useSession();
+  const today = useToday();
+  const employeeId = route.params?.employeeId ?? user.employeeId;
+  const [month, setMonth] = useState(route.params?.month ?? getMonth(today));
+  const query = useAttendanceMonth(employeeId, month);
+  const title = route.params?.employeeId
+    ? (query.data?.employeeName ?? t('menu.attendance'))
+    : t('menu.myAttendance');
+  return (
+    <ScreenLayout
+      title={title}
+      toolbar={
+        <PeriodSelector label={formatMonth(month)} onStep={step => setMonth(addMonths(month, step))} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryBoundary query={query}>
+        {attendance => (
+          <MonthContent
+            attendance={attendance}
+            today={today}
+            onOpenDay={date => navigation.navigate('AttendanceDay', { employeeId, date })}
+          />
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}

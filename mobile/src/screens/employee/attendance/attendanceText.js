@@ -1,0 +1,23 @@
+import { toBusinessTime } from '@lingban/domain/dates';
+
+/** Returns hours with at most one decimal. */
+export function toHours(minutes) {
+  return Math.round(minutes / 6) / 10;
+}
+
+export function sumOvertimeMin({ workdayOvertimeMin, restDayOvertimeMin, holidayOvertimeMin }) {
+  return workdayOvertimeMin + restDayOvertimeMin + holidayOvertimeMin;
+}
+
+/** Returns a day's clock times, lateness and decision as one line. */
+export function describeDay(t, { firstInAt, lastOutAt, lateMin, earlyMin, decision }) {
+  return [
+    firstInAt && `${t('attendance.clockKinds.in')} ${toBusinessTime(firstInAt)}`,
+    lastOutAt && `${t('attendance.clockKinds.out')} ${toBusinessTime(lastOutAt)}`,
+    lateMin > 0 && t('attendance.day.lateBy', { minutes: lateMin }),
+    earlyMin > 0 && t('attendance.day.earlyBy', { minutes: earlyMin }),
+    decision && t(`approvals.days.outcomes.${decision}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton, ListSection } from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { CurrentShiftItem } from '../clock/CurrentShiftItem';
+import { useAttendanceClock } from '../clock/useAttendanceClock';
+
+export function TodaySection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonthDay, formatWeekday } = useFormatters();
+  const { clockState, query } = useAttendanceClock();
+  const { workDate, nextKind } = clockState;
+  return (
+    <ListSection title={`${formatMonthDay(workDate)} ${formatWeekday(workDate)}`}>
+      <CurrentShiftItem clockState={clockState} query={query} />
+      <View className="p-4">
+        <ActionButton
+          icon="map-pin"
+          label={t(`attendance.home.actions.${nextKind}`)}
+          onPress={() => navigation.navigate('ClockIn')}
+        />
+      </View>
+    </ListSection>
+  );
+}
