@@ -12,7 +12,8 @@ function isOwedInFull(month, run, { history, openingBalances }) {
 
 function findOwedThroughDate(payMonth, run, employee) {
   if (payMonth.month === run.month) {
-    return run.throughDate;
+    // Once the regular run is approved, no later run would pay the days after throughDate.
+    return run.closedMonths.includes(run.month) ? payMonth.endDate : run.throughDate;
   }
   return isOwedInFull(payMonth.month, run, employee) ? payMonth.endDate : undefined;
 }

@@ -230,9 +230,17 @@ describe('several runs', () => {
 
   test('takes nothing back in an off-cycle run that ends before a day already paid', () => {
     const { approveRun } = createPayrollSimulator();
-    approveRun('2026-03');
+    approveRun('2026-03', { throughDate: '2026-03-20' });
 
     assert.equal(approveRun('2026-03', { throughDate: '2026-03-10' }), null);
+  });
+
+  test('an off-cycle run after the regular run pays through the end of the month', () => {
+    const { employee, approveRun } = createPayrollSimulator({ employmentPeriods: [] });
+    approveRun('2026-03');
+    employee.employmentPeriods.push({ hireDate: '2026-03-17', exitDate: null });
+
+    assert.equal(approveRun('2026-03', { throughDate: '2026-03-20' }).gross, '5057.47');
   });
 
   test('carries a negative net forward to the next transfer', () => {

@@ -78,7 +78,7 @@ export const payroll = {
       importBalances: '从表格导入',
       zeroBalances: '全部设为 0',
       zeroBalancesMessage:
-        '仅当本公司今年还没有在灵班之外给这 {{count}} 人发过工资时才这样做，否则个税会算错。之后仍可逐人修改。',
+        '仅当本公司今年还没有在灵班之外给这 {{count}} 人发过工资时才这样做，否则个税会算错。之前月份的工资不会补发；如有欠发，请逐人填写。',
       showPeople: '查看员工',
       carryForward: '确认并结转下期',
       carryForwardMessage: '这 {{count}} 人本次不够扣的金额，将从下一次工资中扣回。',
@@ -217,9 +217,9 @@ export const payroll = {
       importBalances: 'Import a spreadsheet',
       zeroBalances: 'Set them all to zero',
       zeroBalancesMessage_one:
-        'Do this only if you have not paid this person outside Lingban this year. Otherwise their tax will be wrong. You can change it later.',
+        'Do this only if you have not paid this person outside Lingban this year. Otherwise their tax will be wrong. Earlier months are not paid: if pay is still owed, enter the balance instead.',
       zeroBalancesMessage_other:
-        'Do this only if you have not paid these {{count}} people outside Lingban this year. Otherwise their tax will be wrong. You can change each one later.',
+        'Do this only if you have not paid these {{count}} people outside Lingban this year. Otherwise their tax will be wrong. Earlier months are not paid: if someone is still owed pay, enter their balance first.',
       showPeople: 'Show the people',
       carryForward: 'Confirm and carry forward',
       carryForwardMessage_one: "The shortfall is taken from this person's next pay.",
