@@ -4,12 +4,14 @@ import { listDates } from '../dates.js';
 import { sortShifts, sumWorkMin } from './shifts.js';
 import { createShiftResolver, findVersion } from './versions.js';
 
+const NO_WORK = { shifts: [], scheduledMin: 0 };
+
 export function findEmploymentPeriod(employmentPeriods, date) {
   return employmentPeriods.find(({ hireDate, exitDate }) => hireDate <= date && (exitDate ?? date) >= date);
 }
 
 /** Rostered staff are expected only for published shifts. */
-export function isRosteredRule(rule) {
+function isRosteredRule(rule) {
   return !rule || (rule.system !== 'flexible' && !rule.defaultShiftTemplateId);
 }
 
@@ -22,21 +24,30 @@ function findRuleAssignment(ruleAssignments, date) {
   return { ruleId: ruleAssignments.find(({ ruleId }) => ruleId)?.ruleId, isRuleAssigned: false };
 }
 
-function getExpectedWork({ date, dayType, rule, assignments, getShift }) {
+// Many employees work the same shifts on a date, so their plans share one result.
+function createWorkResolver(getShift, date, isPublished) {
+  const workByKey = new Map();
+  return function getWork(templateIds) {
+    const key = templateIds.join();
+    if (!workByKey.has(key)) {
+      const shifts = templateIds.filter(Boolean).map(id => ({ isPublished, ...getShift(id, date) }));
+      workByKey.set(key, { shifts: sortShifts(shifts), scheduledMin: sumWorkMin(shifts) });
+    }
+    return workByKey.get(key);
+  };
+}
+
+function getPlannedWork({ dayType, getAssignedWork, getDefaultWork }, rule, assignments) {
   if (assignments) {
-    const shifts = assignments
-      .filter(({ templateId }) => templateId)
-      .map(({ templateId }) => ({ isPublished: true, ...getShift(templateId, date) }));
-    return { shifts: sortShifts(shifts), scheduledMin: sumWorkMin(shifts) };
+    return getAssignedWork(assignments.map(assignment => assignment.templateId));
   }
   if (dayType !== 'workday' || isRosteredRule(rule)) {
-    return { shifts: [], scheduledMin: 0 };
+    return NO_WORK;
   }
   if (rule.system === 'flexible') {
     return { shifts: [], scheduledMin: Math.round(rule.dailyHours * 60) };
   }
-  const shift = { isPublished: false, ...getShift(rule.defaultShiftTemplateId, date) };
-  return { shifts: [shift], scheduledMin: shift.workMin };
+  return getDefaultWork([rule.defaultShiftTemplateId]);
 }
 
 /**
@@ -45,19 +56,25 @@ function getExpectedWork({ date, dayType, rule, assignments, getShift }) {
  * `{ date, templateId }` and a null `templateId` is a rest day. Dated lists are sorted by `effectiveFrom`.
  */
 export function buildDayPlans({ employees, ruleVersions, templateVersions, calendar, from, to }) {
-  const days = listDates(from, to).map(date => ({ date, dayType: getDayType(calendar, date) }));
   const versionsByRuleId = groupBy(ruleVersions, version => version.id);
   const getShift = createShiftResolver(templateVersions);
+  const days = listDates(from, to).map(date => ({
+    date,
+    dayType: getDayType(calendar, date),
+    getAssignedWork: createWorkResolver(getShift, date, true),
+    getDefaultWork: createWorkResolver(getShift, date, false),
+  }));
 
   function buildEmployeePlans(employee) {
     const assignmentsByDate = groupBy(employee.assignments, assignment => assignment.date);
-    return days.map(({ date, dayType }) => {
+    return days.map(day => {
+      const { date, dayType } = day;
       const period = findEmploymentPeriod(employee.employmentPeriods, date);
       const { ruleId, isRuleAssigned } = findRuleAssignment(employee.ruleAssignments, date);
       const rule = ruleId ? findVersion(versionsByRuleId.get(ruleId), date) : null;
       const { shifts, scheduledMin } = period
-        ? getExpectedWork({ date, dayType, rule, assignments: assignmentsByDate.get(date), getShift })
-        : { shifts: [], scheduledMin: 0 };
+        ? getPlannedWork(day, rule, assignmentsByDate.get(date))
+        : NO_WORK;
       return {
         date,
         dayType,

@@ -19,6 +19,10 @@ function formatDayList(plans, language) {
 
 export const messages = {
   ...VIOLATION_MESSAGES,
+  schedule_too_far_ahead: {
+    zh: ({ yearCount }) => `最多提前 ${yearCount} 年排班，请核对年份`,
+    en: ({ yearCount }) => `Shifts can be at most ${yearCount} years ahead. Check the year.`,
+  },
   schedule_overtime_limit_exceeded: {
     zh: ({ employeeName, from, to, period, actualMin, limitMin }) =>
       `${employeeName}在${formatDateRange(from, to, 'zh')}加班 ${formatDuration(actualMin, 'zh')}，超过${period === 'day' ? '每天' : '每月'} ${formatDuration(limitMin, 'zh')}的法定上限`,

@@ -3,7 +3,7 @@ import { buildDayPlans } from '@lingban/domain/scheduling/dayPlans';
 import { selectDayPlanInputs, selectEmployedIds } from './dayPlans.queries.js';
 
 /** The number of employees whose plans a caller holds in memory at once. */
-export const PLAN_BATCH_SIZE = 1000;
+export const PLAN_BATCH_SIZE = 200;
 
 /**
  * Returns the argument of buildDayPlans.

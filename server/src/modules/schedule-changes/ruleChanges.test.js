@@ -222,6 +222,13 @@ test('invalidates the month of a changed day for someone hired later in that mon
   assert.equal(firstMonth, '2026-02');
 });
 
+test('refuses calendar days that span more than a year', async () => {
+  const admin = await backend.createCompany();
+  const days = ['2026-03-02', '2027-03-03'].map(date => ({ date, dayType: 'rest_day' }));
+
+  assert.equal((await admin.sendRequest('put', '/calendar-days', { days })).status, 422);
+});
+
 test('lists a year as missing until the Admin completes it', async () => {
   await backend.setTime('2028-01-05T08:00:00+08:00');
   const admin = await backend.createCompany();

@@ -90,6 +90,15 @@ test('adds a later assignment on the same date as a split shift', async () => {
   assert.deepEqual(await listShifts(admin), ['2026-03-10 Dinner', '2026-03-10 Early']);
 });
 
+test('refuses a shift more than two years ahead', async () => {
+  const { buildAssignment, sendEdits } = await createSchedule();
+
+  assert.equal(
+    (await sendEdits([buildAssignment('2028-03-03', 'Early')])).body.code,
+    'schedule_too_far_ahead',
+  );
+});
+
 for (const field of ['employeeId', 'templateId']) {
   test(`refuses another company's ${field}`, async () => {
     const { buildAssignment, sendEdits } = await createSchedule();

@@ -1,10 +1,11 @@
 import { groupBy } from '@lingban/domain/collections';
+import { addMonthsToDate } from '@lingban/domain/dates';
 import {
   applyScheduleEdits,
   findEditViolation,
   listDayAssignments,
 } from '@lingban/domain/scheduling/scheduleEdits';
-import { NotFoundError, requireRecord } from '../../http/errors.js';
+import { NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { listShiftTemplates } from '../shift-templates/shiftTemplates.service.js';
 import { assertNoViolation, assertStoredScheduleValid, loadCheckInputs } from './scheduleChecks.js';
@@ -14,6 +15,9 @@ import {
   selectAssignmentPage,
   selectEmployeesWithTemplate,
 } from './shiftAssignments.queries.js';
+
+// Recalculation runs through an employee's last shift, so a mistyped year would slow every later change.
+const MAX_YEARS_AHEAD = 2;
 
 /** Managers see the schedule with its drafts. Workers see their own published shifts. */
 export async function listShiftAssignments({ db, actor }, query) {
@@ -32,6 +36,10 @@ export async function getActiveTemplateIds(context) {
 
 /** Saves all of the edits as drafts, or none; see applyScheduleEdits. Returns the assignments of the edited days. */
 export async function saveShiftAssignments(context, { assignments, removals = [] }) {
+  const lastAllowedDate = addMonthsToDate(context.today, 12 * MAX_YEARS_AHEAD);
+  if (assignments.some(({ date }) => date > lastAllowedDate)) {
+    throw new ValidationError('schedule_too_far_ahead', { yearCount: MAX_YEARS_AHEAD });
+  }
   await context.db.acquireLock('schedule');
   const templateIds = await getActiveTemplateIds(context);
   if (assignments.some(({ templateId }) => templateId && !templateIds.has(templateId))) {

@@ -23,7 +23,7 @@ function getDayName(t, { shifts, scheduledMin }) {
   if (shifts.length > 0) {
     return shifts.map(shift => shift.name).join(' + ');
   }
-  return scheduledMin > 0 ? t('scheduling.grid.flexible') : t('scheduling.grid.restDay');
+  return scheduledMin > 0 ? t('scheduling.grid.flexible') : t('scheduling.grid.noShift');
 }
 
 function ShiftDayItem({ day, today }) {
