@@ -9,8 +9,17 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 const BUSINESS_OFFSET_MS = 8 * HOUR_MS;
 
+function padNumber(value) {
+  return String(value).padStart(2, '0');
+}
+
+// Several times faster than toISOString, and called for every date of a calculation.
 function formatUtcDate(timestamp) {
-  return new Date(timestamp).toISOString().slice(0, 10);
+  const date = new Date(timestamp);
+  if (Number.isNaN(date.getTime())) {
+    throw new RangeError(`timestamp is not a valid time: ${timestamp}`);
+  }
+  return `${date.getUTCFullYear()}-${padNumber(date.getUTCMonth() + 1)}-${padNumber(date.getUTCDate())}`;
 }
 
 /** `instant` is a Date, an ISO timestamp or epoch milliseconds. */

@@ -33,6 +33,11 @@ export function formatWeekday(date, language) {
   return WEEKDAYS[language][getIsoWeekday(date) - 1];
 }
 
+export function formatWeekdayDate(date, language) {
+  const [monthDay, weekday] = [formatMonthDay(date, language), formatWeekday(date, language)];
+  return language === 'zh' ? `${monthDay} ${weekday}` : `${weekday} ${monthDay}`;
+}
+
 export function formatDateTime(instant, language) {
   return `${formatDate(toBusinessDate(instant), language)} ${toBusinessTime(instant)}`;
 }

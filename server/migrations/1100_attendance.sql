@@ -136,7 +136,7 @@ CREATE INDEX ON attendance_days (company_id, date);
 CREATE INDEX ON attendance_days (company_id, open_until) WHERE open_until IS NOT NULL;
 CREATE INDEX ON attendance_days (company_id, date, employee_id)
   WHERE status IN ('absent', 'missing') AND decision IS NULL;
-CREATE INDEX ON attendance_days (company_id, period_end) WHERE period_end IS NOT NULL;
+CREATE INDEX ON attendance_days (company_id, employee_id, period_end) WHERE period_end IS NOT NULL;
 CALL enable_tenant_isolation('attendance_days');
 
 -- The last date of an employment period that has been checked for absence.

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { addMonthsToDate, countDaysBetween, getEarlierDate, getLaterDate, getYear } from '../dates.js';
 import { toAmount } from '../money.js';
+import { PAID_DAYS_PER_MONTH } from '../payroll/payRates.js';
 
 const ENTITLEMENT_TIERS = [
   { careerYears: 20, dayCount: 15 },
@@ -8,7 +9,6 @@ const ENTITLEMENT_TIERS = [
   { careerYears: 1, dayCount: 5 },
 ];
 const DAYS_PER_YEAR = 365;
-const PAID_DAYS_PER_MONTH = 21.75;
 // An unused day is paid at 300%, of which the salary has covered 100%.
 const UNUSED_DAY_MULTIPLIER = 2;
 

@@ -7,6 +7,7 @@ import {
   formatMonth,
   formatMonthDay,
   formatWeekday,
+  formatWeekdayDate,
 } from '@lingban/domain/formatting';
 import { formatShiftHours } from '@lingban/domain/scheduling/shifts';
 import { useMemo } from 'react';
@@ -25,6 +26,7 @@ export function useFormatters() {
       formatShiftHours: shift => formatShiftHours(shift, language),
       formatTime: toBusinessTime,
       formatWeekday: date => formatWeekday(date, language),
+      formatWeekdayDate: date => formatWeekdayDate(date, language),
     }),
     [language],
   );

@@ -1,7 +1,15 @@
 import sql from 'sql-template-tag';
 
+const camelCaseNames = new Map();
+
 function toCamelCase(columnName) {
-  return columnName.replace(/_([a-z0-9])/g, (_, character) => character.toUpperCase());
+  if (!camelCaseNames.has(columnName)) {
+    camelCaseNames.set(
+      columnName,
+      columnName.replace(/_([a-z0-9])/g, (_, character) => character.toUpperCase()),
+    );
+  }
+  return camelCaseNames.get(columnName);
 }
 
 function buildRecords({ fields, rows }) {

@@ -115,6 +115,7 @@ export const approvals = {
       selected: '已选 {{selectedCount}} 项',
     },
     days: {
+      partlySaved: '已处理 {{decidedCount}} 天，你自己的考勤需由他人处理',
       emptyTitle: '没有待处理的缺勤或缺卡',
       emptyMessage: '缺勤和缺卡的日子会列在这里，决定是否计薪后才能审批工资。',
       outcomes: {
@@ -254,6 +255,7 @@ export const approvals = {
       selected: '{{selectedCount}} selected',
     },
     days: {
+      partlySaved: '{{decidedCount}} saved. Someone else decides your own days.',
       emptyTitle: 'No days to decide',
       emptyMessage:
         'Absent days and days with a missing clock event wait here for your decision before payroll is approved.',

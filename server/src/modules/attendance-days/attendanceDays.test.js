@@ -156,6 +156,16 @@ test('a former employee can still sync the last night shift', async () => {
   assert.deepEqual(await listStoredStatuses(company.admin), ['2026-03-02 normal']);
 });
 
+test('unscheduled work on the last day can be clocked out after midnight', async () => {
+  const company = await createAttendanceCompany(backend, createAttendanceRule);
+  await recordExit(company, MONDAY);
+  await setTime('2026-03-03T01:00');
+
+  await clockShift(backend, company.worker, MONDAY, '20:00', '01:00');
+
+  assert.equal((await findAttendanceDay(company.admin, company.employeeId, MONDAY)).workedMin, 300);
+});
+
 test('a clock-in after the last day is refused', async () => {
   const company = await createAttendanceCompany(backend);
   await recordExit(company, MONDAY);
@@ -318,6 +328,29 @@ test("a range decision skips the reviewer's own days", async () => {
   const result = await hrUser.post('/attendance-days/decisions', { decision: 'pay', ...MARCH });
 
   assert.deepEqual(result, { decidedCount: 0, skippedCount: 1 });
+});
+
+test("a decision on only the reviewer's own day is refused", async () => {
+  const { worker: hrUser, employeeId } = await createAttendanceCompany(backend, undefined, { role: 'hr' });
+
+  const response = await hrUser.sendRequest('put', '/attendance-days/decisions', {
+    decision: 'pay',
+    days: [{ employeeId, date: MONDAY }],
+  });
+
+  assert.equal(response.body.code, 'own_attendance_review');
+});
+
+test('nobody is absent between an exit and a rehire', async () => {
+  const company = await createAttendanceCompany(backend);
+  await recordExit(company, MONDAY);
+  await setTime('2026-03-05T08:00');
+  await company.admin.post(`/employees/${company.employeeId}/rehire`, { hireDate: '2026-03-05' });
+  await setTime('2026-03-06T02:00');
+
+  await backend.runJob('finalize-attendance');
+
+  assert.deepEqual(await listStoredStatuses(company.admin), ['2026-03-02 absent', '2026-03-05 absent']);
 });
 
 test("today's counts show a no-show as absent only after the shift", async () => {

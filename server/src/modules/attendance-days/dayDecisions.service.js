@@ -13,12 +13,6 @@ export async function filterReviewable(context, records) {
   return isRestricted ? otherRecords : records;
 }
 
-export async function assertReviewable(context, records) {
-  if ((await filterReviewable(context, records)).length < records.length) {
-    throw new ForbiddenError('own_attendance_review');
-  }
-}
-
 async function saveDecisions(context, days, decision) {
   await lockAttendance(
     context,
@@ -52,8 +46,11 @@ export async function decideAttendanceDays(context, { decision, ...filter }) {
 
 /** Pays or docks each `{ employeeId, date }` of `days`, replacing an earlier decision. */
 export async function decideListedDays(context, { decision, days }) {
-  await assertReviewable(context, days);
-  const decidedCount = await saveDecisions(context, days, decision);
+  const reviewableDays = await filterReviewable(context, days);
+  if (reviewableDays.length === 0) {
+    throw new ForbiddenError('own_attendance_review');
+  }
+  const decidedCount = await saveDecisions(context, reviewableDays, decision);
   if (decidedCount === 0) {
     throw new ConflictError('attendance_day_needs_no_decision');
   }

@@ -3,15 +3,13 @@ import { writeSpreadsheet } from '../../adapters/spreadsheets/writeSpreadsheet.j
 import { translateMessage } from '../../i18n/translate.js';
 import { finalizeAttendance } from '../attendance-days/recalculation.service.js';
 import { selectExportedDays } from './attendanceReports.queries.js';
-import { calculateSummaries, resolveSummaryFilter, sumByPartner } from './attendanceSummaries.service.js';
+import {
+  calculateSummaries,
+  resolveSummaryFilter,
+  sumByPartner,
+  WORK_TIME_FIELDS,
+} from './attendanceSummaries.service.js';
 
-const HOUR_FIELDS = [
-  'workedMin',
-  'regularMin',
-  'workdayOvertimeMin',
-  'restDayOvertimeMin',
-  'holidayOvertimeMin',
-];
 const COUNT_FIELDS = ['lateCount', 'lateMin', 'earlyCount', 'missingCount', 'absentCount'];
 
 function toHours(minutes) {
@@ -22,15 +20,16 @@ function convertToHours(row, fields) {
   return { ...row, ...Object.fromEntries(fields.map(field => [field, toHours(row[field])])) };
 }
 
-function* generateDayRows(days, language) {
-  for (const day of days) {
-    yield {
+function* generateDayRows(employeeDays, language) {
+  for (const { employeeName, daysJson } of employeeDays) {
+    yield* JSON.parse(daysJson).map(day => ({
       ...day,
+      employeeName,
       status: translateMessage(language, `attendance_status_${day.status}`),
       firstInAt: day.firstInAt && toBusinessTime(day.firstInAt),
       lastOutAt: day.lastOutAt && toBusinessTime(day.lastOutAt),
       workedMin: toHours(day.workedMin),
-    };
+    }));
   }
 }
 
@@ -40,7 +39,7 @@ export async function exportAttendance(context, query) {
   await finalizeAttendance(context);
   const filter = await resolveSummaryFilter(context, query);
   const summaries = await calculateSummaries(context, filter);
-  const days = await selectExportedDays(db, filter);
+  const employeeDays = await selectExportedDays(db, filter);
 
   const getLabel = key => translateMessage(language, `attendance_export_${key}`, query);
   const buildColumns = (type, keys) => keys.map(key => ({ key, type, header: getLabel(key) }));
@@ -49,9 +48,9 @@ export async function exportAttendance(context, query) {
       name: getLabel('summarySheet'),
       columns: [
         ...buildColumns('text', ['employeeName', 'departmentName', 'partnerName']),
-        ...buildColumns('number', ['workedDayCount', ...HOUR_FIELDS, 'leaveMin', ...COUNT_FIELDS]),
+        ...buildColumns('number', ['workedDayCount', ...WORK_TIME_FIELDS, 'leaveMin', ...COUNT_FIELDS]),
       ],
-      rows: summaries.map(summary => convertToHours(summary, [...HOUR_FIELDS, 'leaveMin'])),
+      rows: summaries.map(summary => convertToHours(summary, [...WORK_TIME_FIELDS, 'leaveMin'])),
     },
     {
       name: getLabel('daySheet'),
@@ -61,15 +60,15 @@ export async function exportAttendance(context, query) {
         ...buildColumns('text', ['status', 'firstInAt', 'lastOutAt']),
         ...buildColumns('number', ['workedMin', 'lateMin', 'earlyMin']),
       ],
-      rows: generateDayRows(days, language),
+      rows: generateDayRows(employeeDays, language),
     },
     {
       name: getLabel('partnerSheet'),
       columns: [
         ...buildColumns('text', ['partnerName']),
-        ...buildColumns('number', ['employeeCount', ...HOUR_FIELDS]),
+        ...buildColumns('number', ['employeeCount', ...WORK_TIME_FIELDS]),
       ],
-      rows: sumByPartner(summaries).map(totals => convertToHours(totals, HOUR_FIELDS)),
+      rows: sumByPartner(summaries).map(totals => convertToHours(totals, WORK_TIME_FIELDS)),
     },
   ]);
 }

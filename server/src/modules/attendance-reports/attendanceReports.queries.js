@@ -96,12 +96,22 @@ export function selectSummaries(db, { limit, ...filter }) {
   `);
 }
 
+/** Returns each employee's days as JSON text, which takes far less memory than one row per day. */
 export function selectExportedDays(db, filter) {
   return db.queryRows(sql`
-    SELECT employees.name AS employee_name, date, status, first_in_at, last_out_at, worked_min, late_min, early_min
+    SELECT name AS employee_name,
+      (
+        SELECT coalesce(json_agg(day), '[]')::text
+        FROM (
+          SELECT date, status, first_in_at AS "firstInAt", last_out_at AS "lastOutAt",
+            worked_min AS "workedMin", late_min AS "lateMin", early_min AS "earlyMin"
+          FROM attendance_days
+          WHERE employee_id = employees.id AND date BETWEEN ${filter.from} AND ${filter.to} AND status IS NOT NULL
+          ORDER BY date
+        ) day
+      ) AS days_json
     FROM employees
-    JOIN attendance_days ON employee_id = employees.id
-    WHERE ${buildEmployeeCondition(filter)} AND date BETWEEN ${filter.from} AND ${filter.to} AND status IS NOT NULL
-    ORDER BY name_pinyin, employees.id, date
+    WHERE ${buildEmployeeCondition(filter)}
+    ORDER BY name_pinyin, id
   `);
 }

@@ -9,7 +9,7 @@ import { selectSummaries } from './attendanceReports.queries.js';
 import { getEmployeeSortKey } from './dailyAttendance.service.js';
 
 const MAX_MONTH_DAY_COUNT = 31;
-const PARTNER_TOTAL_FIELDS = [
+export const WORK_TIME_FIELDS = [
   'workedMin',
   'regularMin',
   'workdayOvertimeMin',
@@ -56,7 +56,7 @@ export function sumByPartner(summaries) {
     partnerId,
     partnerName: rows[0].partnerName,
     employeeCount: rows.length,
-    ...Object.fromEntries(PARTNER_TOTAL_FIELDS.map(field => [field, sumField(rows, field)])),
+    ...Object.fromEntries(WORK_TIME_FIELDS.map(field => [field, sumField(rows, field)])),
   }));
 }
 

@@ -9,7 +9,7 @@ import {
 
 const PRESENT_STATUSES = ['normal', 'late', 'early', 'missing'];
 const UNRECORDED_STATUSES = ['absent', 'not_clocked_in'];
-const SCAN_GROWTH_FACTOR = 4;
+const SCAN_GROWTH_FACTOR = 2;
 
 export function getEmployeeSortKey(row) {
   return [row.namePinyin, row.employeeId];
@@ -57,7 +57,7 @@ export async function listDailyAttendance(context, { date, status, search, curso
   const statuses = status && (status === 'present' ? PRESENT_STATUSES : [status]);
   const storedStatuses = UNRECORDED_STATUSES.includes(status) ? [status, 'none'] : statuses;
   const matches = [];
-  let scan = { cursor, limit: limit + 1 };
+  let scan = { cursor, limit: limit * SCAN_GROWTH_FACTOR };
 
   // Only a day plan tells who is expected, so employees are scanned in growing batches until the page is full.
   while (matches.length <= limit) {

@@ -1,5 +1,5 @@
 import { findWorkDate, listShiftSpans } from '@lingban/domain/clock/pairing';
-import { toInstant } from '@lingban/domain/dates';
+import { addDays, toInstant } from '@lingban/domain/dates';
 import { buildShift } from '@lingban/domain/scheduling/shifts';
 import { assertEmployeeAccess } from '../../http/authentication.js';
 import { ConflictError, ForbiddenError, ValidationError } from '../../http/errors.js';
@@ -19,6 +19,16 @@ export function assertEmployed(plans, from, to) {
   if (plan) {
     throw new ForbiddenError('date_outside_employment', { date: plan.date });
   }
+}
+
+/** Returns the work date of a clock event, and refuses one outside the employment. */
+export function requireWorkDate(event, plans) {
+  const date = findWorkDate(event, listShiftSpans(plans));
+  const { isEmployed } = plans.find(plan => plan.date === date);
+  // Work on the last day can end after midnight, also without a shift.
+  const workDate = !isEmployed && event.kind === 'out' ? addDays(date, -1) : date;
+  assertEmployed(plans, workDate, workDate);
+  return workDate;
 }
 
 async function announceRequest(context, request) {
@@ -83,7 +93,7 @@ export function createCorrection(context, { date, time, clockKind, reason, ...ra
     throw new ValidationError('correction_in_future', {}, { field: 'time' });
   }
   return createRequest(context, { ...range, from: date, to: date }, async ({ employeeId, plans }) => {
-    const workDate = findWorkDate({ kind: clockKind, at: startAt }, listShiftSpans(plans));
+    const workDate = requireWorkDate({ kind: clockKind, at: startAt }, plans);
     const request = { kind: 'correction', fromDate: workDate, toDate: workDate, clockKind, startAt, reason };
     await assertNotRequested(context, employeeId, request, 'time');
     return request;

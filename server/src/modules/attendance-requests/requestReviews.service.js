@@ -1,6 +1,6 @@
 import { getCancellationKind } from '@lingban/domain/attendance/requests';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { assertReviewable } from '../attendance-days/dayDecisions.service.js';
+import { filterReviewable } from '../attendance-days/dayDecisions.service.js';
 import { lockAttendance, recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { selectRequestsByIds, updateRequestStatuses } from './attendanceRequests.queries.js';
@@ -42,7 +42,9 @@ async function changeStatuses(context, requestIds, { action, status, note }) {
 /** Approves or rejects all of `ids`, or none. */
 export async function reviewRequests(context, { ids, decision, note }) {
   const requests = await lockRequests(context, ids);
-  await assertReviewable(context, requests);
+  if ((await filterReviewable(context, requests)).length < requests.length) {
+    throw new ForbiddenError('own_attendance_review');
+  }
   const closedRequest = requests.find(request => request.status !== 'pending');
   if (closedRequest) {
     throw new ConflictError('attendance_request_closed', closedRequest);

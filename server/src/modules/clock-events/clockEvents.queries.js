@@ -1,21 +1,17 @@
 import sql, { empty } from 'sql-template-tag';
 
-const EVENT_COLUMNS = sql`
-  id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
-  lat, lng, accuracy_m, is_location_mocked, distance_m, valid, review_reason
-`;
-
 const SELECT_EVENTS = sql`
-  SELECT ${EVENT_COLUMNS}, request_id, review_status
+  SELECT id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
+    lat, lng, accuracy_m, is_location_mocked, distance_m, valid, review_reason, request_id, review_status
   FROM clock_events
   LEFT JOIN (
     SELECT clock_event_id, id AS request_id, status AS review_status FROM attendance_requests
   ) review ON review.clock_event_id = clock_events.id
 `;
 
-/** Returns undefined if an event with this ID is already stored. */
+/** Returns 0 if an event with this ID is already stored. */
 export function insertClockEvent(db, event) {
-  return db.queryRow(
+  return db.executeStatement(
     sql`
       INSERT INTO clock_events (
         id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
@@ -24,10 +20,9 @@ export function insertClockEvent(db, event) {
       VALUES (
         ${event.id}, ${event.userId}, ${event.employeeId}, ${event.gigTaskId}, ${event.kind}, ${event.at},
         ${event.sentAt}, ${event.receivedAt}, ${event.lat}, ${event.lng}, ${event.accuracyM},
-        ${Boolean(event.isLocationMocked)}, ${event.distanceM}, ${event.reviewReason}
+        ${event.isLocationMocked}, ${event.distanceM}, ${event.reviewReason}
       )
       ON CONFLICT (company_id, id) DO NOTHING
-      RETURNING ${EVENT_COLUMNS}, NULL AS request_id, NULL AS review_status
     `,
     { name: 'insert-clock-event' },
   );

@@ -1,24 +1,41 @@
-import { findWorkDate, listShiftSpans } from '@lingban/domain/clock/pairing';
 import { evaluateClockEvent } from '@lingban/domain/clock/validity';
 import { addDays, toBusinessDate, toInstant } from '@lingban/domain/dates';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { addAttendanceRecord } from '../attendance-days/recalculation.service.js';
 import { listEmployeeRequests } from '../attendance-requests/attendanceRequests.service.js';
-import { assertEmployed, requestClockEventReview } from '../attendance-requests/requestCreation.service.js';
+import { requestClockEventReview, requireWorkDate } from '../attendance-requests/requestCreation.service.js';
 import { findClockEvent, insertClockEvent, selectClockEvents } from './clockEvents.queries.js';
 
-/** Stores the actor's `event`, checked against `sites`. Repeating an ID returns the stored event. */
-export async function storeClockEvent({ db, actor, now }, event, sites) {
-  const newEvent = await insertClockEvent(db, {
-    ...event,
-    ...evaluateClockEvent(event, { sites, receivedAt: now }),
+function buildStoredEvent({ actor, now }, event, sites) {
+  const { id, kind, gigTaskId = null, lat = null, lng = null, accuracyM = null } = event;
+  const { distanceM, reviewReason } = evaluateClockEvent(event, { sites, receivedAt: now });
+  return {
+    id,
+    userId: actor.userId,
+    employeeId: actor.employeeId,
+    gigTaskId,
+    kind,
     at: new Date(event.at),
     sentAt: new Date(event.sentAt),
     receivedAt: now,
-    userId: actor.userId,
-    employeeId: actor.employeeId,
-  });
-  const storedEvent = newEvent ?? (await findClockEvent(db, event.id));
+    lat,
+    lng,
+    accuracyM,
+    isLocationMocked: Boolean(event.isLocationMocked),
+    distanceM,
+    valid: reviewReason === null,
+    reviewReason,
+    requestId: null,
+    reviewStatus: null,
+  };
+}
+
+/** Stores the actor's `event`, checked against `sites`. Repeating an ID returns the stored event. */
+export async function storeClockEvent(context, event, sites) {
+  const { db, actor } = context;
+  const newEvent = buildStoredEvent(context, event, sites);
+  const insertedCount = await insertClockEvent(db, newEvent);
+  const storedEvent = insertedCount > 0 ? newEvent : await findClockEvent(db, event.id);
   if (storedEvent.userId !== actor.userId) {
     throw new ConflictError('duplicate_record');
   }
@@ -33,9 +50,7 @@ export function recordAttendanceEvent(context, event) {
   }
   const date = toBusinessDate(event.at);
   return addAttendanceRecord(context, { employeeId, from: date, to: date }, async plans => {
-    // The work date decides, so the last night shift of an employment can be clocked out on the next day.
-    const workDate = findWorkDate(event, listShiftSpans(plans));
-    assertEmployed(plans, workDate, workDate);
+    const workDate = requireWorkDate(event, plans);
     const { rule } = plans.find(plan => plan.date === workDate);
     const storedEvent = await storeClockEvent(context, event, rule?.sites ?? []);
     if (storedEvent.valid || storedEvent.requestId || storedEvent.gigTaskId) {

@@ -12,8 +12,8 @@ export function DayDecisionActions({ days, onDecided }) {
   const requestConfirmation = useConfirmation();
   const decideDays = useDecideDays();
 
-  function finishDecision() {
-    showSuccessToast(t('common.saved'));
+  function finishDecision(result) {
+    showSuccessToast(result.skippedCount > 0 ? t('approvals.days.partlySaved', result) : t('common.saved'));
     onDecided?.();
   }
 

@@ -40,7 +40,7 @@ function CountPanel({ counts, onSelect }) {
 
 export function DailyAttendanceScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatDate, formatWeekday } = useFormatters();
+  const { formatWeekdayDate } = useFormatters();
   const today = useToday();
   const [date, setDate] = useState(today);
   const [status, setStatus] = useState(route.params?.status);
@@ -51,7 +51,7 @@ export function DailyAttendanceScreen({ navigation, route }) {
   const toolbar = (
     <>
       <PeriodSelector
-        label={`${formatDate(date)} ${formatWeekday(date)}`}
+        label={formatWeekdayDate(date)}
         hasNext={date < today}
         onStep={step => setDate(addDays(date, step))}
       />

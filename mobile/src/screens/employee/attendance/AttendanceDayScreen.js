@@ -88,13 +88,13 @@ function DayContent({ detail, onOpenRequest }) {
 
 export function AttendanceDayScreen({ navigation, route }) {
   const { employeeId, date } = route.params;
-  const { formatMonthDay, formatWeekday } = useFormatters();
+  const { formatWeekdayDate } = useFormatters();
   const { user } = useSession();
   const query = useAttendanceDay(employeeId, date);
   const canDecide = isManagerRole(user.role) && needsDecision(query.data?.day?.status);
   return (
     <ScreenLayout
-      title={`${formatMonthDay(date)} ${formatWeekday(date)}`}
+      title={formatWeekdayDate(date)}
       onRefresh={query.refetch}
       footer={canDecide && <DayDecisionActions days={[query.data.day]} />}
     >

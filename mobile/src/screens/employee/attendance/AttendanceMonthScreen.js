@@ -1,5 +1,5 @@
 import { indexBy } from '@lingban/domain/collections';
-import { addMonths, getMonth } from '@lingban/domain/dates';
+import { addMonths, getMonth, getYear } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceMonth } from '../../../services/attendance.service';
 import { useToday } from '../../../utils/useToday';
+import { AnnualLeaveSection } from '../requests/AnnualLeaveSection';
 import { AttendanceStatus } from './AttendanceStatus';
 import { describeDay, sumOvertimeMin, toHours } from './attendanceText';
 import { CalendarDay } from './CalendarDay';
@@ -23,8 +24,8 @@ import { MinutesSection, PAID_TIME_FIELDS } from './MinutesSection';
 
 function MonthContent({ attendance, today, onOpenDay }) {
   const { t } = useTranslation();
-  const { formatDateRange, formatMonthDay, formatWeekday } = useFormatters();
-  const { month, days, summary, periodBalances } = attendance;
+  const { formatDateRange, formatWeekdayDate } = useFormatters();
+  const { employeeId, month, days, summary, periodBalances } = attendance;
   const daysByDate = indexBy(days, day => day.date);
   const exceptions = days.filter(day => day.status !== 'normal');
   return (
@@ -56,7 +57,7 @@ function MonthContent({ attendance, today, onOpenDay }) {
           {exceptions.map(day => (
             <ListItem
               key={day.date}
-              title={`${formatMonthDay(day.date)} ${formatWeekday(day.date)}`}
+              title={formatWeekdayDate(day.date)}
               subtitle={describeDay(t, day)}
               status={<AttendanceStatus status={day.status} />}
               onPress={() => onOpenDay(day.date)}
@@ -80,6 +81,7 @@ function MonthContent({ attendance, today, onOpenDay }) {
           fields={['requiredMin', 'creditedMin', 'overtimeMin']}
         />
       ))}
+      {summary && <AnnualLeaveSection employeeId={employeeId} year={getYear(month)} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useLivePosition } from './useLivePosition';
 /** The clock-in screen for a shift or a gig task, which `children` describe. `clockState` is from useClockState. */
 export function ClockLayout({ clockState, sites, gigTaskId, onRefresh, children }) {
   const { t } = useTranslation();
-  const { formatMonthDay, formatTime, formatWeekday } = useFormatters();
+  const { formatTime, formatWeekdayDate } = useFormatters();
   const livePosition = useLivePosition();
   const { now, events, isDebouncing } = clockState;
   const today = toBusinessDate(now);
@@ -23,7 +23,7 @@ export function ClockLayout({ clockState, sites, gigTaskId, onRefresh, children 
     >
       <View className="items-center py-2">
         <AppText variant="display">{formatTime(now)}</AppText>
-        <AppText color="secondary">{`${formatMonthDay(today)} ${formatWeekday(today)}`}</AppText>
+        <AppText color="secondary">{formatWeekdayDate(today)}</AppText>
       </View>
       {children}
       <LocationSection livePosition={livePosition} sites={sites} />

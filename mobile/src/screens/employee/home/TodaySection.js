@@ -9,11 +9,11 @@ import { useAttendanceClock } from '../clock/useAttendanceClock';
 export function TodaySection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonthDay, formatWeekday } = useFormatters();
+  const { formatWeekdayDate } = useFormatters();
   const { clockState, query } = useAttendanceClock();
   const { workDate, nextKind } = clockState;
   return (
-    <ListSection title={`${formatMonthDay(workDate)} ${formatWeekday(workDate)}`}>
+    <ListSection title={formatWeekdayDate(workDate)}>
       <CurrentShiftItem clockState={clockState} query={query} />
       <View className="p-4">
         <ActionButton

@@ -1,38 +1,19 @@
 import { getYear } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyPlaceholder,
-  IconAction,
-  ListSection,
-  MetricPanel,
-  PagedList,
-  ScreenLayout,
-} from '../../../components/ui';
+import { EmptyPlaceholder, IconAction, PagedList, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useAttendanceRequests } from '../../../services/attendanceRequests.service';
-import { useAnnualLeave } from '../../../services/leave.service';
 import { useToday } from '../../../utils/useToday';
+import { AnnualLeaveSection } from './AnnualLeaveSection';
 import { NewRequestSheet } from './NewRequestSheet';
 import { RequestItem } from './RequestItem';
-
-function AnnualLeaveSection({ balance }) {
-  const { t } = useTranslation();
-  const fields = ['entitlementDays', 'takenDays', 'pendingDays', 'remainingDays'];
-  return (
-    <ListSection title={t('approvals.annualLeave.title', balance)}>
-      <MetricPanel
-        metrics={fields.map(field => ({ label: t(`approvals.annualLeave.${field}`), value: balance[field] }))}
-      />
-    </ListSection>
-  );
-}
 
 export function MyRequestsScreen() {
   const { t } = useTranslation();
   const { employeeId } = useSession().user;
   const query = useAttendanceRequests({ employeeId });
-  const { data: balance } = useAnnualLeave(employeeId, getYear(useToday()));
+  const year = getYear(useToday());
   const [isMenuOpen, setMenuOpen] = useState(false);
   const createAction = { label: t('approvals.newRequest.title'), onPress: () => setMenuOpen(true) };
   return (
@@ -43,7 +24,7 @@ export function MyRequestsScreen() {
     >
       <PagedList
         query={query}
-        header={balance && <AnnualLeaveSection balance={balance} />}
+        header={<AnnualLeaveSection employeeId={employeeId} year={year} />}
         renderItem={request => <RequestItem request={request} />}
         empty={
           <EmptyPlaceholder
