@@ -1,5 +1,5 @@
 import { buildContractEmployeeFields, CONTRACT_COMPANY_FIELDS } from '@lingban/dev/testing/documentBuilders';
-import { pickDate } from './support/app.js';
+import { findButton, pickDate } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 async function drawSignature(page) {
@@ -18,7 +18,7 @@ test('a contract that the employee signs is filed under Documents as signed', as
 }) => {
   const admin = await backend.createCompany(CONTRACT_COMPANY_FIELDS);
   const worker = await backend.createWorker(admin, { name: 'Jack Wang', ...buildContractEmployeeFields() });
-  const pressButton = name => page.getByRole('button', { name, exact: true }).click();
+  const pressButton = name => findButton(page, name).click();
 
   async function openDocumentsTab() {
     await openApp(page, { session: admin.session });

@@ -67,3 +67,11 @@ export const pickDate = pickValue;
 
 /** Opens the picker of `field` (a locator) and confirms `time` (HH:mm). */
 export const pickTime = pickValue;
+
+export function findButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function findText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}

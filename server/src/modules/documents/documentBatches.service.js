@@ -12,9 +12,8 @@ import {
   selectBatchRecipients,
 } from './documentBatches.queries.js';
 import { assertTermOrdered } from './documents.service.js';
-import { loadDrafts } from './draftContent.service.js';
 import { insertDrafts } from './drafts.queries.js';
-import { sendDrafts } from './sending.service.js';
+import { sendCompleteDrafts } from './sending.service.js';
 
 const DOCUMENTS_PER_JOB = 20;
 
@@ -81,13 +80,9 @@ export async function sendQueuedDrafts(context, batchId) {
   if (rows.length === 0) {
     return;
   }
-  const drafts = await loadDrafts(
+  await sendCompleteDrafts(
     context,
     rows.map(row => row.id),
-  );
-  await sendDrafts(
-    context,
-    drafts.filter(draft => draft.problems.length === 0),
   );
   await enqueueSending(context, batchId);
 }

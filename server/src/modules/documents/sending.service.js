@@ -54,7 +54,7 @@ function renderDraft({ config, now }, company, { title, lines }, code) {
 }
 
 /** Freezes each draft's PDF and asks its recipient to sign. The drafts are locked and have no problems. */
-export async function sendDrafts(context, drafts) {
+async function sendDrafts(context, drafts) {
   const company = await getCompany(context);
   const codes = await createLinkCodes(
     context,
@@ -79,6 +79,15 @@ export async function sendDrafts(context, drafts) {
   );
   await recordDocumentChanges(context, 'document_sent', drafts);
   await requestSignatures(context, company, drafts);
+}
+
+/** Sends the locked drafts that have no problems, and leaves the others. */
+export async function sendCompleteDrafts(context, documentIds) {
+  const drafts = await loadDrafts(context, documentIds);
+  await sendDrafts(
+    context,
+    drafts.filter(draft => draft.problems.length === 0),
+  );
 }
 
 export async function sendDocument(context, documentId) {

@@ -4,6 +4,8 @@ import { ForbiddenError } from '../../http/errors.js';
 import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import { getEmployee, lockEmployee } from '../employees/employees.service.js';
 import { clearExit, recordExit, startEmploymentPeriod } from '../employees/employment.service.js';
+import { discardExit, prepareExit, reviseExit } from '../exits/exitChanges.service.js';
+import { findExitForUpdate } from '../exits/exits.service.js';
 import { removeShiftsAfter } from '../shift-assignments/shiftAssignments.service.js';
 import { assertAdminRemains, findUsers } from '../users/users.service.js';
 
@@ -20,17 +22,25 @@ export async function startExit(context, employeeId, exit) {
   const employee = await lockEmployee(context, employeeId);
   await assertAdminRemains(context, { employeeId });
   await assertCanChangeAccess(context, employee);
+  const previousExit = await findExitForUpdate(context, employeeId);
   await recordExit(context, employee, exit);
   await removeShiftsAfter(context, employeeId, exit.exitDate);
   const from = getEarlierDate(exit.exitDate, employee.exitDate ?? exit.exitDate);
   await recalculateAttendance(context, [{ employeeId, from }]);
+  if (previousExit) {
+    await reviseExit(context, previousExit, exit);
+  } else {
+    await prepareExit(context, employeeId);
+  }
   return getEmployee(context, employeeId);
 }
 
 export async function cancelExit(context, employeeId) {
   const employee = await lockEmployee(context, employeeId);
   await assertCanChangeAccess(context, employee);
+  const exit = await findExitForUpdate(context, employeeId);
   await clearExit(context, employee);
+  await discardExit(context, exit);
   await recalculateAttendance(context, [{ employeeId, from: employee.exitDate }]);
   return getEmployee(context, employeeId);
 }

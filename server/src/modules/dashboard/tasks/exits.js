@@ -4,12 +4,12 @@ export const exitsTask = {
   kind: 'exits',
   icon: 'log-out',
   statement: sql`
-    SELECT employees.id, employees.name, employment.exit_date
-    FROM employment_statuses employment
-    JOIN employees ON employees.id = employment.employee_id
-    WHERE employment.exit_date >= business_today()
-    ORDER BY employment.exit_date, employees.name_pinyin
+    SELECT employees.id, employees.name, exit.exit_date
+    FROM exit_statuses exit
+    JOIN employees ON employees.id = exit.employee_id
+    WHERE exit.exit_date >= business_today() OR exit.stage <> 'complete'
+    ORDER BY exit.exit_date, employees.name_pinyin
   `,
-  getTarget: employee => ({ screen: 'EmployeeProfile', params: { employeeId: employee.id, tab: 'job' } }),
+  getTarget: employee => ({ screen: 'Exit', params: { employeeId: employee.id } }),
   listTarget: { screen: 'Exits' },
 };

@@ -1,5 +1,6 @@
 import { EXIT_REASONS } from '@lingban/domain/employees/exitReasons';
 import { exitSchema } from '@lingban/domain/employees/schemas';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FormDateInput, FormSelect, FormSheet, useSchemaForm } from '../../../../components/form';
 import { InlineAlert } from '../../../../components/ui';
@@ -10,13 +11,20 @@ export function ExitSheet({ employee: { id, name, exitDate, exitReason }, onClos
   const { t } = useTranslation();
   const form = useSchemaForm(exitSchema, { exitDate, exitReason });
   const startExit = useStartExit(id);
+  const navigation = useNavigation();
+
+  async function submitExit(exit) {
+    await startExit.mutateAsync(exit);
+    navigation.navigate('Exit', { employeeId: id });
+  }
+
   return (
     <FormSheet
       title={t('people.exit.title', { name })}
       form={form}
       submitLabel={t('people.exit.confirm')}
       isDestructive
-      onSubmit={startExit.mutateAsync}
+      onSubmit={submitExit}
       onClose={onClose}
     >
       <FormDateInput name="exitDate" label={t('people.fields.exitDate')} />

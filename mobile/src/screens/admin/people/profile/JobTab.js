@@ -35,6 +35,16 @@ export function JobTab({ employee }) {
       </ListSection>
       <PayHistory employee={employee} />
       <EmploymentHistory employeeId={employeeId} />
+      {employee.exitDate && (
+        <ListSection>
+          <NavigationItem
+            icon="check-square"
+            title={t('exits.open')}
+            screen="Exit"
+            params={{ employeeId: employee.id }}
+          />
+        </ListSection>
+      )}
       <EmploymentActions employee={employee} />
     </>
   );

@@ -1,0 +1,248 @@
+import { calculateSettlement } from '@lingban/domain/exits/settlement';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildList, buildRefusal } from '../../../testing/apiStub';
+import { createFakeDevice } from '../../../testing/fakeDevice';
+import { buildSession, renderScreen } from '../../../testing/renderScreen';
+import { DocumentReadingScreen } from '../../employee/documents/DocumentReadingScreen';
+import { DocumentSigningScreen } from '../../employee/documents/DocumentSigningScreen';
+import { DocumentScreen } from '../../shared/documents/DocumentScreen';
+import { ExitScreen } from '../exits/ExitScreen';
+import { SettlementFormScreen } from '../exits/SettlementFormScreen';
+import { DocumentBatchScreen } from './DocumentBatchScreen';
+import { DocumentFormScreen } from './DocumentFormScreen';
+import { DocumentsScreen } from './DocumentsScreen';
+import { DocumentTemplateFormScreen } from './DocumentTemplateFormScreen';
+
+const DOCUMENT = {
+  id: 'document-1',
+  employeeId: 'employee-1',
+  signerUserId: 'user-2',
+  kind: 'contract',
+  status: 'sent',
+  title: '劳动合同',
+  recipientName: 'Jack Wang',
+  recipientPhone: '13900000001',
+};
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function expectNavigation(onNavigate, name, params) {
+  expect(onNavigate.mock.calls[0][0].payload).toMatchObject({ name, params });
+}
+
+function renderDocument(fields, user) {
+  return renderScreen(DocumentScreen, {
+    params: { documentId: DOCUMENT.id },
+    session: buildSession(user),
+    responses: { 'GET /documents/document-1': { ...DOCUMENT, ...fields } },
+  });
+}
+
+describe('documents', () => {
+  test('an empty list offers a new document', async () => {
+    const { onNavigate } = await renderScreen(DocumentsScreen, {
+      responses: { 'GET /documents': buildList([]) },
+    });
+
+    await pressButton('New document');
+
+    expectNavigation(onNavigate, 'DocumentForm', undefined);
+  });
+
+  test('a draft with an incomplete record cannot be sent, and opens the record', async () => {
+    const problems = [
+      { code: 'document_record_incomplete', target: 'record', message: 'The record lacks an address.' },
+    ];
+    const { onNavigate } = await renderDocument({ status: 'draft', problems });
+
+    await pressButton('Complete the record');
+
+    expect(screen.getByRole('button', { name: 'Send for signing' })).toBeDisabled();
+    expectNavigation(onNavigate, 'EmployeeForm', { employeeId: 'employee-1' });
+  });
+
+  test('a document for someone without an account offers an invitation', async () => {
+    const { onNavigate } = await renderDocument({ signerUserId: null });
+
+    await pressButton('Send an invitation');
+
+    expectNavigation(onNavigate, 'InvitationForm', { employeeId: 'employee-1', phone: '13900000001' });
+  });
+
+  test('an HR user who has left can sign but not withdraw', async () => {
+    await renderDocument({}, { id: 'user-2', role: 'hr', hasLeft: true });
+
+    expect(await screen.findByRole('button', { name: 'Read and sign' })).toBeEnabled();
+    expect(screen.queryByText('Withdraw')).toBeNull();
+  });
+
+  test('a probation date is dropped when the template changes to one without it', async () => {
+    const templates = [
+      {
+        id: 'first',
+        name: 'Contract',
+        kind: 'contract',
+        formFields: [{ key: 'probationEnd', source: 'term', label: 'Probation' }],
+      },
+      { id: 'second', name: 'Agreement', kind: 'contract', formFields: [] },
+    ];
+    const { api } = await renderScreen(DocumentFormScreen, {
+      params: {
+        userId: '7b0c1d52-3f1e-4a55-9c0a-5d2f4b6e8a10',
+        recipientName: 'Mark Ma',
+        templateId: 'first',
+      },
+      responses: { 'GET /document-templates': buildList(templates), 'POST /documents': DOCUMENT },
+    });
+    await pressButton(/^Probation/);
+    fireEvent(screen.getByTestId('DateTimePicker'), 'confirm', '2026-04-01');
+    await pressButton(/^Template/);
+    fireEvent.press(screen.getByText('Agreement'));
+
+    await pressButton('Create draft');
+
+    await waitFor(() => expect(api.listRequests('POST /documents')).toHaveLength(1));
+    expect(api.listRequests('POST /documents')[0].body).not.toHaveProperty('probationEnd');
+  });
+
+  test('a field is inserted into a template at the cursor', async () => {
+    await renderScreen(DocumentTemplateFormScreen, { params: { template: { body: 'Dear , welcome' } } });
+    fireEvent(await screen.findByLabelText('Text'), 'selectionChange', {
+      nativeEvent: { selection: { end: 5 } },
+    });
+
+    await pressButton('Insert a field');
+    fireEvent.press(await screen.findByText('Name'));
+
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Dear {{Name}}, welcome');
+  });
+
+  test('a batch shows its progress, then offers to send the drafts that remain', async () => {
+    const batch = {
+      title: '劳动合同',
+      totalCount: 50,
+      draftCount: 0,
+      queuedCount: 30,
+      sentCount: 20,
+      signedCount: 0,
+    };
+    const { api } = await renderScreen(DocumentBatchScreen, {
+      params: { batchId: 'batch-1' },
+      responses: { 'GET /document-batches/batch-1': batch, 'GET /documents': buildList([]) },
+    });
+    await screen.findByText(/Sending: 20 of 50/);
+
+    api.responses['GET /document-batches/batch-1'] = {
+      ...batch,
+      draftCount: 2,
+      queuedCount: 0,
+      sentCount: 48,
+    };
+
+    expect(await screen.findByRole('button', { name: 'Send 2 documents' })).toBeEnabled();
+  });
+});
+
+describe('signing', () => {
+  const params = {
+    documentId: DOCUMENT.id,
+    sha256: 'a'.repeat(64),
+    fileUrl: '/files/1',
+    fileName: '劳动合同.pdf',
+  };
+
+  test('the signer continues only after agreeing to the electronic form', async () => {
+    const device = createFakeDevice();
+    device.files.downloadFile.mockResolvedValue({
+      status: 200,
+      file: { uri: 'file:///1.pdf', mediaType: 'application/pdf' },
+    });
+    await renderScreen(DocumentReadingScreen, { params, device });
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+
+    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  });
+
+  test('a failed upload sends no code and keeps the signature for a retry', async () => {
+    const { api, device } = await renderScreen(DocumentSigningScreen, {
+      params,
+      responses: { 'POST /documents/document-1/signing-code': {} },
+    });
+    device.files.uploadFile
+      .mockRejectedValueOnce(new Error('Network request failed'))
+      .mockResolvedValue({ status: 201, body: { url: '/files/2' } });
+    fireEvent(await screen.findByTestId('SignaturePad'), 'change', 'data:image/png;base64,AAAA');
+    await pressButton('Get the code');
+    await screen.findByText(/Cannot connect/);
+
+    await pressButton('Get the code');
+
+    await screen.findByLabelText('Code');
+    expect(api.listRequests('POST /documents/document-1/signing-code')).toHaveLength(1);
+  });
+});
+
+describe('exits', () => {
+  const terms = {
+    workerType: 'fulltime',
+    exitReason: 'unlawful_dismissal',
+    hireDate: '2024-03-01',
+    exitDate: '2026-03-13',
+  };
+  const inputs = {
+    averageMonthlyWage: '8700.00',
+    lastMonthWage: '8700.00',
+    localAverageWage: '12000.00',
+    unusedLeaveDays: 2,
+    averageWithoutOvertime: '8700.00',
+  };
+  const exit = {
+    ...terms,
+    employeeId: 'employee-1',
+    name: 'Jack Wang',
+    stage: 'settlement',
+    isOnPayroll: true,
+    settlementStatus: 'suggested',
+    settlement: calculateSettlement(terms, inputs),
+  };
+
+  function renderExit(response) {
+    return renderScreen(ExitScreen, {
+      params: { employeeId: 'employee-1' },
+      responses: { 'GET /employees/employee-1/exit': response },
+    });
+  }
+
+  test('an exit shows how each amount is calculated', async () => {
+    await renderExit(exit);
+
+    expect(await screen.findByText('¥8,700.00 × 2.5 × 2')).toBeOnTheScreen();
+    expect(screen.getByText('¥8,700.00 ÷ 21.75 × 200% × 2')).toBeOnTheScreen();
+  });
+
+  test('approved amounts cannot be edited', async () => {
+    await renderExit({ ...exit, stage: 'certificate', settlementStatus: 'approved' });
+
+    await screen.findByRole('button', { name: 'Issue the certificate' });
+
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
+  test('a cancelled exit says so', async () => {
+    await renderExit(buildRefusal(404, { code: 'exit_not_found', message: 'No exit.' }));
+
+    expect(await screen.findByText('This exit was cancelled')).toBeOnTheScreen();
+  });
+
+  test('the total follows an edited amount before it is saved', async () => {
+    await renderScreen(SettlementFormScreen, { params: { exit } });
+
+    fireEvent.changeText(await screen.findByLabelText('Agreed severance'), '30000');
+
+    expect(screen.getByRole('button', { name: 'Confirm ¥31,600.00' })).toBeOnTheScreen();
+  });
+});

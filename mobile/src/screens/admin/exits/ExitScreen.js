@@ -1,0 +1,99 @@
+import { formatYuan } from '@lingban/domain/money';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyPlaceholder,
+  InlineAlert,
+  ListItem,
+  ListSection,
+  MetricPanel,
+  QueryBoundary,
+  ScreenLayout,
+  useConfirmation,
+} from '../../../components/ui';
+import { useEmployee } from '../../../services/employees.service';
+import { useCloseExit, useExit } from '../../../services/exits.service';
+import { EmploymentActions } from '../people/profile/EmploymentActions';
+import { ExitItem } from './ExitItem';
+import { ExitRecords, NextStepAction } from './ExitSteps';
+import { SeveranceSection, UnusedLeaveSection } from './SettlementSections';
+
+function Settlement({ exit: { settlement, settlementStatus, isClosed }, onEdit }) {
+  const { t } = useTranslation();
+  const editAction = settlementStatus !== 'approved' && { label: t('common.edit'), onPress: onEdit };
+  return (
+    <>
+      <MetricPanel
+        metrics={[
+          { label: t('exits.severance'), value: formatYuan(settlement.severance.amount) },
+          { label: t('exits.unusedLeave'), value: formatYuan(settlement.unusedLeave.amount) },
+        ]}
+      />
+      {settlementStatus === 'suggested' && (
+        <InlineAlert message={isClosed ? t('exits.closedHint') : t('exits.suggestedHint')} />
+      )}
+      <SeveranceSection settlement={settlement} action={editAction} />
+      <UnusedLeaveSection settlement={settlement} action={editAction} />
+    </>
+  );
+}
+
+export function ExitScreen({ navigation, route }) {
+  const { employeeId } = route.params;
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const exitQuery = useExit(employeeId);
+  const { data: employee } = useEmployee(employeeId);
+  const closeExit = useCloseExit(employeeId);
+  const isOpen = exitQuery.data && exitQuery.data.stage !== 'complete';
+
+  async function requestClosing() {
+    const message = t('exits.closeMessage');
+    if (await requestConfirmation({ title: t('exits.close'), message, confirmLabel: t('common.confirm') })) {
+      closeExit.mutate();
+    }
+  }
+
+  if (exitQuery.error?.code === 'exit_not_found') {
+    return (
+      <ScreenLayout title={t('exits.title')}>
+        <EmptyPlaceholder icon="user-check" title={t('exits.cancelled')} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout
+      title={t('exits.title')}
+      onRefresh={exitQuery.refetch}
+      footer={isOpen && <NextStepAction exit={exitQuery.data} />}
+    >
+      <QueryBoundary query={exitQuery}>
+        {exit => (
+          <>
+            <ListSection>
+              <ExitItem exit={exit} screen="EmployeeProfile" />
+            </ListSection>
+            {exit.isOnPayroll ? (
+              <>
+                <Settlement exit={exit} onEdit={() => navigation.navigate('ExitSettlementForm', { exit })} />
+                <ExitRecords exit={exit} />
+              </>
+            ) : (
+              <InlineAlert message={t('exits.notOnPayroll')} />
+            )}
+            {employee && <EmploymentActions employee={employee} />}
+            {isOpen && (
+              <ListSection>
+                <ListItem
+                  icon="check-circle"
+                  color="accent"
+                  title={t('exits.close')}
+                  onPress={requestClosing}
+                />
+              </ListSection>
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}
