@@ -23,7 +23,7 @@ export function NotificationsAction() {
       {unreadCount > 0 && (
         <View
           aria-hidden
-          className="pointer-events-none absolute right-0.5 top-1 min-w-4 items-center rounded-full bg-danger px-1"
+          className="pointer-events-none absolute right-0 top-0 min-w-4 items-center rounded-full bg-danger px-1"
         >
           <AppText variant="caption" color="surface" allowFontScaling={false}>
             {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
