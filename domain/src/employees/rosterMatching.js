@@ -10,7 +10,7 @@ function toNameKey(name) {
   return toComparableText(name).toLowerCase();
 }
 
-function toNameAndDepartmentKey({ name, departmentId }) {
+export function toNameAndDepartmentKey({ name, departmentId }) {
   return `${departmentId ?? ''} ${toNameKey(name)}`;
 }
 

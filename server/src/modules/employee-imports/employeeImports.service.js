@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { splitIntoBatches } from '@lingban/domain/collections';
 import { hasAnyField } from '@lingban/domain/employees/changes';
 import { PAY_RATE_FIELDS, TERMS_FIELDS } from '@lingban/domain/employees/workerTypes';
 import { selectLabel } from '../../adapters/spreadsheets/labels.js';
@@ -16,6 +18,8 @@ import { planImport } from './importPlan.js';
 import { ROSTER_COLUMNS } from './rosterColumns.js';
 import { buildRosterEntries, isValidEntry } from './rosterEntries.js';
 
+// Batches bound the memory of a large import, and let other requests run between them.
+const BATCH_SIZE = 1000;
 const MAX_REPORTED_ITEMS = 500;
 const MIN_ANALYZED_IMPORT_SIZE = 300;
 const COLUMN_KEYS_BY_FIELD = { departmentId: 'department', partnerId: 'partnerName' };
@@ -34,11 +38,12 @@ async function removeScheduledPayChanges(context, entries) {
 
 async function buildPlan(context, table, defaults) {
   const { resolvePath, newDepartments } = createDepartmentResolver(await listDepartmentTree(context));
-  const entries = buildRosterEntries(table.rows, {
-    language: context.language,
-    partners: await listPartners(context),
-    resolvePath,
-  });
+  const partners = await listPartners(context);
+  const entries = [];
+  for (const rows of splitIntoBatches(table.rows, BATCH_SIZE)) {
+    entries.push(...buildRosterEntries(rows, { language: context.language, partners, resolvePath }));
+    await yieldToEventLoop();
+  }
   planImport(context, entries, {
     employees: await listAllUnmaskedEmployees(context),
     // A roster without a worker type column lists full-time staff; a blank cell in that column is an omission.
@@ -99,6 +104,20 @@ function buildReport({ language }, table, { entries, newDepartments, creations, 
   };
 }
 
+async function applyPlan(context, { newDepartments, updates, creations }, effectiveMonth) {
+  await createDepartments(context, newDepartments);
+  for (const batch of splitIntoBatches(updates, BATCH_SIZE)) {
+    await updateEmployees(context, batch, effectiveMonth);
+  }
+  await recalculateUpdatedAttendance(context, updates, effectiveMonth);
+  for (const batch of splitIntoBatches(
+    creations.map(entry => entry.changes),
+    BATCH_SIZE,
+  )) {
+    await createEmployees(context, batch);
+  }
+}
+
 // Until its statistics include the company, PostgreSQL expects one row and joins the new ones in quadratic time.
 function refreshStatistics({ pool, logger }) {
   return analyzeEmployeeTables(pool).catch(error =>
@@ -121,13 +140,7 @@ export async function importEmployees(context, { fileUrl, dryRun, defaults, effe
     return { ...report, createdCount: 0, updatedCount: 0, rows: [], newDepartments: [] };
   }
 
-  await createDepartments(context, plan.newDepartments);
-  await updateEmployees(context, plan.updates, effectiveMonth);
-  await recalculateUpdatedAttendance(context, plan.updates, effectiveMonth);
-  await createEmployees(
-    context,
-    plan.creations.map(entry => entry.changes),
-  );
+  await applyPlan(context, plan, effectiveMonth);
   await recordAuditEntry(context, {
     action: 'roster_imported',
     recordType: 'roster',

@@ -154,6 +154,7 @@ test('adds someone with a past last day as having left', async () => {
 for (const [description, rows, expectedCell, expectedMessage] of [
   ['a phone repeated in the file', [{}, { ...SECOND_PERSON, 手机号: '13500000001' }], '3 手机号', /row 2/],
   ["a stored employee's phone", [{ ...SECOND_PERSON, 手机号: '13500000001' }], '2 手机号', /沈一诺/],
+  ['a repeated row without phone or ID number', [{}, { 手机号: '', 身份证号: '' }], '3 姓名', /row 2/],
   ['an age under 16', [{ ...SECOND_PERSON, 入职日期: '2000-01-01' }], '2 身份证号', /under 16/],
   [
     'a bank account rounded before saving',

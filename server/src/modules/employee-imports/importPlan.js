@@ -1,5 +1,9 @@
-import { indexBy } from '@lingban/domain/collections';
-import { findRosterChanges, matchRoster } from '@lingban/domain/employees/rosterMatching';
+import { groupBy, indexBy } from '@lingban/domain/collections';
+import {
+  findRosterChanges,
+  matchRoster,
+  toNameAndDepartmentKey,
+} from '@lingban/domain/employees/rosterMatching';
 import { findIdNumberIssue } from '@lingban/domain/employees/schemas';
 import { translateMessage } from '../../i18n/translate.js';
 import { isValidEntry } from './rosterEntries.js';
@@ -27,12 +31,11 @@ function hasLeft({ today }, { fields, employee }) {
 
 /** Returns `[columnKey, identity]` for each value that two rows of one file must not share. */
 function listIdentities(context, entry) {
-  const { idNumber, phone, name, departmentId } = entry.fields;
-  const isAnonymous = !entry.employee && !idNumber && !phone;
+  const { idNumber, phone } = entry.fields;
   return [
     ['idNumber', idNumber],
     ['phone', !hasLeft(context, entry) && phone],
-    ['name', isAnonymous ? name && `${departmentId} ${name}` : entry.employee?.id],
+    ['name', entry.employee?.id],
   ].filter(([, identity]) => identity);
 }
 
@@ -51,6 +54,20 @@ function checkDuplicateRows(context, entries) {
       identities.forEach(([columnKey, identity]) =>
         firstRowNumbers[columnKey].set(identity, entry.rowNumber),
       );
+    }
+  }
+}
+
+function isIdentified({ employee, fields }) {
+  return Boolean(employee ?? fields.idNumber ?? fields.phone);
+}
+
+// Without an ID number or a phone, a new namesake in one department cannot be told from a repeated row.
+function checkNamesakeRows(context, entries) {
+  for (const namesakes of groupBy(entries, entry => toNameAndDepartmentKey(entry.fields)).values()) {
+    const original = namesakes.find(isIdentified) ?? namesakes[0];
+    for (const entry of namesakes.filter(namesake => namesake !== original && !isIdentified(namesake))) {
+      addIssue(context, entry, 'name', 'roster_person_duplicate', { rowNumber: original.rowNumber });
     }
   }
 }
@@ -119,6 +136,7 @@ export function planImport(context, entries, { employees, defaults, findFieldErr
     }
   });
   checkDuplicateRows(context, entries);
+  checkNamesakeRows(context, namedEntries);
 
   const phoneOwners = indexBy(
     employees.filter(employee => employee.status !== 'left'),
