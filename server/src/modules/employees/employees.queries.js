@@ -38,14 +38,27 @@ export function selectEmployeesByIds(db, employeeIds) {
   return db.queryRows(sql`${SELECT_EMPLOYEES} WHERE employees.id = ANY (${employeeIds})`);
 }
 
+// PostgreSQL estimates every computed status as rare. For the common ones, a scalar subquery makes it read in
+// name order and stop at the end of the page.
+function buildStatusCondition(status) {
+  const rowStatus = sql`(SELECT status FROM employment_statuses WHERE employee_id = employees.id)`;
+  switch (status) {
+    case 'current':
+      return sql`AND ${rowStatus} <> 'left'`;
+    case 'active':
+      return sql`AND ${rowStatus} NOT IN ('onboarding', 'leaving', 'left')`;
+    default:
+      return sql`AND id IN (SELECT employee_id FROM employment_statuses WHERE status = ${status})`;
+  }
+}
+
 function buildFilterConditions({ search, workerType, status, departmentIds, partnerId }) {
-  const statuses = status === 'current' ? ['onboarding', 'active', 'leaving'] : [status];
   return sql`true
     ${search ? sql`AND search_text LIKE ${buildContainsPattern(search)}` : empty}
     ${workerType ? sql`AND worker_type = ${workerType}` : empty}
     ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND partner_id = ${partnerId}` : empty}
-    ${status ? sql`AND id IN (SELECT employee_id FROM employment_statuses WHERE status = ANY (${statuses}))` : empty}
+    ${status ? buildStatusCondition(status) : empty}
   `;
 }
 

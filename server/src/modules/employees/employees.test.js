@@ -68,7 +68,9 @@ describe('the directory', async () => {
   for (const [description, query, expectedNames] of [
     ['a literal percent sign', { search: '%' }, []],
     ['worker type', { workerType: 'dispatched' }, ['陈思远']],
-    ['status', { status: 'onboarding' }, ['王喆']],
+    ['onboarding status', { status: 'onboarding' }, ['王喆']],
+    ['active status', { status: 'active' }, ['陈思远', '单文静']],
+    ['any status but left', { status: 'current' }, ['陈思远', '单文静', '王喆']],
     ['partner', { partnerId: agency.id }, ['陈思远']],
     ['department subtree', { departmentId: store.id }, ['陈思远', '王喆']],
     ['one department', { departmentId: store.id, includesSubdepartments: false }, ['王喆']],
