@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 
+// A subquery per row, because a join of rows that have no statistics yet is planned as a quadratic loop.
 function buildUnexportedFilter(batchId) {
   return sql`
     method = 'bank_file' AND state = 'open' AND bank_file_id IS NULL
-    AND payment_id IN (SELECT id FROM payments WHERE batch_id = ${batchId})
+    AND (SELECT batch_id FROM payments WHERE payments.id = payment_id) = ${batchId}
   `;
 }
 
