@@ -16,7 +16,7 @@ function BankFileItem({ bankFile, onPress }) {
     );
   return (
     <ListItem
-      title={bankFile.reference}
+      title={t('payments.bank.fileName', { reference: bankFile.reference })}
       subtitle={t('payments.paymentCount', { count: bankFile.lineCount })}
       value={formatYuan(bankFile.totalAmount)}
       status={status}

@@ -9,7 +9,6 @@ import {
   ListSection,
   LoadingIndicator,
   QueryBoundary,
-  StatusIndicator,
 } from '../ui';
 import { ExternalPaymentSheet } from './ExternalPaymentSheet';
 
@@ -20,13 +19,7 @@ function ChannelItem({ option, onPress }) {
   const { channel, isAvailable, reason, account, blockedCount } = option;
   const itemProps = { icon: ICONS[channel], title: t(`payments.channels.${channel}`) };
   if (!isAvailable) {
-    return (
-      <ListItem
-        {...itemProps}
-        subtitle={reason}
-        status={<StatusIndicator label={t('payments.unavailable')} />}
-      />
-    );
+    return <ListItem {...itemProps} subtitle={reason} color="tertiary" />;
   }
   const hint =
     blockedCount > 0 ? t('payments.blocked', { count: blockedCount }) : t(`payments.channelHints.${channel}`);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListItem, ListSection } from '../ui';
+import { InlineAlert, ListItem, ListSection } from '../ui';
 import { ChannelSheet } from './ChannelSheet';
 import { ExternalPaymentSheet } from './ExternalPaymentSheet';
 
@@ -27,6 +27,7 @@ export function FailedPaymentActions({ payment, onRetry, onActionDone }) {
 
   return (
     <>
+      {payment.isUnresolved && <InlineAlert color="warning" message={t('payments.unresolved')} />}
       <ListSection note={payment.userId && t('payments.payeeCorrectsAccount')}>
         <ListItem
           icon="refresh-cw"
@@ -37,12 +38,14 @@ export function FailedPaymentActions({ payment, onRetry, onActionDone }) {
         {!payment.userId && (
           <ListItem icon="edit-2" color="accent" title={t('payments.correctAccount')} onPress={openAccount} />
         )}
-        <ListItem
-          icon="check-square"
-          color="accent"
-          title={t('payments.external.action')}
-          onPress={() => setOpenSheet('external')}
-        />
+        {!payment.isUnresolved && (
+          <ListItem
+            icon="check-square"
+            color="accent"
+            title={t('payments.external.action')}
+            onPress={() => setOpenSheet('external')}
+          />
+        )}
       </ListSection>
       {openSheet === 'channel' && <ChannelSheet {...sheetProps} onPay={retryPayment} />}
       {openSheet === 'external' && <ExternalPaymentSheet {...sheetProps} />}

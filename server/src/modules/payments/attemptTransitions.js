@@ -91,6 +91,8 @@ export async function applyAttemptAction(context, attempt, action, result) {
   const { state, revision } = await lockAttempt(context.db, attempt);
   if (revision === attempt.revision || (action === 'succeed' && state === 'open')) {
     await TRANSITIONS[action](context, attempt, result);
+  } else if (action === 'succeed' && state === 'closed') {
+    throw new Error(`Provider reports transferNumber ${attempt.transferNumber} as paid after it was closed`);
   }
 }
 

@@ -20,7 +20,8 @@ const PAYMENT_RECORDS = sql`
     payment.user_id, payment.partner_id, payment.amount, payment.status, payment.channel IS NOT NULL AS is_started,
     payment.channel, payment.reason_code, payment.reason_detail, payment.paid_at,
     attempt.method, attempt.account_encrypted, attempt.bank_name, attempt.transfer_number, attempt.reference,
-    attempt.confirmation_code_encrypted
+    attempt.confirmation_code_encrypted,
+    (attempt.state = 'open' AND attempt.unanswered_send_count > 0) IS TRUE AS is_unresolved
   FROM payments payment
   ${PAYEE_JOINS}
   LEFT JOIN payment_attempts attempt ON attempt.payment_id = payment.id AND attempt.state IN ('open', 'succeeded')

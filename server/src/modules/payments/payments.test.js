@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { afterEach, describe, test } from 'node:test';
 import { startApi } from '@lingban/dev/startApi';
 import { createBackendDriver } from '@lingban/dev/testing/backendDriver';
 import { buildResidentId } from '@lingban/dev/testing/fictionalData';
@@ -11,6 +11,8 @@ import { applyAttemptAction, recordSend } from './attemptTransitions.js';
 import { cancelBatch, createPayments } from './payments.service.js';
 
 const backend = await startTestBackend();
+// A job that one test leaves would consume the next test's provider faults.
+afterEach(backend.runPendingJobs);
 const { ledger, setFaults, deliverDelayedTransfers, runDuringOutage } = backend.paymentProviders;
 const {
   createPayingCompany,
@@ -298,6 +300,16 @@ describe('payment outside the app', () => {
     const { body } = await recordExternalPayment(admin, payment);
 
     assert.equal(body.code, 'payment_unresolved');
+  });
+
+  test('is accepted once the provider has confirmed that the send did not arrive', async () => {
+    const { admin, payment } = await createCompanyWithPayment();
+    const beforeConfirmation = await runDuringOutage(() => disbursePayment(admin, payment));
+
+    const afterConfirmation = await reconcilePayment(admin, payment, { afterMinutes: 10 });
+
+    assert.deepEqual([beforeConfirmation.isUnresolved, afterConfirmation.isUnresolved], [true, false]);
+    assert.equal((await recordExternalPayment(admin, payment)).body.status, 'paid');
   });
 
   test('prevents a later disbursement', async () => {

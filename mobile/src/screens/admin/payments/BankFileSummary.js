@@ -15,7 +15,7 @@ export function BankFileSummary({ bankFile }) {
     <>
       <ListSection note={canExport && t('payments.bank.exportNote')}>
         <ListItem
-          title={reference}
+          title={t('payments.bank.fileName', { reference })}
           subtitle={`${t(`payments.bank.layouts.${layout}`)}\n${formatDateTime(createdAt)}`}
           value={formatYuan(totalAmount)}
         />

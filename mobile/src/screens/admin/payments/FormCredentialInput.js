@@ -25,10 +25,11 @@ export function FormCredentialInput({ name, label, hint, isStored }) {
     if (file) {
       // A value without a token fails the schema, so the form cannot be sent during the upload.
       field.onChange({ name: file.name });
-      upload.mutate(file, {
-        onSuccess: ({ token }) => field.onChange({ name: file.name, token }),
-        onError: clearValue,
-      });
+      await upload
+        .mutateAsync(file)
+        .then(({ token }) => field.onChange({ name: file.name, token }), clearValue);
+      // The picker has copied the key into the app's file cache.
+      await files.clearDownloads();
     }
   }
 

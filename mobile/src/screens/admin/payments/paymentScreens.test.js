@@ -36,7 +36,9 @@ const FAILED_PAYMENT = {
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 function stubUpload(device, name, body) {
@@ -82,12 +84,12 @@ describe('DisburseAction', () => {
 });
 
 describe('DisbursementPanel', () => {
-  function renderPanel(batch) {
+  function renderPanel(batch, payment) {
     return renderScreen(() => <DisbursementPanel batchId="batch-1" onRetry={jest.fn()} />, {
       responses: {
         'GET /payment-batches/batch-1': { ...BATCH, ...batch },
         'GET /payments': buildList([FAILED_PAYMENT]),
-        'GET /payments/payment-1': FAILED_PAYMENT,
+        'GET /payments/payment-1': { ...FAILED_PAYMENT, ...payment },
         'GET /bank-files': buildList([]),
       },
     });
@@ -100,6 +102,15 @@ describe('DisbursementPanel', () => {
     api.responses['GET /payment-batches/batch-1'] = { ...BATCH, status: 'paid', sentCount: 86 };
 
     expect(await screen.findByText('86 of 86 sent')).toBeOnTheScreen();
+  });
+
+  test('warns against paying elsewhere while a failed transfer may still arrive', async () => {
+    await renderPanel({ status: 'failed', failedCount: 1 }, { isUnresolved: true });
+
+    await pressButton(/Wang Zhe/);
+
+    expect(await screen.findByText(/may still arrive/)).toBeOnTheScreen();
+    expect(screen.queryByText('Already paid elsewhere')).toBeNull();
   });
 
   test("a failed payment leads to the employee's payout accounts", async () => {
@@ -148,6 +159,15 @@ describe('AlipayMerchantScreen', () => {
     });
   });
 
+  test("deletes the app's copy of a picked key", async () => {
+    const { device } = await renderScreen(AlipayMerchantScreen, { params: { settings } });
+    stubUpload(device, 'key.txt', { token: 'token-1' });
+
+    await pressButton('Choose a file: App private key');
+
+    await waitFor(() => expect(device.files.clearDownloads).toHaveBeenCalledTimes(1));
+  });
+
   test('keeps a pasted key that the server refuses, with the error at its field', async () => {
     const refusal = buildRefusal(422, {
       message: 'Refused',
@@ -183,7 +203,7 @@ describe('bank files', () => {
       },
     });
 
-    await screen.findByText('LB0B9F1C3E');
+    await screen.findByText('File LB0B9F1C3E');
 
     expect(screen.queryByText('Export the file')).toBeNull();
   });

@@ -36,7 +36,7 @@ export function PayeeProfileScreen() {
         <ListSection title={t('payments.payee.sections.identity')} note={t('payments.payee.identityNote')}>
           <ListItem
             title={profile.legalName}
-            subtitle={t(`payments.payee.idTypes.${profile.idType}`)}
+            subtitle={t(`people.idTypes.${profile.idType}`)}
             value={profile.idNumber}
             onPress={() => editSection('identity')}
           />

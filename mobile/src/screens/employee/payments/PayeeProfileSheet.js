@@ -21,7 +21,7 @@ export function PayeeProfileSheet({ section, profile, onClose }) {
   const form = useSchemaForm(payeeProfileSchema, buildDefaultValues(section, profile));
   const idTypeOptions = ID_TYPES.map(idType => ({
     value: idType,
-    label: t(`payments.payee.idTypes.${idType}`),
+    label: t(`people.idTypes.${idType}`),
   }));
   const describeStoredAccount = account => account && t('payments.payee.storedAccount', { account });
   return (

@@ -122,6 +122,9 @@ button,
   font-weight: 600;
   text-align: center;
 }
+button:disabled {
+  opacity: 0.5;
+}
 .secondary {
   margin-top: 12px;
   border: 1px solid #d0d5dd;
