@@ -1,16 +1,9 @@
 import { generatePhone } from '@lingban/dev/testing/fictionalData';
 import { approveMonth, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
+import { findButton, findText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const MONTH_END = '2026-01-31T10:00:00+08:00';
-
-function findButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function findText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 async function openPayrollRuns(page) {
   await page.getByRole('tab', { name: 'Manage' }).click();

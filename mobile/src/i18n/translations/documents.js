@@ -66,7 +66,7 @@ export const documents = {
       title: '批量发起签署',
       open: '查看同批文件',
       department: '整个部门',
-      departmentHint: '包含下级部门。劳动合同不会发给派遣和外包人员。',
+      departmentHint: '包含下级部门。合同和证明只发给用工类型相符的员工，不含派遣和外包人员。',
       people: '指定员工',
       createDrafts: '生成草稿',
       draftsHint: '点开草稿可以预览。资料不全的草稿不会发出，点开即可看到缺少什么。',
@@ -175,7 +175,8 @@ export const documents = {
       title: 'Send to many',
       open: 'Open its batch',
       department: 'A whole department',
-      departmentHint: 'Includes its subdepartments. Dispatched and outsourced staff get no labour contract.',
+      departmentHint:
+        'Includes its subdepartments. Contracts and certificates skip worker types that they do not suit, such as dispatched staff.',
       people: 'Chosen people',
       createDrafts: 'Create drafts',
       draftsHint:

@@ -9,6 +9,8 @@ export const exits = {
     stages: { settlement: '待确认金额', final_pay: '待发薪', certificate: '待开证明', complete: '已办结' },
     notOnPayroll: '该员工未到岗或不由本公司发薪，无需结算或开具离职证明。',
     suggestedHint: '以上金额根据档案计算，确认后才会计入离职工资。',
+    outdatedHint: '确认金额后，工资或年假记录有变化。',
+    review: '按最新记录重新核对',
     closedHint: '已线下办结。以上金额仅供参考，灵班不会发放。',
     severance: '经济补偿',
     serviceLength: '工作年限',
@@ -63,6 +65,8 @@ export const exits = {
     notOnPayroll:
       'This person never started or is paid by a partner, so there is no final pay or certificate.',
     suggestedHint: 'These amounts come from the records. They enter final pay once you confirm them.',
+    outdatedHint: 'Pay or leave records changed after you confirmed these amounts.',
+    review: 'Review the new figures',
     closedHint: 'This exit was handled outside the app. Lingban does not pay these amounts.',
     severance: 'Severance',
     serviceLength: 'Service',
@@ -100,7 +104,7 @@ export const exits = {
     openFinalPay: 'Continue with final pay',
     certificate: 'Leaving certificate',
     issueCertificate: 'Issue the certificate',
-    certificateNote: 'A complete certificate is sent by itself on the day after the last day.',
+    certificateNote: 'Sent automatically after the last day, if the record is complete.',
     close: 'Handled outside the app',
     closeMessage:
       "Lingban stops reminding you, and does not pay unapproved severance or unused leave. Unpaid wages still enter the month's payroll run.",

@@ -20,9 +20,7 @@ function ensureSpace(document, height) {
 function drawLine(document, { text, isHeading }) {
   if (isHeading) {
     ensureSpace(document, HEADING_CLEARANCE);
-    // The font has one weight, so a stroke makes it bold.
-    document.moveDown(0.5).fontSize(12).lineWidth(0.3);
-    document.text(toPrintableText(text), { fill: true, stroke: true, paragraphGap: 4 });
+    document.moveDown(0.5).fontSize(13).text(toPrintableText(text), { paragraphGap: 3 });
   } else if (text.trim() === '') {
     document.moveDown(0.6);
   } else {

@@ -15,6 +15,10 @@ export const messages = {
     zh: '请先确认经济补偿和未休年假工资',
     en: 'Confirm severance and unused leave first.',
   },
+  exit_settlement_outdated: {
+    zh: '确认金额后，工资或年假记录有变化。请重新核对金额',
+    en: 'Pay or leave records changed after the amounts were confirmed. Review them first.',
+  },
   exit_settlement_approved: {
     zh: '这些金额所在的工资单已审批，不能修改。差额请作为薪资项目另行添加',
     en: 'An approved payroll run holds these amounts. Add any difference as a pay item.',

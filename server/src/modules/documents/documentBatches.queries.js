@@ -1,17 +1,17 @@
 import sql from 'sql-template-tag';
 
 /**
- * Returns the named employees and the current ones of the departments. A department's dispatched and outsourced
- * staff get no contract. The order is reversed, because lists show the newest document first.
+ * Returns the named employees, and the departments' current employees of `workerTypes`.
+ * The order is reversed, because lists show the newest document first.
  */
-export function selectBatchRecipients(db, { employeeIds, departmentIds, kind }) {
+export function selectBatchRecipients(db, { employeeIds, departmentIds, workerTypes }) {
   return db.queryRows(sql`
     SELECT employees.id AS employee_id, employment.hire_date
     FROM employees
     JOIN employment_statuses employment ON employment.employee_id = employees.id
     WHERE employees.id = ANY (${employeeIds}) OR (
       employees.department_id = ANY (${departmentIds}) AND employment.status <> 'left'
-      AND (${kind} <> 'contract' OR employees.payroll_treatment <> 'excluded')
+      AND employees.worker_type = ANY (${workerTypes})
     )
     ORDER BY employees.name_pinyin DESC
   `);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_PAYROLL_TREATMENTS, WORKER_TYPES } from '@lingban/domain/employees/workerTypes';
 import { NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
@@ -31,9 +32,18 @@ function recordBatchChange(context, action, { id, title }, documentCount) {
   });
 }
 
-async function listRecipients(context, { employeeIds, departmentId, kind }) {
+/** The company is not the employer of a partner's staff, so it gives them no contract or certificate. */
+function listSuitableWorkerTypes({ kind, workerTypes = WORKER_TYPES }) {
+  const isForOwnStaff = kind === 'contract' || kind === 'certificate';
+  return workerTypes.filter(
+    workerType => !isForOwnStaff || DEFAULT_PAYROLL_TREATMENTS[workerType] !== 'excluded',
+  );
+}
+
+async function listRecipients(context, { employeeIds, departmentId, template }) {
+  const workerTypes = listSuitableWorkerTypes(template);
   const departmentIds = departmentId ? await listSubtreeIds(context, departmentId) : [];
-  const recipients = await selectBatchRecipients(context.db, { employeeIds, departmentIds, kind });
+  const recipients = await selectBatchRecipients(context.db, { employeeIds, departmentIds, workerTypes });
   const recipientIds = new Set(recipients.map(recipient => recipient.employeeId));
   if (!employeeIds.every(employeeId => recipientIds.has(employeeId))) {
     throw new NotFoundError();
@@ -47,7 +57,7 @@ async function listRecipients(context, { employeeIds, departmentId, kind }) {
 /** Creates one draft per recipient. A contract without `termStart` starts on each person's hire date. */
 export async function createBatch(context, { templateId, employeeIds, departmentId, termStart, ...content }) {
   const template = await getTemplate(context, templateId);
-  const employees = await listRecipients(context, { employeeIds, departmentId, kind: template.kind });
+  const employees = await listRecipients(context, { employeeIds, departmentId, template });
   const recipients = employees.map(({ employeeId, hireDate }) => ({
     employeeId,
     termStart: termStart ?? (template.kind === 'contract' ? hireDate : null),

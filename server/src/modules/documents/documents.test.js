@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
+import { createHash, generateKeyPairSync } from 'node:crypto';
 import { describe, test } from 'node:test';
 import {
   buildContractEmployeeFields,
@@ -15,6 +15,7 @@ import { hasValidSeal } from '@lingban/dev/testing/pdfSeal';
 import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql, { raw } from 'sql-template-tag';
+import { assertUsableSeal } from '../../adapters/pdf/seal.js';
 import { createDraftContract } from './drafts.service.js';
 
 const backend = await startTestBackend();
@@ -309,7 +310,6 @@ describe('batches', () => {
   test('sends each complete draft once, and leaves an incomplete one as a draft', async () => {
     const { admin, worker } = await createParties();
     await backend.createEmployee(admin, { name: '缺资料' });
-    await backend.createEmployee(admin, { name: '派遣工', workerType: 'dispatched' });
     const batch = await admin.post('/document-batches', {
       templateId: 'fixed_term_contract',
       departmentId: worker.employee.departmentId,
@@ -330,6 +330,39 @@ describe('batches', () => {
       ],
     );
     assert.equal((await worker.get('/notifications')).items.length, 1);
+  });
+
+  test("drafts for those of a department's staff whom the template suits", async () => {
+    const admin = await backend.createCompany();
+    const { departmentId } = await backend.createEmployee(admin);
+    await backend.createEmployee(admin, { workerType: 'parttime' });
+    await backend.createEmployee(admin, { workerType: 'dispatched' });
+
+    const batches = await Promise.all(
+      ['fixed_term_contract', 'employment_certificate', 'confirmation'].map(templateId =>
+        admin.post('/document-batches', { templateId, departmentId }),
+      ),
+    );
+
+    assert.deepEqual(
+      batches.map(batch => batch.totalCount),
+      [1, 2, 3],
+    );
+  });
+
+  test('deletes its drafts and keeps what was sent', async () => {
+    const { admin, employeeId } = await createParties();
+    const employeeIds = [employeeId, (await backend.createEmployee(admin)).id];
+    const batch = await admin.post('/document-batches', { templateId: 'income_certificate', employeeIds });
+    await admin.post(`/document-batches/${batch.id}/send`);
+    await backend.runPendingJobs();
+
+    await admin.delete(`/document-batches/${batch.id}/drafts`);
+
+    assert.deepEqual(
+      (await admin.get('/documents')).items.map(item => item.status),
+      ['sent'],
+    );
   });
 
   test('continues in further jobs until the batch is sent', async () => {
@@ -599,5 +632,23 @@ describe('the verification page', () => {
 
   test('answers 404 for an unknown code', async () => {
     assert.equal((await backend.anonymous.sendRequest('get', '/verify/AAAABBBBCCCCDDDD')).status, 404);
+  });
+});
+
+describe('the start-up check of the seal', () => {
+  test('refuses a certificate of another key', () => {
+    const privateKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({
+      type: 'pkcs8',
+      format: 'pem',
+    });
+
+    assert.throws(
+      () => assertUsableSeal({ ...config.documentSeal, privateKey }, new Date()),
+      /was not issued for/,
+    );
+  });
+
+  test('refuses an expired certificate', () => {
+    assert.throws(() => assertUsableSeal(config.documentSeal, new Date('2200-01-01')), /expired/);
   });
 });

@@ -2,21 +2,17 @@ import { findProbationViolation, getPeriodEnd } from '@lingban/domain/documents/
 import { maskIdentifier } from '@lingban/domain/identifiers/identifiers';
 import { ValidationError } from '../../http/errors.js';
 import { describeChanges } from '../audit/audit.service.js';
-import { getTemplate, renderPreview } from '../document-templates/documentTemplates.service.js';
+import {
+  getTemplate,
+  listTemplates,
+  renderPreview,
+} from '../document-templates/documentTemplates.service.js';
 import { getEmployee } from '../employees/employees.service.js';
 import { assertTermOrdered, getDocument, lockDocument, recordDocumentChanges } from './documents.service.js';
 import { loadDrafts } from './draftContent.service.js';
 import { deleteDraftRow, insertDrafts, selectDrafts, updateDraftContent } from './drafts.queries.js';
 
 const DEFAULT_TERM_MONTHS = 12;
-
-// Dispatched and outsourced staff sign their contract with the partner.
-const CONTRACT_TEMPLATE_IDS = {
-  fulltime: 'fixed_term_contract',
-  temp: 'fixed_term_contract',
-  posted: 'fixed_term_contract',
-  parttime: 'parttime_agreement',
-};
 
 /** A contract starts on the hire date unless `termStart` is given. */
 async function resolveTermStart(context, { kind, employeeId, termStart }) {
@@ -55,12 +51,14 @@ export async function createDraft(context, { templateId, employeeId, userId, fie
 /** Drafts the contract for a new hire's worker type, or returns null if the company signs none with them. */
 export async function createDraftContract(context, employeeId, { termEnd, probationEnd } = {}) {
   const { workerType, hireDate } = await getEmployee(context, employeeId);
-  const templateId = CONTRACT_TEMPLATE_IDS[workerType];
-  if (!templateId) {
+  const template = (await listTemplates(context)).find(({ workerTypes }) =>
+    workerTypes?.includes(workerType),
+  );
+  if (!template) {
     return null;
   }
   return createDraft(context, {
-    templateId,
+    templateId: template.id,
     employeeId,
     termEnd: termEnd ?? getPeriodEnd(hireDate, DEFAULT_TERM_MONTHS),
     probationEnd,

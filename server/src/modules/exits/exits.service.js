@@ -45,21 +45,31 @@ export async function listExits({ db }, query) {
   return buildPage(await selectExitPage(db, query), query.limit, exit => [exit.exitDate, exit.employeeId]);
 }
 
-async function getSettlementStatus(context, exit) {
+/** A settlement is outdated if pay or leave records have changed since HR confirmed it. */
+async function getSettlementStatus(context, exit, suggestion) {
   if (!exit.settlement) {
     return 'suggested';
   }
-  return (await isSettlementApproved(context, exit)) ? 'approved' : 'confirmed';
+  if (await isSettlementApproved(context, exit)) {
+    return 'approved';
+  }
+  return !exit.finalRunId && exit.settlement.suggestedTotal !== suggestion.total ? 'outdated' : 'confirmed';
+}
+
+/** Adds the city's wages, the `suggestion` that today's records give, and the `settlementStatus`. */
+async function assessExit(context, storedExit) {
+  const exit = { ...storedExit, ...(await getCityWages(context, storedExit)) };
+  const suggestion = await suggestSettlement(context, exit);
+  return { ...exit, suggestion, settlementStatus: await getSettlementStatus(context, exit, suggestion) };
 }
 
 export async function getExit(context, employeeId) {
-  const { draftRunId, finalRunId, ...storedExit } = requireExit(await findExit(context.db, employeeId));
-  const exit = { ...storedExit, ...(await getCityWages(context, storedExit)) };
+  const storedExit = requireExit(await findExit(context.db, employeeId));
+  const { draftRunId, finalRunId, ...exit } = await assessExit(context, storedExit);
   const runId = draftRunId ?? finalRunId;
   return {
     ...exit,
-    settlement: exit.isOnPayroll ? (exit.settlement ?? (await suggestSettlement(context, exit))) : null,
-    settlementStatus: await getSettlementStatus(context, exit),
+    settlement: exit.isOnPayroll ? (exit.settlement ?? exit.suggestion) : null,
     finalPayRun: runId && (await getPayrollRun(context, runId)),
   };
 }
@@ -70,12 +80,12 @@ function buildAuditValues(settlement) {
 
 /** Turns severance and unused leave into pay items of the exit month. Nothing is paid before HR confirms. */
 export async function confirmSettlement(context, employeeId, inputs) {
-  const exit = await lockExit(context, employeeId);
+  const exit = await assessExit(context, await lockExit(context, employeeId));
   assertOnPayroll(exit);
-  if (await isSettlementApproved(context, exit)) {
+  if (exit.settlementStatus === 'approved') {
     throw new ConflictError('exit_settlement_approved');
   }
-  const settlement = calculateSettlement({ ...exit, ...(await getCityWages(context, exit)) }, inputs);
+  const settlement = { ...calculateSettlement(exit, inputs), suggestedTotal: exit.suggestion.total };
   await replaceSettlementItems(context, exit, settlement);
   await updateExitRow(context.db, { ...exit, settlement, isClosed: false });
   if (exit.draftRunId) {
@@ -88,10 +98,13 @@ export async function confirmSettlement(context, employeeId, inputs) {
 
 /** Returns the draft of an off-cycle run through the last day. Repeating the request recalculates it. */
 export async function prepareFinalPay(context, employeeId) {
-  const exit = await lockExit(context, employeeId);
+  const exit = await assessExit(context, await lockExit(context, employeeId));
   assertOnPayroll(exit);
   if (!exit.settlement) {
     throw new ConflictError('exit_settlement_unconfirmed');
+  }
+  if (exit.settlementStatus === 'outdated') {
+    throw new ConflictError('exit_settlement_outdated');
   }
   const run = await createPayrollRun(context, {
     kind: 'off_cycle',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { findLeaveType } from '@lingban/dev/testing/attendanceBuilders';
 import {
   buildContractEmployeeFields,
   signDocument,
@@ -82,6 +83,36 @@ describe('severance and unused leave', () => {
 
     const [line] = await listRunLines(leaver.admin, run);
     assert.equal(line.gross, '34800.00');
+  });
+
+  test('includes a paid bonus in the average wage', async () => {
+    const { admin, worker, path } = await createLeaver({ hireDate: '2026-01-01' });
+    await admin.post('/pay-items', {
+      employeeId: worker.employee.id,
+      month: '2026-01',
+      kind: 'bonus',
+      name: 'Bonus',
+      amount: '2000',
+    });
+    await approveRun(admin, await admin.post('/payroll-runs', { month: '2026-01' }));
+
+    assert.equal((await admin.get(path)).settlement.inputs.averageMonthlyWage, '9700.00');
+  });
+
+  test('refuses final pay if annual leave was taken after the amounts were confirmed', async () => {
+    const leaver = await createLeaver({ careerStartDate: '2005-01-01' });
+    const { admin, worker, path } = leaver;
+    await confirmSettlement(leaver);
+
+    const { id: leaveTypeId } = await findLeaveType(admin, 'Annual leave');
+    await admin.post('/leave-requests', {
+      employeeId: worker.employee.id,
+      leaveTypeId,
+      fromDate: '2026-03-13',
+      toDate: '2026-03-13',
+    });
+
+    await assert.rejects(admin.post(`${path}/final-pay`), /409.*exit_settlement_outdated/);
   });
 
   test('asks for the local average wage of an unknown city', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DocumentItem } from '../../../components/DocumentItem';
 import {
+  ActionButton,
   EmptyPlaceholder,
   FilterChip,
   IconAction,
@@ -27,16 +28,7 @@ export function DocumentsScreen({ navigation, route }) {
     onPress: () => navigation.navigate('DocumentForm'),
   };
 
-  const actions = (
-    <>
-      <IconAction
-        icon="copy"
-        label={t('documents.templates.title')}
-        onPress={() => navigation.navigate('DocumentTemplates')}
-      />
-      <IconAction icon="plus" label={t('common.add')} onPress={() => setMenuOpen(true)} />
-    </>
-  );
+  const actions = <IconAction icon="plus" label={t('common.add')} onPress={() => setMenuOpen(true)} />;
   const toolbar = (
     <>
       <SearchInput placeholder={t('documents.searchPlaceholder')} onSearch={setSearch} />
@@ -52,6 +44,12 @@ export function DocumentsScreen({ navigation, route }) {
           options={buildTranslatedOptions(t, 'documents.kinds', DOCUMENT_KINDS)}
           value={kind}
           onChange={setKind}
+        />
+        <ActionButton
+          variant="text"
+          className="-mr-3 ml-auto"
+          label={t('documents.templates.title')}
+          onPress={() => navigation.navigate('DocumentTemplates')}
         />
       </View>
     </>

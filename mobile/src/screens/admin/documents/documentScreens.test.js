@@ -208,6 +208,7 @@ describe('exits', () => {
     isOnPayroll: true,
     settlementStatus: 'suggested',
     settlement: calculateSettlement(terms, inputs),
+    suggestion: calculateSettlement(terms, inputs),
   };
 
   function renderExit(response) {
@@ -232,6 +233,26 @@ describe('exits', () => {
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
+  test('outdated amounts are reviewed with the new leave days and the agreed severance', async () => {
+    const settlement = calculateSettlement(terms, {
+      ...inputs,
+      unusedLeaveDays: 5,
+      agreedSeverance: '30000.00',
+    });
+    const { onNavigate } = await renderExit({
+      ...exit,
+      settlement,
+      stage: 'final_pay',
+      settlementStatus: 'outdated',
+    });
+
+    await pressButton('Review the new figures');
+
+    expectNavigation(onNavigate, 'ExitSettlementForm', {
+      initialInputs: { unusedLeaveDays: 2, agreedSeverance: '30000.00' },
+    });
+  });
+
   test('a cancelled exit says so', async () => {
     await renderExit(buildRefusal(404, { code: 'exit_not_found', message: 'No exit.' }));
 
@@ -239,7 +260,7 @@ describe('exits', () => {
   });
 
   test('the total follows an edited amount before it is saved', async () => {
-    await renderScreen(SettlementFormScreen, { params: { exit } });
+    await renderScreen(SettlementFormScreen, { params: { exit, initialInputs: inputs } });
 
     fireEvent.changeText(await screen.findByLabelText('Agreed severance'), '30000');
 

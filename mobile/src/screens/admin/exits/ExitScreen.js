@@ -17,9 +17,18 @@ import { ExitItem } from './ExitItem';
 import { ExitRecords, NextStepAction } from './ExitSteps';
 import { SeveranceSection, UnusedLeaveSection } from './SettlementSections';
 
-function Settlement({ exit: { settlement, settlementStatus, isClosed }, onEdit }) {
+function Settlement({ exit: { settlement, suggestion, settlementStatus, isClosed }, onEdit }) {
   const { t } = useTranslation();
-  const editAction = settlementStatus !== 'approved' && { label: t('common.edit'), onPress: onEdit };
+  const editAction = settlementStatus !== 'approved' && {
+    label: t('common.edit'),
+    onPress: () => onEdit(settlement.inputs),
+  };
+  // The agreed amounts and the local wage are HR's own figures, so they are kept.
+  const currentInputs = {
+    ...settlement.inputs,
+    ...suggestion.inputs,
+    localAverageWage: settlement.inputs.localAverageWage,
+  };
   return (
     <>
       <MetricPanel
@@ -30,6 +39,13 @@ function Settlement({ exit: { settlement, settlementStatus, isClosed }, onEdit }
       />
       {settlementStatus === 'suggested' && (
         <InlineAlert message={isClosed ? t('exits.closedHint') : t('exits.suggestedHint')} />
+      )}
+      {settlementStatus === 'outdated' && (
+        <InlineAlert
+          color="warning"
+          message={t('exits.outdatedHint')}
+          action={{ label: t('exits.review'), onPress: () => onEdit(currentInputs) }}
+        />
       )}
       <SeveranceSection settlement={settlement} action={editAction} />
       <UnusedLeaveSection settlement={settlement} action={editAction} />
@@ -74,7 +90,12 @@ export function ExitScreen({ navigation, route }) {
             </ListSection>
             {exit.isOnPayroll ? (
               <>
-                <Settlement exit={exit} onEdit={() => navigation.navigate('ExitSettlementForm', { exit })} />
+                <Settlement
+                  exit={exit}
+                  onEdit={inputs =>
+                    navigation.navigate('ExitSettlementForm', { exit, initialInputs: inputs })
+                  }
+                />
                 <ExitRecords exit={exit} />
               </>
             ) : (

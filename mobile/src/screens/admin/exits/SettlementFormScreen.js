@@ -13,9 +13,9 @@ function AmountInput({ name, ...inputProps }) {
 }
 
 export function SettlementFormScreen({ navigation, route }) {
-  const { exit } = route.params;
+  const { exit, initialInputs } = route.params;
   const { t } = useTranslation();
-  const form = useSchemaForm(settlementInputsSchema, exit.settlement.inputs);
+  const form = useSchemaForm(settlementInputsSchema, initialInputs);
   const confirmSettlement = useConfirmSettlement(exit.employeeId);
   const { data: inputs } = settlementInputsSchema.safeParse(useWatch({ control: form.control }));
   const settlement = inputs && calculateSettlement(exit, inputs);

@@ -149,6 +149,10 @@ button:disabled {
   background: #fef3f2;
   color: #b42318;
 }
+.alert.warning {
+  background: #fffaeb;
+  color: #b54708;
+}
 .alert.success {
   background: #ecfdf3;
   color: #067647;
