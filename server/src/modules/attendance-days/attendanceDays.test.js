@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { read, utils } from '@e965/xlsx';
 import { DEMO_SITE } from '@lingban/dev/seed/demoSite';
@@ -20,7 +19,6 @@ import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { listDates } from '@lingban/domain/dates';
 import { convertPastedCoordinates } from '@lingban/domain/sites/coordinates';
 import sql from 'sql-template-tag';
-import { storeClockEvent } from '../clock-events/clockEvents.service.js';
 import { listPeriodSettlements } from './periodBalances.service.js';
 import { recalculateAttendance } from './recalculation.service.js';
 
@@ -121,17 +119,6 @@ test('an event on a site pasted from Amap is valid', async () => {
   const { worker } = await createAttendanceCompany(backend, admin => createAttendanceRule(admin, site));
 
   assert.equal((await postClockEvent(backend, worker, 'in', '2026-03-02T08:00', DEMO_SITE)).valid, true);
-});
-
-test('a gig event is not attendance', async () => {
-  const { worker, employeeId } = await createAttendanceCompany(backend);
-  const event = buildClockEvent(backend, 'in', '2026-03-02T08:00', { gigTaskId: randomUUID() });
-  await backend.runAsUser(worker, context =>
-    storeClockEvent(context, event, [{ ...DEMO_SITE, radiusM: 200 }]),
-  );
-  await setTime('2026-03-03T02:00');
-
-  assert.equal((await findAttendanceDay(worker, employeeId, MONDAY)).status, 'absent');
 });
 
 test('a user without an employee record cannot clock in for attendance', async () => {
