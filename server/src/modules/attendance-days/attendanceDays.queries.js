@@ -38,14 +38,18 @@ export function updateDecisions(db, days, decision) {
   `);
 }
 
-export function findLastPlannedDate(db, employeeIds) {
-  return db.queryValue(sql`
-    SELECT greatest(
-      business_today(),
-      (SELECT max(date) FROM attendance_days WHERE employee_id = ANY (${employeeIds}) AND date > business_today()),
-      (SELECT max(date) FROM shift_assignments WHERE employee_id = ANY (${employeeIds}) AND date > business_today()),
-      (SELECT max(to_date) FROM attendance_requests WHERE employee_id = ANY (${employeeIds}) AND status = 'approved')
-    )
+/** Gives each `{ employeeId, from }` a `to`: the employee's last stored day, shift or approved request. */
+export function selectRangesToLastPlannedDate(db, ranges) {
+  return db.queryRows(sql`
+    SELECT "employeeId" AS employee_id, "from",
+      greatest(
+        "from",
+        business_today(),
+        (SELECT max(date) FROM attendance_days WHERE employee_id = "employeeId"),
+        (SELECT max(date) FROM shift_assignments WHERE employee_id = "employeeId"),
+        (SELECT max(to_date) FROM attendance_requests WHERE employee_id = "employeeId" AND status = 'approved')
+      ) AS "to"
+    FROM json_to_recordset(${JSON.stringify(ranges)}) AS range ("employeeId" uuid, "from" date)
   `);
 }
 

@@ -253,6 +253,32 @@ test("a Monday that syncs last turns a rostered week's Saturday into overtime", 
   assert.equal((await findAttendanceDay(worker, employeeId, '2026-03-07')).restDayOvertimeMin, 480);
 });
 
+test('the stored days do not depend on the order in which events arrive', async () => {
+  const dates = listDates(MONDAY, '2026-03-09');
+  const companies = [
+    await createRosteredCompany(dates, NIGHT_SHIFT),
+    await createRosteredCompany(dates, NIGHT_SHIFT),
+  ];
+  const events = dates.flatMap(date => [
+    ['out', `${date}T06:45`],
+    ['in', `${date}T22:10`],
+  ]);
+  // 7 is coprime with the 16 events, so this is a permutation.
+  const arrivalOrders = [events, events.map((_, index) => events[(index * 7) % events.length])];
+  await setTime('2026-03-11T09:00');
+
+  const results = [];
+  for (const [index, { worker }] of companies.entries()) {
+    for (const [kind, at] of arrivalOrders[index]) {
+      await postClockEvent(backend, worker, kind, at);
+    }
+    const { items } = await worker.get('/attendance-days');
+    results.push(items.map(day => ({ ...day, employeeId: null })));
+  }
+
+  assert.deepEqual(results[1], results[0]);
+});
+
 test('a comprehensive month settles on its last day', async () => {
   const { admin, worker, employeeId } = await createComprehensiveCompany(1);
   await setTime('2026-04-01T09:00');

@@ -1,17 +1,11 @@
 import { getInputRange } from '@lingban/domain/attendance/attendanceDays';
-import { groupBy, indexBy, splitIntoBatches } from '@lingban/domain/collections';
-import {
-  addDays,
-  countDaysBetween,
-  getEarlierDate,
-  getLaterDate,
-  getWeekStart,
-  toInstant,
-} from '@lingban/domain/dates';
+import { indexBy } from '@lingban/domain/collections';
+import { addDays, toInstant } from '@lingban/domain/dates';
 import { requireRecord } from '../../http/errors.js';
 import { listDayPlans } from '../day-plans/dayPlans.service.js';
 import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
-import { findLastPlannedDate } from './attendanceDays.queries.js';
+import { selectRangesToLastPlannedDate } from './attendanceDays.queries.js';
+import { addAffectedDays, mergeRanges, mergeRangesByEmployee, splitRangesIntoBatches } from './dateRanges.js';
 import { compareDays } from './dayChanges.js';
 import {
   claimUnfinalizedRanges,
@@ -21,29 +15,6 @@ import {
   selectAttendanceRecords,
   upsertDays,
 } from './recalculation.queries.js';
-
-// Bounds the memory of one batch.
-const MAX_BATCH_EMPLOYEE_DAYS = 10_000;
-
-function mergeRanges(ranges) {
-  return {
-    from: ranges.map(range => range.from).reduce(getEarlierDate),
-    to: ranges.map(range => range.to).reduce(getLaterDate),
-  };
-}
-
-function mergeRangesByEmployee(ranges) {
-  return [...groupBy(ranges, range => range.employeeId)].map(([employeeId, employeeRanges]) => ({
-    employeeId,
-    ...mergeRanges(employeeRanges),
-  }));
-}
-
-// A change can move events to a neighbouring day, and the weekly overtime limit to any later day of its week.
-function addAffectedDays({ employeeId, from, to }, today) {
-  const lastWorkedDate = getEarlierDate(addDays(getWeekStart(to), 6), today);
-  return { employeeId, from: addDays(from, -1), to: getLaterDate(addDays(to, 1), lastWorkedDate) };
-}
 
 function getBatchInputs(ranges) {
   const { from, to } = mergeRanges(ranges);
@@ -103,18 +74,18 @@ export async function recalculateAttendance(context, changedRanges) {
     return;
   }
   const { db, today } = context;
-  const unboundedIds = changedRanges.filter(range => !range.to).map(range => range.employeeId);
-  const lastDate = unboundedIds.length > 0 && (await findLastPlannedDate(db, unboundedIds));
-  const boundedRanges = changedRanges.map(range => ({
-    ...range,
-    to: range.to ?? getLaterDate(range.from, lastDate),
-  }));
-  const allRanges = mergeRangesByEmployee(boundedRanges).map(range => addAffectedDays(range, today));
-  const { employeeIds, from, to } = getBatchInputs(allRanges);
-  await lockEmployees(db, employeeIds);
+  const openRanges = changedRanges.filter(range => !range.to);
+  const closedRanges = [
+    ...changedRanges.filter(range => range.to),
+    ...(openRanges.length > 0 ? await selectRangesToLastPlannedDate(db, openRanges) : []),
+  ];
+  const allRanges = mergeRangesByEmployee(closedRanges).map(range => addAffectedDays(range, today));
+  await lockEmployees(
+    db,
+    allRanges.map(range => range.employeeId),
+  );
 
-  const batchSize = Math.ceil(MAX_BATCH_EMPLOYEE_DAYS / countDaysBetween(from, to));
-  for (const ranges of splitIntoBatches(allRanges, batchSize)) {
+  for (const ranges of splitRangesIntoBatches(allRanges)) {
     const inputs = getBatchInputs(ranges);
     await recalculateBatch(context, {
       ranges,

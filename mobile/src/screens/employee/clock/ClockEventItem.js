@@ -22,9 +22,8 @@ export function ClockEventItem({ event, date, onPress }) {
   const { dismissRefusal } = useClockQueue();
   const eventDate = toBusinessDate(event.at);
   const titleParts = [
-    t(`attendance.clockKinds.${event.kind}`),
     eventDate !== date && formatMonthDay(eventDate),
-    formatTime(event.at),
+    `${t(`attendance.clockKinds.${event.kind}`)} ${formatTime(event.at)}`,
   ];
   const details = [
     event.isCorrection && t('approvals.kinds.correction'),
@@ -40,7 +39,7 @@ export function ClockEventItem({ event, date, onPress }) {
   return (
     <ListItem
       icon={event.kind === 'in' ? 'log-in' : 'log-out'}
-      title={titleParts.filter(Boolean).join(' ')}
+      title={titleParts.filter(Boolean).join(' · ')}
       subtitle={details.filter(Boolean).join(' · ')}
       status={
         <StatusIndicator

@@ -12,7 +12,7 @@ export function useRequestText() {
 
   function getTimeText({ fromDate, toDate, portion, clockKind, startAt, endAt }) {
     if (clockKind) {
-      return `${t(`attendance.clockKinds.${clockKind}`)} ${formatMonthDay(toBusinessDate(startAt))} ${formatTime(startAt)}`;
+      return `${formatMonthDay(toBusinessDate(startAt))} · ${t(`attendance.clockKinds.${clockKind}`)} ${formatTime(startAt)}`;
     }
     const dates = formatDateRange(fromDate, toDate);
     if (startAt) {
