@@ -62,7 +62,7 @@ export const menu = {
     attendanceSummary: 'Monthly summary',
     pay: 'Pay',
     payrollRuns: 'Payroll runs',
-    payItems: 'Bonuses and deductions',
+    payItems: 'Pay items',
     hiring: 'Hiring and leaving',
     positions: 'Recruiting',
     interviews: 'Interviews',

@@ -7,6 +7,7 @@ export const payroll = {
     peopleCount: '{{count}} 人',
     offCycleThrough: '单独发放，截至{{date}}',
     totals: '合计',
+    transferNote: '实发金额还包括报销等税后增减和结转的余额。',
     taxedIn: '个税计入{{month}}',
     reason: '原因',
     changePayDate: '修改发薪日',
@@ -98,7 +99,7 @@ export const payroll = {
     },
     excluded: {
       title: '由合作单位发薪',
-      message: '这些人不在本公司的工资表中。他们的工时可以在考勤汇总中按合作单位导出。',
+      message: '这些人不在本公司的工资表中。他们的工时可以在月度汇总中按合作单位导出。',
     },
     lines: {
       empty: '这段时间没有应发的工资',
@@ -143,6 +144,7 @@ export const payroll = {
     peopleCount_other: '{{count}} people',
     offCycleThrough: 'Off-cycle to {{date}}',
     totals: 'Totals',
+    transferNote: 'The amount to pay also includes after-tax items and carried balances.',
     taxedIn: 'Taxed in {{month}}',
     reason: 'Reason',
     changePayDate: 'Change the pay date',
@@ -248,7 +250,7 @@ export const payroll = {
     excluded: {
       title: 'Paid by a partner',
       message:
-        'These people are not on your payroll. Export their hours for each partner from the attendance summary.',
+        'These people are not on your payroll. Export their hours for each partner from the monthly summary.',
     },
     lines: {
       empty: 'No pay is due for this period',

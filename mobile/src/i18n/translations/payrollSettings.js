@@ -69,7 +69,7 @@ export const payrollSettings = {
       hfRate: '公积金（%）',
       baseMin: '基数下限',
       baseMax: '基数上限',
-      fixedAmount: '个人每月固定加收（元）',
+      fixedAmount: '个人每月固定加收金额',
       roundingUnit: '四舍五入到',
       monthlyMinimumWage: '月最低工资',
       hourlyMinimumWage: '小时最低工资',

@@ -11,13 +11,12 @@ function listBasePayStepKeys({ method, quantity, divisor }) {
   return isFullSalary ? ['full_salary'] : [`base_pay_${method}`];
 }
 
-function listContributionStepKeys({ overrideReason, limit, amount, employerAmount }) {
+function listContributionStepKeys({ overrideReason, limit, employerAmount }) {
   const employerKeys = Number(employerAmount) > 0 ? ['employer_share'] : [];
   if (overrideReason) {
     return ['contribution_override', ...employerKeys];
   }
-  const employeeKeys = Number(amount) > 0 ? ['contribution'] : [];
-  return [limit ? `contribution_base_${limit}` : 'contribution_base', ...employeeKeys, ...employerKeys];
+  return [limit ? `contribution_base_${limit}` : 'contribution_base', 'contribution', ...employerKeys];
 }
 
 function listTaxStepKeys({ type }) {
@@ -57,7 +56,11 @@ function explainItem(language, item) {
 
 /** Returns `{ section, code, month, label, amount, explanation, notice }` entries, signed like listPayslipItems. */
 export function describePayslipItems(language, line) {
-  return listPayslipItems(line).map(({ section, month = line.month, amount, item }) => {
+  // A scheme that only the employer pays, such as injury insurance, takes nothing from the employee.
+  const entries = listPayslipItems(line).filter(
+    ({ section, amount, item }) => section !== 'contributions' || Number(amount) !== 0 || item.overrideReason,
+  );
+  return entries.map(({ section, month = line.month, amount, item }) => {
     const label = item.name ?? translateMessage(language, getLabelKey(item));
     const isBackPay = section === 'earnings' && Number(amount) > 0;
     const earlierMonthKey = isBackPay ? 'payslip_label_back_pay' : 'payslip_label_correction';

@@ -77,7 +77,7 @@ export function RunOverview({ run }) {
         <InlineAlert color="warning" title={t('payroll.statuses.voided')} message={run.voidReason} />
       )}
       {run.status === 'approved' && getYear(run.payDate) !== getYear(today) && <TaxYearAlert run={run} />}
-      {['disbursing', 'failed', 'paid', 'approved'].includes(run.status) && run.payeeCount > 0 && (
+      {!isDraft && run.status !== 'voided' && run.payeeCount > 0 && (
         <DisbursementPanel batchId={run.id} onRetry={retryPayLine} />
       )}
       {run.blockers.length > 0 && <RunBlockers run={run} />}
@@ -92,7 +92,10 @@ export function RunOverview({ run }) {
           }}
         />
       )}
-      <ListSection title={t('payroll.totals')}>
+      <ListSection
+        title={t('payroll.totals')}
+        note={run.transferTotal !== run.netTotal && t('payroll.transferNote')}
+      >
         {TOTAL_FIELDS.map(field => (
           <ListItem
             key={field}

@@ -34,6 +34,7 @@ export function PayslipScreen({ route }) {
   const confirmPayslip = useConfirmPayslip(payslipId);
   const [isQuestionOpen, setQuestionOpen] = useState(false);
   const payslip = payslipQuery.data;
+  const payment = payslip?.hasPayment && <PaymentSection paymentId={payslipId} />;
 
   const footer = payslip && !payslip.confirmedAt && (
     <ActionButton
@@ -54,10 +55,9 @@ export function PayslipScreen({ route }) {
       onRefresh={payslipQuery.refetch}
     >
       <QueryBoundary query={payslipQuery}>
-        {({ hasPayment, questions }) => (
+        {({ payStatus, questions }) => (
           <>
-            <PayslipBreakdown line={payslip} />
-            {hasPayment && <PaymentSection paymentId={payslipId} />}
+            <PayslipBreakdown line={payslip}>{payStatus !== 'sent' && payment}</PayslipBreakdown>
             <PayslipQuestionList payslip={payslip}>
               {questions.every(question => question.answer) && (
                 <ListItem
@@ -68,6 +68,7 @@ export function PayslipScreen({ route }) {
                 />
               )}
             </PayslipQuestionList>
+            {payStatus === 'sent' && payment}
           </>
         )}
       </QueryBoundary>
