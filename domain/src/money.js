@@ -1,17 +1,19 @@
 // Amounts are Big values in calculations and decimal strings ("8152.50") everywhere else.
 import Big from 'big.js';
 
+const ZERO = new Big(0);
+
 export function roundToFen(value) {
   return new Big(value).round(2, Big.roundHalfUp);
 }
 
 export function toAmount(value) {
   const rounded = roundToFen(value);
-  return rounded.eq(0) ? '0.00' : rounded.toFixed(2);
+  return rounded.eq(ZERO) ? '0.00' : rounded.toFixed(2);
 }
 
 export function sumAmounts(values) {
-  return values.reduce((total, value) => total.plus(value), new Big(0));
+  return values.reduce((total, value) => total.plus(value), ZERO);
 }
 
 /** Formats for display: "-1750" becomes "-¥1,750.00". */

@@ -83,6 +83,7 @@ CREATE TABLE payments (
   CHECK ((status = 'sent') = (paid_at IS NOT NULL))
 );
 CREATE INDEX ON payments (company_id, batch_id);
+CREATE INDEX ON payments (company_id, batch_id) WHERE status <> 'sent';
 CREATE INDEX ON payments (company_id, employee_id);
 CREATE TRIGGER payments_terms_immutable BEFORE UPDATE OF batch_id, employee_id, user_id, partner_id, amount ON payments
   FOR EACH ROW EXECUTE FUNCTION reject_change();
@@ -150,13 +151,14 @@ SELECT company_id, id AS payment_id, batch_id, status, channel IS NOT NULL AS is
   reason_code, reason_detail, paid_at
 FROM payments;
 
+-- A paid batch has no row, so that a list of batches does not read the payments of earlier months.
 CREATE VIEW payment_batch_statuses WITH (security_invoker = true) AS
 SELECT company_id, batch_id,
   CASE
     WHEN bool_or(status = 'pending' AND channel IS NOT NULL) THEN 'disbursing'
     WHEN bool_or(status = 'failed') THEN 'failed'
-    WHEN bool_or(status = 'pending') THEN 'unpaid'
-    ELSE 'paid'
+    ELSE 'unpaid'
   END AS status
 FROM payments
+WHERE status <> 'sent'
 GROUP BY company_id, batch_id;

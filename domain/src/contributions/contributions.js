@@ -24,7 +24,8 @@ function calculateScheme(schemeRates, unclampedBase) {
   const { scheme, employeeRate, employerRate, fixedAmount, roundingUnit } = schemeRates;
   const { base, limit } = clampBase(unclampedBase, schemeRates);
   const decimalCount = ROUNDING_DECIMALS[roundingUnit ?? '0.01'];
-  const calculateShare = rate => new Big(base).times(rate).round(decimalCount, Big.roundHalfUp);
+  const baseAmount = new Big(base);
+  const calculateShare = rate => baseAmount.times(rate).round(decimalCount, Big.roundHalfUp);
   return {
     scheme,
     base,

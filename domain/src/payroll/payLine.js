@@ -1,3 +1,4 @@
+// Objects built once per employee put a spread last: V8 is far slower to add properties after a leading one.
 import { isHousingFund } from '../contributions/contributions.js';
 import { toAmount } from '../money.js';
 import { MIN_TRANSFER_AMOUNT } from '../payments/channels.js';
@@ -80,10 +81,10 @@ function calculateAmounts(run, employee, months) {
  * what approved runs hold. Returns null if nothing is due and nothing waits for a decision.
  */
 export function calculatePayLine(run, employee, monthPlans) {
-  const earnedMonths = monthPlans.map(plan => ({
-    ...plan,
-    ...calculateEarnedItems(employee, plan, run.companyRates),
-  }));
+  const earnedMonths = monthPlans.map(plan => {
+    const { items, cityWithoutRates } = calculateEarnedItems(employee, plan, run.companyRates);
+    return { items, cityWithoutRates, ...plan };
+  });
   const dueMonths = earnedMonths
     .map(({ month, throughDate, items, approvedItems }) => ({
       month,
@@ -98,10 +99,10 @@ export function calculatePayLine(run, employee, monthPlans) {
     return null;
   }
   return {
-    ...line,
     blockers,
     flags: listReviewFlags(review),
     cityWithoutRates: earnedMonths.find(month => month.cityWithoutRates)?.cityWithoutRates,
     previousGross: employee.history.previousMonthPay?.gross,
+    ...line,
   };
 }

@@ -38,7 +38,7 @@ export function listPaySegments({ employmentPeriods, payRates }, payMonth, throu
       ),
     )
     .map(segment => ({
-      ...segment,
       paidDayCount: payMonth.paidDays.filter(date => date >= segment.from && date <= segment.to).length,
+      ...segment,
     }));
 }

@@ -97,7 +97,6 @@ export function calculateWageTax({
   );
 
   return {
-    ...tax,
     income: toAmount(totalIncome),
     monthCount,
     basicDeduction: toAmount(basicDeduction),
@@ -105,5 +104,6 @@ export function calculateWageTax({
     specialDeductions: toAmount(specialDeductions),
     deductionsByCategory,
     increase: describeIncrease(tax, income, history.previousMonth),
+    ...tax,
   };
 }

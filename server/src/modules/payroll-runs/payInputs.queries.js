@@ -1,6 +1,11 @@
-// Each query reads one table for a batch of employees, so that no plan depends on table statistics.
 import { addMonths, getYear } from '@lingban/domain/dates';
 import sql from 'sql-template-tag';
+
+// The range keeps a batch of adjacent IDs on its index before a table has statistics, as after an import.
+function buildBatchCondition(employeeIds, column = sql`employee_id`) {
+  const sortedIds = employeeIds.toSorted();
+  return sql`${column} = ANY (${sortedIds}) AND ${column} BETWEEN ${sortedIds[0]} AND ${sortedIds.at(-1)}`;
+}
 
 export function selectCandidateIds(db, { month, startDate, endDate }) {
   return db.queryValue(sql`
@@ -19,9 +24,9 @@ export function selectCandidateIds(db, { month, startDate, endDate }) {
 export function selectPayees(db, employeeIds) {
   return db.queryRows(sql`
     SELECT id, name, name_pinyin, department_id, payout_account_changed_at,
-      (SELECT name FROM departments WHERE id = employees.department_id) AS department_name
+      (SELECT jsonb_object_agg(id, name) FROM departments) ->> department_id::text AS department_name
     FROM employees
-    WHERE id = ANY (${employeeIds})
+    WHERE ${buildBatchCondition(employeeIds, sql`id`)}
     ORDER BY id
   `);
 }
@@ -30,7 +35,7 @@ export function selectEmploymentPeriods(db, employeeIds) {
   return db.queryRows(sql`
     SELECT employee_id, hire_date, exit_date
     FROM employment_periods
-    WHERE employee_id = ANY (${employeeIds}) AND is_arrival_confirmed
+    WHERE ${buildBatchCondition(employeeIds)} AND is_arrival_confirmed
     ORDER BY hire_date
   `);
 }
@@ -39,7 +44,7 @@ export function selectPayRates(db, employeeIds) {
   return db.queryRows(sql`
     SELECT employee_id, effective_from, pay_basis, base_salary
     FROM pay_rates
-    WHERE employee_id = ANY (${employeeIds})
+    WHERE ${buildBatchCondition(employeeIds)}
     ORDER BY effective_from
   `);
 }
@@ -48,7 +53,7 @@ export function selectTerms(db, employeeIds) {
   return db.queryRows(sql`
     SELECT employee_id, from_month, worker_type, payroll_treatment, tax_city
     FROM employment_terms
-    WHERE employee_id = ANY (${employeeIds})
+    WHERE ${buildBatchCondition(employeeIds)}
     ORDER BY from_month
   `);
 }
@@ -57,44 +62,46 @@ export function selectContributionOverrides(db, employeeIds) {
   return db.queryRows(sql`
     SELECT employee_id, month, si_employee, si_employer, hf_employee, hf_employer, reason
     FROM contribution_overrides
-    WHERE employee_id = ANY (${employeeIds})
+    WHERE ${buildBatchCondition(employeeIds)}
   `);
 }
 
 export function selectPayHistories(db, employeeIds, { month, taxMonth, approvedRunIds }) {
-  const inTaxYear = sql`tax_month BETWEEN ${`${getYear(taxMonth)}-01`} AND ${taxMonth}`;
-  const inPreviousTaxMonth = sql`tax_month = ${addMonths(taxMonth, -1)} AND ${inTaxYear}`;
-  const inPreviousMonth = sql`month = ${addMonths(month, -1)}`;
+  const yearStart = `${getYear(taxMonth)}-01`;
   return db.queryRows(sql`
     SELECT employee_id, min(month) AS first_month, sum(carried_forward - carried_in) AS carried_balance,
-      max(array_position(${approvedRunIds}::uuid[], run_id)) - 1 AS last_run_index,
-      string_agg(tax_month, ',') FILTER (WHERE ${inTaxYear}) AS tax_months,
-      coalesce(sum(wage_income) FILTER (WHERE ${inTaxYear}), 0) AS wage_income,
-      coalesce(sum(si_employee + hf_employee) FILTER (WHERE ${inTaxYear}), 0) AS contributions,
-      coalesce(sum(wage_tax) FILTER (WHERE ${inTaxYear}), 0) AS wage_tax,
-      coalesce(sum(annual_bonus) FILTER (WHERE ${inTaxYear}), 0) AS annual_bonus,
-      coalesce(sum(annual_bonus_tax) FILTER (WHERE ${inTaxYear}), 0) AS annual_bonus_tax,
-      min(tax_month) FILTER (WHERE annual_bonus > 0 AND ${inTaxYear}) AS annual_bonus_tax_month,
-      coalesce(sum(severance) FILTER (WHERE ${inTaxYear}), 0) AS severance,
-      coalesce(sum(severance_tax) FILTER (WHERE ${inTaxYear}), 0) AS severance_tax,
-      sum(wage_income) FILTER (WHERE ${inPreviousTaxMonth}) AS previous_income,
-      sum(wage_tax) FILTER (WHERE ${inPreviousTaxMonth}) AS previous_tax,
-      max(ytd_taxable) FILTER (WHERE ${inPreviousTaxMonth}) AS previous_taxable,
-      sum(gross) FILTER (WHERE ${inPreviousMonth}) AS previous_gross,
-      sum(overtime_pay) FILTER (WHERE ${inPreviousMonth}) AS previous_overtime_pay,
-      sum(pay_item_total) FILTER (WHERE ${inPreviousMonth}) AS previous_pay_item_total,
-      sum(gross) FILTER (WHERE month = ${month}) AS gross,
-      sum(overtime_pay) FILTER (WHERE month = ${month}) AS overtime_pay,
-      sum(pay_item_total) FILTER (WHERE month = ${month}) AS pay_item_total
-    FROM pay_lines
-    WHERE employee_id = ANY (${employeeIds}) AND ${buildRunCondition(approvedRunIds)}
+      max(run_position) - 1 AS last_run_index,
+      string_agg(tax_month, ',') FILTER (WHERE in_tax_year) AS tax_months,
+      coalesce(sum(wage_income) FILTER (WHERE in_tax_year), 0) AS wage_income,
+      coalesce(sum(si_employee + hf_employee) FILTER (WHERE in_tax_year), 0) AS contributions,
+      coalesce(sum(wage_tax) FILTER (WHERE in_tax_year), 0) AS wage_tax,
+      coalesce(sum(annual_bonus) FILTER (WHERE in_tax_year), 0) AS annual_bonus,
+      coalesce(sum(annual_bonus_tax) FILTER (WHERE in_tax_year), 0) AS annual_bonus_tax,
+      min(tax_month) FILTER (WHERE annual_bonus > 0 AND in_tax_year) AS annual_bonus_tax_month,
+      coalesce(sum(severance) FILTER (WHERE in_tax_year), 0) AS severance,
+      coalesce(sum(severance_tax) FILTER (WHERE in_tax_year), 0) AS severance_tax,
+      sum(wage_income) FILTER (WHERE in_previous_tax_month) AS previous_income,
+      sum(wage_tax) FILTER (WHERE in_previous_tax_month) AS previous_tax,
+      max(ytd_taxable) FILTER (WHERE in_previous_tax_month) AS previous_taxable,
+      sum(gross) FILTER (WHERE in_previous_month) AS previous_gross,
+      sum(overtime_pay) FILTER (WHERE in_previous_month) AS previous_overtime_pay,
+      sum(pay_item_total) FILTER (WHERE in_previous_month) AS previous_pay_item_total,
+      sum(gross) FILTER (WHERE in_month) AS gross,
+      sum(overtime_pay) FILTER (WHERE in_month) AS overtime_pay,
+      sum(pay_item_total) FILTER (WHERE in_month) AS pay_item_total
+    FROM (
+      SELECT *, array_position(${approvedRunIds}::uuid[], run_id) AS run_position,
+        tax_month BETWEEN ${yearStart} AND ${taxMonth} AS in_tax_year,
+        tax_month = ${addMonths(taxMonth, -1)} AND tax_month >= ${yearStart} AS in_previous_tax_month,
+        month = ${addMonths(month, -1)} AS in_previous_month, month = ${month} AS in_month
+      FROM pay_lines
+      WHERE ${buildBatchCondition(employeeIds)}
+      -- Keeps the subquery, so that each condition is evaluated once per row instead of once per aggregate.
+      OFFSET 0
+    ) line
+    WHERE run_position IS NOT NULL
     GROUP BY employee_id
   `);
-}
-
-// Unlike "run_id = ANY", this cannot use the run index, which would read every employee's lines for each batch.
-function buildRunCondition(runIds) {
-  return sql`array_position(${runIds}::uuid[], run_id) IS NOT NULL`;
 }
 
 /** `monthsByEmployee` maps an employee ID to the months whose items are needed. */
@@ -102,25 +109,24 @@ export function selectLineBreakdowns(db, monthsByEmployee, runIds) {
   return db.queryRows(sql`
     SELECT employee_id, breakdown
     FROM pay_lines
-    WHERE employee_id = ANY (${Object.keys(monthsByEmployee)}) AND ${buildRunCondition(runIds)}
+    WHERE ${buildBatchCondition(Object.keys(monthsByEmployee))}
+      -- "run_id = ANY" could use the run index, which would read every employee's lines for each batch.
+      AND array_position(${runIds}::uuid[], run_id) IS NOT NULL
       AND ${JSON.stringify(monthsByEmployee)}::jsonb -> employee_id::text ?| item_months
     ORDER BY array_position(${runIds}::uuid[], run_id)
   `);
 }
 
 /** Returns one row per segment, in their order. Days after today count only toward scheduled_min. */
-export function selectAttendanceTotals(db, segments) {
+export function selectAttendanceTotals(db, segments, today) {
   const listValues = field => segments.map(segment => segment[field]);
-  const isPast = sql`date <= segment.last_past_date`;
+  const isPast = sql`date <= ${today}`;
   return db.queryRows(sql`
     SELECT totals.*
-    FROM (
-      SELECT *, (SELECT business_today()) AS last_past_date
-      FROM unnest(
-        ${listValues('employeeId')}::uuid[], ${listValues('from')}::date[], ${listValues('to')}::date[],
-        ${listValues('payBasis')}::text[]
-      ) WITH ORDINALITY AS input (employee_id, from_date, to_date, pay_basis, position)
-    ) segment
+    FROM unnest(
+      ${listValues('employeeId')}::uuid[], ${listValues('from')}::date[], ${listValues('to')}::date[],
+      ${listValues('payBasis')}::text[]
+    ) WITH ORDINALITY AS segment (employee_id, from_date, to_date, pay_basis, position)
     CROSS JOIN LATERAL (
       SELECT coalesce(bool_or(is_rostered AND scheduled_min > 0), false) AS is_rostered,
         coalesce(sum(scheduled_min), 0)::integer AS scheduled_min,
@@ -156,7 +162,7 @@ export function selectUndecidedAttendance(db, { employeeIds, from, to }) {
   return db.queryRows(sql`
     SELECT employee_id, kind, from_date, to_date
     FROM undecided_attendance
-    WHERE employee_id = ANY (${employeeIds}) AND from_date <= ${to} AND to_date >= ${from}
+    WHERE ${buildBatchCondition(employeeIds)} AND from_date <= ${to} AND to_date >= ${from}
   `);
 }
 

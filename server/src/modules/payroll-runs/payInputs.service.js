@@ -86,7 +86,6 @@ async function loadEmployees(context, run, employeeIds, invalidations) {
   const histories = indexBy(await selectPayHistories(db, employeeIds, run), row => row.employeeId);
 
   return (await selectPayees(db, employeeIds)).map(payee => ({
-    ...payee,
     employmentPeriods: listPeriods(payee.id),
     payRates: listPayRates(payee.id),
     terms: listTerms(payee.id),
@@ -101,6 +100,7 @@ async function loadEmployees(context, run, employeeIds, invalidations) {
     invalidatedMonths: listInvalidatedMonths(payee.id),
     approvedMonths: listApprovedLines(payee.id).flatMap(line => line.breakdown.months),
     history: buildPayHistory(histories.get(payee.id), run.approvedRuns),
+    ...payee,
   }));
 }
 
@@ -108,7 +108,7 @@ async function loadEmployees(context, run, employeeIds, invalidations) {
 async function addAttendance(context, run, inputs) {
   const entries = inputs.flatMap(({ employee, monthPlans }) =>
     monthPlans.flatMap(plan =>
-      plan.segments.map(segment => ({ ...segment, employeeId: employee.id, segment })),
+      plan.segments.map(segment => ({ employeeId: employee.id, segment, ...segment })),
     ),
   );
   const range = {
@@ -116,7 +116,7 @@ async function addAttendance(context, run, inputs) {
     from: entries.map(entry => entry.from).reduce(getEarlierDate, run.throughDate),
     to: run.getPayMonth(run.month).endDate,
   };
-  const totals = await selectAttendanceTotals(context.db, entries);
+  const totals = await selectAttendanceTotals(context.db, entries, context.today);
   const listSettlements = createRowLookup(await listPeriodSettlements(context, range));
   const listUndecided = createRowLookup(await selectUndecidedAttendance(context.db, range));
 
@@ -126,10 +126,10 @@ async function addAttendance(context, run, inputs) {
       ({ fromDate, toDate }) => fromDate <= to && toDate >= from,
     );
     segment.attendance = {
-      ...totals[index],
       periodOvertimeMin: settlements.reduce((total, { overtimeMin }) => total + overtimeMin, 0),
       hasUndecidedDay: undecided.some(({ kind }) => kind === 'day'),
       hasPendingRequest: undecided.some(({ kind }) => kind === 'request'),
+      ...totals[index],
     };
   });
 }

@@ -1,5 +1,6 @@
 // The caller of these functions holds the "payroll" lock.
 import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { splitIntoBatches } from '@lingban/domain/collections';
 import { getEarlierDate, getMonth, getMonthStart } from '@lingban/domain/dates';
 import { findEmploymentTerms } from '@lingban/domain/payroll/earnedItems';
@@ -13,10 +14,11 @@ import { selectCandidateIds } from './payInputs.queries.js';
 import { loadPayInputs } from './payInputs.service.js';
 import { deleteRunLines, insertPayLines } from './payLines.queries.js';
 import { selectApprovedRuns, updateRunCalculation } from './payrollRuns.queries.js';
+import { processBatches } from './processBatches.js';
 import { selectRunSummary } from './runSummary.queries.js';
 
 // Bounds the memory of a calculation, whatever the size of the company.
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 async function loadRunInputs(context, run) {
   await finalizeAttendance(context, { employeeIds: run.employeeIds ?? undefined });
@@ -51,7 +53,6 @@ function buildLineRow(run, employee, line) {
   const { workerType, taxCity } = findEmploymentTerms(employee.terms, run.month);
   const { months } = line.breakdown;
   return {
-    ...line,
     employeeId: employee.id,
     employeeName: employee.name,
     namePinyin: employee.namePinyin,
@@ -63,12 +64,37 @@ function buildLineRow(run, employee, line) {
     payItemIds: months.flatMap(({ items }) => items.map(item => item.payItemId).filter(Boolean)),
     // Not stored. It changes the fingerprint when an account changes again after HR's review.
     payoutAccountChangedAt: employee.payoutAccountChangedAt,
+    ...line,
   };
+}
+
+async function loadBatch(context, run, employeeIds) {
+  // Read before the inputs, so that a change committed in between leaves a newer revision behind.
+  const invalidations = await listInvalidations(context, employeeIds, run.month);
+  return { invalidations, inputs: await loadPayInputs(context, run, employeeIds, invalidations) };
+}
+
+async function calculateBatch(run, { invalidations, inputs }) {
+  const lines = [];
+  for (const { employee, monthPlans } of inputs) {
+    const line = calculatePayLine(run, employee, monthPlans);
+    if (line) {
+      const json = JSON.stringify(buildLineRow(run, employee, line));
+      lines.push({
+        employeeId: employee.id,
+        json,
+        firstMonth: monthPlans.map(plan => plan.month).reduce(getEarlierDate),
+      });
+    }
+    // Lets the queries of the adjacent batches, and other requests, proceed.
+    await yieldToEventLoop();
+  }
+  return { invalidations, lines };
 }
 
 /**
  * Calculates every line, and awaits `onBatch({ lines, invalidations })` for each batch of employees, where a
- * line is `{ employeeId, json }`. Returns the `fingerprint` of the lines and the `firstMonth` calculated.
+ * line has `employeeId` and `json`. Returns the `fingerprint` of the lines and the `firstMonth` calculated.
  */
 async function calculateRun(context, storedRun, onBatch) {
   const run = await loadRunInputs(context, storedRun);
@@ -76,21 +102,17 @@ async function calculateRun(context, storedRun, onBatch) {
   const hash = createHash('sha256').update(run.payDate);
   let firstMonth = run.month;
 
-  for (const employeeIds of splitIntoBatches(candidateIds, BATCH_SIZE)) {
-    // Read before the inputs, so that a change committed in between leaves a newer revision behind.
-    const invalidations = await listInvalidations(context, employeeIds, run.month);
-    const lines = [];
-    for (const { employee, monthPlans } of await loadPayInputs(context, run, employeeIds, invalidations)) {
-      const line = calculatePayLine(run, employee, monthPlans);
-      if (line) {
-        const json = JSON.stringify(buildLineRow(run, employee, line));
-        hash.update(json);
-        lines.push({ employeeId: employee.id, json });
-        firstMonth = monthPlans.map(plan => plan.month).reduce(getEarlierDate, firstMonth);
+  await processBatches(splitIntoBatches(candidateIds, BATCH_SIZE), {
+    readBatch: employeeIds => loadBatch(context, run, employeeIds),
+    transformBatch: batch => calculateBatch(run, batch),
+    writeBatch: batch => {
+      for (const line of batch.lines) {
+        hash.update(line.json);
+        firstMonth = getEarlierDate(firstMonth, line.firstMonth);
       }
-    }
-    await onBatch({ lines, invalidations });
-  }
+      return onBatch(batch);
+    },
+  });
   return { fingerprint: hash.digest('hex'), firstMonth };
 }
 
