@@ -1,3 +1,4 @@
+import { parse as parseCookieHeader } from 'cookie';
 import { Router } from 'express';
 import { runInTransaction } from '../db/transaction.js';
 import { authorizeRequest } from './authentication.js';
@@ -13,12 +14,17 @@ function parseParams(route, request) {
   return route.params && requireRecord(route.params.safeParse(request.params).data);
 }
 
+function parseCookies(request) {
+  return parseCookieHeader(request.get('Cookie') ?? '');
+}
+
 function parseRequest(route, request) {
   return {
     params: parseParams(route, request),
     query: route.query && parseInput(route.query, request.query, request.language),
     body: route.body && parseInput(route.body, request.body ?? {}, request.language),
     file: request.file && { name: request.file.originalname, content: request.file.buffer },
+    cookies: parseCookies(request),
   };
 }
 
@@ -36,6 +42,7 @@ async function renderRouteRefusal(dependencies, route, request, error) {
       route.renderRefusal(context, {
         params: parseParams(route, request),
         body: request.body ?? {},
+        cookies: parseCookies(request),
         refusal,
       }),
     );

@@ -8,6 +8,14 @@ const REQUEST_KINDS = {
   clock_event: { zh: '异常打卡', en: 'Flagged clock-in' },
 };
 
+const NEXT_ONBOARDING_STEPS = {
+  details: { zh: '资料未齐', en: 'Details missing' },
+  invitation: { zh: '尚未加入灵班', en: 'Has not joined Lingban' },
+  contract: { zh: '合同未签', en: 'Contract not signed' },
+  arrival: { zh: '待确认到岗', en: 'Arrival to confirm' },
+  none: { zh: '手续已齐', en: 'Ready' },
+};
+
 const PAYROLL_RUN_DETAIL = {
   zh: ({ kind, payDate }) =>
     `${kind === 'off_cycle' ? '单独发放 · ' : ''}${formatMonthDay(payDate, 'zh')}发薪`,
@@ -33,8 +41,10 @@ export const messages = {
   },
   task_onboarding: { zh: '入职办理', en: 'Onboarding' },
   task_onboarding_detail: {
-    zh: ({ hireDate }) => `${formatMonthDay(hireDate, 'zh')}入职`,
-    en: ({ hireDate }) => `First day ${formatMonthDay(hireDate, 'en')}`,
+    zh: ({ hireDate, openSteps: [nextStep = 'none'] }) =>
+      `${formatMonthDay(hireDate, 'zh')}入职 · ${NEXT_ONBOARDING_STEPS[nextStep].zh}`,
+    en: ({ hireDate, openSteps: [nextStep = 'none'] }) =>
+      `First day ${formatMonthDay(hireDate, 'en')} · ${NEXT_ONBOARDING_STEPS[nextStep].en}`,
   },
   task_payroll_approval: { zh: '工资待审批', en: 'Payroll to approve' },
   task_payroll_approval_detail: PAYROLL_RUN_DETAIL,

@@ -91,3 +91,16 @@ export async function updateEmploymentTerms(db, termsChanges) {
     WHERE employee_id = "employeeId" AND from_month >= "fromMonth"
   `);
 }
+
+export function closeUnstartedPeriod(db, periodId) {
+  return db.executeStatement(sql`
+    UPDATE employment_periods SET exit_date = hire_date, is_arrival_confirmed = false WHERE id = ${periodId}
+  `);
+}
+
+export async function restorePreviousPeriod(db, latestPeriodId, previousPeriodId) {
+  await db.executeStatement(sql`DELETE FROM employment_periods WHERE id = ${latestPeriodId}`);
+  await db.executeStatement(
+    sql`UPDATE employment_periods SET is_latest = true WHERE id = ${previousPeriodId}`,
+  );
+}

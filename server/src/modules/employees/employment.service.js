@@ -10,8 +10,10 @@ import {
 } from './employees.service.js';
 import { updateEmployee } from './employeeUpdates.service.js';
 import {
+  closeUnstartedPeriod,
   insertLatestPeriod,
   markArrivalConfirmed,
+  restorePreviousPeriod,
   selectEmploymentPeriods,
   selectEmploymentTerms,
   updateExit,
@@ -32,6 +34,9 @@ export async function confirmArrival(context, employeeId, { hireDate } = {}) {
   const employee = await updateEmployee(context, employeeId, { hireDate });
   if (employee.isArrivalConfirmed) {
     throw new ConflictError('employee_already_arrived', { name: employee.name });
+  }
+  if (employee.status === 'left' && !employee.exitReason) {
+    throw new ConflictError('hire_already_withdrawn', { name: employee.name });
   }
   await markArrivalConfirmed(context.db, employeeId);
   await invalidatePayroll(context, [{ employeeId, from: employee.hireDate }]);
@@ -106,4 +111,21 @@ export async function startEmploymentPeriod(context, employee, rehire, { isArriv
   });
   const changes = describeChanges(employee, { hireDate, payBasis, baseSalary });
   await recordAuditEntry(context, buildEmployeeAuditEntry('employee_rehired', employeeId, changes));
+}
+
+/** Gives `employee`, who never started, the status "left" with no day to pay. */
+export async function cancelEmploymentPeriod(context, employee) {
+  const { db, today } = context;
+  const { id: employeeId, hireDate } = employee;
+  const [latestPeriod, previousPeriod] = await selectEmploymentPeriods(db, employeeId);
+  if (previousPeriod) {
+    await restorePreviousPeriod(db, latestPeriod.id, previousPeriod.id);
+    await deletePayRates(db, { employeeId, from: addDays(previousPeriod.exitDate, 1), to: null });
+  } else {
+    // An employee always has a period. It ends before today, and payroll skips it as unconfirmed.
+    await updateEmployee(context, employeeId, { hireDate: getEarlierDate(hireDate, addDays(today, -1)) });
+    await closeUnstartedPeriod(db, latestPeriod.id);
+  }
+  await invalidatePayroll(context, [{ employeeId, from: hireDate }]);
+  await recordAuditEntry(context, buildEmployeeAuditEntry('hire_withdrawn', employeeId));
 }

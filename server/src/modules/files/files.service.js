@@ -47,8 +47,8 @@ export async function storeFiles(context, files) {
   }));
 }
 
-/** Stores a route's `file` after checking its type by content. */
-export async function storeUpload(context, file, { readers, field = 'file' } = {}) {
+/** Checks the type of a route's `file` by content, and returns the file with its `mediaType`. */
+export async function validateUpload(file, field) {
   if (!file?.content.length) {
     throw new ValidationError('file_missing', {}, { field });
   }
@@ -56,8 +56,12 @@ export async function storeUpload(context, file, { readers, field = 'file' } = {
   if (!mediaType) {
     throw new ValidationError('file_type_unsupported', {}, { field });
   }
+  return { ...file, mediaType };
+}
+
+export async function storeUpload(context, file, { readers, field = 'file' } = {}) {
   const [storedFile] = await storeFiles(context, [
-    { ...file, mediaType, readers, uploadedBy: context.actor?.userId },
+    { ...(await validateUpload(file, field)), readers, uploadedBy: context.actor?.userId },
   ]);
   return storedFile;
 }

@@ -1,9 +1,14 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
-import { getEarlierDate } from '@lingban/domain/dates';
+import { addDays, getEarlierDate } from '@lingban/domain/dates';
 import { ForbiddenError } from '../../http/errors.js';
 import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import { getEmployee, lockEmployee } from '../employees/employees.service.js';
-import { clearExit, recordExit, startEmploymentPeriod } from '../employees/employment.service.js';
+import {
+  cancelEmploymentPeriod,
+  clearExit,
+  recordExit,
+  startEmploymentPeriod,
+} from '../employees/employment.service.js';
 import { discardExit, prepareExit, reviseExit } from '../exits/exitChanges.service.js';
 import { findExitForUpdate } from '../exits/exits.service.js';
 import { removeShiftsAfter } from '../shift-assignments/shiftAssignments.service.js';
@@ -52,4 +57,17 @@ export async function rehireEmployee(context, employeeId, rehire, options) {
   await startEmploymentPeriod(context, employee, rehire, options);
   await recalculateAttendance(context, [{ employeeId, from: rehire.hireDate }]);
   return getEmployee(context, employeeId);
+}
+
+/** For `employee`, from lockEmployee, who never started work. There is no final pay and no certificate. */
+export async function cancelEmployment(context, employee) {
+  const { id: employeeId, hireDate } = employee;
+  await assertAdminRemains(context, { employeeId });
+  await assertCanChangeAccess(context, employee);
+  if (employee.exitDate) {
+    await cancelExit(context, employeeId);
+  }
+  await cancelEmploymentPeriod(context, employee);
+  await removeShiftsAfter(context, employeeId, addDays(hireDate, -1));
+  await recalculateAttendance(context, [{ employeeId, from: hireDate }]);
 }

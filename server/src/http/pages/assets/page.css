@@ -157,3 +157,19 @@ button:disabled {
   background: #ecfdf3;
   color: #067647;
 }
+.subtitle {
+  margin: -12px 4px 16px;
+  color: #475467;
+}
+.multiline {
+  white-space: pre-line;
+}
+[aria-invalid='true'] {
+  border-color: #b42318;
+}
+summary {
+  min-height: 44px;
+  padding: 11px 0;
+  color: #4f46e5;
+  cursor: pointer;
+}

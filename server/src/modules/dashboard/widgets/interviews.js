@@ -1,8 +1,22 @@
-import { MANAGER_ROLES } from '@lingban/domain/accounts/roles';
+import { INTERVIEWER_ROLES } from '@lingban/domain/recruiting/interviews';
+import { listInterviews } from '../../interviews/interviews.service.js';
 
-/** The data is `[{ id, candidateName, positionTitle, startAt, endAt }]`. No module stores interviews yet. */
+const MAX_LISTED_INTERVIEWS = 30;
+
+async function loadTodaysInterviews(context) {
+  const { today } = context;
+  const { items } = await listInterviews(context, { from: today, to: today, limit: MAX_LISTED_INTERVIEWS });
+  return items.map(({ id, candidateName, positionTitle, startAt, endAt }) => ({
+    id,
+    candidateName,
+    positionTitle,
+    startAt,
+    endAt,
+  }));
+}
+
 export const interviewsWidget = {
-  roles: [...MANAGER_ROLES, 'interviewer'],
+  roles: INTERVIEWER_ROLES,
   isVisibleByDefault: true,
-  loadData: () => [],
+  loadData: loadTodaysInterviews,
 };

@@ -1,0 +1,1 @@
+export const ONBOARDING_STEPS = ['details', 'invitation', 'contract', 'arrival'];
