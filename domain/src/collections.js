@@ -20,3 +20,7 @@ export function splitIntoBatches(items, batchSize) {
     items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
+
+export function sumField(items, field) {
+  return items.reduce((total, item) => total + item[field], 0);
+}

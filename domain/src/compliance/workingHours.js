@@ -1,23 +1,13 @@
 // Labour Law arts. 38 and 41, and Labour Contract Law art. 68.
 import { STANDARD_DAY_MIN } from '../attendance/expectedWork.js';
-import { groupBy } from '../collections.js';
+import { groupBy, sumField } from '../collections.js';
 import { addDays, getMonth, getMonthEnd, getMonthStart, getWeekStart } from '../dates.js';
 
 const DAILY_OVERTIME_LIMIT_MIN = 3 * 60;
-const MONTHLY_OVERTIME_LIMIT_MIN = 36 * 60;
-const PARTTIME_WEEKLY_LIMIT_MIN = 24 * 60;
-
-function sumField(days, field) {
-  return days.reduce((total, day) => total + day[field], 0);
-}
-
-function listWeeks(days) {
-  return [...groupBy(days, day => getWeekStart(day.date))].map(([from, weekDays]) => ({
-    from,
-    to: addDays(from, 6),
-    weekDays,
-  }));
-}
+export const DAILY_WORK_LIMIT_MIN = STANDARD_DAY_MIN + DAILY_OVERTIME_LIMIT_MIN;
+export const MONTHLY_OVERTIME_LIMIT_MIN = 36 * 60;
+export const PARTTIME_WEEKLY_LIMIT_MIN = 24 * 60;
+export const MAX_WEEKLY_DAY_COUNT = 6;
 
 function findExcesses(kind, period, limitMin, totals) {
   return totals
@@ -34,40 +24,63 @@ function findDailyOvertimeExcesses(days) {
   return findExcesses('overtime_limit_exceeded', 'day', DAILY_OVERTIME_LIMIT_MIN, totals);
 }
 
-function findMonthlyOvertimeExcesses(days) {
-  const totals = [...groupBy(days, day => getMonth(day.date))].map(([month, monthDays]) => ({
+function findMonthlyOvertimeExcesses(months) {
+  const totals = months.map(({ month, overtimeMin }) => ({
     from: getMonthStart(month),
     to: getMonthEnd(month),
-    actualMin: sumField(monthDays, 'overtimeMin'),
+    actualMin: overtimeMin,
   }));
   return findExcesses('overtime_limit_exceeded', 'month', MONTHLY_OVERTIME_LIMIT_MIN, totals);
 }
 
 function findParttimeExcesses(weeks) {
-  const totals = weeks.map(({ from, to, weekDays }) => ({
-    from,
-    to,
-    actualMin: sumField(weekDays, 'workedMin'),
-  }));
+  const totals = weeks
+    .filter(week => week.workerType === 'parttime')
+    .map(({ from, workedMin }) => ({ from, to: addDays(from, 6), actualMin: workedMin }));
   return findExcesses('parttime_hours_exceeded', 'week', PARTTIME_WEEKLY_LIMIT_MIN, totals);
 }
 
 function findWeeksWithoutRest(weeks) {
   return weeks
-    .filter(({ weekDays }) => weekDays.filter(day => day.workedMin > 0).length === 7)
-    .map(({ from, to }) => ({ kind: 'weekly_rest_missing', period: 'week', from, to }));
+    .filter(week => week.workedDayCount > MAX_WEEKLY_DAY_COUNT)
+    .map(({ from }) => ({ kind: 'weekly_rest_missing', period: 'week', from, to: addDays(from, 6) }));
 }
 
 /**
- * Returns `{ kind, period, from, to, actualMin?, limitMin? }` for each statutory limit that is exceeded.
- * `days` is one employee's worked or planned `{ date, workedMin, overtimeMin }`. Weeks start on Monday.
+ * Returns `{ kind, period, from, to, actualMin?, limitMin? }` for each statutory limit that one employee exceeds.
+ *   days    `{ date, workedMin }`
+ *   weeks   `{ from, workerType, workedMin, workedDayCount }`, where `from` is a Monday
+ *   months  `{ month, overtimeMin }`
  */
-export function findWorkingHourFindings({ workerType, days }) {
-  const weeks = listWeeks(days);
+export function findExceededLimits({ days, weeks, months }) {
   return [
     ...findDailyOvertimeExcesses(days),
-    ...findMonthlyOvertimeExcesses(days),
+    ...findMonthlyOvertimeExcesses(months),
     ...findWeeksWithoutRest(weeks),
-    ...(workerType === 'parttime' ? findParttimeExcesses(weeks) : []),
+    ...findParttimeExcesses(weeks),
   ];
+}
+
+/** Applies findExceededLimits to one employee's worked or planned `{ date, workedMin, overtimeMin }`. */
+export function findWorkingHourFindings({ workerType, days }) {
+  const weeks = [...groupBy(days, day => getWeekStart(day.date))].map(([from, weekDays]) => ({
+    from,
+    workerType,
+    workedMin: sumField(weekDays, 'workedMin'),
+    workedDayCount: weekDays.filter(day => day.workedMin > 0).length,
+  }));
+  const months = [...groupBy(days, day => getMonth(day.date))].map(([month, monthDays]) => ({
+    month,
+    overtimeMin: sumField(monthDays, 'overtimeMin'),
+  }));
+  return findExceededLimits({ days, weeks, months });
+}
+
+/** Returns one alert per limit in `findings`: its next occurrence that can still be changed, else its latest. */
+export function buildWorkingHourAlerts(employee, findings, today) {
+  const sortedFindings = findings.toSorted((first, second) => (first.to < second.to ? -1 : 1));
+  return [...groupBy(sortedFindings, ({ kind, period }) => kind + period).values()].map(occurrences => {
+    const finding = occurrences.find(({ to }) => to >= today) ?? occurrences.at(-1);
+    return { ...finding, employee, dueDate: finding.to, occurrenceCount: occurrences.length };
+  });
 }

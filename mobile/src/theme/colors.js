@@ -18,3 +18,6 @@ export const colors = {
   'danger-soft': '#FEF3F2',
   transparent: 'transparent',
 };
+
+/** The series of a chart, in order. They differ in lightness, and avoid the status colours. */
+export const CHART_COLORS = [colors.accent, '#A5B4FC', colors.primary];

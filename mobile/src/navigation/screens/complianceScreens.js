@@ -1,1 +1,3 @@
-export const complianceScreens = { management: {}, shared: {} };
+import { ComplianceAlertsScreen } from '../../screens/admin/compliance/ComplianceAlertsScreen';
+
+export const complianceScreens = { management: { ComplianceAlerts: ComplianceAlertsScreen }, shared: {} };

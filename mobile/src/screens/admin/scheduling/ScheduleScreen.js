@@ -23,9 +23,10 @@ function EmptySchedule({ isFiltered, onAddEmployee }) {
   );
 }
 
-export function ScheduleScreen({ navigation }) {
+/** `route.params` may give the initial `view` and `date`. */
+export function ScheduleScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState({ view: 'month', date: useToday(), search: '' });
+  const [filters, setFilters] = useState({ view: 'month', date: useToday(), search: '', ...route.params });
   const [isPublishing, setPublishing] = useState(false);
   const scope = getScheduleScope(filters);
   const scheduleQuery = useSchedule(scope, filters.search);

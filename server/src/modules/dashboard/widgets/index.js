@@ -1,6 +1,8 @@
 import { attendanceWidget } from './attendance.js';
+import { complianceWidget } from './compliance.js';
 import { headcountWidget } from './headcount.js';
 import { interviewsWidget } from './interviews.js';
+import { labourCostWidget, overtimeWidget, recruitingWidget, turnoverWidget } from './reports.js';
 import { setupWidget } from './setup.js';
 import { staffChangesWidget } from './staffChanges.js';
 import { tasksWidget } from './tasks.js';
@@ -13,7 +15,12 @@ export const WIDGETS = {
   setup: setupWidget,
   attendance: attendanceWidget,
   tasks: tasksWidget,
+  compliance: complianceWidget,
   interviews: interviewsWidget,
   headcount: headcountWidget,
   staffChanges: staffChangesWidget,
+  labourCost: labourCostWidget,
+  turnover: turnoverWidget,
+  overtime: overtimeWidget,
+  recruiting: recruitingWidget,
 };

@@ -1,0 +1,23 @@
+import Big from 'big.js';
+import { sumAmounts, toAmount } from '../money.js';
+import { HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
+
+// 劳动合同法 art. 72.
+export const PARTTIME_PAY_CYCLE_DAYS = 15;
+
+/** `payableMin` counts a holiday minute three times. Returns null for monthly pay, which does not follow from it. */
+export function calculateUnpaidWages({ employee: { payBasis, baseSalary }, payableMin }) {
+  if (payBasis === 'monthly') {
+    return null;
+  }
+  return toAmount(new Big(baseSalary).times(payableMin).div(HOURS_PER_PAY_UNIT[payBasis] * 60));
+}
+
+/** Returns the approved final pay, else the confirmed severance and leave pay, else null. */
+export function calculateUnpaidFinalPay({ approvedAmount, settlement }) {
+  if (approvedAmount) {
+    return approvedAmount;
+  }
+  const total = sumAmounts(settlement ? [settlement.severance.amount, settlement.unusedLeave.amount] : []);
+  return total.gt(0) ? toAmount(total) : null;
+}

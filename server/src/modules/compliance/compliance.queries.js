@@ -1,0 +1,70 @@
+import { MINIMUM_WAGE_ITEM_KINDS } from '@lingban/domain/compliance/minimumWage';
+import sql from 'sql-template-tag';
+import { buildContainsPattern } from '../../db/search.js';
+import { normalizeSearch } from '../employees/nameSearchKeys.js';
+
+/** Returns everyone in the headcount, with their latest terms and today's pay rate. */
+export function selectCurrentEmployees(db) {
+  return db.queryRows(
+    sql`
+      SELECT employees.id, name, worker_type, payroll_treatment, tax_city, hire_date, exit_date, pay_basis, base_salary
+      FROM employment_statuses employment
+      JOIN employees ON employees.id = employment.employee_id
+      CROSS JOIN LATERAL (
+        SELECT pay_basis, base_salary
+        FROM pay_rates
+        WHERE employee_id = employees.id AND effective_from <= (SELECT business_today())
+        ORDER BY effective_from DESC
+        LIMIT 1
+      ) pay_rate
+      WHERE employment.status IN ('active', 'leaving')
+    `,
+  );
+}
+
+/** `contractEnd` is null for an open-ended contract. */
+export function selectContractEnds(db) {
+  return db.queryRows(sql`
+    SELECT employee_id, nullif(max(coalesce(term_end, 'infinity')), 'infinity') AS contract_end
+    FROM current_contracts
+    GROUP BY employee_id
+  `);
+}
+
+export function selectZeroOverrideMonths(db, fromMonth) {
+  return db.queryRows(sql`
+    SELECT employee_id, max(month) AS month
+    FROM contribution_overrides
+    WHERE month >= ${fromMonth} AND si_employee = 0 AND si_employer = 0
+    GROUP BY employee_id
+  `);
+}
+
+/** Returns each employee's pay items and declared contribution base for `month`. */
+export function selectWageDetails(db, employeeIds, month) {
+  return db.queryRows(sql`
+    SELECT employee.id AS employee_id,
+      (
+        SELECT coalesce(sum(CASE kind WHEN 'deduction' THEN -amount ELSE amount END), 0)
+        FROM pay_items
+        WHERE employee_id = employee.id AND kind = ANY (${MINIMUM_WAGE_ITEM_KINDS}) AND month <= ${month}
+          AND (month = ${month} OR is_recurring AND (to_month IS NULL OR to_month >= ${month}))
+      ) AS pay_item_total,
+      (
+        SELECT json_build_object('siBase', si_base::text, 'hfBase', hf_base::text)
+        FROM contribution_bases
+        WHERE employee_id = employee.id AND from_month <= ${month}
+        ORDER BY from_month DESC
+        LIMIT 1
+      ) AS declared_base
+    FROM unnest(${employeeIds}::uuid[]) AS employee (id)
+  `);
+}
+
+export function searchEmployeeIds(db, search) {
+  return db.queryValue(sql`
+    SELECT coalesce(json_agg(id), '[]')
+    FROM employees
+    WHERE search_text LIKE ${buildContainsPattern(normalizeSearch(search))}
+  `);
+}

@@ -1,0 +1,27 @@
+import { ALERT_KINDS } from '@lingban/domain/compliance/alerts';
+import { makeOptional } from '@lingban/domain/validation/fields';
+import { z } from 'zod';
+import { offsetPageQuerySchema, searchSchema } from '../../http/pagination.js';
+import { MANAGERS } from '../../http/roles.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { listComplianceAlerts } from './compliance.service.js';
+import { confirmProbation } from './probation.service.js';
+
+export const routes = [
+  {
+    method: 'get',
+    path: '/compliance-alerts',
+    summary: 'List the compliance alerts, the most urgent first',
+    roles: MANAGERS,
+    query: offsetPageQuerySchema.extend({ kind: makeOptional(z.enum(ALERT_KINDS)), search: searchSchema }),
+    handler: (context, { query }) => listComplianceAlerts(context, query),
+  },
+  {
+    method: 'post',
+    path: '/employees/:id/confirm-probation',
+    summary: 'Record that an employee has passed their running probation',
+    roles: MANAGERS,
+    params: idParamsSchema,
+    handler: (context, { params }) => confirmProbation(context, params.id),
+  },
+];

@@ -1,0 +1,21 @@
+import sql from 'sql-template-tag';
+
+const UNCONFIRMED_PROBATIONS = sql`
+  SELECT id, employee_id, probation_end
+  FROM current_contracts
+  WHERE probation_end >= business_today()
+    AND NOT EXISTS (SELECT FROM probation_confirmations WHERE document_id = current_contracts.id)
+`;
+
+export function selectUnconfirmedProbations(db) {
+  return db.queryRows(UNCONFIRMED_PROBATIONS);
+}
+
+/** Returns 0 if the employee has no running probation that is unconfirmed. */
+export function insertProbationConfirmations(db, employeeId) {
+  return db.executeStatement(sql`
+    INSERT INTO probation_confirmations (document_id)
+    SELECT id FROM (${UNCONFIRMED_PROBATIONS}) probation WHERE employee_id = ${employeeId}
+    ON CONFLICT DO NOTHING
+  `);
+}
