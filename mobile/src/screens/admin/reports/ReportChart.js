@@ -25,7 +25,11 @@ export function ReportChart(chartProps) {
   const { language } = useTranslation().i18n;
   const [width, setWidth] = useState(0);
   return (
-    <View style={{ height: CHART_HEIGHT }} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      testID="report-chart"
+      style={{ height: CHART_HEIGHT }}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
           width={width}
