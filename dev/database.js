@@ -3,13 +3,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { migrateDatabase, MIGRATIONS_DIRECTORY } from '@lingban/server/db/migrations';
+import { migrateDatabase, MIGRATIONS_DIRECTORY, MINIMUM_SERVER_VERSION } from '@lingban/server/db/migrations';
 import { createLogger } from '@lingban/server/logger';
 import pg from 'pg';
 import { SetupError } from './SetupError.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/lingban';
-const MINIMUM_SERVER_VERSION = 150000;
 const INVALID_AUTHORIZATION_CLASS = '28';
 
 export function getDatabaseUrl() {

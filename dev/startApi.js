@@ -21,7 +21,7 @@ function deriveDevelopmentKey(purpose) {
 }
 
 /** Serves the production API with fakes, and the /dev routes. Returns `{ url, dependencies, paymentProviders, stop }`. */
-export async function startApi({ databaseUrl, host, port, onSmsMessage }) {
+export async function startApi({ databaseUrl, host, port, smsSender = createLoggingSmsSender() }) {
   const app = express();
   const { server, url } = await listenOnPort({ app, host, port, portVariable: 'PORT' });
 
@@ -40,7 +40,7 @@ export async function startApi({ databaseUrl, host, port, onSmsMessage }) {
     },
     clock,
     logger,
-    smsSender: createLoggingSmsSender(onSmsMessage),
+    smsSender,
     fileStorage: createDiskFileStorage(getFileStorageDirectory(databaseUrl)),
     paymentChannels: createPaymentChannels({ urls: paymentProviders.urls, timeoutMs: 5000 }),
   };

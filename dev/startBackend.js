@@ -1,4 +1,5 @@
 import { startJobRunner } from '@lingban/server/jobRunner';
+import { createLoggingSmsSender } from './fakes/loggingSmsSender.js';
 import { seedOnce } from './seed/seed.js';
 import { listTestLogins } from './seed/testLogins.js';
 import { startApi } from './startApi.js';
@@ -14,9 +15,9 @@ export async function startBackend({ databaseUrl, host, port, shouldSeed = false
     databaseUrl,
     host,
     port,
-    onSmsMessage: isQuiet ? undefined : printSmsMessage,
+    smsSender: createLoggingSmsSender(isQuiet ? undefined : printSmsMessage),
   });
-  const jobRunner = await startJobRunner(api.dependencies);
+  const jobRunner = await startJobRunner(api.dependencies, databaseUrl);
 
   async function stopBackend() {
     await jobRunner.stop();

@@ -1,22 +1,7 @@
 -- Up Migration
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 
--- A superuser bypasses row-level security, so its transactions switch to this role.
-DO $$
-BEGIN
-  IF current_setting('is_superuser')::boolean THEN
-    BEGIN
-      CREATE ROLE lingban_app NOLOGIN;
-    EXCEPTION WHEN duplicate_object OR unique_violation THEN
-      -- Roles belong to the cluster, and another database has created this one.
-      NULL;
-    END;
-    GRANT USAGE ON SCHEMA public TO lingban_app;
-    ALTER DEFAULT PRIVILEGES IN SCHEMA public GRANT SELECT, INSERT, UPDATE, DELETE ON TABLES TO lingban_app;
-    ALTER DEFAULT PRIVILEGES IN SCHEMA public GRANT USAGE ON SEQUENCES TO lingban_app;
-  END IF;
-END $$;
-
+-- A superuser bypasses row-level security, so its transactions switch to a role that migrateDatabase creates.
 CREATE FUNCTION begin_application_scope(now_text text, today_text text) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM set_config('app.now', now_text, true), set_config('app.today', today_text, true);
@@ -48,11 +33,16 @@ BEGIN
   RAISE EXCEPTION '% on % is rejected: the data is immutable', TG_OP, TG_TABLE_NAME;
 END $$;
 
-CREATE FUNCTION enqueue_job(job_name text, payload json, delay interval, job_key text) RETURNS void
+CREATE FUNCTION enqueue_job(job_name text, payload json, delay interval, job_key text, priority integer) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog AS $$
 BEGIN
-  PERFORM graphile_worker.add_job(job_name, payload, run_at => now() + delay, job_key => job_key);
+  PERFORM graphile_worker.add_job(job_name, payload, run_at => now() + delay, job_key => job_key, priority => priority);
 END $$;
+
+CREATE TABLE job_leases (
+  job_id bigint PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
 
 -- The layout that rate-limiter-flexible expects.
 CREATE TABLE rate_limits (

@@ -3,6 +3,7 @@ import { LANGUAGES } from '@lingban/domain/validation/errorMap';
 import express from 'express';
 import helmet from 'helmet';
 import { NotFoundError } from './http/errors.js';
+import { createHealthRouter } from './http/health.js';
 import { buildOpenApiDocument } from './http/openApi.js';
 import { handleError } from './http/refusals.js';
 import { createRequestLog } from './http/requestLog.js';
@@ -28,13 +29,13 @@ export function createApp(dependencies) {
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.set('etag', false);
 
-  app.use(createRequestLog(dependencies.logger), selectLanguage);
+  app.use(createRequestLog(dependencies), selectLanguage);
   // upgrade-insecure-requests would break the public pages over plain HTTP on a LAN.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   app.use('/assets', express.static(ASSETS_DIRECTORY));
   app.use(disableCaching, express.json({ limit: '1mb' }), express.urlencoded({ limit: '1mb' }));
 
-  app.get('/health', (request, response) => response.json({ status: 'ok' }));
+  app.use(createHealthRouter(dependencies));
 
   let openApiDocument;
   app.get('/openapi.json', (request, response) => {

@@ -1,7 +1,11 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
+const ENVIRONMENT_FILE = '.env';
 const KEY_BYTES = 32;
+
+const httpUrlSchema = z.string().pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }));
 
 const keySchema = z
   .string()
@@ -36,26 +40,34 @@ function buildPemSchema(description, parsePem) {
 }
 
 export const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: z.string().min(1),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  PROCESS_TYPE: z.enum(['all', 'api', 'jobs']).default('all'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  PUBLIC_BASE_URL: z.url().transform(url => url.replace(/\/$/, '')),
+  PUBLIC_BASE_URL: httpUrlSchema.transform(url => url.replace(/\/$/, '')),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATA_ENCRYPTION_KEYS: versionedKeysSchema,
   DATA_HMAC_KEY: keySchema,
   DOCUMENT_SEAL_KEY: buildPemSchema('an unencrypted private key', createPrivateKey),
   DOCUMENT_SEAL_CERTIFICATE: buildPemSchema('an X.509 certificate', pem => new X509Certificate(pem)),
   FILE_STORAGE_DIRECTORY: z.string().min(1),
-  SMS_GATEWAY_URL: z.url(),
+  SMS_GATEWAY_URL: httpUrlSchema,
   SMS_GATEWAY_TOKEN: z.string().min(1),
 });
 
-/** Throws one error that names every missing or invalid variable. */
-export function parseEnvironment(schema, variables) {
+/**
+ * Reads the process's variables, then those of `.env` in the working directory. An empty variable counts as
+ * missing. Throws one error that names every missing or invalid variable.
+ */
+export function readEnvironment(schema) {
+  if (existsSync(ENVIRONMENT_FILE)) {
+    process.loadEnvFile(ENVIRONMENT_FILE);
+  }
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
   const result = schema.safeParse(variables, {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
   });

@@ -1,6 +1,14 @@
 import { migrateDatabase } from './db/migrations.js';
-import { databaseEnvironmentSchema, parseEnvironment } from './environment.js';
+import { databaseEnvironmentSchema, readEnvironment } from './environment.js';
 import { createLogger } from './logger.js';
 
-const environment = parseEnvironment(databaseEnvironmentSchema, process.env);
-await migrateDatabase({ databaseUrl: environment.DATABASE_URL, logger: createLogger(environment.LOG_LEVEL) });
+try {
+  const environment = readEnvironment(databaseEnvironmentSchema);
+  await migrateDatabase({
+    databaseUrl: environment.DATABASE_URL,
+    logger: createLogger(environment.LOG_LEVEL),
+  });
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,7 +1,9 @@
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 60_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg would parse `date` to midnight in the process's time zone; business dates stay YYYY-MM-DD text.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -12,6 +14,12 @@ export function createPool({ databaseUrl, logger, maxConnections = 12 }) {
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Releases the locks of a server that lost power during a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // These three detect a database host that disappears without closing its connections.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An error event without a listener would end the process. The pool replaces the connection.
   const logError = error => logger.warn({ message: error.message }, 'PostgreSQL connection failed');

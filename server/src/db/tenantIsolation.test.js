@@ -11,6 +11,7 @@ import { findFieldLabelKey } from '../modules/audit/auditFormatting.js';
 const GLOBAL_TABLES = [
   'code_attempts',
   'companies',
+  'job_leases',
   'link_codes',
   'memberships',
   'migrations',

@@ -1,6 +1,7 @@
 import { toBusinessDate } from '@lingban/domain/dates';
 import pg from 'pg';
 import sql from 'sql-template-tag';
+import { UnavailableError } from '../http/errors.js';
 import { createDatabase } from './database.js';
 
 /**
@@ -9,7 +10,9 @@ import { createDatabase } from './database.js';
  * An error rolls the transaction back, unless its `shouldCommit` is true.
  */
 export async function runInTransaction(dependencies, callback) {
-  const client = await dependencies.pool.connect();
+  const client = await dependencies.pool.connect().catch(cause => {
+    throw new UnavailableError('service_unavailable', cause);
+  });
   const now = dependencies.clock.getTime();
   const today = toBusinessDate(now);
   const afterCommitActions = [];
@@ -36,7 +39,7 @@ export async function runInTransaction(dependencies, callback) {
     await client.query(error.shouldCommit ? 'COMMIT' : 'ROLLBACK').catch(endError => {
       connectionError = endError;
     });
-    throw error;
+    throw connectionError ? new UnavailableError('service_unavailable', error) : error;
   } finally {
     client.release(connectionError);
   }
@@ -78,8 +81,13 @@ export async function runInEachCompany(dependencies, callback) {
 
 export async function assertRowSecurityActive(dependencies) {
   const isActive = await runInTransaction(dependencies, ({ db }) =>
-    db.queryValue(sql`SELECT row_security_active('employees')`),
-  );
+    db.queryValue(sql`SELECT row_security_active('employees') AND NOT EXISTS (SELECT FROM employees)`),
+  ).catch(cause => {
+    throw new Error(
+      `The role in DATABASE_URL cannot read the tables (${cause.message}). Run: npm run migrate`,
+      { cause },
+    );
+  });
   if (!isActive) {
     throw new Error('Row-level security is inactive: DATABASE_URL must not name a role with BYPASSRLS');
   }

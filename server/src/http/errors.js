@@ -37,6 +37,14 @@ export class ValidationError extends RefusalError {
   }
 }
 
+/** The database or another dependency failed with `cause`, so the same request may succeed later. */
+export class UnavailableError extends RefusalError {
+  constructor(code, cause) {
+    super(503, code, {}, { cause });
+    this.message = `${code}: ${cause.message}`;
+  }
+}
+
 /** `fields` maps each dotted input path to its translated message. */
 export class InvalidFieldsError extends ValidationError {
   constructor(fields) {

@@ -1,5 +1,5 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { RefusalError } from './errors.js';
+import { RefusalError, UnavailableError } from './errors.js';
 
 /** Returns a function that counts a request per client address, outside the request's transaction. */
 export function createRateLimiter(pool, route) {
@@ -18,7 +18,9 @@ export function createRateLimiter(pool, route) {
     try {
       await limiter.consume(request.ip);
     } catch (error) {
-      throw error instanceof RateLimiterRes ? new RefusalError(429, 'too_many_requests') : error;
+      throw error instanceof RateLimiterRes
+        ? new RefusalError(429, 'too_many_requests')
+        : new UnavailableError('service_unavailable', error);
     }
   };
 }

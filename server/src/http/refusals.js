@@ -1,12 +1,13 @@
 import pg from 'pg';
 import { translateMessage } from '../i18n/translate.js';
-import { ConflictError, NotFoundError, RefusalError, ValidationError } from './errors.js';
+import { ConflictError, NotFoundError, RefusalError, UnavailableError, ValidationError } from './errors.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const EXCLUSION_VIOLATION = '23P01';
 const NUMERIC_VALUE_OUT_OF_RANGE = '22003';
 const DEADLOCK_DETECTED = '40P01';
+const QUERY_CANCELED = '57014';
 
 function convertDatabaseError(error, request) {
   switch (error.code) {
@@ -19,7 +20,9 @@ function convertDatabaseError(error, request) {
       return new ValidationError('value_out_of_range');
     case DEADLOCK_DETECTED:
       // 503, so that the app's clock event queue keeps the event and sends it again.
-      return new RefusalError(503, 'concurrent_change');
+      return new UnavailableError('concurrent_change', error);
+    case QUERY_CANCELED:
+      return new UnavailableError('service_unavailable', error);
     default:
       return new RefusalError(500, 'internal_error');
   }

@@ -2,7 +2,7 @@ import { parse as parseCookieHeader } from 'cookie';
 import { Router } from 'express';
 import { runInTransaction } from '../db/transaction.js';
 import { authorizeRequest } from './authentication.js';
-import { requireRecord } from './errors.js';
+import { RefusalError, requireRecord } from './errors.js';
 import { renderRefusalPage } from './pages/renderPage.js';
 import { createRateLimiter } from './rateLimit.js';
 import { buildRefusal } from './refusals.js';
@@ -18,11 +18,21 @@ function parseCookies(request) {
   return parseCookieHeader(request.get('Cookie') ?? '');
 }
 
+function parseBody(route, request) {
+  const isForm = route.uploadField || route.renderRefusal;
+  const hasOtherMediaType = request.is('json') === false && request.get('Content-Length') !== '0';
+  // Such a body would be read as empty, and a route whose fields are all optional would act on the defaults.
+  if (!isForm && hasOtherMediaType) {
+    throw new RefusalError(400, 'json_required');
+  }
+  return parseInput(route.body, request.body ?? {}, request.language);
+}
+
 function parseRequest(route, request) {
   return {
     params: parseParams(route, request),
     query: route.query && parseInput(route.query, request.query, request.language),
-    body: route.body && parseInput(route.body, request.body ?? {}, request.language),
+    body: route.body && parseBody(route, request),
     file: request.file && { name: request.file.originalname, content: request.file.buffer },
     cookies: parseCookies(request),
   };

@@ -1,5 +1,9 @@
 export const messages = {
   invalid_request: { zh: '无法读取请求内容，请重试', en: 'The request could not be read. Try again.' },
+  json_required: {
+    zh: '请求内容必须是 JSON（Content-Type: application/json）',
+    en: 'The request must be JSON (Content-Type: application/json).',
+  },
   invalid_fields: {
     zh: ({ firstMessage }) => `填写的内容有误：${firstMessage}`,
     en: ({ firstMessage }) => `Check what you entered: ${firstMessage}`,
@@ -19,6 +23,10 @@ export const messages = {
   internal_error: {
     zh: '服务暂时出错，请稍后重试',
     en: 'Something went wrong on our side. Try again shortly.',
+  },
+  service_unavailable: {
+    zh: '服务暂时不可用，请稍后重试',
+    en: 'The service is unavailable at the moment. Try again shortly.',
   },
   page_brand: { zh: '灵班', en: 'Lingban' },
   page_refusal_title: { zh: '无法继续', en: 'Unable to continue' },

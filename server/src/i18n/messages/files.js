@@ -1,6 +1,10 @@
 export const messages = {
   file_missing: { zh: '请选择一个非空文件', en: 'Choose a file that is not empty.' },
   file_too_large: { zh: '文件不能超过 20 MB', en: 'A file can be at most 20 MB.' },
+  file_storage_unavailable: {
+    zh: '暂时无法保存或读取文件，请稍后重试',
+    en: 'Files cannot be saved or opened at the moment. Try again shortly.',
+  },
   file_type_unsupported: {
     zh: '不支持这种文件。请上传 PDF、图片、Word、Excel 或 CSV 文件',
     en: 'This kind of file is not supported. Upload a PDF, image, Word, Excel or CSV file.',

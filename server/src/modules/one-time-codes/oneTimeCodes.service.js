@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '@lingban/domain/dates';
 import { hashField } from '../../db/encryption.js';
-import { RefusalError, ValidationError } from '../../http/errors.js';
+import { RefusalError, UnavailableError, ValidationError } from '../../http/errors.js';
 import { translateMessage } from '../../i18n/translate.js';
 import {
   countCodesInLastHour,
@@ -56,7 +56,7 @@ export async function sendOneTimeCode(context, { phone, purpose, messageKey, par
     try {
       await context.smsSender.sendSms({ phone, text, code });
     } catch (cause) {
-      throw new RefusalError(503, 'sms_unavailable', {}, { cause });
+      throw new UnavailableError('sms_unavailable', cause);
     }
   });
 }
