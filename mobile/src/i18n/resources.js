@@ -7,9 +7,11 @@ import { dashboard } from './translations/dashboard';
 import { documents } from './translations/documents';
 import { exits } from './translations/exits';
 import { gigs } from './translations/gigs';
+import { interviews } from './translations/interviews';
 import { members } from './translations/members';
 import { menu } from './translations/menu';
 import { notifications } from './translations/notifications';
+import { onboarding } from './translations/onboarding';
 import { payments } from './translations/payments';
 import { payroll } from './translations/payroll';
 import { payrollSettings } from './translations/payrollSettings';
@@ -31,9 +33,11 @@ const translations = {
   documents,
   exits,
   gigs,
+  interviews,
   members,
   menu,
   notifications,
+  onboarding,
   payments,
   payroll,
   payrollSettings,

@@ -21,7 +21,9 @@ export function useDeletePayRate(employeeId) {
 }
 
 export function useConfirmArrival(employeeId) {
-  return useApiMutation(httpClient => httpClient.post(`/employees/${employeeId}/confirm-arrival`));
+  return useApiMutation((httpClient, arrival) =>
+    httpClient.post(`/employees/${employeeId}/confirm-arrival`, arrival),
+  );
 }
 
 export function useStartExit(employeeId) {

@@ -2,12 +2,7 @@ import { addDays, addMonths, getEarlierDate, getLaterDate, getMonth } from '@lin
 import { ConflictError, ValidationError } from '../../http/errors.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
-import {
-  assertIdentityUnused,
-  buildEmployeeAuditEntry,
-  getEmployee,
-  lockEmployee,
-} from './employees.service.js';
+import { assertIdentityUnused, buildEmployeeAuditEntry, getEmployee } from './employees.service.js';
 import { updateEmployee } from './employeeUpdates.service.js';
 import {
   closeUnstartedPeriod,

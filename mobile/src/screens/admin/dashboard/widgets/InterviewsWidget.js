@@ -1,13 +1,17 @@
+import { formatInterviewHours } from '@lingban/domain/recruiting/interviews';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../../components/NavigationItem';
 import { ListItem, ListSection } from '../../../../components/ui';
-import { useFormatters } from '../../../../i18n/useFormatters';
 
 export function InterviewsWidget({ title, data: interviews }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const navigation = useNavigation();
   return (
-    <ListSection title={title}>
+    <ListSection
+      title={title}
+      action={{ label: t('interviews.openSchedule'), onPress: () => navigation.navigate('Interviews') }}
+    >
       {interviews.length === 0 && (
         <ListItem icon="message-square" color="secondary" title={t('dashboard.noInterviews')} />
       )}
@@ -16,7 +20,7 @@ export function InterviewsWidget({ title, data: interviews }) {
           key={interview.id}
           title={interview.candidateName}
           subtitle={interview.positionTitle}
-          value={`${formatTime(interview.startAt)}–${formatTime(interview.endAt)}`}
+          value={formatInterviewHours(interview)}
           screen="Interview"
           params={{ interviewId: interview.id }}
         />

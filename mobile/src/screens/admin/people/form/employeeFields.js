@@ -54,18 +54,28 @@ export function PositionFields({ phoneHint }) {
   );
 }
 
-export function TermsFields() {
+export function WorkerTypeFields() {
   const { t } = useTranslation();
   const [workerType, partnerId] = useWatch({ name: ['workerType', 'partnerId'] });
   return (
     <>
-      <FormHeading title={t('people.sections.pay')} />
       <FormSelect
         name="workerType"
         label={t('people.fields.workerType')}
         options={buildTranslatedOptions(t, 'common.workerTypes', WORKER_TYPES)}
       />
       {(PARTNER_WORKER_TYPES.includes(workerType) || partnerId) && <PartnerField />}
+    </>
+  );
+}
+
+export function TermsFields() {
+  const { t } = useTranslation();
+  const workerType = useWatch({ name: 'workerType' });
+  return (
+    <>
+      <FormHeading title={t('people.sections.pay')} />
+      <WorkerTypeFields />
       <FormSelect
         name="payrollTreatment"
         label={t('people.fields.payrollTreatment')}

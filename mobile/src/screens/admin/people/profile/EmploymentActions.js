@@ -2,32 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../../components/NavigationItem';
 import { ListItem, ListSection, useConfirmation } from '../../../../components/ui';
-import { useFormatters } from '../../../../i18n/useFormatters';
-import { useCancelExit, useConfirmArrival } from '../../../../services/employment.service';
+import { useCancelExit } from '../../../../services/employment.service';
 import { ExitSheet } from './ExitSheet';
 
 export function EmploymentActions({ employee }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const requestConfirmation = useConfirmation();
-  const { id: employeeId, name, hireDate, exitDate, isArrivalConfirmed } = employee;
-  const confirmArrival = useConfirmArrival(employeeId);
+  const { id: employeeId, name, exitDate } = employee;
   const cancelExit = useCancelExit(employeeId);
   const [isEditingExit, setEditingExit] = useState(false);
   const hasLeft = employee.status === 'left';
-
-  async function requestArrival() {
-    const message = t('people.arrivalMessage', { name, date: formatDate(hireDate) });
-    if (
-      await requestConfirmation({
-        title: t('people.confirmArrival'),
-        message,
-        confirmLabel: t('common.confirm'),
-      })
-    ) {
-      confirmArrival.mutate();
-    }
-  }
 
   async function requestCancellation() {
     const message = t('people.exit.cancelMessage', { name });
@@ -45,12 +29,13 @@ export function EmploymentActions({ employee }) {
   return (
     <>
       <ListSection>
-        {!isArrivalConfirmed && !hasLeft && (
-          <ListItem
+        {employee.status === 'onboarding' && (
+          <NavigationItem
             icon="user-check"
             color="accent"
-            title={t('people.confirmArrival')}
-            onPress={requestArrival}
+            title={t('onboarding.checklist')}
+            screen="Onboarding"
+            params={{ employeeId }}
           />
         )}
         {hasLeft && (

@@ -1,1 +1,0 @@
-export const ONBOARDING_STEPS = ['details', 'invitation', 'contract', 'arrival'];

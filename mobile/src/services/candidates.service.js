@@ -1,0 +1,32 @@
+import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+
+export function useCandidates(filters) {
+  return usePagedQuery('/candidates', filters);
+}
+
+export function useCandidate(candidateId) {
+  return useApiQuery(`/candidates/${candidateId}`, undefined, { enabled: Boolean(candidateId) });
+}
+
+/** Creates a candidate if `candidateId` is undefined. */
+export function useSaveCandidate(candidateId) {
+  return useApiMutation((httpClient, fields) =>
+    candidateId
+      ? httpClient.patch(`/candidates/${candidateId}`, fields)
+      : httpClient.post('/candidates', fields),
+  );
+}
+
+export function useMoveCandidate() {
+  return useApiMutation((httpClient, { candidateId, stage }) =>
+    httpClient.put(`/candidates/${candidateId}/stage`, { stage }),
+  );
+}
+
+export function useSendOffer(candidateId) {
+  return useApiMutation((httpClient, offer) => httpClient.put(`/candidates/${candidateId}/offer`, offer));
+}
+
+export function useHireCandidate(candidateId) {
+  return useApiMutation(httpClient => httpClient.post(`/candidates/${candidateId}/hire`));
+}
