@@ -66,10 +66,14 @@ async function createPayItems({ admin, employees, selectText }, [firstMonth, sec
   }
 }
 
-async function createPaidRun({ backend, clients: { hr } }, payDate, fields) {
+async function createPaidRun({ backend, clients: { hr } }, payDate, fields, channel = 'alipay') {
   await backend.setTime(toInstant(payDate, '10:00'));
   const run = await approveRun(hr, await hr.post('/payroll-runs', { payDate, ...fields }));
-  await hr.post(`/payroll-runs/${run.id}/disburse`, { channel: 'alipay' });
+  await hr.post(`/payroll-runs/${run.id}/disburse`, { channel });
+  if (channel === 'bank_file') {
+    const bankFile = await hr.post('/bank-files', { batchId: run.id, layout: 'ccb' });
+    await hr.post(`/bank-files/${bankFile.id}/results`, { status: 'sent' });
+  }
   await backend.runPendingJobs();
 }
 
@@ -88,7 +92,7 @@ export async function seedStep(demo) {
   await createOpeningBalances(demo, secondMonth);
   await createPayItems(demo, months);
 
-  await createPaidRun(demo, `${secondMonth}-10`, { month: firstMonth });
+  await createPaidRun(demo, `${secondMonth}-10`, { month: firstMonth }, 'bank_file');
   await clients.employee.post(`${await getLatestPayslipPath(clients.employee)}/confirm`);
   await createPaidRun(demo, `${lastMonth}-10`, { month: secondMonth });
   await createPaidRun(demo, `${lastMonth}-16`, {
