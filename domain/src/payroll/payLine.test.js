@@ -20,7 +20,7 @@ function listAmounts(line, code) {
 }
 
 function buildUnpaidDays(dayCount, date = '2026-03-02') {
-  return [{ date, unpaidDayCount: dayCount, unpaidMin: dayCount * 480 }];
+  return [{ date, unpaidDayCount: dayCount }];
 }
 
 function buildPayItem(kind, amount, fields) {
@@ -84,9 +84,7 @@ describe('monthly pay', () => {
   });
 
   test('deducts the unpaid share of scheduled minutes for rostered staff', () => {
-    const days = [
-      { date: '2026-03-02', isRostered: true, scheduledMin: 9600, unpaidMin: 600, unpaidDayCount: 1 },
-    ];
+    const days = [{ date: '2026-03-02', scheduledMin: 9600, rosteredUnpaidMin: 600 }];
 
     assert.equal(calculateMonth('2026-03', { days }).gross, '9375.00');
   });

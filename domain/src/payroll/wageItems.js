@@ -4,17 +4,18 @@ import { toAmount } from '../money.js';
 import { getMonthlyWage, HOURS_PER_PAY_UNIT, PAID_DAYS_PER_MONTH } from './payRates.js';
 
 export const NO_ATTENDANCE = {
-  isRostered: false,
   scheduledMin: 0,
   workedDayCount: 0,
   // Non-overtime work and the paid share of leave, in minutes and in whole shifts.
   paidMin: 0,
   paidShiftCount: 0,
-  // Docked absence and the unpaid share of leave.
-  unpaidMin: 0,
+  // Docked absence and the unpaid share of leave: in minutes of rostered shifts, and in other days.
+  rosteredUnpaidMin: 0,
   unpaidDayCount: 0,
   sickMin: 0,
   paidSickMin: 0,
+  // sickMin, split in the same way.
+  rosteredSickMin: 0,
   sickDayCount: 0,
   workdayOvertimeMin: 0,
   restDayOvertimeMin: 0,
@@ -81,45 +82,41 @@ function summarizeMonth(segments, monthPaidDayCount) {
   };
 }
 
-function buildUnpaidTimeItem({ baseSalary, attendance }, basePay) {
-  const [method, baseAmount, quantity, divisor] = attendance.isRostered
-    ? ['rostered', basePay.amount, attendance.unpaidMin, attendance.scheduledMin]
-    : ['days', baseSalary, attendance.unpaidDayCount, PAID_DAYS_PER_MONTH];
-  return {
-    code: 'unpaid_time',
-    method,
-    baseAmount,
-    quantity,
-    divisor,
-    amount: prorateAmount(baseAmount, -quantity, divisor),
-  };
+function buildUnpaidTimeItem(method, baseAmount, quantity, divisor) {
+  const amount = prorateAmount(baseAmount, -quantity, divisor);
+  return { code: 'unpaid_time', method, baseAmount, quantity, divisor, amount };
 }
 
 function listSalaryItems(segment, { isWholeMonth, isMostlyUnpaid, divisor }) {
-  const { isRostered, unpaidDayCount } = segment.attendance;
+  const { unpaidDayCount, rosteredUnpaidMin, scheduledMin } = segment.attendance;
   const dayCount = countEmployedDays(segment, isWholeMonth);
-  if (isMostlyUnpaid && !isRostered) {
-    return [
-      buildBasePayItem(segment, 'mostly_unpaid', Math.max(0, dayCount - unpaidDayCount), PAID_DAYS_PER_MONTH),
-    ];
-  }
-  const basePay = buildBasePayItem(
+  const fullPay = buildBasePayItem(
     segment,
     isWholeMonth ? 'whole_month' : 'partial_month',
     dayCount,
     divisor,
   );
-  return unpaidDayCount > 0 ? [basePay, buildUnpaidTimeItem(segment, basePay)] : [basePay];
+  const paidDayCount = Math.max(0, dayCount - unpaidDayCount);
+  const items = [
+    isMostlyUnpaid ? buildBasePayItem(segment, 'mostly_unpaid', paidDayCount, PAID_DAYS_PER_MONTH) : fullPay,
+  ];
+  if (unpaidDayCount > 0 && !isMostlyUnpaid) {
+    items.push(buildUnpaidTimeItem('days', segment.baseSalary, unpaidDayCount, PAID_DAYS_PER_MONTH));
+  }
+  if (rosteredUnpaidMin > 0) {
+    items.push(buildUnpaidTimeItem('rostered', fullPay.amount, rosteredUnpaidMin, scheduledMin));
+  }
+  return items;
 }
 
-function calculateFullSickPay(segment, basePay) {
-  const { isRostered, scheduledMin, sickMin, sickDayCount } = segment.attendance;
-  if (segment.payBasis !== 'monthly') {
-    return new Big(segment.baseSalary).times(sickMin).div(HOURS_PER_PAY_UNIT[segment.payBasis] * 60);
+function calculateFullSickPay({ payBasis, baseSalary, attendance }, basePay) {
+  const { scheduledMin, sickMin, rosteredSickMin, sickDayCount } = attendance;
+  if (payBasis !== 'monthly') {
+    return new Big(baseSalary).times(sickMin).div(HOURS_PER_PAY_UNIT[payBasis] * 60);
   }
-  return isRostered
-    ? new Big(basePay.amount).times(sickMin).div(scheduledMin)
-    : new Big(segment.baseSalary).times(sickDayCount).div(PAID_DAYS_PER_MONTH);
+  const rosteredPay =
+    rosteredSickMin > 0 ? new Big(basePay.amount).times(rosteredSickMin).div(scheduledMin) : 0;
+  return new Big(baseSalary).times(sickDayCount).div(PAID_DAYS_PER_MONTH).plus(rosteredPay);
 }
 
 /** Raises sick pay to 80% of the minimum wage for that time, but never above the employee's normal pay. */

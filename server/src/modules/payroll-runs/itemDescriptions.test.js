@@ -28,7 +28,7 @@ const CASES = [
   ['a mostly unpaid month', buildDays({ unpaidDayCount: 21 }), '÷ 21.75 days × 1 day = ¥459.77'],
   [
     'a rostered absence',
-    buildDays({ isRostered: true, scheduledMin: 9600, unpaidMin: 600, unpaidDayCount: 1 }),
+    buildDays({ scheduledMin: 9600, rosteredUnpaidMin: 600 }),
     '¥10,000.00 ÷ 160 h × 10 h = ¥625.00',
   ],
   ['the sick pay floor', buildDays({ sickMin: 480, sickDayCount: 1 }), 'adds ¥100.78 for your 8 h'],

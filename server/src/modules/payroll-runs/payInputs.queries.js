@@ -128,18 +128,20 @@ export function selectAttendanceTotals(db, segments, today) {
       ${listValues('payBasis')}::text[]
     ) WITH ORDINALITY AS segment (employee_id, from_date, to_date, pay_basis, position)
     CROSS JOIN LATERAL (
-      SELECT coalesce(bool_or(is_rostered AND scheduled_min > 0), false) AS is_rostered,
-        coalesce(sum(scheduled_min), 0)::integer AS scheduled_min,
+      SELECT coalesce(sum(scheduled_min), 0)::integer AS scheduled_min,
         count(*) FILTER (WHERE ${isPast} AND regular_min > 0)::integer AS worked_day_count,
         coalesce(sum(paid_min) FILTER (WHERE ${isPast} AND pay_basis = 'hourly'), 0)::float8 AS paid_min,
         coalesce(sum(paid_min / shift_min) FILTER (WHERE ${isPast} AND pay_basis = 'daily'), 0)::float8
           AS paid_shift_count,
-        coalesce(sum(docked_min) FILTER (WHERE ${isPast} AND has_absence), 0)::float8 AS unpaid_min,
-        coalesce(sum(docked_min / scheduled_min) FILTER (WHERE ${isPast} AND has_absence), 0)::float8
+        coalesce(sum(docked_min) FILTER (WHERE ${isPast} AND has_absence AND is_rostered), 0)::float8
+          AS rostered_unpaid_min,
+        coalesce(sum(docked_min / day_min) FILTER (WHERE ${isPast} AND has_absence), 0)::float8
           AS unpaid_day_count,
         coalesce(sum(sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8 AS sick_min,
         coalesce(sum(paid_sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8 AS paid_sick_min,
-        coalesce(sum(sick_leave_min::numeric / scheduled_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8
+        coalesce(sum(sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0 AND is_rostered), 0)::float8
+          AS rostered_sick_min,
+        coalesce(sum(sick_leave_min / day_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8
           AS sick_day_count,
         coalesce(sum(workday_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS workday_overtime_min,
         coalesce(sum(rest_day_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS rest_day_overtime_min,
@@ -148,6 +150,8 @@ export function selectAttendanceTotals(db, segments, today) {
         SELECT *, unpaid_min > 0 OR sick_leave_min > 0 AS has_absence,
           regular_min + paid_leave_min + paid_sick_leave_min AS paid_min,
           unpaid_min + sick_leave_min - paid_sick_leave_min AS docked_min,
+          -- NULL for a rostered shift, which is docked by the minute.
+          CASE WHEN NOT is_rostered THEN nullif(scheduled_min, 0) END AS day_min,
           -- A daily rate is for the whole shift, up to 8 hours.
           least(nullif(scheduled_min, 0), 480) AS shift_min
         FROM attendance_days

@@ -14,7 +14,12 @@ import {
   listRunLines,
   setZeroOpeningBalances,
 } from '@lingban/dev/testing/payrollBuilders';
-import { createAttendanceRule, createStandardRule } from '@lingban/dev/testing/schedulingBuilders';
+import {
+  createAttendanceRule,
+  createShiftTemplate,
+  createStandardRule,
+  publishShifts,
+} from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { listDates } from '@lingban/domain/dates';
 import sql from 'sql-template-tag';
@@ -157,6 +162,28 @@ describe('attendance', () => {
     }
 
     assert.equal(await getMarchGross(admin), '660.00');
+  });
+
+  test('docks a rostered shift by scheduled minutes, and an unpublished day by 21.75', async () => {
+    const { admin, employeeId } = await createAttendanceCompany(backend, createAttendanceRule, {
+      hireDate: '2026-03-01',
+    });
+    const { id: templateId } = await createShiftTemplate(admin);
+    const { id: leaveTypeId } = await findLeaveType(admin, 'Personal leave');
+    await admin.post('/leave-requests', {
+      employeeId,
+      leaveTypeId,
+      fromDate: '2026-03-02',
+      toDate: '2026-03-03',
+    });
+    await publishShifts(
+      admin,
+      listDates('2026-03-03', '2026-03-21').map(date => ({ employeeId, date, templateId })),
+    );
+    await backend.setTime('2026-03-04T08:00:00+08:00');
+
+    // 10,000 / 20 scheduled days, and 10,000 / 21.75.
+    assert.equal(await getMarchGross(admin), '9040.23');
   });
 
   test('docks unpaid leave that was still to come at approval in the next run', async () => {
