@@ -9,6 +9,7 @@ const MANAGER_ONLY_ACTIONS = [
   'document_drafted',
   'document_edited',
   'document_deleted',
+  'exit_settlement_confirmed',
   'pay_item_created',
   'pay_item_updated',
   'pay_item_deleted',

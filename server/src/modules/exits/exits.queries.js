@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildPersonSearchCondition } from '../../db/search.js';
 
 export function findExit(db, employeeId) {
   return db.queryRow(sql`
@@ -19,18 +19,14 @@ export function findExit(db, employeeId) {
   `);
 }
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (employees.name ILIKE ${pattern} OR employees.name_pinyin LIKE ${pattern})`;
-}
-
+/** Omits hires who never arrived. */
 export function selectExitPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT exit.employee_id, employees.name, exit.exit_date, exit.exit_reason, exit.stage
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
-    WHERE true
-      ${search ? buildSearchCondition(search) : empty}
+    WHERE exit.is_arrival_confirmed
+      ${search ? sql`AND ${buildPersonSearchCondition(sql`employees`, search)}` : empty}
       ${cursor ? sql`AND (exit.exit_date, exit.employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY exit.exit_date DESC, exit.employee_id DESC
     LIMIT ${limit + 1}

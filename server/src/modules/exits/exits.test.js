@@ -16,6 +16,7 @@ import {
 } from '@lingban/dev/testing/payrollBuilders';
 import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import sql from 'sql-template-tag';
 
 const backend = await startTestBackend({ now: '2026-03-13T18:00:00+08:00' });
 const EXIT = { exitDate: '2026-03-13', exitReason: 'mutual_agreement' };
@@ -131,6 +132,18 @@ describe('severance and unused leave', () => {
       confirmSettlement(leaver, { agreedSeverance: '30000' }),
       /409.*exit_settlement_approved/,
     );
+  });
+
+  test('lists no exit for a hire who never arrived', async () => {
+    const admin = await backend.createCompany();
+    const employee = await backend.createEmployee(admin);
+    await backend.runAsUser(admin, ({ db }) =>
+      db.executeStatement(sql`UPDATE employment_periods SET is_arrival_confirmed = false`),
+    );
+
+    await admin.post(`/employees/${employee.id}/exit`, EXIT);
+
+    assert.deepEqual(await listValues(admin, '/exits', 'name'), []);
   });
 
   test('prepares nothing for a dispatched worker', async () => {

@@ -45,7 +45,10 @@ export async function cancelExit(context, employeeId) {
   await assertCanChangeAccess(context, employee);
   const exit = await findExitForUpdate(context, employeeId);
   await clearExit(context, employee);
-  await discardExit(context, exit);
+  // A withdrawn hire has a last day, but nothing was prepared for it.
+  if (exit) {
+    await discardExit(context, exit);
+  }
   await recalculateAttendance(context, [{ employeeId, from: employee.exitDate }]);
   return getEmployee(context, employeeId);
 }

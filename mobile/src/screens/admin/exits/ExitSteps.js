@@ -27,7 +27,7 @@ export function ExitRecords({ exit: { employeeId, status, isClosed, finalPayRun,
   return (
     <>
       {finalPayRun && (
-        <ListSection title={t('exits.finalPay')}>
+        <ListSection title={t('exits.finalPay')} note={t('exits.finalPayNote')}>
           <RunItem
             run={finalPayRun}
             onPress={() => navigation.navigate('PayrollRun', { runId: finalPayRun.id })}

@@ -7,7 +7,7 @@ export const exitsTask = {
     SELECT employees.id, employees.name, exit.exit_date
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
-    WHERE exit.exit_date >= business_today() OR exit.stage <> 'complete'
+    WHERE exit.is_arrival_confirmed AND (exit.exit_date >= business_today() OR exit.stage <> 'complete')
     ORDER BY exit.exit_date, employees.name_pinyin
   `,
   getTarget: employee => ({ screen: 'Exit', params: { employeeId: employee.id } }),

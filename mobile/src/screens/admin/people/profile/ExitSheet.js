@@ -15,7 +15,7 @@ export function ExitSheet({ employee: { id, name, exitDate, exitReason }, onClos
 
   async function submitExit(exit) {
     await startExit.mutateAsync(exit);
-    navigation.navigate('Exit', { employeeId: id });
+    navigation.navigate('Exit', { employeeId: id }, { pop: true });
   }
 
   return (

@@ -35,7 +35,7 @@ export function JobTab({ employee }) {
       </ListSection>
       <PayHistory employee={employee} />
       <EmploymentHistory employeeId={employeeId} />
-      {employee.exitDate && (
+      {employee.exitDate && employee.isArrivalConfirmed && (
         <ListSection>
           <NavigationItem
             icon="check-square"
