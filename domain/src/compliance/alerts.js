@@ -1,6 +1,12 @@
 // An alert is `{ kind, employee?, dueDate? }` with the figures of its kind. Without `dueDate`, it is due at once.
 import { countDaysBetween } from '../dates.js';
 
+export const WORKING_HOUR_KINDS = [
+  'parttime_hours_exceeded',
+  'overtime_limit_exceeded',
+  'weekly_rest_missing',
+];
+
 /** In order of urgency. */
 export const ALERT_KINDS = [
   'final_pay_overdue',
@@ -11,9 +17,7 @@ export const ALERT_KINDS = [
   'dispatch_ratio_exceeded',
   'contribution_rates_outdated',
   'calendar_year_missing',
-  'parttime_hours_exceeded',
-  'overtime_limit_exceeded',
-  'weekly_rest_missing',
+  ...WORKING_HOUR_KINDS,
   'contract_expiring',
   'probation_ending',
 ];

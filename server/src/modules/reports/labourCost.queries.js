@@ -11,7 +11,7 @@ const PAID_GIG_FEES = sql`
 /** Reads each run's stored summary, so the cost does not grow with the number of pay lines. */
 export function selectRunCosts(db, months) {
   return db.queryRows(sql`
-    SELECT month, summary ->> 'grossTotal' AS wages,
+    SELECT month, kind AS run_kind, summary ->> 'grossTotal' AS wages,
       (summary ->> 'employerCostTotal')::numeric - (summary ->> 'grossTotal')::numeric AS employer_contributions
     FROM payroll_runs
     WHERE state = 'approved' AND month = ANY (${months})

@@ -7,7 +7,14 @@ export async function getLabourCostReport({ db, today }) {
   const months = listReportMonths(today);
   const costs = [...(await selectRunCosts(db, months)), ...(await selectGigCosts(db, months))];
   return {
-    months: months.map(month => ({ month, ...sumCosts(costs.filter(cost => cost.month === month)) })),
+    months: months.map(month => {
+      const monthCosts = costs.filter(cost => cost.month === month);
+      return {
+        month,
+        ...sumCosts(monthCosts),
+        hasRegularRun: monthCosts.some(cost => cost.runKind === 'regular'),
+      };
+    }),
     totals: sumCosts(costs),
   };
 }

@@ -1,10 +1,11 @@
+import { WORKING_HOUR_KINDS } from '@lingban/domain/compliance/alerts';
 import { formatYuan } from '@lingban/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText, OutlineIcon, StatusIndicator } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 
-export function AlertDeadline({ alert: { dueDate, isOverdue } }) {
+export function AlertDeadline({ alert: { kind, dueDate, isOverdue } }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   if (!dueDate) {
@@ -12,7 +13,10 @@ export function AlertDeadline({ alert: { dueDate, isOverdue } }) {
   }
   const date = formatDate(dueDate);
   return isOverdue ? (
-    <StatusIndicator color="danger" label={t('compliance.wasDue', { date })} />
+    <StatusIndicator
+      color="danger"
+      label={t(WORKING_HOUR_KINDS.includes(kind) ? 'compliance.exceeded' : 'compliance.wasDue', { date })}
+    />
   ) : (
     <StatusIndicator color="warning" label={t('compliance.due', { date })} />
   );

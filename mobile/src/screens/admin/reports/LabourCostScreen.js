@@ -2,7 +2,14 @@ import { formatYuan } from '@lingban/domain/money';
 import { COST_PARTS } from '@lingban/domain/reports/labourCost';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListItem, ListSection, OptionSheet, QueryBoundary, SegmentedControl } from '../../../components/ui';
+import {
+  ListItem,
+  ListSection,
+  OptionSheet,
+  QueryBoundary,
+  SegmentedControl,
+  StatusIndicator,
+} from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLabourCostBreakdown, useLabourCostReport } from '../../../services/reports.service';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
@@ -11,12 +18,17 @@ import { ReportLayout } from './ReportLayout';
 
 const GROUPINGS = ['byMonth', 'byDepartment', 'byWorkerType'];
 
-function CostItem({ title, cost }) {
+function CostItem({ title, cost, isIncomplete }) {
   const { t } = useTranslation();
   const parts = COST_PARTS.filter(part => Number(cost[part]) !== 0).map(
     part => `${t(`reports.labourCost.${part}`)} ${formatYuan(cost[part])}`,
   );
-  return <ListItem title={title} subtitle={parts.join('\n')} value={formatYuan(cost.total)} />;
+  const status = isIncomplete && (
+    <StatusIndicator color="warning" label={t('reports.labourCost.incomplete')} />
+  );
+  return (
+    <ListItem title={title} subtitle={parts.join('\n')} value={formatYuan(cost.total)} status={status} />
+  );
 }
 
 function BreakdownTable({ grouping, months }) {
@@ -84,7 +96,12 @@ function CostTables({ report }) {
       {grouping === 'byMonth' ? (
         <ListSection note={t('reports.labourCost.note')}>
           {costs.map(cost => (
-            <CostItem key={cost.month} title={formatMonth(cost.month)} cost={cost} />
+            <CostItem
+              key={cost.month}
+              title={formatMonth(cost.month)}
+              cost={cost}
+              isIncomplete={Number(cost.total) !== 0 && !cost.hasRegularRun}
+            />
           ))}
         </ListSection>
       ) : (

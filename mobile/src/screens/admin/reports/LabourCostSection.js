@@ -8,7 +8,8 @@ import { ReportSection } from './ReportSection';
 export function LabourCostSection({ title, data: { months, totals }, tableScreen = 'LabourCostReport' }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const latestCost = months.findLast(({ total }) => Number(total) !== 0);
+  const latestCost =
+    months.findLast(cost => cost.hasRegularRun) ?? months.findLast(({ total }) => Number(total) !== 0);
   if (!latestCost) {
     return <ReportSection title={title} emptyMessage={t('reports.labourCost.empty')} />;
   }

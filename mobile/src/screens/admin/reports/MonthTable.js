@@ -3,45 +3,53 @@ import { View } from 'react-native';
 import { AppText, ListSection } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 
-function TableRow({ label, cells, columns, variant, color, ...rowProps }) {
+// Columns share the width in proportion to the length of their longest text.
+const MONTH_COLUMN_STYLE = { flex: 8 };
+const MIN_COLUMN_LENGTH = 5;
+
+function TableRow({ label, cells, columnLengths, variant, color, ...rowProps }) {
   return (
     <View className="min-h-10 flex-row items-center gap-1 px-3 py-2" {...rowProps}>
-      <AppText variant={variant} color={color} className="flex-[1.2]">
+      <AppText variant={variant} color={color} style={MONTH_COLUMN_STYLE}>
         {label}
       </AppText>
-      {columns.map(({ label: columnLabel, isWide }, index) => (
+      {cells.map((cell, index) => (
         <AppText
-          key={columnLabel}
+          key={index}
           variant={variant}
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          className={`text-right ${isWide ? 'flex-[1.8]' : 'flex-1'}`}
+          className="text-right"
+          style={{ flex: columnLengths[index] }}
         >
-          {cells[index]}
+          {cell}
         </AppText>
       ))}
     </View>
   );
 }
 
-/** Lists a report's totals, then its months, latest first. Each column is `{ label, getValue(row), isWide? }`. */
+/** Lists a report's totals, then its months, latest first. Each column is `{ label, getValue(row) }`. */
 export function MonthTable({ report: { months, totals }, columns, note }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
+  const columnLengths = columns.map(({ label, getValue }) =>
+    Math.max(MIN_COLUMN_LENGTH, label.length, String(getValue(totals)).length + 1),
+  );
 
   function renderRow(label, row, variant) {
     const cells = columns.map(column => column.getValue(row));
-    const spokenCells = columns.map((column, index) => `${column.label} ${cells[index]}`);
+    const labelledCells = columns.map((column, index) => `${column.label} ${cells[index]}`);
     return (
       <TableRow
         key={label}
         accessible
         role="group"
-        aria-label={`${label}: ${spokenCells.join(', ')}`}
+        aria-label={`${label}: ${labelledCells.join(', ')}`}
         label={label}
         cells={cells}
-        columns={columns}
+        columnLengths={columnLengths}
         variant={variant}
       />
     );
@@ -53,7 +61,7 @@ export function MonthTable({ report: { months, totals }, columns, note }) {
         aria-hidden
         label={t('reports.month')}
         cells={columns.map(column => column.label)}
-        columns={columns}
+        columnLengths={columnLengths}
         variant="caption"
         color="secondary"
       />

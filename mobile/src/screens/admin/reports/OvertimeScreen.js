@@ -12,7 +12,7 @@ export function OvertimeScreen() {
     { label: '150%', getValue: row => toHours(row.workdayOvertimeMin) },
     { label: '200%', getValue: row => toHours(row.restDayOvertimeMin) },
     { label: '300%', getValue: row => toHours(row.holidayOvertimeMin) },
-    { label: t('reports.overtime.pay'), getValue: row => formatYuan(row.overtimePay), isWide: true },
+    { label: t('reports.overtime.pay'), getValue: row => formatYuan(row.overtimePay) },
   ];
   return (
     <ReportLayout

@@ -27,6 +27,7 @@ export function ReportChart(chartProps) {
   return (
     <View
       testID="report-chart"
+      className="ml-1"
       style={{ height: CHART_HEIGHT }}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
