@@ -5,6 +5,8 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE FUNCTION begin_application_scope(now_text text, today_text text) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM set_config('app.now', now_text, true), set_config('app.today', today_text, true);
+  -- In a large company, compiling a dashboard query takes longer than running it.
+  PERFORM set_config('jit', 'off', true);
   IF current_setting('is_superuser')::boolean THEN
     PERFORM set_config('role', 'lingban_app', true);
   END IF;

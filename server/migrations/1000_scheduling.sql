@@ -101,5 +101,6 @@ CREATE TABLE shift_assignments (
   FOREIGN KEY (company_id, employee_id) REFERENCES employees,
   FOREIGN KEY (company_id, template_id) REFERENCES shift_templates
 );
+CREATE INDEX ON shift_assignments (company_id, date, employee_id) WHERE published;
 CREATE INDEX shift_assignment_drafts ON shift_assignments (company_id, date) WHERE is_removed OR NOT published;
 CALL enable_tenant_isolation('shift_assignments');

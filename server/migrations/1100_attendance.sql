@@ -132,7 +132,7 @@ CREATE TABLE attendance_days (
   PRIMARY KEY (company_id, employee_id, date),
   FOREIGN KEY (company_id, employee_id) REFERENCES employees
 );
-CREATE INDEX ON attendance_days (company_id, date);
+CREATE INDEX ON attendance_days (company_id, date, employee_id);
 CREATE INDEX ON attendance_days (company_id, open_until) WHERE open_until IS NOT NULL;
 CREATE INDEX ON attendance_days (company_id, date, employee_id)
   WHERE status IN ('absent', 'missing') AND decision IS NULL;

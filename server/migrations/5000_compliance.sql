@@ -13,6 +13,8 @@ CREATE INDEX ON documents (company_id, employee_id) INCLUDE (term_start, term_en
   WHERE kind = 'contract' AND status = 'signed';
 CREATE INDEX ON documents (company_id, probation_end) WHERE probation_end IS NOT NULL;
 CREATE INDEX ON employment_periods (company_id, employee_id, exit_date) WHERE NOT is_latest;
+-- 660 is DAILY_WORK_LIMIT_MIN.
+CREATE INDEX ON attendance_days (company_id, date) WHERE greatest(worked_min, scheduled_min) > 660;
 CREATE INDEX ON attendance_days (company_id, date) WHERE period_end - period_start < 31;
 
 -- The signed contracts of each employee's latest employment.

@@ -11,7 +11,7 @@ import {
 } from './contributions.js';
 import { calculateWageShortfall, findMinimumWageAlert } from './minimumWage.js';
 import { calculateDispatchFine, findDispatchAlert } from './workforce.js';
-import { buildWorkingHourAlerts } from './workingHours.js';
+import { buildWorkingHourAlert } from './workingHours.js';
 
 const SHANGHAI_RATES = [findCityPreset('上海')];
 const DISPATCHED = { workerType: 'dispatched', payrollTreatment: 'excluded' };
@@ -221,12 +221,9 @@ test('merges repeats of a working hours finding into the next one that can be ch
     to,
   }));
 
-  const alerts = buildWorkingHourAlerts(buildEmployee(), findings, '2026-03-10');
+  const { dueDate, occurrenceCount } = buildWorkingHourAlert(buildEmployee(), findings, '2026-03-10');
 
-  assert.deepEqual(
-    alerts.map(({ dueDate, occurrenceCount }) => [dueDate, occurrenceCount]),
-    [['2026-03-22', 3]],
-  );
+  assert.deepEqual([dueDate, occurrenceCount], ['2026-03-22', 3]);
 });
 
 test('sorts overdue alerts first, then by kind', () => {

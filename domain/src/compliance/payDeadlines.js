@@ -1,9 +1,18 @@
 import Big from 'big.js';
+import { addDays } from '../dates.js';
 import { sumAmounts, toAmount } from '../money.js';
 import { HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
 
 // 劳动合同法 art. 72.
-export const PARTTIME_PAY_CYCLE_DAYS = 15;
+const PARTTIME_PAY_CYCLE_DAYS = 15;
+
+/** `unpaidWork.unpaidFrom` is the first unpaid day, or null if nothing is owed. */
+export function findParttimePayAlert(employee, unpaidWork, today) {
+  const dueDate = unpaidWork.unpaidFrom && addDays(unpaidWork.unpaidFrom, PARTTIME_PAY_CYCLE_DAYS);
+  return dueDate && dueDate < today
+    ? { kind: 'parttime_pay_overdue', employee, dueDate, ...unpaidWork }
+    : null;
+}
 
 /** `payableMin` counts a holiday minute three times. Returns null for monthly pay, which does not follow from it. */
 export function calculateUnpaidWages({ employee: { payBasis, baseSalary }, payableMin }) {

@@ -7,7 +7,6 @@ const DAILY_OVERTIME_LIMIT_MIN = 3 * 60;
 export const DAILY_WORK_LIMIT_MIN = STANDARD_DAY_MIN + DAILY_OVERTIME_LIMIT_MIN;
 export const MONTHLY_OVERTIME_LIMIT_MIN = 36 * 60;
 export const PARTTIME_WEEKLY_LIMIT_MIN = 24 * 60;
-export const MAX_WEEKLY_DAY_COUNT = 6;
 
 function findExcesses(kind, period, limitMin, totals) {
   return totals
@@ -15,7 +14,7 @@ function findExcesses(kind, period, limitMin, totals) {
     .map(total => ({ kind, period, ...total, limitMin }));
 }
 
-function findDailyOvertimeExcesses(days) {
+export function findDailyOvertimeExcesses(days) {
   const totals = days.map(({ date, workedMin }) => ({
     from: date,
     to: date,
@@ -24,7 +23,7 @@ function findDailyOvertimeExcesses(days) {
   return findExcesses('overtime_limit_exceeded', 'day', DAILY_OVERTIME_LIMIT_MIN, totals);
 }
 
-function findMonthlyOvertimeExcesses(months) {
+export function findMonthlyOvertimeExcesses(months) {
   const totals = months.map(({ month, overtimeMin }) => ({
     from: getMonthStart(month),
     to: getMonthEnd(month),
@@ -33,35 +32,23 @@ function findMonthlyOvertimeExcesses(months) {
   return findExcesses('overtime_limit_exceeded', 'month', MONTHLY_OVERTIME_LIMIT_MIN, totals);
 }
 
-function findParttimeExcesses(weeks) {
+export function findParttimeExcesses(weeks) {
   const totals = weeks
     .filter(week => week.workerType === 'parttime')
     .map(({ from, workedMin }) => ({ from, to: addDays(from, 6), actualMin: workedMin }));
   return findExcesses('parttime_hours_exceeded', 'week', PARTTIME_WEEKLY_LIMIT_MIN, totals);
 }
 
-function findWeeksWithoutRest(weeks) {
+export function findWeeksWithoutRest(weeks) {
   return weeks
-    .filter(week => week.workedDayCount > MAX_WEEKLY_DAY_COUNT)
+    .filter(week => week.workedDayCount === 7)
     .map(({ from }) => ({ kind: 'weekly_rest_missing', period: 'week', from, to: addDays(from, 6) }));
 }
 
 /**
- * Returns `{ kind, period, from, to, actualMin?, limitMin? }` for each statutory limit that one employee exceeds.
- *   days    `{ date, workedMin }`
- *   weeks   `{ from, workerType, workedMin, workedDayCount }`, where `from` is a Monday
- *   months  `{ month, overtimeMin }`
+ * Returns `{ kind, period, from, to, actualMin?, limitMin? }` for each statutory limit that is exceeded.
+ * `days` is one employee's worked or planned `{ date, workedMin, overtimeMin }`. Weeks start on Monday.
  */
-export function findExceededLimits({ days, weeks, months }) {
-  return [
-    ...findDailyOvertimeExcesses(days),
-    ...findMonthlyOvertimeExcesses(months),
-    ...findWeeksWithoutRest(weeks),
-    ...findParttimeExcesses(weeks),
-  ];
-}
-
-/** Applies findExceededLimits to one employee's worked or planned `{ date, workedMin, overtimeMin }`. */
 export function findWorkingHourFindings({ workerType, days }) {
   const weeks = [...groupBy(days, day => getWeekStart(day.date))].map(([from, weekDays]) => ({
     from,
@@ -73,14 +60,17 @@ export function findWorkingHourFindings({ workerType, days }) {
     month,
     overtimeMin: sumField(monthDays, 'overtimeMin'),
   }));
-  return findExceededLimits({ days, weeks, months });
+  return [
+    ...findDailyOvertimeExcesses(days),
+    ...findMonthlyOvertimeExcesses(months),
+    ...findWeeksWithoutRest(weeks),
+    ...findParttimeExcesses(weeks),
+  ];
 }
 
-/** Returns one alert per limit in `findings`: its next occurrence that can still be changed, else its latest. */
-export function buildWorkingHourAlerts(employee, findings, today) {
+/** Merges the findings of one limit into an alert on the next one that can still be changed, else the latest. */
+export function buildWorkingHourAlert(employee, findings, today) {
   const sortedFindings = findings.toSorted((first, second) => (first.to < second.to ? -1 : 1));
-  return [...groupBy(sortedFindings, ({ kind, period }) => kind + period).values()].map(occurrences => {
-    const finding = occurrences.find(({ to }) => to >= today) ?? occurrences.at(-1);
-    return { ...finding, employee, dueDate: finding.to, occurrenceCount: occurrences.length };
-  });
+  const finding = sortedFindings.find(({ to }) => to >= today) ?? sortedFindings.at(-1);
+  return finding ? { ...finding, employee, dueDate: finding.to, occurrenceCount: findings.length } : null;
 }

@@ -36,14 +36,32 @@ export function countDaysByStatus(db, date) {
   `);
 }
 
-export function selectEmployeeIdsWithoutStatus(db, date) {
-  return db.queryValue(sql`
-    SELECT coalesce(json_agg(employee_id), '[]')
+/** Groups the employees without a status by the inputs of their day plan, and returns one member of each group. */
+export function selectUnrecordedGroups(db, date) {
+  return db.queryRows(sql`
+    SELECT (array_agg(employee_id))[1] AS employee_id, count(*)::integer AS day_count
     FROM (
-      SELECT employee_id FROM attendance_rule_assignments WHERE effective_from <= ${date}
-      EXCEPT
-      SELECT employee_id FROM attendance_days WHERE date = ${date} AND status IS NOT NULL
-    ) unrecorded
+      SELECT employee_id, array_agg(input) AS plan_inputs
+      FROM (
+        (
+          SELECT DISTINCT ON (employee_id) employee_id, attendance_rule_id::text AS input
+          FROM attendance_rule_assignments
+          WHERE effective_from <= ${date}
+          ORDER BY employee_id DESC, effective_from DESC
+        )
+        UNION ALL
+        SELECT employee_id, coalesce(template_id::text, 'rest') FROM shift_assignments WHERE date = ${date} AND published
+        UNION ALL
+        SELECT employee_id, 'employed'
+        FROM employment_periods
+        WHERE is_arrival_confirmed AND hire_date <= ${date} AND (exit_date IS NULL OR exit_date >= ${date})
+        UNION ALL
+        SELECT employee_id, 'recorded' FROM attendance_days WHERE date = ${date} AND status IS NOT NULL
+      ) inputs
+      GROUP BY employee_id
+      HAVING NOT bool_or(input = 'recorded')
+    ) employee
+    GROUP BY plan_inputs
   `);
 }
 

@@ -1,11 +1,7 @@
 import { getUnrecordedStatus } from '@lingban/domain/attendance/attendanceDay';
 import { buildPage } from '../../http/pagination.js';
 import { listDayPlans } from '../day-plans/dayPlans.service.js';
-import {
-  countDaysByStatus,
-  selectDailyRows,
-  selectEmployeeIdsWithoutStatus,
-} from './attendanceReports.queries.js';
+import { countDaysByStatus, selectDailyRows, selectUnrecordedGroups } from './attendanceReports.queries.js';
 
 const PRESENT_STATUSES = ['normal', 'late', 'early', 'missing'];
 const UNRECORDED_STATUSES = ['absent', 'not_clocked_in'];
@@ -31,14 +27,15 @@ async function getUnrecordedStatuses(context, employeeIds, date) {
 
 export async function getAttendanceCounts(context, date) {
   const storedCounts = await countDaysByStatus(context.db, date);
+  const groups = await selectUnrecordedGroups(context.db, date);
   const unrecordedStatuses = await getUnrecordedStatuses(
     context,
-    await selectEmployeeIdsWithoutStatus(context.db, date),
+    groups.map(group => group.employeeId),
     date,
   );
   const counts = [
     ...storedCounts,
-    ...[...unrecordedStatuses.values()].map(status => ({ status, dayCount: 1 })),
+    ...groups.map(({ employeeId, dayCount }) => ({ status: unrecordedStatuses.get(employeeId), dayCount })),
   ];
   const countStatuses = statuses =>
     counts.reduce((total, { status, dayCount }) => total + (statuses.includes(status) ? dayCount : 0), 0);

@@ -17,7 +17,8 @@ export function selectCurrentEmployees(db) {
         ORDER BY effective_from DESC
         LIMIT 1
       ) pay_rate
-      WHERE employment.status IN ('active', 'leaving')
+      -- NOT IN, because the planner then expects most rows to match.
+      WHERE employment.status NOT IN ('onboarding', 'left')
     `,
   );
 }

@@ -1,17 +1,14 @@
-import { PARTTIME_PAY_CYCLE_DAYS } from '@lingban/domain/compliance/payDeadlines';
-import { addDays } from '@lingban/domain/dates';
-import { selectUnpaidExits, selectUnpaidParttimeWork } from './overduePay.queries.js';
+import { findParttimePayAlert } from '@lingban/domain/compliance/payDeadlines';
+import { selectUnpaidExits, selectUnpaidWork } from './overduePay.queries.js';
 
 async function listParttimePayAlerts({ db, today }, employeesById) {
-  const rows = await selectUnpaidParttimeWork(db, addDays(today, -PARTTIME_PAY_CYCLE_DAYS));
-  return rows
-    .filter(({ employeeId }) => employeesById.has(employeeId))
-    .map(({ employeeId, ...unpaidWork }) => ({
-      kind: 'parttime_pay_overdue',
-      employee: employeesById.get(employeeId),
-      dueDate: addDays(unpaidWork.unpaidFrom, PARTTIME_PAY_CYCLE_DAYS),
-      ...unpaidWork,
-    }));
+  const parttimers = [...employeesById.values()].filter(
+    ({ workerType, payrollTreatment }) => workerType === 'parttime' && payrollTreatment !== 'excluded',
+  );
+  const unpaidWork = await selectUnpaidWork(db, parttimers);
+  return unpaidWork
+    .map(work => findParttimePayAlert(employeesById.get(work.employeeId), work, today))
+    .filter(Boolean);
 }
 
 // 工资支付暂行规定 art. 9: wages are paid in full when the contract ends.

@@ -1,7 +1,6 @@
 // Each query returns only the totals that can exceed a limit, so that a compliant company transfers no rows.
 import {
   DAILY_WORK_LIMIT_MIN,
-  MAX_WEEKLY_DAY_COUNT,
   MONTHLY_OVERTIME_LIMIT_MIN,
   PARTTIME_WEEKLY_LIMIT_MIN,
 } from '@lingban/domain/compliance/workingHours';
@@ -12,37 +11,52 @@ const WORK_MIN = sql`
   CASE WHEN open_until > (SELECT business_now()) THEN greatest(worked_min, scheduled_min - leave_min) ELSE worked_min END
 `;
 
-/** `from` is a Monday. Each week has `longDays`, which are its days over the daily limit. */
-export function selectExcessiveWeeks(db, { from, to }) {
+export function selectLongDays(db, { from, to }) {
   return db.queryRows(sql`
-    SELECT week.*,
+    SELECT employee_id, date, ${WORK_MIN} AS worked_min
+    FROM attendance_days
+    WHERE date BETWEEN ${from} AND ${to} AND greatest(worked_min, scheduled_min) > ${DAILY_WORK_LIMIT_MIN}
+  `);
+}
+
+/** Returns the weeks that have a stored day for each date. `from` is a Monday. */
+export function selectFullWeeks(db, { from, to }) {
+  return db.queryRows(sql`
+    SELECT employee_id, "from",
+      (
+        SELECT count(*)::integer
+        FROM attendance_days
+        WHERE employee_id = week.employee_id AND date BETWEEN week."from" AND week."from" + 6 AND ${WORK_MIN} > 0
+      ) AS worked_day_count
+    FROM (
+      SELECT employee_id, date - (date - ${from}::date) % 7 AS "from"
+      FROM attendance_days
+      WHERE date BETWEEN ${from} AND ${to}
+      GROUP BY employee_id, "from"
+      HAVING count(*) = 7
+    ) week
+  `);
+}
+
+/** `from` is a Monday. Each week has the worker type of its month. */
+export function selectLongParttimeWeeks(db, employeeIds, { from, to }) {
+  return db.queryRows(sql`
+    SELECT employee.id AS employee_id, week."from", week.worked_min,
       (
         SELECT worker_type
         FROM employment_terms
-        WHERE employee_id = week.employee_id AND from_month <= to_char(week.first_date, 'YYYY-MM')
+        WHERE employee_id = employee.id AND from_month <= to_char(week.first_date, 'YYYY-MM')
         ORDER BY from_month DESC
         LIMIT 1
-      ) AS worker_type,
-      (
-        SELECT coalesce(json_agg(json_build_object('date', date, 'workedMin', ${WORK_MIN})), '[]')
-        FROM attendance_days
-        WHERE employee_id = week.employee_id AND date BETWEEN week.first_date AND week."from" + 6
-          AND ${WORK_MIN} > ${DAILY_WORK_LIMIT_MIN}
-      ) AS long_days
-    FROM (
-      SELECT employee_id, week_start AS "from", min(date) AS first_date,
-        count(*)::integer AS worked_day_count, sum(work_min)::integer AS worked_min
-      FROM (
-        SELECT employee_id, date, date - (date - ${from}::date) % 7 AS week_start, ${WORK_MIN} AS work_min
-        FROM attendance_days
-        WHERE date BETWEEN ${from} AND ${to}
-      ) days
-      WHERE work_min > 0
-      GROUP BY employee_id, week_start
-      HAVING count(*) > ${MAX_WEEKLY_DAY_COUNT} OR max(work_min) > ${DAILY_WORK_LIMIT_MIN}
-        OR sum(work_min) > ${PARTTIME_WEEKLY_LIMIT_MIN}
-          AND employee_id IN (SELECT id FROM employees WHERE worker_type = 'parttime')
+      ) AS worker_type
+    FROM unnest(${employeeIds}::uuid[]) AS employee (id)
+    CROSS JOIN LATERAL (
+      SELECT date - (date - ${from}::date) % 7 AS "from", min(date) AS first_date, sum(${WORK_MIN})::integer AS worked_min
+      FROM attendance_days
+      WHERE employee_id = employee.id AND date BETWEEN ${from} AND ${to}
+      GROUP BY "from"
     ) week
+    WHERE week.worked_min > ${PARTTIME_WEEKLY_LIMIT_MIN}
   `);
 }
 

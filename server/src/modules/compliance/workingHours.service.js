@@ -1,9 +1,17 @@
 import { groupBy, sumField } from '@lingban/domain/collections';
-import { buildWorkingHourAlerts, findExceededLimits } from '@lingban/domain/compliance/workingHours';
+import {
+  buildWorkingHourAlert,
+  findDailyOvertimeExcesses,
+  findMonthlyOvertimeExcesses,
+  findParttimeExcesses,
+  findWeeksWithoutRest,
+} from '@lingban/domain/compliance/workingHours';
 import { addDays, getMonth, getMonthStart, getWeekStart } from '@lingban/domain/dates';
 import { listPeriodBalances } from '../attendance-days/periodBalances.service.js';
 import {
-  selectExcessiveWeeks,
+  selectFullWeeks,
+  selectLongDays,
+  selectLongParttimeWeeks,
   selectMonthlyPeriodEmployeeIds,
   selectOvertimeMonths,
 } from './workingHours.queries.js';
@@ -30,25 +38,28 @@ async function listOvertimeMonths(context, range) {
 export async function listWorkingHourAlerts(context, employeesById) {
   const { db, today } = context;
   const firstDate = addDays(today, -WINDOW_DAYS);
-  const lastSunday = addDays(getWeekStart(addDays(today, WINDOW_DAYS)), 6);
-  const allWeeks = await selectExcessiveWeeks(db, { from: getWeekStart(firstDate), to: lastSunday });
-  const allMonths = await listOvertimeMonths(context, {
-    from: getMonthStart(getMonth(firstDate)),
-    to: today,
-  });
-  const weeksById = groupBy(allWeeks, week => week.employeeId);
-  const monthsById = groupBy(allMonths, month => month.employeeId);
+  const weekRange = {
+    from: getWeekStart(firstDate),
+    to: addDays(getWeekStart(addDays(today, WINDOW_DAYS)), 6),
+  };
+  const monthRange = { from: getMonthStart(getMonth(firstDate)), to: today };
+  const parttimerIds = [...employeesById.values()]
+    .filter(({ workerType }) => workerType === 'parttime')
+    .map(({ id }) => id);
 
-  return [...employeesById.values()]
-    .filter(({ id }) => weeksById.has(id) || monthsById.has(id))
-    .flatMap(employee => {
-      const weeks = weeksById.get(employee.id) ?? [];
-      const months = monthsById.get(employee.id) ?? [];
-      const findings = findExceededLimits({ days: weeks.flatMap(week => week.longDays), weeks, months });
-      return buildWorkingHourAlerts(
-        employee,
-        findings.filter(({ to }) => to >= firstDate),
-        today,
-      );
-    });
+  function buildAlerts(findExcesses, totals) {
+    return [...groupBy(totals, total => total.employeeId)]
+      .filter(([employeeId]) => employeesById.has(employeeId))
+      .map(([employeeId, employeeTotals]) =>
+        buildWorkingHourAlert(employeesById.get(employeeId), findExcesses(employeeTotals), today),
+      )
+      .filter(Boolean);
+  }
+
+  return [
+    ...buildAlerts(findDailyOvertimeExcesses, await selectLongDays(db, { ...weekRange, from: firstDate })),
+    ...buildAlerts(findMonthlyOvertimeExcesses, await listOvertimeMonths(context, monthRange)),
+    ...buildAlerts(findWeeksWithoutRest, await selectFullWeeks(db, weekRange)),
+    ...buildAlerts(findParttimeExcesses, await selectLongParttimeWeeks(db, parttimerIds, weekRange)),
+  ];
 }

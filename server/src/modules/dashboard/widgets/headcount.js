@@ -6,7 +6,7 @@ const SELECT_HEADCOUNTS = sql`
   SELECT employees.worker_type, count(*)::integer AS headcount
   FROM employees
   JOIN employment_statuses employment ON employment.employee_id = employees.id
-  WHERE employment.status IN ('active', 'leaving')
+  WHERE employment.status NOT IN ('onboarding', 'left')
   GROUP BY employees.worker_type
 `;
 
