@@ -128,3 +128,20 @@ export function getDemoLeader(language) {
     phone: buildDemoPhone(language, 49),
   };
 }
+
+// [key, Chinese name, English name, Chinese skills, English skills]
+const POOL_MEMBER_ROWS = [
+  ['poolMember', '刘洋', 'Leon Liu', '传菜，搬运', 'Serving, Loading'],
+  ['server', '张敏', 'Mina Zhang', '传菜，收银', 'Serving, Cashier'],
+  ['loader', '高大勇', 'David Gao', '搬运，叉车', 'Loading, Forklift'],
+  ['dishwasher', '黄丽娟', 'Lily Huang', '洗碗，保洁', 'Dishwashing, Cleaning'],
+];
+
+export function listDemoPoolMembers(language) {
+  return POOL_MEMBER_ROWS.map(([key, zhName, enName, zhSkills, enSkills], index) => ({
+    key,
+    name: language === 'zh' ? zhName : enName,
+    skillTags: language === 'zh' ? zhSkills : enSkills,
+    phone: buildDemoPhone(language, 300 + index),
+  }));
+}

@@ -1,4 +1,10 @@
-import { DEMO_COMPANY_NAMES, DEMO_LANGUAGES, getDemoLeader, listDemoEmployees } from './demoPeople.js';
+import {
+  DEMO_COMPANY_NAMES,
+  DEMO_LANGUAGES,
+  getDemoLeader,
+  listDemoEmployees,
+  listDemoPoolMembers,
+} from './demoPeople.js';
 
 // Maps the key of a demo person to the role that their login shows.
 const LOGIN_ROLES = {
@@ -8,11 +14,12 @@ const LOGIN_ROLES = {
   employee: 'employee',
   waiter: 'shift worker',
   leader: 'leader',
+  poolMember: 'pool member',
 };
 
 export function listTestLogins() {
   return DEMO_LANGUAGES.flatMap(language =>
-    [...listDemoEmployees(language), getDemoLeader(language)]
+    [...listDemoEmployees(language), getDemoLeader(language), ...listDemoPoolMembers(language)]
       .filter(person => person.key in LOGIN_ROLES)
       .map(({ key, name, phone }) => ({
         companyName: DEMO_COMPANY_NAMES[language],

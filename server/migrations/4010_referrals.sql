@@ -5,7 +5,7 @@ CREATE TABLE pool_members (
   sequence_id bigint GENERATED ALWAYS AS IDENTITY,
   -- Someone who left may join again. Someone whom HR removed needs a new invitation.
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'left', 'removed')),
-  -- The pinyin and initials of the name at joining.
+  -- The name, its pinyin and initials, and the skill tags.
   search_keys text COLLATE "C" NOT NULL,
   skill_tags text[] NOT NULL,
   referrer_user_id uuid,
@@ -101,6 +101,8 @@ SELECT referral.company_id, referral.id, referral.sequence_id, referral.referrer
   referral.created_at, outcome.candidate_id, outcome.name AS candidate_name, outcome.position_id,
   coalesce(outcome.status, 'in_pool') AS status, outcome.reward_date,
   coalesce(fee.gross, outcome.reward, 0.00) AS reward, fee.status AS fee_status,
+  (fee.id IS NOT NULL OR (outcome.reward > 0 AND outcome.status NOT IN ('rejected', 'left_early'))) IS TRUE
+    AS has_reward,
   CASE
     WHEN fee.status = 'paid' THEN 'paid'
     WHEN fee.id IS NOT NULL OR outcome.is_earned THEN 'earned'

@@ -15,7 +15,7 @@ export function getStatusPath(position) {
 }
 
 // A repeated or nested form field arrives as an array or an object.
-function pickTextValues(body) {
+export function pickTextValues(body) {
   return Object.fromEntries(Object.entries(body).filter(([, value]) => typeof value === 'string'));
 }
 

@@ -38,9 +38,10 @@ export function deletePhoneSessions(db, phone) {
 
 export function findEncryptedIdNumber(db, userId) {
   return db.queryValue(sql`
-    SELECT employees.id_number_encrypted
+    SELECT coalesce(employees.id_number_encrypted, payee_profiles.id_number_encrypted)
     FROM users
-    JOIN employees ON employees.id = users.employee_id
+    LEFT JOIN employees ON employees.id = users.employee_id
+    LEFT JOIN payee_profiles ON payee_profiles.user_id = users.id
     WHERE users.id = ${userId}
   `);
 }

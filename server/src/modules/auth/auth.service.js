@@ -59,6 +59,13 @@ async function enterMembership(context, { companyId, userId, lastActiveAt }) {
   return { companyContext, requiredIdNumber: decryptField(context.config, encryptedIdNumber) };
 }
 
+/** Whether `phone` has a user in the current company for whom an SMS code alone is not proof of identity. */
+export async function needsIdNumberCheck(context, phone) {
+  const memberships = await selectMemberships(context.db, phone);
+  const membership = memberships.find(candidate => candidate.companyId === context.companyId);
+  return Boolean(membership && (await enterMembership(context, membership)).requiredIdNumber);
+}
+
 async function verifyIdNumberSuffix(context, idNumber, { phone, idNumberSuffix }) {
   const field = 'idNumberSuffix';
   if (!idNumberSuffix) {

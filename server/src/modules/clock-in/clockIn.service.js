@@ -1,16 +1,13 @@
 import { addDays } from '@lingban/domain/dates';
-import {
-  listEventsAndCorrections,
-  recordAttendanceEvent,
-  storeClockEvent,
-} from '../clock-events/clockEvents.service.js';
+import { listEventsAndCorrections, recordAttendanceEvent } from '../clock-events/clockEvents.service.js';
 import { listDayPlans } from '../day-plans/dayPlans.service.js';
+import { recordGigEvent } from '../gigs/gigWork.service.js';
 
 const PAST_DAY_COUNT = 2;
 const OFFLINE_DAY_COUNT = 14;
 
 export function submitClockEvent(context, event) {
-  return event.gigTaskId ? storeClockEvent(context, event, []) : recordAttendanceEvent(context, event);
+  return event.gigTaskId ? recordGigEvent(context, event) : recordAttendanceEvent(context, event);
 }
 
 /** Returns what the app caches to clock in without a connection. It holds none of the user's positions. */

@@ -9,6 +9,7 @@ const PAYEE_JOINS = sql`
 `;
 const PAYEE_NAME = sql`coalesce(employee.name, partner.name, profile.legal_name, users.name, users.phone)`;
 const PAYEE_ID = sql`coalesce(payment.employee_id, payment.user_id, payment.partner_id)`;
+const PAYMENT_TERMS = sql`id uuid, amount numeric, "employeeId" uuid, "userId" uuid, "partnerId" uuid`;
 const IS_PAYABLE = sql`(payment.status = 'failed' OR payment.channel IS NULL)`;
 // Pending on a provider or a payee, as opposed to being sent now or belonging to a bank file.
 const IS_WAITING = sql`
@@ -39,9 +40,25 @@ export function insertPayments(db, { batchId, title, payments }) {
   return db.executeStatement(sql`
     INSERT INTO payments (batch_id, title, id, amount, employee_id, user_id, partner_id)
     SELECT ${batchId}, ${title}, input.*
-    FROM json_to_recordset(${JSON.stringify(payments)}) AS input (
-      id uuid, amount numeric, "employeeId" uuid, "userId" uuid, "partnerId" uuid
+    FROM json_to_recordset(${JSON.stringify(payments)}) AS input (${PAYMENT_TERMS})
+  `);
+}
+
+// A payment's terms are immutable, so the row is replaced. The attempts' foreign key includes the amount.
+export function replacePaymentRows(db, payments) {
+  return db.executeStatement(sql`
+    WITH replaced AS (
+      DELETE FROM payments payment
+      USING json_to_recordset(${JSON.stringify(payments)}) AS input (${PAYMENT_TERMS})
+      WHERE payment.id = input.id AND NOT EXISTS (SELECT FROM payment_attempts WHERE payment_id = input.id)
+        AND (payment.amount, ${PAYEE_ID})
+          <> (input.amount, coalesce(input."employeeId", input."userId", input."partnerId"))
+      RETURNING batch_id, title, status, channel, reason_code, reason_detail, input.*
     )
+    INSERT INTO payments (
+      batch_id, title, status, channel, reason_code, reason_detail, id, amount, employee_id, user_id, partner_id
+    )
+    SELECT * FROM replaced
   `);
 }
 

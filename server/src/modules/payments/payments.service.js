@@ -18,6 +18,7 @@ import {
   deleteBatch,
   insertPayments,
   lockPayablePayments,
+  replacePaymentRows,
   selectBatchSummary,
   selectPaymentPage,
   selectPaymentsByIds,
@@ -56,6 +57,12 @@ function buildPayment({ config, language, actor }, row) {
 /** Each payment is `{ id, amount }` with one of `employeeId`, `userId` and `partnerId`. The payee sees `title`. */
 export async function createPayments({ db }, { batchId, title, payments }) {
   await insertPayments(db, { batchId, title, payments });
+}
+
+/** Sets the amount and payee of each of `payments`, as for createPayments, that has no attempt yet. */
+export async function replacePayments({ db }, payments) {
+  await db.acquireLock('payments');
+  await replacePaymentRows(db, payments);
 }
 
 export async function listPaymentsByIds(context, paymentIds) {

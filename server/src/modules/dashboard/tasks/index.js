@@ -1,6 +1,7 @@
 import { approvalsTask } from './approvals.js';
 import { exitsTask } from './exits.js';
 import { failedPaymentsTask } from './failedPayments.js';
+import { earnedRewardsTask, gigReviewsTask, missingInvoicesTask, unpaidFeesTask } from './gigs.js';
 import { onboardingTask } from './onboarding.js';
 import { payrollApprovalTask, payrollDisbursementTask } from './payrollRuns.js';
 import { payslipQuestionsTask } from './payslipQuestions.js';
@@ -18,9 +19,13 @@ export const TASK_KINDS = [
   failedPaymentsTask,
   payrollApprovalTask,
   payrollDisbursementTask,
+  unpaidFeesTask,
   approvalsTask,
+  gigReviewsTask,
   payslipQuestionsTask,
   onboardingTask,
   unsignedContractsTask,
   exitsTask,
+  earnedRewardsTask,
+  missingInvoicesTask,
 ];
