@@ -5,6 +5,7 @@ export { FormEmployeeSelect } from './FormEmployeeSelect';
 export { FormFileInput } from './FormFileInput';
 export { FormMonthInput } from './FormMonthInput';
 export { FormNumberInput } from './FormNumberInput';
+export { FormPhotoInput } from './FormPhotoInput';
 export { FormScreen } from './FormScreen';
 export { FormSegmentedControl } from './FormSegmentedControl';
 export { FormSelect } from './FormSelect';

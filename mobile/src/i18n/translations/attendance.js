@@ -62,7 +62,6 @@ export const attendance = {
       },
       unsentEvents: '未同步的打卡',
       hasLeft: '你已离职，仍可在这里查看工资条和文件。',
-      notOnStaff: '账号关联员工档案后，这里还会显示班次、打卡和工资条。',
     },
     clock: {
       actions: {
@@ -239,7 +238,6 @@ export const attendance = {
       },
       unsentEvents: 'Clock events not synced',
       hasLeft: 'You have left this company. Your payslips and documents stay available here.',
-      notOnStaff: 'Shifts, clock-in and payslips appear here if HR links your account to an employee record.',
     },
     clock: {
       actions: {

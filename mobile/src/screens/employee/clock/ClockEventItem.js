@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconAction, ListItem, StatusIndicator } from '../../../components/ui';
 import { useClockQueue } from '../../../context/ClockQueueContext';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { formatDistance } from './formatDistance';
+import { formatDistance } from '../../../utils/formatDistance';
 
 const STATE_COLORS = {
   queued: 'accent',

@@ -2,7 +2,7 @@ import { findNearestSite } from '@lingban/domain/sites/sites';
 import { useTranslation } from 'react-i18next';
 import { InlineAlert, ListItem, ListSection, StatusIndicator } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
-import { formatDistance } from './formatDistance';
+import { formatDistance } from '../../../utils/formatDistance';
 
 function describePosition(t, position, sites) {
   if (position === undefined) {

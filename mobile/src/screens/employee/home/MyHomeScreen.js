@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { NotificationsAction } from '../../../components/NotificationsAction';
 import { AppText, InlineAlert, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { CurrentGigsSection } from './CurrentGigsSection';
 import { SelfServiceMenu } from './SelfServiceMenu';
 import { TodaySection } from './TodaySection';
 import { UnsentEventsSection } from './UnsentEventsSection';
@@ -24,13 +25,9 @@ export function MyHomeScreen() {
       </View>
       {user.hasLeft && <InlineAlert message={t('attendance.home.hasLeft')} />}
       {user.employeeId && !user.hasLeft && <TodaySection />}
+      <CurrentGigsSection />
       <UnsentEventsSection />
       <SelfServiceMenu />
-      {!user.employeeId && (
-        <AppText variant="footnote" color="secondary" className="px-1">
-          {t('attendance.home.notOnStaff')}
-        </AppText>
-      )}
     </ScreenLayout>
   );
 }

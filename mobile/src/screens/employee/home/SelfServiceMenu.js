@@ -2,27 +2,65 @@ import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { ListSection } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { useGigOverview } from '../../../services/gigAssignments.service';
+
+function GigsSection({ user }) {
+  const { t } = useTranslation();
+  const { isParticipant = !user.hasLeft, isSupervisor, poolStatus } = useGigOverview().data ?? {};
+  return (
+    <ListSection title={t('gigs.worker.menuTitle')}>
+      {isParticipant && <NavigationItem icon="zap" title={t('gigs.worker.listTitle')} screen="Gigs" />}
+      {isSupervisor && (
+        <NavigationItem
+          icon="clipboard"
+          title={t('gigs.inspection.supervisedTasks')}
+          screen="SupervisedTasks"
+        />
+      )}
+      {isParticipant && <NavigationItem icon="gift" title={t('referrals.title')} screen="MyReferrals" />}
+      <NavigationItem icon="pocket" title={t('gigs.fees.listTitle')} screen="MyFees" />
+      {poolStatus !== 'removed' && (
+        <NavigationItem
+          icon="users"
+          title={poolStatus === 'active' ? t('menu.talentPool') : t('referrals.membership.join')}
+          screen="PoolMembership"
+        />
+      )}
+    </ListSection>
+  );
+}
+
+function RecordsSection({ user, isStaff }) {
+  const { t } = useTranslation();
+  return (
+    <ListSection title={user.employeeId ? t('menu.myRecords') : t('gigs.worker.recordsTitle')}>
+      {user.employeeId && <NavigationItem icon="credit-card" title={t('menu.payslips')} screen="Payslips" />}
+      <NavigationItem icon="file-text" title={t('menu.myDocuments')} screen="MyDocuments" />
+      {isStaff ? (
+        <NavigationItem icon="user" title={t('menu.myProfile')} screen="MyProfile" />
+      ) : (
+        <NavigationItem icon="user" title={t('payments.payee.title')} screen="PayeeProfile" />
+      )}
+    </ListSection>
+  );
+}
 
 export function SelfServiceMenu() {
   const { t } = useTranslation();
   const { user } = useSession();
-  if (!user.employeeId) {
-    return null;
-  }
+  const isStaff = Boolean(user.employeeId) && !user.hasLeft;
   return (
     <>
-      {!user.hasLeft && (
+      {isStaff && (
         <ListSection title={t('menu.myTime')}>
           <NavigationItem icon="calendar" title={t('menu.myShifts')} screen="MyShifts" />
           <NavigationItem icon="clock" title={t('menu.myAttendance')} screen="MyAttendance" />
           <NavigationItem icon="sun" title={t('menu.myRequests')} screen="MyRequests" />
         </ListSection>
       )}
-      <ListSection title={t('menu.myRecords')}>
-        <NavigationItem icon="credit-card" title={t('menu.payslips')} screen="Payslips" />
-        <NavigationItem icon="file-text" title={t('menu.myDocuments')} screen="MyDocuments" />
-        {!user.hasLeft && <NavigationItem icon="user" title={t('menu.myProfile')} screen="MyProfile" />}
-      </ListSection>
+      {!user.employeeId && <GigsSection user={user} />}
+      <RecordsSection user={user} isStaff={isStaff} />
+      {user.employeeId && <GigsSection user={user} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { ListItem, ListSection, NameBadge, QueryBoundary, ScreenLayout } from '.
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceRequest } from '../../../services/attendanceRequests.service';
 import { ReviewActions } from '../../admin/approvals/ReviewActions';
-import { formatDistance } from '../clock/formatDistance';
+import { formatDistance } from '../../../utils/formatDistance';
 import { CancelRequestAction } from './CancelRequestAction';
 import { describeLeavePay } from './describeLeavePay';
 import { RequestStatus } from './RequestItem';

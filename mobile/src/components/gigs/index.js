@@ -1,0 +1,9 @@
+export { AssignmentEvidence } from './AssignmentEvidence';
+export { AssignmentItem } from './AssignmentItem';
+export { FeeItem } from './FeeItem';
+export { GigStatus } from './GigStatus';
+export { GigSummary } from './GigSummary';
+export { GigTaskItem } from './GigTaskItem';
+export { InspectionItem } from './InspectionItem';
+export { InspectionsItem } from './InspectionsItem';
+export { TaskWorkerList } from './TaskWorkerList';

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { FeeItem } from '../../../components/gigs';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+export function OwnFeeItem({ fee }) {
+  const navigation = useNavigation();
+  const { formatMonth } = useFormatters();
+
+  function openPayment() {
+    if (fee.method === 'payroll') {
+      navigation.navigate('Payslips');
+    } else {
+      navigation.navigate('PaymentDetail', { paymentId: fee.id });
+    }
+  }
+
+  return <FeeItem fee={fee} title={fee.title} detail={formatMonth(fee.month)} onPress={openPayment} />;
+}
