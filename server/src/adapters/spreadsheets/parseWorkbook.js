@@ -5,11 +5,16 @@ import { MAX_ROW_COUNT, PARSER_HEAP_MB, PARSER_TIMEOUT_MS } from './limits.js';
 
 const LIMIT_ERROR_CODES = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
 
+function getHeapLimitMb(content) {
+  const { min, perFileMb, max } = PARSER_HEAP_MB;
+  return Math.min(max, min + Math.ceil((content.length / 2 ** 20) * perFileMb));
+}
+
 // A thread keeps clock-ins responsive during parsing, and bounds the memory and time that one file can take.
 async function runParserThread(content) {
   const worker = new Worker(new URL('./parserThread.js', import.meta.url), {
     workerData: content,
-    resourceLimits: { maxOldGenerationSizeMb: PARSER_HEAP_MB, maxYoungGenerationSizeMb: 16 },
+    resourceLimits: { maxOldGenerationSizeMb: getHeapLimitMb(content), maxYoungGenerationSizeMb: 16 },
   });
   try {
     const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(PARSER_TIMEOUT_MS) });

@@ -1,7 +1,8 @@
 // The worker thread of parseWorkbook. It posts `{ sheets }` or `{ refusalCode }`.
 import { createRequire } from 'node:module';
 import { parentPort, workerData } from 'node:worker_threads';
-import { MAX_DECLARED_CELL_COUNT, MAX_UNPACKED_BYTES } from './limits.js';
+import { MAX_DECLARED_CELL_COUNT, MAX_VISITED_CELL_COUNT, SizeLimitError } from './limits.js';
+import { sanitizeArchive, sanitizeCompoundFile } from './sanitizeWorkbook.js';
 
 // Only the CommonJS build of SheetJS includes the code pages of .xls files. `require` also lets each
 // thread load only the libraries that its file format needs.
@@ -20,25 +21,14 @@ const READ_OPTIONS = {
   cellFormula: false,
 };
 
-class SizeLimitError extends Error {}
+let visitedCellCount = 0;
 
-// SheetJS inflates without a limit, so it receives an uncompressed copy of bounded size.
-function decompressArchive(content) {
-  const { unzipSync, zipSync } = require('fflate');
-  let unpackedByteCount = 0;
-  const entries = unzipSync(content, {
-    filter: ({ name, size, originalSize }) => {
-      if (name.startsWith('xl/media/')) {
-        return false;
-      }
-      unpackedByteCount += Math.max(size, originalSize);
-      if (unpackedByteCount > MAX_UNPACKED_BYTES) {
-        throw new SizeLimitError();
-      }
-      return true;
-    },
-  });
-  return Buffer.from(zipSync(entries, { level: 0 }).buffer);
+/** Call this before a loop whose length the file declares. */
+function countVisitedCells(cellCount) {
+  visitedCellCount += cellCount;
+  if (visitedCellCount > MAX_VISITED_CELL_COUNT) {
+    throw new SizeLimitError();
+  }
 }
 
 function decodeText(content) {
@@ -52,9 +42,9 @@ function decodeText(content) {
 function readWorkbook(content) {
   switch (content.toString('hex', 0, 4)) {
     case ZIP_SIGNATURE:
-      return XLSX.read(decompressArchive(content), READ_OPTIONS);
+      return XLSX.read(sanitizeArchive(content), READ_OPTIONS);
     case COMPOUND_FILE_SIGNATURE:
-      return XLSX.read(content, READ_OPTIONS);
+      return XLSX.read(sanitizeCompoundFile(content), READ_OPTIONS);
     default:
       return XLSX.read(decodeText(content), { ...READ_OPTIONS, type: 'string' });
   }
@@ -84,7 +74,9 @@ function convertCell(cell, date1904) {
 function fillMergedCells(rowsByIndex, merges = []) {
   for (const { s: start, e: end } of merges) {
     for (let rowIndex = start.r + 1; rowIndex <= end.r && rowsByIndex.has(rowIndex); rowIndex += 1) {
-      rowsByIndex.get(rowIndex).cells[start.c] = rowsByIndex.get(start.r)?.cells[start.c];
+      const { cells } = rowsByIndex.get(rowIndex);
+      countVisitedCells(Math.max(1, start.c - cells.length));
+      cells[start.c] = rowsByIndex.get(start.r)?.cells[start.c];
     }
   }
 }
@@ -95,7 +87,10 @@ function listRows(sheet, date1904) {
     throw new SizeLimitError();
   }
   const rowsByIndex = new Map();
-  sheet['!data']?.forEach((row, rowIndex) => {
+  const rows = sheet['!data'] ?? [];
+  countVisitedCells(rows.length);
+  rows.forEach((row, rowIndex) => {
+    countVisitedCells(row.length);
     const cells = row.map(cell => convertCell(cell, date1904));
     if (cells.some(cell => cell !== undefined)) {
       rowsByIndex.set(rowIndex, { rowNumber: rowIndex + 1, cells });

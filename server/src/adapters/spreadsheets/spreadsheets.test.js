@@ -41,6 +41,19 @@ function buildEditedWorkbook(editSheetXml) {
   return zipSync({ ...entries, [SHEET_PATH]: Buffer.from(sheetXml) }, { level: 1 });
 }
 
+function buildWorkbookWithCells(references) {
+  const rowsXml = references.map(reference => `<row><c r="${reference}"><v>1</v></c></row>`).join('');
+  return buildEditedWorkbook(xml => xml.replace('</sheetData>', `${rowsXml}$&`));
+}
+
+function buildXlsWithGridHyperlink() {
+  const linkCell = { t: 's', v: ROW[0], l: { Target: '#A1' } };
+  const content = buildWorkbook({ Roster: [HEADER, ROW.with(0, linkCell)] }, { bookType: 'biff8' });
+  // The record's cell range precedes the class ID of a hyperlink.
+  content.write('0000ffff0000ffff', content.indexOf('d0c9ea79f9bace11', 0, 'hex') - 8, 'hex');
+  return content;
+}
+
 describe('cell parsers', () => {
   for (const [type, cells, value] of [
     [
@@ -116,6 +129,16 @@ describe('readSpreadsheet', () => {
       'the 1904 date system',
       buildWorkbook({ Roster: [HEADER, ['王喆', buildDateCell(44621), 8000]] }, { date1904: true }),
     ],
+    [
+      'an .xlsx file with a hyperlink across the whole grid',
+      buildEditedWorkbook(xml =>
+        xml.replace(
+          '</sheetData>',
+          '$&<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>',
+        ),
+      ),
+    ],
+    ['an .xls file with a hyperlink across the whole grid', buildXlsWithGridHyperlink()],
     ['a table after a cover sheet', buildWorkbook({ Cover: [['2026']], Roster: [HEADER, dateCellRow] })],
   ]) {
     test(`reads ${description}`, async () => {
@@ -165,6 +188,12 @@ describe('readSpreadsheet', () => {
     [
       'an archive that expands beyond the limit',
       () => buildEditedWorkbook(xml => xml.padEnd(MAX_UNPACKED_BYTES)),
+      'spreadsheet_too_large',
+    ],
+    ['a row far beyond the grid', () => buildWorkbookWithCells(['A2000000000']), 'spreadsheet_too_large'],
+    [
+      'many rows that reach the last column',
+      () => buildWorkbookWithCells(Array.from({ length: 1000 }, (_, index) => `XFD${index + 1}`)),
       'spreadsheet_too_large',
     ],
     [
