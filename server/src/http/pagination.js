@@ -17,9 +17,15 @@ export const sequenceIdSchema = z.string().regex(/^\d{1,18}$/);
 
 /** The parsed `cursor` is the sort key of the previous page's last row, one value per `sortKeySchemas` entry. */
 export function buildPageQuerySchema(...sortKeySchemas) {
+  const sortKeySchema = z.tuple(sortKeySchemas);
   return z.object({
     limit: z.coerce.number().int().min(1).max(500).default(50),
-    cursor: makeOptional(z.string().transform(decodeCursor).pipe(z.tuple(sortKeySchemas))),
+    cursor: makeOptional(z.string().transform(decodeCursor).pipe(sortKeySchema)).meta({
+      description: 'The nextCursor of the previous page',
+      contentEncoding: 'base64url',
+      contentMediaType: 'application/json',
+      contentSchema: z.toJSONSchema(sortKeySchema, { io: 'input' }),
+    }),
   });
 }
 
