@@ -11,6 +11,7 @@ function getAppFrame(page) {
 }
 
 async function requestSignInCode(page, phone) {
+  await getAppFrame(page).getByRole('button', { name: 'Agree and continue' }).click();
   await getAppFrame(page).getByRole('textbox', { name: 'Mobile number' }).fill(phone);
   await getAppFrame(page).getByRole('button', { name: 'Send code' }).click();
 }

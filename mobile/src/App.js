@@ -1,10 +1,13 @@
 import { AppProviders } from './AppProviders';
+import { PrivacyNoticeBoundary } from './navigation/PrivacyNoticeBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App({ device }) {
   return (
     <AppProviders device={device}>
-      <RootNavigator />
+      <PrivacyNoticeBoundary>
+        <RootNavigator />
+      </PrivacyNoticeBoundary>
     </AppProviders>
   );
 }

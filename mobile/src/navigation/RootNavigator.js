@@ -1,18 +1,16 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
+import { ClosureReceiptContext } from '../context/ClosureReceiptContext';
 import { useSession } from '../context/SessionContext';
+import { ClosureReceiptScreen } from '../screens/account/ClosureReceiptScreen';
 import { NotificationListener } from '../screens/notifications/NotificationListener';
-import { colors } from '../theme/colors';
 import { InvitationRedirect, useInvitationLink } from './invitationLink';
 import { ManagementNavigator } from './ManagementNavigator';
+import { NAVIGATION_THEME } from './navigatorOptions';
 import { SignInNavigator } from './SignInNavigator';
+import { SingleScreenNavigation } from './SingleScreenNavigation';
 import { WorkerNavigator } from './WorkerNavigator';
-
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page, border: colors.line },
-};
 
 function selectNavigator(user) {
   if (!user) {
@@ -36,13 +34,24 @@ function SessionNavigation({ user, children }) {
 export function RootNavigator() {
   const { session, user } = useSession();
   const { invitationCode, clearInvitationCode } = useInvitationLink();
+  const [closureReceipt, setClosureReceipt] = useState(null);
+
+  if (closureReceipt) {
+    return (
+      <SingleScreenNavigation name="ClosureReceipt">
+        <ClosureReceiptScreen receipt={closureReceipt} onDismiss={() => setClosureReceipt(null)} />
+      </SingleScreenNavigation>
+    );
+  }
   // The key discards the open screens when the user signs in, or creates, joins or switches company.
   return (
-    <SessionNavigation key={session?.token} user={user}>
-      {session && invitationCode && (
-        <InvitationRedirect code={invitationCode} onRedirect={clearInvitationCode} />
-      )}
-      {user && <NotificationListener />}
-    </SessionNavigation>
+    <ClosureReceiptContext value={setClosureReceipt}>
+      <SessionNavigation key={session?.token} user={user}>
+        {session && invitationCode && (
+          <InvitationRedirect code={invitationCode} onRedirect={clearInvitationCode} />
+        )}
+        {user && <NotificationListener />}
+      </SessionNavigation>
+    </ClosureReceiptContext>
   );
 }

@@ -4,6 +4,7 @@ import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { CompanySetupScreen } from '../screens/auth/CompanySetupScreen';
 import { CreateCompanyScreen } from '../screens/auth/CreateCompanyScreen';
 import { JoinCompanyScreen } from '../screens/auth/JoinCompanyScreen';
+import { PrivacyNoticeScreen } from '../screens/auth/PrivacyNoticeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { STACK_OPTIONS } from './navigatorOptions';
 
@@ -25,6 +26,7 @@ export function SignInNavigator() {
           <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
         </>
       )}
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,15 @@
+import { DefaultTheme } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OutlineIcon } from '../components/ui/OutlineIcon';
 import { colors } from '../theme/colors';
 
 // The default height clips Chinese labels.
 const TAB_BAR_HEIGHT = 56;
+
+export const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page, border: colors.line },
+};
 
 // ScreenLayout draws the header.
 export const STACK_OPTIONS = { headerShown: false };

@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../context/SessionContext';
 import { PERSISTED_QUERY_OPTIONS, useApiMutation, useListQuery } from './apiHooks';
 
 export function useConsents() {
@@ -6,4 +8,16 @@ export function useConsents() {
 
 export function useGrantConsent() {
   return useApiMutation((httpClient, kind) => httpClient.post('/consents', { kind }));
+}
+
+export function useWithdrawConsent() {
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  return useApiMutation((httpClient, kind) => httpClient.delete(`/consents/${kind}`), {
+    // The cached consents allow location readings offline, so they must not depend on the refetch.
+    onSuccess: (response, kind) =>
+      queryClient.setQueriesData({ queryKey: [user.id, '/consents'] }, consents =>
+        consents?.filter(consent => consent.kind !== kind),
+      ),
+  });
 }

@@ -60,6 +60,12 @@ export function AccountScreen() {
         />
         <ListItem icon="globe" title={t('auth.language')} onPress={() => setOpenSheet('language')} />
       </ListSection>
+      <ListSection title={t('privacy.title')}>
+        <NavigationItem icon="shield" title={t('privacy.notice.title')} screen="PrivacyNotice" />
+        <NavigationItem icon="check-square" title={t('privacy.consents.title')} screen="Consents" />
+        <NavigationItem icon="download" title={t('privacy.personal.title')} screen="PersonalExport" />
+        <NavigationItem icon="user-x" title={t('privacy.closure.title')} screen="AccountClosure" />
+      </ListSection>
       <ListSection>
         <ListItem icon="log-out" color="danger" title={t('auth.signOut')} onPress={signOut} />
         <ListItem

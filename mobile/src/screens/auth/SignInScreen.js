@@ -5,7 +5,7 @@ import { Image, View } from 'react-native';
 import logo from '../../assets/logo.png';
 import { FormScreen, FormTextInput, useSchemaForm } from '../../components/form';
 import { LanguageSheet } from '../../components/LanguageSheet';
-import { AppText, IconAction } from '../../components/ui';
+import { ActionButton, AppText, IconAction } from '../../components/ui';
 import { useSendSignInCode } from '../../services/auth.service';
 
 export function SignInScreen({ navigation }) {
@@ -40,6 +40,11 @@ export function SignInScreen({ navigation }) {
         hint={t('auth.phoneHint')}
         inputMode="tel"
         autoComplete="tel"
+      />
+      <ActionButton
+        variant="text"
+        label={t('privacy.notice.title')}
+        onPress={() => navigation.navigate('PrivacyNotice')}
       />
       {isLanguageOpen && <LanguageSheet onClose={() => setLanguageOpen(false)} />}
     </FormScreen>

@@ -5,7 +5,7 @@ import { getEmployee } from '../employees/employees.service.js';
 import { selectActivityPage } from './activity.queries.js';
 
 // A worker learns of a document when it is sent, and of a pay item from the approved payslip.
-const MANAGER_ONLY_ACTIONS = [
+export const MANAGER_ONLY_ACTIONS = [
   'document_drafted',
   'document_edited',
   'document_deleted',

@@ -65,6 +65,11 @@ export function deleteExpiredCredentials(db) {
       DELETE FROM sessions WHERE last_used_at < business_now() - interval '30 days'
     ), expired_codes AS (
       DELETE FROM one_time_codes WHERE created_at < business_now() - interval '1 day'
+    ), expired_attempts AS (
+      DELETE FROM code_attempts
+      WHERE coalesce(locked_until, '-infinity') < business_now()
+        AND NOT EXISTS (SELECT FROM one_time_codes WHERE phone = code_attempts.phone)
+        AND NOT EXISTS (SELECT FROM memberships WHERE phone = code_attempts.phone)
     )
     DELETE FROM rate_limits WHERE to_timestamp(expire / 1000) < business_now() - interval '1 day'
   `);

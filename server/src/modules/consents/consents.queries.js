@@ -16,3 +16,11 @@ export function upsertConsent(db, userId, kind) {
     RETURNING id, kind, granted_at
   `);
 }
+
+export function markConsentWithdrawn(db, userId, kind) {
+  return db.executeStatement(sql`
+    UPDATE consents
+    SET withdrawn_at = business_now()
+    WHERE user_id = ${userId} AND kind = ${kind} AND withdrawn_at IS NULL
+  `);
+}

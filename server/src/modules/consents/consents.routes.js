@@ -1,7 +1,7 @@
 import { consentSchema } from '@lingban/domain/accounts/schemas';
 import { offsetPageQuerySchema, slicePage } from '../../http/pagination.js';
 import { ALL_USERS } from '../../http/roles.js';
-import { grantConsent, listConsents } from './consents.service.js';
+import { grantConsent, listConsents, withdrawConsent } from './consents.service.js';
 
 export const routes = [
   {
@@ -20,5 +20,13 @@ export const routes = [
     body: consentSchema,
     status: 201,
     handler: (context, { body }) => grantConsent(context, body.kind),
+  },
+  {
+    method: 'delete',
+    path: '/consents/:kind',
+    summary: 'Withdraw a consent, and erase the data that depends on it',
+    roles: ALL_USERS,
+    params: consentSchema,
+    handler: (context, { params }) => withdrawConsent(context, params.kind),
   },
 ];

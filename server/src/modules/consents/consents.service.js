@@ -1,4 +1,8 @@
-import { selectActiveConsents, upsertConsent } from './consents.queries.js';
+import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { lockEmployee } from '../employees/employees.service.js';
+import { eraseOptionalIdNumber, erasePayoutAccounts } from '../erasure/erasure.service.js';
+import { notifyManagers } from '../notifications/notifications.service.js';
+import { markConsentWithdrawn, selectActiveConsents, upsertConsent } from './consents.queries.js';
 
 export function listConsents({ db, actor }) {
   return selectActiveConsents(db, actor.userId);
@@ -6,4 +10,38 @@ export function listConsents({ db, actor }) {
 
 export function grantConsent({ db, actor }, kind) {
   return upsertConsent(db, actor.userId, kind);
+}
+
+async function withdrawPayoutAccounts(context) {
+  const { actor } = context;
+  const employee = actor.employeeId && (await lockEmployee(context, actor.employeeId));
+  await erasePayoutAccounts(context, actor);
+  if (employee) {
+    await notifyManagers(context, {
+      kind: 'payout_consent_withdrawn',
+      parameters: { name: employee.name },
+      target: { screen: 'EmployeeProfile', params: { employeeId: employee.id } },
+    });
+  }
+}
+
+/** The app reads no position without an active `location` consent, so that kind needs no erasure. */
+export async function withdrawConsent(context, kind) {
+  const { userId, employeeId } = context.actor;
+  if ((await markConsentWithdrawn(context.db, userId, kind)) === 0) {
+    return;
+  }
+  if (kind === 'payout_account') {
+    await withdrawPayoutAccounts(context);
+  }
+  if (kind === 'id_number') {
+    await eraseOptionalIdNumber(context, context.actor);
+  }
+  await recordAuditEntry(context, {
+    action: 'consent_withdrawn',
+    recordType: 'user',
+    recordId: userId,
+    employeeId,
+    changes: describeChanges({}, { consentKind: kind }),
+  });
 }

@@ -3,7 +3,7 @@ import { runPdfTask } from '../../adapters/pdf/runPdfTask.js';
 import { ConflictError, ValidationError } from '../../http/errors.js';
 import { describeChanges } from '../audit/audit.service.js';
 import { getCompany } from '../companies/companies.service.js';
-import { replaceFileReaders, storeFiles } from '../files/files.service.js';
+import { deleteFiles, storeFiles } from '../files/files.service.js';
 import { PDF_TYPE } from '../files/mediaTypes.js';
 import { createLinkCodes } from '../link-codes/linkCodes.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
@@ -121,7 +121,7 @@ export async function remindSigner(context, documentId) {
 export async function withdrawDocument(context, documentId) {
   const document = await lockDocument(context, documentId, 'sent');
   await markDocumentWithdrawn(context.db, documentId);
-  await replaceFileReaders(context, [document.fileId], {});
+  await deleteFiles(context, [document.fileId]);
   await recordDocumentChanges(context, 'document_withdrawn', [document]);
   await createNotifications(context, [
     { ...buildNotification('document_withdrawn', document), target: { screen: 'MyDocuments' } },

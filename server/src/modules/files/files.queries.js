@@ -32,10 +32,17 @@ export function appendFileReaders(db, fileIds, { roles, userIds, employeeIds }) 
   `);
 }
 
-export function updateFileReaders(db, fileIds, { roles, userIds, employeeIds }) {
-  return db.executeStatement(sql`
-    UPDATE files
-    SET reader_roles = ${roles}, reader_user_ids = ${userIds}, reader_employee_ids = ${employeeIds}
-    WHERE id = ANY (${fileIds})
+export function deleteFileRows(db, fileIds) {
+  return db.executeStatement(sql`DELETE FROM files WHERE id = ANY (${fileIds})`);
+}
+
+/** The lock makes a concurrent attachment either finish first or find no file. */
+export async function lockUnattachedFileIds(db, { createdBefore, uploadedBy }) {
+  const rows = await db.queryRows(sql`
+    SELECT id
+    FROM files
+    WHERE NOT is_attached AND (created_at < ${createdBefore} OR uploaded_by = ${uploadedBy})
+    FOR UPDATE
   `);
+  return rows.map(row => row.id);
 }

@@ -1,7 +1,14 @@
 // `readers` is `{ roles?, userIds?, employeeIds? }`: who may download a file besides its uploader.
 import { createHash, randomUUID } from 'node:crypto';
 import { NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
-import { appendFileReaders, findFile, insertFiles, updateFileReaders } from './files.queries.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
+import {
+  appendFileReaders,
+  deleteFileRows,
+  findFile,
+  insertFiles,
+  lockUnattachedFileIds,
+} from './files.queries.js';
 import { detectMediaType } from './mediaTypes.js';
 
 const NO_READERS = { roles: [], userIds: [], employeeIds: [] };
@@ -85,10 +92,6 @@ export async function attachUpload(context, fileUrl, { readers, mediaTypes }) {
   return file;
 }
 
-export async function replaceFileReaders({ db }, fileIds, readers) {
-  await updateFileReaders(db, fileIds, { ...NO_READERS, ...readers });
-}
-
 async function loadContent(context, file) {
   return { ...file, content: await context.fileStorage.readFile(buildStorageKey(context, file.id)) };
 }
@@ -113,4 +116,18 @@ export async function downloadFile(context, fileId) {
     throw new NotFoundError();
   }
   return loadContent(context, file);
+}
+
+/** A job deletes the contents, so a rollback loses no file and a storage failure is retried. */
+export async function deleteFiles(context, fileIds) {
+  if (fileIds.length > 0) {
+    await deleteFileRows(context.db, fileIds);
+    const storageKeys = fileIds.map(fileId => buildStorageKey(context, fileId));
+    await enqueueJob(context, 'delete-file-contents', { storageKeys });
+  }
+}
+
+/** `filter` is `{ createdBefore }` or `{ uploadedBy }`. */
+export async function deleteUnattachedUploads(context, filter) {
+  await deleteFiles(context, await lockUnattachedFileIds(context.db, filter));
 }

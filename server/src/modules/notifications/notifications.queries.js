@@ -53,3 +53,9 @@ export function updateAllNotificationReadTimes(db, userId) {
     UPDATE notifications SET read_at = business_now() WHERE user_id = ${userId} AND read_at IS NULL
   `);
 }
+
+export function deleteNotificationsOlderThan(db, dayCount) {
+  return db.executeStatement(
+    sql`DELETE FROM notifications WHERE created_at < business_now() - make_interval(days => ${dayCount})`,
+  );
+}

@@ -53,6 +53,18 @@ export async function assertAdminRemains({ db }, { employeeId } = {}) {
   }
 }
 
+/** Holds the access lock, so the result stays valid until the transaction ends. */
+export async function hasOtherAdmin({ db }, userId) {
+  await db.acquireLock(ACCESS_LOCK);
+  const admins = await selectAdminsWithoutExit(db);
+  return admins.some(admin => admin.id !== userId);
+}
+
+/** Removes the user and revokes their tokens, without checking that an Admin remains. */
+export async function revokeUserAccess({ db }, userId) {
+  await markUserRemoved(db, userId);
+}
+
 export async function setUserAccess(context, userId, access) {
   await context.db.acquireLock(ACCESS_LOCK);
   await updateUserAccess(context.db, userId, access);

@@ -6,7 +6,7 @@ import { ListSection } from '../../../../components/ui';
 
 export function BasicsTab({ employee }) {
   const { t } = useTranslation();
-  const { id: employeeId, phone, hasUser, status } = employee;
+  const { id: employeeId, name, phone, hireDate, hasUser, status } = employee;
   return (
     <>
       <ListSection>
@@ -23,6 +23,15 @@ export function BasicsTab({ employee }) {
         )}
       </ListSection>
       <EmployeeBasics employee={employee} />
+      <ListSection>
+        <NavigationItem
+          icon="archive"
+          title={t('privacy.evidence.title')}
+          subtitle={t('privacy.evidence.hint')}
+          screen="EvidenceExport"
+          params={{ employeeId, name, hireDate }}
+        />
+      </ListSection>
     </>
   );
 }
