@@ -50,7 +50,7 @@ const CHINESE_NOTICE = {
     {
       title: '保存多久',
       paragraphs: [
-        `未被录用的应聘资料在淘汰 ${REJECTED_CANDIDATE_RETENTION_DAYS} 天后删除。通知保存 ${NOTIFICATION_RETENTION_DAYS} 天，上传后没有使用的文件保存 ${UNATTACHED_UPLOAD_RETENTION_DAYS} 天，导出的压缩包保存 ${EXPORT_RETENTION_DAYS} 天。`,
+        `应聘资料在确定不录用 ${REJECTED_CANDIDATE_RETENTION_DAYS} 天后删除。通知保存 ${NOTIFICATION_RETENTION_DAYS} 天，上传后没有使用的文件保存 ${UNATTACHED_UPLOAD_RETENTION_DAYS} 天，导出的压缩包保存 ${EXPORT_RETENTION_DAYS} 天。`,
         `其他记录在你注销账号前一直保存。注销后，联系方式和收款账户保留到离职且款项结清后 ${CONTACT_RETENTION_DAYS} 天；合同等文件保留到离职后 ${RETENTION_YEARS.documents} 年；打卡和申请记录保留到离职后 ${RETENTION_YEARS.attendance} 年；姓名、证件号码和薪酬个税记录保留到最后一次付款当年结束后 ${RETENTION_YEARS.pay} 年。到期后自动删除或匿名化。`,
       ],
     },

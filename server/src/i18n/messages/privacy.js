@@ -15,7 +15,7 @@ export const messages = {
     en: 'The company still has to pay you, and after closing it can pay only to a bank card or Alipay. Add one of them first, or wait until you have been paid in full.',
   },
   candidate_not_erasable: {
-    zh: '只能删除已淘汰候选人的资料。',
+    zh: '只能删除已标记为不合适的候选人的资料。',
     en: "Only a rejected candidate's data can be deleted.",
   },
 

@@ -2,7 +2,12 @@ import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { lockEmployee } from '../employees/employees.service.js';
 import { eraseOptionalIdNumber, erasePayoutAccounts } from '../erasure/erasure.service.js';
 import { notifyManagers } from '../notifications/notifications.service.js';
-import { markConsentWithdrawn, selectActiveConsents, upsertConsent } from './consents.queries.js';
+import {
+  insertOnboardingConsents,
+  markConsentWithdrawn,
+  selectActiveConsents,
+  upsertConsent,
+} from './consents.queries.js';
 
 export function listConsents({ db, actor }) {
   return selectActiveConsents(db, actor.userId);
@@ -10,6 +15,11 @@ export function listConsents({ db, actor }) {
 
 export function grantConsent({ db, actor }, kind) {
   return upsertConsent(db, actor.userId, kind);
+}
+
+/** Copies the consents of a hired candidate's onboarding form to their user, who can then withdraw them. */
+export async function copyOnboardingConsents({ db }, { userId, employeeId }) {
+  await insertOnboardingConsents(db, { userId, employeeId });
 }
 
 async function withdrawPayoutAccounts(context) {

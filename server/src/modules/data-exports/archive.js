@@ -33,7 +33,7 @@ function renderIndex(subject, entries, now) {
     entries.forEach((entry, index) => {
       const recordCount = entry.recordCount === undefined ? '' : getText('record_count', entry);
       drawText(`${index + 1}. ${entry.title}${recordCount}`, 10);
-      drawText(`${entry.path}\nSHA-256 ${entry.sha256}`, 8, PDF_COLORS.secondary).moveDown(0.6);
+      drawText(`${entry.path}\nSHA-256: ${entry.sha256}`, 8, PDF_COLORS.secondary).moveDown(0.6);
     });
   });
 }

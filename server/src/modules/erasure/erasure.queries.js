@@ -10,6 +10,7 @@ const CONTACT_AUDIT_FIELDS = [
   'bankName',
   'alipayAccount',
 ];
+const NAME_AUDIT_FIELDS = ['payeeName', 'workerName', 'referrerName'];
 
 function buildOwnerCondition({ employeeIds, userIds }) {
   return sql`(employee_id = ANY (${employeeIds}) OR employee_id IS NULL AND user_id = ANY (${userIds}))`;
@@ -93,6 +94,8 @@ export function deleteDocuments(db, people) {
     WITH deleted AS (
       DELETE FROM documents WHERE ${buildOwnerCondition(people)}
       RETURNING id, original_file_id, signature_file_id, signed_file_id
+    ), deleted_confirmations AS (
+      DELETE FROM probation_confirmations WHERE document_id IN (SELECT id FROM deleted)
     )
     SELECT ARRAY(
       SELECT unnest(array_remove(ARRAY[original_file_id, signature_file_id, signed_file_id], NULL)) FROM deleted
@@ -174,14 +177,35 @@ export function replaceNames(db, people, { name, namePinyin, nameInitials }) {
       WHERE payment_id IN (SELECT id FROM payments WHERE ${buildOwnerCondition(people)})
     ), cleared_referrals AS (
       UPDATE referrals SET phone_hash = id WHERE user_id = ANY (${userIds})
-    ), deleted_consents AS (
-      DELETE FROM consents WHERE user_id = ANY (${userIds})
     )
-    UPDATE audit_entries SET record_name = NULL, changes = '{}'
-    WHERE ${buildAuditCondition(people)}
-      OR record_id IN (SELECT id FROM gig_assignments WHERE worker_id = ANY (${userIds}))
-      -- An invitation precedes its user, so only the name links its entries to the person.
-      OR record_type = 'invitation' AND employee_id IS NULL
-        AND record_name IN (SELECT name FROM users WHERE id = ANY (${userIds}))
+    DELETE FROM consents WHERE user_id = ANY (${userIds})
+  `);
+}
+
+/** Call it before replaceNames: an entry about a shared record is linked to the person only by their name. */
+export function clearAuditEntries(db, people) {
+  const { employeeIds, userIds } = people;
+  return db.executeStatement(sql`
+    WITH own_payments AS (
+      SELECT id, batch_id FROM payments WHERE ${buildOwnerCondition(people)}
+    ), names AS (
+      SELECT name FROM employees WHERE id = ANY (${employeeIds})
+      UNION SELECT name FROM users WHERE id = ANY (${userIds})
+      UNION SELECT payee_name FROM payment_attempts WHERE payment_id IN (SELECT id FROM own_payments)
+    ), shared_records AS (
+      SELECT batch_id AS id FROM own_payments
+      UNION SELECT task_id FROM gig_assignments WHERE worker_id = ANY (${userIds})
+      UNION SELECT id FROM referrals WHERE referrer_user_id = ANY (${userIds})
+    ), own_entries AS (
+      UPDATE audit_entries SET record_name = NULL, changes = '{}'
+      WHERE ${buildAuditCondition(people)}
+        OR record_type IN ('invitation', 'referral') AND employee_id IS NULL AND record_name IN (SELECT name FROM names)
+      RETURNING id
+    )
+    UPDATE audit_entries SET changes = changes - ${NAME_AUDIT_FIELDS}::text[]
+    WHERE record_id IN (SELECT id FROM shared_records) AND id NOT IN (SELECT id FROM own_entries)
+      AND EXISTS (
+        SELECT FROM unnest(${NAME_AUDIT_FIELDS}::text[]) field WHERE changes -> field ->> 'to' IN (SELECT name FROM names)
+      )
   `);
 }

@@ -17,6 +17,7 @@ import {
 } from './candidateErasure.queries.js';
 import {
   clearAccount,
+  clearAuditEntries,
   clearContactDetails,
   clearGigRecords,
   clearPayoutAccounts,
@@ -57,6 +58,7 @@ async function erasePayRecords({ db }, people) {
 async function eraseNames(context, people) {
   const company = await getCompany(context);
   const name = translateMessage(company.language, 'closed_account_name');
+  await clearAuditEntries(context.db, people);
   await replaceNames(context.db, people, { name, ...buildNameSearchKeys(name) });
 }
 

@@ -4,7 +4,14 @@ import { drawSignature, uploadPaperContract } from '@lingban/dev/testing/documen
 import { buildResidentId, generatePhone } from '@lingban/dev/testing/fictionalData';
 import { createPaymentDriver } from '@lingban/dev/testing/paymentBuilders';
 import { isFileStored, listTablesContaining } from '@lingban/dev/testing/privacyBuilders';
-import { createPosition, submitApplicationForm } from '@lingban/dev/testing/recruitingBuilders';
+import {
+  addCandidate,
+  buildOnboardingForm,
+  createPosition,
+  openCandidateSession,
+  sendOffer,
+  submitApplicationForm,
+} from '@lingban/dev/testing/recruitingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { addDays, toInstant } from '@lingban/domain/dates';
 
@@ -17,6 +24,10 @@ async function runJobAfterDays(jobName, dayCount) {
 
 function isUrlStored(client, fileUrl) {
   return isFileStored(backend, client, fileUrl.split('/').at(-1));
+}
+
+async function listConsentKinds(client) {
+  return (await client.get('/consents')).items.map(consent => consent.kind);
 }
 
 async function withdrawConsent(client, kind) {
@@ -61,10 +72,22 @@ test('lists a consent until it is withdrawn', async () => {
 
   await withdrawConsent(worker, 'location');
 
-  assert.deepEqual(
-    (await worker.get('/consents')).items.map(consent => consent.kind),
-    ['id_number'],
-  );
+  assert.deepEqual(await listConsentKinds(worker), ['id_number']);
+});
+
+test('lists the consents of the onboarding form once the hired candidate joins', async () => {
+  const admin = await backend.createCompany();
+  const position = await createPosition(admin);
+  const { id, phone } = await addCandidate(admin, position);
+  const offer = await sendOffer(admin, id);
+  const { submitForm } = await openCandidateSession(backend, position, phone);
+  await submitForm('/offer', { offerId: offer.id, status: 'accepted' });
+  await submitForm('/details', buildOnboardingForm());
+  const { employeeId } = await admin.post(`/candidates/${id}/hire`);
+
+  const worker = await backend.inviteUser(admin, { phone, role: 'employee', employeeId });
+
+  assert.deepEqual(await listConsentKinds(worker), ['id_number', 'payout_account']);
 });
 
 test("deletes only the withdrawing employee's payout accounts", async () => {

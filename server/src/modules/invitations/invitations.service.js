@@ -9,6 +9,7 @@ import { describeChanges, recordAuditEntries, recordAuditEntry } from '../audit/
 import { createSession } from '../auth/auth.service.js';
 import { getCompany } from '../companies/companies.service.js';
 import { listSubtreeIds } from '../departments/departments.service.js';
+import { copyOnboardingConsents } from '../consents/consents.service.js';
 import { createLinkCodes, resolveLinkCode } from '../link-codes/linkCodes.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
 import { assertCanManageRoles, createUser, findUsers, setUserAccess } from '../users/users.service.js';
@@ -187,6 +188,7 @@ export async function acceptInvitation(context, code) {
     throw new ValidationError('invitation_invalid', {}, { field: 'code' });
   }
   const userId = await applyInvitation(link.companyContext, invitation);
+  await copyOnboardingConsents(link.companyContext, { userId, employeeId: invitation.employeeId });
   await recordAuditEntry(
     { ...link.companyContext, actor: { userId } },
     {
