@@ -1,6 +1,6 @@
 // What HR must resolve, or should look at, before approving a line. `review` is
 // `{ run, employee, line, earnedMonths }`, and the first of `earnedMonths` is the run's own month.
-import Big from 'big.js';
+import { findWageShortfall, MINIMUM_WAGE_ITEM_KINDS } from '../compliance/minimumWage.js';
 import { findMinimumWage } from '../contributions/cityRates.js';
 import { getContributionDate } from '../contributions/contributions.js';
 import { getMonth, getYear } from '../dates.js';
@@ -10,7 +10,6 @@ import { getMonthlyWage } from './payRates.js';
 
 const LARGE_CHANGE_RATIO = 0.2;
 const LARGE_CHANGE_AMOUNT = 500;
-const MINIMUM_WAGE_ITEM_KINDS = ['bonus', 'allowance', 'commission', 'deduction'];
 
 function hasUndecidedAttendance({ earnedMonths }, field) {
   return earnedMonths.some(({ segments }) => segments.some(({ attendance }) => attendance[field]));
@@ -58,22 +57,14 @@ function findLargeChangeCause({ run, employee, line }) {
   )[0];
 }
 
-/** Compares the pay for full attendance without overtime. Part-timers have the hourly minimum. */
 function isBelowMinimumWage({ run, employee, earnedMonths: [{ segments, items }] }) {
   const { taxCity, workerType } = findEmploymentTerms(employee.terms, run.month);
   const minimumWage = findMinimumWage(run.companyRates, taxCity, getContributionDate(run.month));
-  if (workerType === 'parttime') {
-    return segments.some(
-      ({ payBasis, baseSalary }) => payBasis === 'hourly' && Number(baseSalary) < Number(minimumWage?.hourly),
-    );
-  }
-  if (!minimumWage?.monthly) {
-    return false;
-  }
-  const requiredWage = new Big(minimumWage.monthly)
-    .minus(sumItems(items.filter(item => MINIMUM_WAGE_ITEM_KINDS.includes(item.kind))))
-    .plus(sumItems(items.filter(item => minimumWage.isNet && item.code === 'contribution')));
-  return segments.some(segment => requiredWage.gt(getMonthlyWage(segment)));
+  const payItemTotal = sumItems(items.filter(item => MINIMUM_WAGE_ITEM_KINDS.includes(item.kind)));
+  const contributionTotal = sumItems(items.filter(item => item.code === 'contribution'));
+  return segments.some(payRate =>
+    findWageShortfall({ workerType, payRate, minimumWage, payItemTotal, contributionTotal }),
+  );
 }
 
 function hasPayRateChange({ run, employee: { payRates, employmentPeriods } }) {
