@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { addDays } from '../dates.js';
-import { sumAmounts, toAmount } from '../money.js';
+import { getSeveranceMultiplier } from '../exits/settlement.js';
+import { toAmount } from '../money.js';
 import { HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
 
 // 劳动合同法 art. 72.
@@ -22,11 +23,18 @@ export function calculateUnpaidWages({ employee: { payBasis, baseSalary }, payab
   return toAmount(new Big(baseSalary).times(payableMin).div(HOURS_PER_PAY_UNIT[payBasis] * 60));
 }
 
+/** 工资支付暂行规定 art. 9. `exit` is past its last day, and its settlement or final pay is still open. */
+export function findFinalPayAlert(exit) {
+  const { employeeId, name, exitDate, finalRunId, approvedAmount, settlement } = exit;
+  const areWagesSent = Boolean(finalRunId) && !approvedAmount;
+  if (areWagesSent && !settlement && getSeveranceMultiplier(exit) === 0) {
+    return null;
+  }
+  const employee = { id: employeeId, name };
+  return { kind: 'final_pay_overdue', employee, dueDate: exitDate, areWagesSent, approvedAmount, settlement };
+}
+
 /** Returns the approved final pay, else the confirmed severance and leave pay, else null. */
 export function calculateUnpaidFinalPay({ approvedAmount, settlement }) {
-  if (approvedAmount) {
-    return approvedAmount;
-  }
-  const total = sumAmounts(settlement ? [settlement.severance.amount, settlement.unusedLeave.amount] : []);
-  return total.gt(0) ? toAmount(total) : null;
+  return approvedAmount ?? (Number(settlement?.total) > 0 ? settlement.total : null);
 }

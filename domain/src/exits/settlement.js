@@ -35,8 +35,12 @@ function limitWage({ averageMonthlyWage, localAverageWage }, minimumWage) {
   return { monthlyWage: toAmount(averageMonthlyWage), wageLimit: null };
 }
 
+export function getSeveranceMultiplier({ workerType, exitReason }) {
+  return workerType === 'parttime' ? 0 : (SEVERANCE_MULTIPLIERS[exitReason] ?? 0);
+}
+
 function calculateSeverance({ workerType, exitReason, hireDate, exitDate, minimumWage }, inputs) {
-  const multiplier = workerType === 'parttime' ? 0 : (SEVERANCE_MULTIPLIERS[exitReason] ?? 0);
+  const multiplier = getSeveranceMultiplier({ workerType, exitReason });
   const { monthlyWage, wageLimit } = limitWage(inputs, minimumWage);
   const serviceLength = getServiceLength(hireDate, exitDate);
   const yearCount = Math.min(

@@ -104,8 +104,10 @@ export const messages = {
     en: 'The highest fine if an order to correct it is ignored',
   },
   alert_final_pay_overdue: {
-    zh: ({ dueDate }) => `已于${formatDate(dueDate, 'zh')}离职，工资还没有结清。`,
-    en: ({ dueDate }) => `Left on ${formatDate(dueDate, 'en')}, and the final pay has not been sent.`,
+    zh: ({ dueDate, areWagesSent }) =>
+      `已于${formatDate(dueDate, 'zh')}离职，${areWagesSent ? '离职补偿' : '工资'}还没有结清。`,
+    en: ({ dueDate, areWagesSent }) =>
+      `Left on ${formatDate(dueDate, 'en')}, and the ${areWagesSent ? 'severance or leave pay' : 'final pay'} has not been sent.`,
   },
   alert_final_pay_overdue_amount: {
     zh: ({ approvedAmount }) =>

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { approvePendingRequests, clockShift } from '@lingban/dev/testing/attendanceBuilders';
 import { uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
-import { approveRun, createMonthEndDraft, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
+import {
+  approveMonth,
+  approveRun,
+  createMonthEndDraft,
+  createSimpleRates,
+} from '@lingban/dev/testing/payrollBuilders';
 import {
   createAttendanceRule,
   createShiftTemplate,
@@ -428,6 +433,20 @@ describe('final_pay_overdue', () => {
     const run = await approveFinalPay();
 
     assert.equal((await listAlerts('final_pay_overdue'))[0].amountAtRisk, run.transferTotal);
+  });
+
+  test('stays for the severance when the regular run has paid only the wages', async () => {
+    await recordPayment(await approveMonth(backend, admin, '2026-03'));
+
+    assert.match((await listDetails('final_pay_overdue'))[0], /severance/);
+  });
+
+  test('disappears for a resignation when the regular run has paid the wages', async () => {
+    await admin.post(exitPath, { exitDate: '2026-03-10', exitReason: 'resignation' });
+
+    await recordPayment(await approveMonth(backend, admin, '2026-03'));
+
+    assert.deepEqual(await listAlerts('final_pay_overdue'), []);
   });
 
   test('disappears once the final pay is sent', async () => {

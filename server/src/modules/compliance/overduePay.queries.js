@@ -59,14 +59,15 @@ export function selectUnpaidWork(db, employees) {
 /** Returns the people whose last day has passed and whose final pay has not been sent. */
 export function selectUnpaidExits(db) {
   return db.queryRows(sql`
-    SELECT exit.employee_id, exit.exit_date, exit.settlement,
-      (SELECT name FROM employees WHERE id = exit.employee_id) AS name,
+    SELECT exit.employee_id, exit.exit_date, exit.exit_reason, exit.settlement, exit.final_run_id,
+      employees.name, employees.worker_type,
       (
         SELECT sum(line.transfer_amount)
         FROM approved_pay_lines line
         WHERE exit.final_run_id IS NOT NULL AND line.employee_id = exit.employee_id AND NOT ${IS_LINE_SENT}
       ) AS approved_amount
     FROM exit_statuses exit
+    JOIN employees ON employees.id = exit.employee_id
     WHERE exit.exit_date < business_today() AND NOT exit.is_closed AND exit.stage IN ('settlement', 'final_pay')
   `);
 }

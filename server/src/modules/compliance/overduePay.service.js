@@ -1,4 +1,4 @@
-import { findParttimePayAlert } from '@lingban/domain/compliance/payDeadlines';
+import { findFinalPayAlert, findParttimePayAlert } from '@lingban/domain/compliance/payDeadlines';
 import { selectUnpaidExits, selectUnpaidWork } from './overduePay.queries.js';
 
 async function listParttimePayAlerts({ db, today }, employeesById) {
@@ -11,17 +11,10 @@ async function listParttimePayAlerts({ db, today }, employeesById) {
     .filter(Boolean);
 }
 
-// 工资支付暂行规定 art. 9: wages are paid in full when the contract ends.
-async function listFinalPayAlerts({ db }) {
-  const exits = await selectUnpaidExits(db);
-  return exits.map(({ employeeId, name, exitDate, ...amounts }) => ({
-    kind: 'final_pay_overdue',
-    employee: { id: employeeId, name },
-    dueDate: exitDate,
-    ...amounts,
-  }));
-}
-
 export async function listOverduePayAlerts(context, employeesById) {
-  return [...(await listParttimePayAlerts(context, employeesById)), ...(await listFinalPayAlerts(context))];
+  const exits = await selectUnpaidExits(context.db);
+  return [
+    ...exits.map(findFinalPayAlert).filter(Boolean),
+    ...(await listParttimePayAlerts(context, employeesById)),
+  ];
 }
