@@ -6,7 +6,6 @@ import { getContributionDate } from '../contributions/contributions.js';
 import { getMonth, getYear } from '../dates.js';
 import { findEmploymentTerms } from './earnedItems.js';
 import { sumItems } from './itemDifferences.js';
-import { getMonthlyWage } from './payRates.js';
 
 const LARGE_CHANGE_RATIO = 0.2;
 const LARGE_CHANGE_AMOUNT = 500;
