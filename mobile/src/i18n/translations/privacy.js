@@ -1,6 +1,11 @@
 export const privacy = {
   zh: {
     title: '隐私',
+    candidate: {
+      erase: '立即删除应聘资料',
+      eraseMessage: '{{name}}的申请、简历、面试和录用记录将被删除，无法恢复。',
+      retention: '标记为不合适 {{dayCount}} 天后会自动删除。',
+    },
     notice: {
       title: '隐私政策',
       agree: '同意并继续',
@@ -75,6 +80,12 @@ export const privacy = {
   },
   en: {
     title: 'Privacy',
+    candidate: {
+      erase: 'Delete this application now',
+      eraseMessage:
+        "{{name}}'s application, résumé, interviews and offer will be deleted. This cannot be undone.",
+      retention: 'It is deleted automatically {{dayCount}} days after the rejection.',
+    },
     notice: {
       title: 'Privacy notice',
       agree: 'Agree and continue',
@@ -104,7 +115,7 @@ export const privacy = {
     personal: {
       title: 'Export my data',
       description:
-        'One zip of Excel and PDF files with your profile, signed documents, shifts, attendance, payslips, payments, gigs and referrals at {{companyName}}.',
+        'One zip of Excel and PDF files with your records at {{companyName}}: your profile, signed documents, shifts, attendance, payslips, payments, gigs and referrals.',
       warning: 'It holds your full ID and account numbers, so keep it safe.',
       fileTitle: 'My data',
       restart: 'Create a new one',

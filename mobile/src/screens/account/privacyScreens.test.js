@@ -1,6 +1,7 @@
 import { PRIVACY_NOTICE_DATE } from '@lingban/domain/privacy/notice';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PRIVACY_NOTICE_STORAGE_KEY, PrivacyNoticeBoundary } from '../../navigation/PrivacyNoticeBoundary';
+import { CandidateErasureSection } from '../../components/CandidateErasureSection';
 import { AppText } from '../../components/ui';
 import { buildList, buildRefusal, DROP_CONNECTION } from '../../testing/apiStub';
 import { createFakeDevice } from '../../testing/fakeDevice';
@@ -72,6 +73,20 @@ describe('consents', () => {
 
     await waitFor(() => expect(stopWatching).toHaveBeenCalled());
   });
+});
+
+test('deletes a rejected candidate after a confirmation, and leaves their screen', async () => {
+  const { onNavigate } = await renderScreen(
+    () => <CandidateErasureSection candidate={{ id: 'candidate-1', name: 'Ann Xu' }} />,
+    {
+      responses: { 'DELETE /candidates/candidate-1': {} },
+    },
+  );
+
+  await pressButton(/Delete this application/);
+  await pressButton('Delete');
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ type: 'GO_BACK' })));
 });
 
 describe('evidence export', () => {

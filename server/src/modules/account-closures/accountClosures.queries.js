@@ -1,5 +1,7 @@
 import sql from 'sql-template-tag';
 
+const HAS_ACCOUNT = sql`num_nonnulls(bank_account_encrypted, alipay_account_encrypted) > 0`;
+
 export function findClosureConditions(db, { userId, employeeId }) {
   return db.queryRow(sql`
     SELECT
@@ -8,14 +10,9 @@ export function findClosureConditions(db, { userId, employeeId }) {
         OR EXISTS (SELECT FROM exit_statuses WHERE stage <> 'complete')
         OR EXISTS (SELECT FROM payments WHERE status <> 'sent') AS is_company_in_use,
       EXISTS (SELECT FROM wechat_links WHERE user_id = ${userId}) AS has_wechat_link,
-      EXISTS (
-        SELECT FROM employees
-        WHERE id = ${employeeId} AND num_nonnulls(bank_account_encrypted, alipay_account_encrypted) > 0
-        UNION ALL
-        SELECT FROM payee_profiles
-        WHERE user_id = ${userId} AND ${employeeId}::uuid IS NULL
-          AND num_nonnulls(bank_account_encrypted, alipay_account_encrypted) > 0
-      ) AS has_payout_account
+      EXISTS (SELECT FROM payments WHERE user_id = ${userId} AND status <> 'sent') AS has_unsent_fee,
+      EXISTS (SELECT FROM employees WHERE id = ${employeeId} AND ${HAS_ACCOUNT}) AS has_employee_account,
+      EXISTS (SELECT FROM payee_profiles WHERE user_id = ${userId} AND ${HAS_ACCOUNT}) AS has_payee_account
   `);
 }
 

@@ -19,13 +19,19 @@ import {
 } from './accountClosures.queries.js';
 import { selectRetentionFacts } from './retentionFacts.queries.js';
 
-function findRefusalCode({ employeeId }, { isLastAdmin, isPayExpected, conditions }) {
-  if (isLastAdmin && conditions.isCompanyInUse) {
-    return 'closure_last_admin';
+/** A WeChat transfer needs the user. HR can enter an employee's account later, but not a payee profile. */
+function canBePaidAfterClosing({ employeeId }, conditions) {
+  if ((!employeeId || conditions.hasUnsentFee) && !conditions.hasPayeeAccount) {
+    return false;
   }
-  // A WeChat transfer needs the user, and HR can enter an account only for an employee.
-  const dependsOnUser = conditions.hasWechatLink || !employeeId;
-  return isPayExpected && dependsOnUser && !conditions.hasPayoutAccount
+  return !employeeId || !conditions.hasWechatLink || conditions.hasEmployeeAccount;
+}
+
+function findRefusalCode(actor, { isLastAdmin, isPayExpected, conditions }) {
+  if (isLastAdmin) {
+    return conditions.isCompanyInUse ? 'closure_last_admin' : null;
+  }
+  return isPayExpected && !canBePaidAfterClosing(actor, conditions)
     ? 'closure_payout_account_required'
     : null;
 }

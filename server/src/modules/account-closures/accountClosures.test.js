@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createAcceptedTask, createPoolMember } from '@lingban/dev/testing/gigBuilders';
 import { linkWechat } from '@lingban/dev/testing/paymentBuilders';
 import { approveMonth, approveRun, listRunLines } from '@lingban/dev/testing/payrollBuilders';
 import {
@@ -32,6 +33,17 @@ async function createClosedLeaver(name) {
   const run = await payMonth(backend, admin, '2026-01');
   await admin.post(`${employeePath}/exit/close`);
   return { admin, worker, employeePath, run, receipt: await closeAccount(backend, worker) };
+}
+
+async function createUnpaidGigWorker(name) {
+  const admin = await createEmployer(backend);
+  const member = await createPoolMember(backend, admin, { name });
+  return { admin, member, task: await createAcceptedTask(backend, admin, [member]) };
+}
+
+async function payTask(admin, task) {
+  await admin.post(`/gig-tasks/${task.id}/disburse`, { channel: 'alipay' });
+  await backend.runPendingJobs();
 }
 
 async function runErasureOn(date) {
@@ -221,6 +233,37 @@ test('erases each category on the day after its period ends', async testContext 
 
     assert.deepEqual([payeeName, amount], ['Closed account', run.lines[0].transferAmount]);
   });
+});
+
+test('pays a gig worker who closed their account', async () => {
+  const { admin, member, task } = await createUnpaidGigWorker('Liu Yang');
+  await closeAccount(backend, member);
+
+  await payTask(admin, task);
+
+  const { items } = await admin.get('/dev/transfers');
+  assert.equal(items.find(({ account }) => account === member.session.phone).amount, '300.00');
+});
+
+test('refuses an unpaid gig worker who has no payout account', async () => {
+  const { member } = await createUnpaidGigWorker('Liu Yang');
+  await member.post('/consents', { kind: 'payout_account' });
+  await member.delete('/consents/payout_account');
+
+  await assert.rejects(closeAccount(backend, member), /closure_payout_account_required/);
+});
+
+test("erases a paid gig worker's name and photos when the periods have ended", async () => {
+  const { admin, member, task } = await createUnpaidGigWorker('诸葛青');
+  await payTask(admin, task);
+  await closeAccount(backend, member);
+  const photoId = await backend.runAsUser(admin, ({ db }) => db.queryValue(sql`SELECT id FROM files`));
+  assert.equal(await isFileStored(backend, admin, photoId), true);
+
+  await runErasureOn('2037-01-01');
+
+  assert.deepEqual(await listTablesContaining(backend, '诸葛青'), []);
+  assert.equal(await isFileStored(backend, admin, photoId), false);
 });
 
 test('erases nothing of an employee who was rehired', async () => {

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { read, utils } from '@e965/xlsx';
 import { clockShift } from '@lingban/dev/testing/attendanceBuilders';
 import { buildResidentId } from '@lingban/dev/testing/fictionalData';
+import { createAcceptedTask, createPoolMember } from '@lingban/dev/testing/gigBuilders';
 import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import {
   createEmployer,
@@ -237,6 +238,16 @@ test("gives a worker their unmasked profile and none of a colleague's data", asy
 
   assert.equal(readRows(files['profile.xlsx'])[0]['ID number'], buildResidentId(0));
   assert.doesNotMatch(await readAllText(files), /欧阳岚/);
+});
+
+test('gives a gig worker their tasks and proof photos', async () => {
+  const member = await createPoolMember(backend, admin);
+  await createAcceptedTask(backend, admin, [member]);
+
+  const files = await exportOwnData(member);
+
+  assert.equal(readRows(files['gigs.xlsx'])[0].Gross, 300);
+  assert.ok('uploads/1.png' in files);
 });
 
 test("gives an Admin without an employee record none of the employees' data", async () => {
