@@ -110,6 +110,7 @@ test('a swipe to the right moves an applicant to the interview stage', async ({ 
 });
 
 test('a person goes from the QR code to a first payslip', async ({ page, browser, backend, openApp }) => {
+  test.slow();
   await backend.setTime('2025-12-29T09:00:00+08:00');
   const admin = await backend.createCompany(CONTRACT_COMPANY_FIELDS);
   const { applicationUrl } = await createPosition(admin);

@@ -82,8 +82,7 @@ export const recruiting = {
       confirm: '确认录用',
       effect: '将按以下内容建立员工档案、邀请其加入灵班，并生成合同草稿。',
       effectWithoutContract: '将按以下内容建立员工档案，并邀请其加入灵班。合同由合作方签订。',
-      rehireNotice:
-        '该证件号码属于已离职的{{name}}，录用后将沿用原档案，本人可看到以前的工资条。请先当面核对证件。',
+      rehireNotice: '{{name}}曾在本公司任职，录用后将沿用原档案，本人可看到以前的工资条。请先当面核对证件。',
       unansweredNotice: '候选人尚未在线回复。请确认其已当面或电话同意。',
       noDetailsNotice: '候选人还没有填写证件号码和银行卡，到岗前仍可通过短信里的链接补填。',
       noValidOffer: '录用通知已被婉拒或撤回',
@@ -182,7 +181,7 @@ export const recruiting = {
       effectWithoutContract:
         'This creates the employee record and an invitation to Lingban. The partner signs the contract.',
       rehireNotice:
-        'This ID number belongs to {{name}}, who has left. Hiring continues that record, with its payslips, so check the ID in person first.',
+        '{{name}} has worked here before. Hiring continues that record, with its payslips, so check the ID in person first.',
       unansweredNotice: 'The candidate has not replied online. Continue only if they have agreed in person.',
       noDetailsNotice:
         'The candidate has not entered an ID number or bank account. They can still do so from the SMS link until they arrive.',

@@ -7,11 +7,16 @@ const SELECT_FORMER_EMPLOYEES = sql`
   WHERE employment.status = 'left'
 `;
 
-/** Matches the ID number in the candidate's onboarding details. */
-export function findFormerEmployeeByIdNumber(db, candidateId) {
+/** Matches the candidate's ID number, else the name and phone of someone with no ID number on file. */
+export function findFormerEmployee(db, candidateId) {
   return db.queryRow(sql`
     ${SELECT_FORMER_EMPLOYEES}
-      AND id_number_hash = (SELECT id_number_hash FROM onboarding_details WHERE candidate_id = ${candidateId})
+      AND (
+        id_number_hash = (SELECT id_number_hash FROM onboarding_details WHERE candidate_id = ${candidateId})
+        OR id_number_hash IS NULL AND (name, phone) = (SELECT name, phone FROM candidates WHERE id = ${candidateId})
+      )
+    ORDER BY id_number_hash NULLS LAST, employment.exit_date DESC
+    LIMIT 1
   `);
 }
 

@@ -13,7 +13,7 @@ import { rehireEmployee } from '../offboarding/offboarding.service.js';
 import { completeOffer, getOffer, getUnmaskedOnboardingDetails } from '../offers/offers.service.js';
 import { getPosition } from '../positions/positions.service.js';
 import { findUsers } from '../users/users.service.js';
-import { findFormerEmployeeByIdNumber, findFormerEmployeeByPhone } from './hiring.queries.js';
+import { findFormerEmployee, findFormerEmployeeByPhone } from './hiring.queries.js';
 import { getCandidateDetail } from './pipeline.service.js';
 
 const BEFORE_ARRIVAL = { isArrivalConfirmed: false };
@@ -66,7 +66,7 @@ export async function hireCandidate(context, candidateId) {
   assertStageReachable(candidate, 'hired');
   const personalFields = (await getUnmaskedOnboardingDetails(context, candidateId))?.fields;
   const fields = await buildEmployeeFields(context, candidate, personalFields);
-  const formerEmployee = await findFormerEmployeeByIdNumber(context.db, candidateId);
+  const formerEmployee = await findFormerEmployee(context.db, candidateId);
   const employee = formerEmployee
     ? await rehireFormerEmployee(context, formerEmployee, fields, personalFields)
     : await createNewHire(context, fields);

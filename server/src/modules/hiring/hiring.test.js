@@ -179,6 +179,12 @@ test('continues the record and the user of a former employee with the same ID nu
   assert.deepEqual((await getChecklist(employeeId)).openSteps, ['contract', 'arrival']);
 });
 
+test('continues the record of a former employee with the same name and phone and no ID number', async () => {
+  const worker = await createFormerWorker({ idNumber: null });
+
+  assert.equal((await hireCandidate(admin, candidate.id)).employeeId, worker.employee.id);
+});
+
 test("refuses a former employee's ID number under another name", async () => {
   await createFormerWorker({ name: '王喆' });
 
@@ -195,6 +201,14 @@ test("refuses a current employee's ID number", async () => {
   await backend.createEmployee(admin, { idNumber: ONBOARDING_FORM.idNumber });
 
   assert.equal((await hireWithDetails()).code, 'employee_id_number_taken');
+});
+
+test('refuses the ID number of someone who is under 16 on the start date', async () => {
+  const offer = await sendOffer(admin, candidate.id, { hireDate: '2000-12-31' });
+  const session = await openCandidateSession(backend, position, candidate.phone);
+  await session.submitForm('/offer', { offerId: offer.id, status: 'accepted' });
+
+  assert.match((await session.submitForm('/details', ONBOARDING_FORM)).text, /Nobody under 16/);
 });
 
 test('takes the details once after hiring, into the employee record', async () => {

@@ -9,7 +9,7 @@ import { sendCandidateSms } from '../candidates/candidateSms.service.js';
 import { listCandidateInterviews } from '../interviews/interviews.service.js';
 import { cancelUpcomingInterviews } from '../interviews/interviewScheduling.service.js';
 import { discardOffer, getOffer, getOnboardingDetails } from '../offers/offers.service.js';
-import { findFormerEmployeeByIdNumber } from './hiring.queries.js';
+import { findFormerEmployee } from './hiring.queries.js';
 
 /** `formerEmployee` is the record that hiring would continue. */
 export async function getCandidateDetail(context, candidateId) {
@@ -18,7 +18,7 @@ export async function getCandidateDetail(context, candidateId) {
     interviews: await listCandidateInterviews(context, candidateId),
     offer: await getOffer(context, candidateId),
     onboardingDetails: await getOnboardingDetails(context, candidateId),
-    formerEmployee: (await findFormerEmployeeByIdNumber(context.db, candidateId)) ?? null,
+    formerEmployee: (await findFormerEmployee(context.db, candidateId)) ?? null,
   };
 }
 

@@ -18,7 +18,7 @@ function SwipeLabel({ action: { icon, label, isDestructive } }) {
   return (
     <View
       aria-hidden
-      className={`w-32 items-center justify-center gap-1 px-2 ${isDestructive ? 'bg-danger' : 'bg-accent'}`}
+      className={`m-1 w-32 items-center justify-center gap-1 rounded-lg px-2 ${isDestructive ? 'bg-danger' : 'bg-accent'}`}
     >
       <OutlineIcon name={icon} size={18} color="surface" />
       <AppText variant="caption" color="surface" className="text-center">

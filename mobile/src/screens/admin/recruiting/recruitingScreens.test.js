@@ -134,7 +134,7 @@ test('offers a new offer instead of hiring after a refusal', async () => {
 test("warns before a hire that continues a former employee's record", async () => {
   await renderHire('accepted', { formerEmployee: { name: 'Anna Xu' } });
 
-  expect(await screen.findByText(/belongs to Anna Xu, who has left/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Anna Xu has worked here before/)).toBeOnTheScreen();
 });
 
 test('reloads the application form after a failure', async () => {
