@@ -66,9 +66,9 @@ export async function validateUpload(file, field) {
   return { ...file, mediaType };
 }
 
-export async function storeUpload(context, file, { readers, field = 'file' } = {}) {
+export async function storeUpload(context, file) {
   const [storedFile] = await storeFiles(context, [
-    { ...(await validateUpload(file, field)), readers, uploadedBy: context.actor?.userId },
+    { ...(await validateUpload(file, 'file')), uploadedBy: context.actor?.userId },
   ]);
   return storedFile;
 }

@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
-import { ListItem, ListSection, useConfirmation } from '../../../components/ui';
+import { ListItem, ListSection } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useCancelInterview } from '../../../services/interviews.service';
 
 export function ScheduleActions({ interview }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const cancelInterview = useCancelInterview(interview.id);
 
-  async function confirmCancellation() {
-    const isConfirmed = await requestConfirmation({
-      title: t('interviews.cancel'),
-      message: t('interviews.cancelEffect', { name: interview.candidateName }),
-      confirmLabel: t('interviews.cancelConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      cancelInterview.mutate();
-    }
-  }
+  const cancellation = useConfirmedAction(cancelInterview, {
+    title: t('interviews.cancel'),
+    message: t('interviews.cancelEffect', { name: interview.candidateName }),
+    confirmLabel: t('interviews.cancelConfirm'),
+    isDestructive: true,
+  });
 
   return (
     <ListSection>
@@ -29,7 +24,12 @@ export function ScheduleActions({ interview }) {
         screen="InterviewForm"
         params={{ interview }}
       />
-      <ListItem icon="x-circle" color="danger" title={t('interviews.cancel')} onPress={confirmCancellation} />
+      <ListItem
+        icon="x-circle"
+        color="danger"
+        title={t('interviews.cancel')}
+        onPress={cancellation.onPress}
+      />
     </ListSection>
   );
 }

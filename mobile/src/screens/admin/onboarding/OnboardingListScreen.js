@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyPlaceholder, PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
 import { usePendingChecklists } from '../../../services/onboarding.service';
 import { JoinerItem } from './JoinerItem';
 
@@ -9,10 +10,9 @@ export function OnboardingListScreen({ navigation }) {
   const [search, setSearch] = useState('');
   const checklistsQuery = usePendingChecklists({ search });
 
-  const empty = search ? (
-    <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-  ) : (
-    <EmptyPlaceholder
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={search}
       icon="user-plus"
       title={t('onboarding.emptyTitle')}
       message={t('onboarding.emptyMessage')}

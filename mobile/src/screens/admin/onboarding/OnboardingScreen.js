@@ -8,8 +8,8 @@ import {
   ListSection,
   QueryBoundary,
   ScreenLayout,
-  useConfirmation,
 } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useChecklist, useWithdrawHire } from '../../../services/onboarding.service';
 import { ArrivalSheet } from './ArrivalSheet';
 import { ChecklistSection } from './ChecklistSection';
@@ -44,24 +44,22 @@ function OnboardingDetails({ checklist, onWithdraw }) {
 export function OnboardingScreen({ navigation, route }) {
   const { employeeId } = route.params;
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const checklistQuery = useChecklist(employeeId);
   const withdrawHire = useWithdrawHire(employeeId);
   const [isConfirmingArrival, setConfirmingArrival] = useState(false);
   const { data: checklist, error } = checklistQuery;
   const hasEnded = error?.status === 404;
 
-  async function confirmWithdrawal() {
-    const isConfirmed = await requestConfirmation({
-      title: t('onboarding.withdrawTitle', { name: checklist.name }),
+  const withdrawal = useConfirmedAction(
+    withdrawHire,
+    {
+      title: t('onboarding.withdrawTitle', { name: checklist?.name }),
       message: t('onboarding.withdrawEffect'),
       confirmLabel: t('onboarding.withdrawConfirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      withdrawHire.mutate(undefined, { onSuccess: () => navigation.goBack() });
-    }
-  }
+    },
+    () => navigation.goBack(),
+  );
 
   const footer = !hasEnded && checklist?.openSteps.includes('arrival') && (
     <ActionButton label={t('onboarding.confirmArrival')} onPress={() => setConfirmingArrival(true)} />
@@ -73,7 +71,7 @@ export function OnboardingScreen({ navigation, route }) {
         <EmptyPlaceholder icon="user" title={t('onboarding.ended')} />
       ) : (
         <QueryBoundary query={checklistQuery}>
-          {() => <OnboardingDetails checklist={checklist} onWithdraw={confirmWithdrawal} />}
+          {() => <OnboardingDetails checklist={checklist} onWithdraw={withdrawal.onPress} />}
         </QueryBoundary>
       )}
       {isConfirmingArrival && (

@@ -1,7 +1,8 @@
 import { ACTIVE_STAGES } from '@lingban/domain/recruiting/stages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, EmptyPlaceholder, MenuSheet, PagedList } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { AppText, MenuSheet, PagedList } from '../../../components/ui';
 import { useCandidates } from '../../../services/candidates.service';
 import { CandidateRow } from './CandidateRow';
 import { useStageActions } from './useStageActions';
@@ -23,10 +24,9 @@ export function CandidateList({ filters, header, onRefresh }) {
       {t('recruiting.candidate.swipeHint')}
     </AppText>
   );
-  const empty = filters.search ? (
-    <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-  ) : (
-    <EmptyPlaceholder
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={filters.search}
       icon="users"
       title={t('recruiting.candidate.emptyTitle')}
       message={t(`recruiting.candidate.emptyMessages.${filters.stage}`)}

@@ -2,21 +2,16 @@ import { ACTIVE_STAGES, POSITION_STATUSES } from '@lingban/domain/recruiting/sta
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
-import {
-  EmptyPlaceholder,
-  IconAction,
-  PagedList,
-  ScreenLayout,
-  SearchInput,
-  SegmentedControl,
-} from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { IconAction, PagedList, ScreenLayout, SearchInput, SegmentedControl } from '../../../components/ui';
 import { usePositions } from '../../../services/positions.service';
+import { joinDetails } from '../../../utils/joinDetails';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 
 function PositionItem({ position: { id, title, departmentName, openings, stageCounts } }) {
   const { t } = useTranslation();
   const hiredText = t('recruiting.position.hiredOfOpenings', { hiredCount: stageCounts.hired, openings });
-  const summary = [departmentName, hiredText].filter(Boolean).join(' · ');
+  const summary = joinDetails(departmentName, hiredText);
   const pipeline = ACTIVE_STAGES.map(stage => `${t(`recruiting.stages.${stage}`)} ${stageCounts[stage]}`);
   return (
     <NavigationItem
@@ -48,17 +43,15 @@ export function PositionsScreen({ navigation }) {
       <SearchInput placeholder={t('recruiting.position.searchPlaceholder')} onSearch={setSearch} />
     </>
   );
-  const empty =
-    search || status === 'closed' ? (
-      <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-    ) : (
-      <EmptyPlaceholder
-        icon="briefcase"
-        title={t('recruiting.position.emptyTitle')}
-        message={t('recruiting.position.emptyMessage')}
-        action={addAction}
-      />
-    );
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={search || status === 'closed'}
+      icon="briefcase"
+      title={t('recruiting.position.emptyTitle')}
+      message={t('recruiting.position.emptyMessage')}
+      action={addAction}
+    />
+  );
 
   return (
     <ScreenLayout
