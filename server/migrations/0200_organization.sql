@@ -83,6 +83,8 @@ CREATE TABLE employment_periods (
   )),
   is_arrival_confirmed boolean NOT NULL,
   is_latest boolean NOT NULL DEFAULT true,
+  -- A partner pays the days from this date on, although a rehire has put their month on the company's payroll.
+  partner_paid_from date,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, employee_id) REFERENCES employees,
   EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)

@@ -104,3 +104,10 @@ export async function restorePreviousPeriod(db, latestPeriodId, previousPeriodId
     sql`UPDATE employment_periods SET is_latest = true WHERE id = ${previousPeriodId}`,
   );
 }
+
+export function markExitMonthPartnerPaid(db, employeeId) {
+  return db.executeStatement(sql`
+    UPDATE employment_periods SET partner_paid_from = date_trunc('month', exit_date)
+    WHERE employee_id = ${employeeId} AND is_latest
+  `);
+}

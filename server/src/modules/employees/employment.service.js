@@ -8,6 +8,7 @@ import {
   closeUnstartedPeriod,
   insertLatestPeriod,
   markArrivalConfirmed,
+  markExitMonthPartnerPaid,
   restorePreviousPeriod,
   selectEmploymentPeriods,
   selectEmploymentTerms,
@@ -94,12 +95,17 @@ export async function startEmploymentPeriod(context, employee, rehire, { isArriv
   }
   await assertCanReturn(context, { ...employee, ...fields });
 
+  // A month has one set of terms. The exit month keeps the previous ones, unless those paid nothing.
+  const replacesExitMonthTerms =
+    employee.payrollTreatment === 'excluded' && getMonth(hireDate) === getMonth(exitDate);
+  const firstFreeMonth = addMonths(getMonth(exitDate), replacesExitMonthTerms ? 0 : 1);
+  if (replacesExitMonthTerms) {
+    await markExitMonthPartnerPaid(context.db, employeeId);
+  }
   await insertLatestPeriod(context.db, employeeId, { hireDate, isArrivalConfirmed });
   // A raise that was planned for after the exit never took effect.
   await deletePayRates(context.db, { employeeId, from: addDays(exitDate, 1), to: null });
   await storePayRates(context, [{ employeeId, effectiveFrom: hireDate, payBasis, baseSalary }]);
-  // A month has one set of terms. The exit month keeps the previous ones, unless those paid nothing.
-  const firstFreeMonth = addMonths(getMonth(exitDate), employee.payrollTreatment === 'excluded' ? 0 : 1);
   await updateEmployee(context, employeeId, {
     ...fields,
     effectiveMonth: getLaterDate(getMonth(hireDate), firstFreeMonth),

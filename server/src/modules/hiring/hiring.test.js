@@ -304,6 +304,28 @@ test('restores the earlier exit and pay when a rehire is withdrawn', async () =>
   assert.deepEqual([status, exitDate, baseSalary], ['left', '2026-01-31', '10000.00']);
 });
 
+for (const [action, expectedGrossAmounts] of [
+  // 17 paid days from 9 March, at 6,000 / 21.75.
+  ['confirm-arrival', ['4689.66']],
+  ['withdraw-hire', []],
+]) {
+  test(`pays none of the agency's days after a rehire in the exit month and ${action}`, async () => {
+    const { name, phone } = candidate;
+    const { id } = await backend.createEmployee(admin, { name, phone, workerType: 'dispatched' });
+    await admin.post(`/employees/${id}/exit`, { exitDate: '2026-03-04', exitReason: 'resignation' });
+    await backend.setTime('2026-03-06T09:00:00+08:00');
+    await hireCandidate(admin, candidate.id);
+
+    await admin.post(`/employees/${id}/${action}`);
+
+    const { lines } = await createMonthEndDraft(backend, admin, '2026-03');
+    assert.deepEqual(
+      lines.map(line => line.gross),
+      expectedGrossAmounts,
+    );
+  });
+}
+
 test('refuses to withdraw a hire after arrival', async () => {
   const { employeeId } = await hireCandidate(admin, candidate.id, { hireDate: '2026-03-02' });
   await admin.post(`/employees/${employeeId}/confirm-arrival`);

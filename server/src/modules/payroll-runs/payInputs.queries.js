@@ -33,9 +33,10 @@ export function selectPayees(db, employeeIds) {
 
 export function selectEmploymentPeriods(db, employeeIds) {
   return db.queryRows(sql`
-    SELECT employee_id, hire_date, exit_date
+    SELECT employee_id, hire_date, least(exit_date, partner_paid_from - 1) AS exit_date
     FROM employment_periods
     WHERE ${buildBatchCondition(employeeIds)} AND is_arrival_confirmed
+      AND (partner_paid_from IS NULL OR hire_date < partner_paid_from)
     ORDER BY hire_date
   `);
 }
