@@ -86,7 +86,7 @@ CREATE TABLE employment_periods (
   -- A partner pays the days from this date on, although a rehire has put their month on the company's payroll.
   partner_paid_from date,
   PRIMARY KEY (company_id, id),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees,
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE,
   EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)
 );
 CREATE UNIQUE INDEX ON employment_periods (company_id, employee_id) WHERE is_latest;
@@ -99,7 +99,7 @@ CREATE TABLE pay_rates (
   pay_basis text NOT NULL CHECK (pay_basis IN ('monthly', 'daily', 'hourly')),
   base_salary numeric(14, 2) NOT NULL CHECK (base_salary >= 0),
   PRIMARY KEY (company_id, employee_id, effective_from),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('pay_rates');
 
@@ -113,7 +113,7 @@ CREATE TABLE employment_terms (
   payroll_treatment text NOT NULL CHECK (payroll_treatment IN ('full', 'injury_only', 'excluded')),
   tax_city text NOT NULL,
   PRIMARY KEY (company_id, employee_id, from_month),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('employment_terms');
 
@@ -124,7 +124,7 @@ CREATE TABLE attendance_rule_assignments (
   -- NULL ends the previous assignment. The foreign key is added with attendance_rules.
   attendance_rule_id uuid,
   PRIMARY KEY (company_id, employee_id, effective_from),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('attendance_rule_assignments');
 
@@ -147,6 +147,6 @@ CREATE TABLE payroll_invalidations (
   month text NOT NULL,
   revision integer NOT NULL DEFAULT 1,
   PRIMARY KEY (company_id, employee_id, month),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('payroll_invalidations');

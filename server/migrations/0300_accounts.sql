@@ -16,7 +16,7 @@ CREATE TABLE users (
   removed_at timestamptz,
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, id, phone),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE SET NULL (employee_id)
 );
 CREATE UNIQUE INDEX ON users (company_id, phone) WHERE removed_at IS NULL;
 CREATE UNIQUE INDEX ON users (company_id, employee_id) WHERE removed_at IS NULL;
@@ -42,7 +42,7 @@ CREATE TABLE invitations (
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, phone),
   UNIQUE (company_id, employee_id),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees,
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE,
   FOREIGN KEY (company_id, created_by) REFERENCES users
 );
 CREATE INDEX ON invitations (company_id, created_at, id);

@@ -8,13 +8,12 @@ CREATE TABLE audit_entries (
   record_type text NOT NULL,
   record_id uuid,
   record_name text,
-  -- The employee whose Activity tab shows this entry.
+  -- The employee whose Activity tab shows this entry. No foreign key, because the entry outlives a deleted employee.
   employee_id uuid,
   changes jsonb NOT NULL,
   created_at timestamptz NOT NULL DEFAULT business_now(),
   PRIMARY KEY (company_id, id),
-  FOREIGN KEY (company_id, actor_user_id) REFERENCES users,
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, actor_user_id) REFERENCES users
 );
 CREATE INDEX ON audit_entries (company_id, employee_id, id) WHERE employee_id IS NOT NULL;
 CREATE TRIGGER audit_entries_immutable BEFORE UPDATE OR DELETE ON audit_entries

@@ -98,7 +98,7 @@ CREATE TABLE shift_assignments (
   is_removed boolean NOT NULL DEFAULT false CHECK (published OR NOT is_removed),
   PRIMARY KEY (company_id, id),
   UNIQUE NULLS NOT DISTINCT (company_id, employee_id, date, template_id),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees,
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE,
   FOREIGN KEY (company_id, template_id) REFERENCES shift_templates
 );
 CREATE INDEX ON shift_assignments (company_id, date, employee_id) WHERE published;

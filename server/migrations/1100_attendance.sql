@@ -130,7 +130,7 @@ CREATE TABLE attendance_days (
   period_end date,
   period_daily_min integer,
   PRIMARY KEY (company_id, employee_id, date),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CREATE INDEX ON attendance_days (company_id, date, employee_id);
 CREATE INDEX ON attendance_days (company_id, open_until) WHERE open_until IS NOT NULL;

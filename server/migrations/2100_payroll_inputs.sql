@@ -22,7 +22,7 @@ CREATE TABLE contribution_bases (
   hf_base numeric(14, 2) CHECK (hf_base > 0),
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, employee_id, from_month),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('contribution_bases');
 
@@ -37,7 +37,7 @@ CREATE TABLE contribution_overrides (
   hf_employer numeric(14, 2) NOT NULL,
   reason text NOT NULL,
   PRIMARY KEY (company_id, employee_id, month),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('contribution_overrides');
 
@@ -50,7 +50,7 @@ CREATE TABLE tax_deductions (
   from_month text NOT NULL,
   to_month text CHECK (to_month >= from_month),
   PRIMARY KEY (company_id, id),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CREATE INDEX ON tax_deductions (company_id, employee_id);
 CALL enable_tenant_isolation('tax_deductions');
@@ -61,7 +61,7 @@ CREATE TABLE basic_deductions (
   tax_year integer NOT NULL,
   method text NOT NULL CHECK (method IN ('monthly', 'first_job', 'upfront')),
   PRIMARY KEY (company_id, employee_id, tax_year),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('basic_deductions');
 
@@ -78,7 +78,7 @@ CREATE TABLE opening_balances (
   tax numeric(14, 2) NOT NULL,
   owed_from_month text,
   PRIMARY KEY (company_id, employee_id, tax_year),
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE
 );
 CALL enable_tenant_isolation('opening_balances');
 

@@ -20,6 +20,10 @@ export function useUpdateEmployee(employeeId) {
   return useApiMutation((httpClient, changes) => httpClient.patch(`/employees/${employeeId}`, changes));
 }
 
+export function useDeleteEmployee(employeeId) {
+  return useApiMutation(httpClient => httpClient.delete(`/employees/${employeeId}`));
+}
+
 export function useUpdatePayoutAccounts(employeeId) {
   return useApiMutation((httpClient, accounts) =>
     httpClient.patch(`/employees/${employeeId}/payout-accounts`, accounts),

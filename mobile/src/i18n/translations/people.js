@@ -3,6 +3,7 @@ export const people = {
     views: { directory: '员工', organization: '组织架构' },
     searchPlaceholder: '姓名、拼音、首字母或手机号',
     typeFilter: '用工类型',
+    currentFilter: '现有员工',
     emptyTitle: '还没有员工',
     emptyMessage: '可以逐个添加，也可以直接导入现有的花名册。',
     addEmployee: '添加员工',
@@ -99,10 +100,17 @@ export const people = {
       title: '为{{name}}办理离职',
       confirm: '确认离职',
       correct: '更正离职信息',
+      complete: '补办离职手续',
       effect: '最后工作日之后的排班会被删除。该日过后，员工只能查看自己的工资条和文件。',
       cancel: '撤销离职',
       cancelMessage: '{{name}}将继续在职。已删除的排班不会恢复。',
       keepEmployed: '继续在职',
+    },
+    deletion: {
+      action: '删除档案',
+      note: '仅用于误录或重复的档案。员工不再任职请办理离职。',
+      title: '删除{{name}}的档案？',
+      effect: '档案及其排班、邀请和草稿将一并删除，无法恢复。操作日志会保留。',
     },
     exitReasons: {
       resignation: '本人辞职',
@@ -168,6 +176,7 @@ export const people = {
     views: { directory: 'Directory', organization: 'Org tree' },
     searchPlaceholder: 'Name, pinyin, initials or phone',
     typeFilter: 'Type',
+    currentFilter: 'Current',
     emptyTitle: 'No employees yet',
     emptyMessage: 'Add people one at a time, or import the spreadsheet you already have.',
     addEmployee: 'Add employee',
@@ -271,11 +280,19 @@ export const people = {
       title: 'Exit of {{name}}',
       confirm: 'Confirm exit',
       correct: 'Change last day or reason',
+      complete: 'Prepare final pay and papers',
       effect:
         'Shifts after the last day are removed. After that day, they can only open their own payslips and documents.',
       cancel: 'Cancel exit',
       cancelMessage: '{{name}} stays employed. Shifts that were removed are not restored.',
       keepEmployed: 'Keep employed',
+    },
+    deletion: {
+      action: 'Delete employee',
+      note: 'Only for a duplicate or someone entered by mistake. For someone who is leaving, start an exit.',
+      title: 'Delete {{name}}?',
+      effect:
+        'The profile is deleted with its shifts, invitation and drafts. This cannot be undone. The audit log is kept.',
     },
     exitReasons: {
       resignation: 'Resignation',

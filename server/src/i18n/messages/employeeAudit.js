@@ -2,6 +2,7 @@ export const messages = {
   audit_department_created: { zh: '新建部门', en: 'Added a department' },
   audit_department_updated: { zh: '调整部门', en: 'Changed a department' },
   audit_department_deleted: { zh: '删除部门', en: 'Deleted a department' },
+  audit_employee_deleted: { zh: '删除员工档案', en: 'Deleted an employee' },
   audit_employee_created: { zh: '添加员工', en: 'Added an employee' },
   audit_employee_updated: { zh: '修改员工档案', en: 'Changed an employee record' },
   audit_employee_arrived: { zh: '确认到岗', en: 'Confirmed the arrival' },

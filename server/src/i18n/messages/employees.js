@@ -9,6 +9,34 @@ export const messages = {
     zh: ({ maxDepth }) => `部门最多 ${maxDepth} 级`,
     en: ({ maxDepth }) => `Departments can be at most ${maxDepth} levels deep.`,
   },
+  employee_has_pay: {
+    zh: ({ name }) => `${name}已有工资或报酬记录，档案需要保留。不再任职请办理离职`,
+    en: ({ name }) =>
+      `${name} has pay records, so the profile is kept. If they no longer work here, start an exit.`,
+  },
+  employee_has_attendance: {
+    zh: ({ name }) => `${name}已有打卡或考勤申请，档案需要保留。不再任职请办理离职`,
+    en: ({ name }) =>
+      `${name} has clock-ins or attendance requests, so the profile is kept. If they no longer work here, start an exit.`,
+  },
+  employee_has_documents: {
+    zh: ({ name }) => `${name}有已发出或已签署的文件，档案需要保留。未签署的文件可以先撤回`,
+    en: ({ name }) =>
+      `${name} has sent or signed documents, so the profile is kept. A document that is not signed yet can be withdrawn first.`,
+  },
+  employee_has_application: {
+    zh: ({ name }) => `${name}是通过招聘录用的。如果没有到岗，请在入职办理中撤销录用`,
+    en: ({ name }) =>
+      `${name} was hired through recruiting. If they never started, withdraw the hire from the onboarding checklist.`,
+  },
+  employee_has_pay_items: {
+    zh: ({ name }) => `${name}还有奖金、津贴或扣款，请先删除这些薪资项`,
+    en: ({ name }) => `${name} has bonuses, allowances or deductions. Delete those pay items first.`,
+  },
+  employee_has_user: {
+    zh: ({ name }) => `${name}的档案关联了登录账号，请先在成员管理中解除关联或移除该成员`,
+    en: ({ name }) => `${name} is linked to a member who can sign in. Unlink or remove that member first.`,
+  },
   employee_id_number_taken: {
     zh: ({ name }) => `该证件号码已属于${name}。如果是再次入职，请在其档案中办理`,
     en: ({ name }) => `This ID number already belongs to ${name}. To hire them again, open their profile.`,

@@ -1,11 +1,18 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildContainsPattern } from '../../db/search.js';
 
+const DELETED_EMPLOYEES = sql`
+  (SELECT employee_id AS id, record_name AS name FROM audit_entries WHERE action = 'employee_deleted') deleted_employees
+`;
+
 // Subqueries instead of joins, so that names are read only for the rows of one page.
 const SELECT_AUDIT_ENTRIES = sql`
   SELECT id, action, record_type, record_name, employee_id, changes, created_at,
     (SELECT name FROM user_names WHERE user_id = audit_entries.actor_user_id) AS actor_name,
-    (SELECT name FROM employees WHERE employees.id = audit_entries.employee_id) AS employee_name
+    coalesce(
+      (SELECT name FROM employees WHERE employees.id = audit_entries.employee_id),
+      (SELECT name FROM ${DELETED_EMPLOYEES} WHERE deleted_employees.id = audit_entries.employee_id)
+    ) AS employee_name
   FROM audit_entries
 `;
 
@@ -29,6 +36,7 @@ function buildSearchCondition(search, matchingActions) {
     action = ANY (${matchingActions})
     OR record_name ILIKE ${pattern}
     OR employee_id IN (${matchingEmployeeIds})
+    OR employee_id IN (SELECT id FROM ${DELETED_EMPLOYEES} WHERE name ILIKE ${pattern})
     OR actor_user_id IN (
       SELECT id FROM users
       WHERE name ILIKE ${pattern} OR phone LIKE ${pattern} OR users.employee_id IN (${matchingEmployeeIds})

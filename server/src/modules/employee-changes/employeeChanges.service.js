@@ -1,4 +1,4 @@
-// Changes of an employee that also concern attendance, which depends on the employees module.
+// Changes of an employee that also concern attendance or invitations, which depend on the employees module.
 import {
   countDaysBetween,
   getEarlierDate,
@@ -15,6 +15,7 @@ import { listSubtreeIds } from '../departments/departments.service.js';
 import { buildEmployeeAuditEntry, lockEmployee } from '../employees/employees.service.js';
 import { updateEmployee } from '../employees/employeeUpdates.service.js';
 import { confirmArrival } from '../employees/employment.service.js';
+import { revokeInvitationsToReplacedPhones } from '../invitations/invitations.service.js';
 import { replaceRuleAssignments, selectAssignees } from './ruleAssignments.queries.js';
 
 const MAX_BACKDATED_DAYS = 92;
@@ -79,6 +80,7 @@ export async function changeEmployee(context, employeeId, { attendanceRuleId, ..
   const updatedEmployee = await updateEmployee(context, employeeId, fields);
   const update = { employee, changes: findChanges(employee, fields) };
   await recalculateUpdatedAttendance(context, [update], fields.effectiveMonth);
+  await revokeInvitationsToReplacedPhones(context, [update]);
   return updatedEmployee;
 }
 

@@ -88,3 +88,13 @@ export function selectDepartmentInvitees(db, departmentIds) {
     ORDER BY employees.name_pinyin, employees.id
   `);
 }
+
+/** Deletes and returns the invitations that link one of `employees`, each `{ id, phone }`, to that phone. */
+export function deleteEmployeeInvitations(db, employees) {
+  return db.queryRows(sql`
+    DELETE FROM invitations
+    USING json_to_recordset(${JSON.stringify(employees)}) AS employee (id uuid, phone text)
+    WHERE employee.id = invitations.employee_id AND employee.phone = invitations.phone
+    RETURNING invitations.id, invitations.phone, invitations.role, invitations.employee_id
+  `);
+}

@@ -15,6 +15,7 @@ import { enqueueSmsMessages } from '../sms/sms.service.js';
 import { assertCanManageRoles, createUser, findUsers, setUserAccess } from '../users/users.service.js';
 import {
   consumeInvitation,
+  deleteEmployeeInvitations,
   deleteInvitation,
   deleteInvitationsByInvitee,
   findInvitation,
@@ -26,6 +27,11 @@ import {
 const LINK_KIND = 'invitation';
 const CODE_LENGTH = 8;
 const LIFETIME_MS = 7 * DAY_MS;
+
+function buildAuditEntry(action, { id, name, phone, role, employeeId }) {
+  const changes = describeChanges({}, { phone, role });
+  return { action, recordType: 'invitation', recordId: id, recordName: name, employeeId, changes };
+}
 
 function assertInvitationAllowed({ phone, role, employeeId }, { inviterRole, phoneUser, employeeUser }) {
   assertCanManageRoles(inviterRole, [role, phoneUser?.role]);
@@ -88,14 +94,7 @@ export async function createInvitations(context, invitees) {
   );
   await recordAuditEntries(
     context,
-    invitations.map(({ id, name, phone, role, employeeId }) => ({
-      action: 'invitation_created',
-      recordType: 'invitation',
-      recordId: id,
-      recordName: name,
-      employeeId,
-      changes: describeChanges({}, { phone, role }),
-    })),
+    invitations.map(invitation => buildAuditEntry('invitation_created', invitation)),
   );
   return invitations;
 }
@@ -149,17 +148,22 @@ export async function listInvitations({ db, config }, query) {
 }
 
 export async function revokeInvitation(context, invitationId) {
-  const { name, phone, role, employeeId } = await getInvitation(context, invitationId);
-  assertCanManageRoles(context.actor.role, [role]);
+  const invitation = await getInvitation(context, invitationId);
+  assertCanManageRoles(context.actor.role, [invitation.role]);
   await deleteInvitation(context.db, invitationId);
-  await recordAuditEntry(context, {
-    action: 'invitation_revoked',
-    recordType: 'invitation',
-    recordId: invitationId,
-    recordName: name,
-    employeeId,
-    changes: describeChanges({}, { phone, role }),
-  });
+  await recordAuditEntry(context, buildAuditEntry('invitation_revoked', invitation));
+}
+
+/** Each update is `{ employee, changes }`. A replaced phone may be a stranger's, who must not get the record. */
+export async function revokeInvitationsToReplacedPhones(context, updates) {
+  const employees = updates
+    .filter(({ changes }) => 'phone' in changes)
+    .map(({ employee: { id, phone } }) => ({ id, phone }));
+  const invitations = await deleteEmployeeInvitations(context.db, employees);
+  await recordAuditEntries(
+    context,
+    invitations.map(invitation => buildAuditEntry('invitation_revoked', invitation)),
+  );
 }
 
 async function applyInvitation(context, invitation) {

@@ -1,6 +1,7 @@
 import { exitSchema, rehireSchema } from '@lingban/domain/employees/schemas';
 import { MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
+import { deleteEmployee } from './employeeDeletion.service.js';
 import { cancelExit, rehireEmployee, startExit } from './offboarding.service.js';
 
 export const routes = [
@@ -29,5 +30,13 @@ export const routes = [
     params: idParamsSchema,
     body: rehireSchema,
     handler: (context, { params, body }) => rehireEmployee(context, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/employees/:id',
+    summary: 'Delete an employee who has no pay, clock events, requests, sent documents or user',
+    roles: MANAGERS,
+    params: idParamsSchema,
+    handler: (context, { params }) => deleteEmployee(context, params.id),
   },
 ];

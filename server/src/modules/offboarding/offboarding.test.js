@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createAttendanceCompany, postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
 import { buildResidentId } from '@lingban/dev/testing/fictionalData';
-import { createMonthEndDraft } from '@lingban/dev/testing/payrollBuilders';
+import { approveMonth, createMonthEndDraft, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import {
   createShiftTemplate,
   createStandardRule,
@@ -165,4 +166,64 @@ test('gives no pay line for a month between an exit and a rehire', async () => {
     lines.map(line => line.employeeId),
     [colleague.id],
   );
+});
+
+test('deletes an employee with their shifts, invitation and exit', async () => {
+  const { admin, employee, path } = await setUpEmployee();
+  const template = await createShiftTemplate(admin);
+  await publishShifts(admin, [{ employeeId: employee.id, date: '2026-03-05', templateId: template.id }]);
+  await admin.post('/invitations', { phone: employee.phone, role: 'employee', employeeId: employee.id });
+  await startExit(admin, employee, '2026-03-31');
+
+  await admin.delete(path);
+
+  assert.deepEqual((await admin.get('/employees')).items, []);
+});
+
+test("keeps a deleted employee's audit entries under their name", async () => {
+  const { admin, path } = await setUpEmployee({ name: '顾北' });
+
+  await admin.delete(path);
+
+  const { items } = await admin.get('/audit-entries?search=顾北');
+  assert.deepEqual(
+    items.map(entry => `${entry.action} ${entry.employeeName}`),
+    ['employee_deleted 顾北', 'employee_created 顾北'],
+  );
+});
+
+test('recalculates a draft payroll run without a deleted employee', async () => {
+  const { admin, path } = await setUpEmployee();
+  await backend.createEmployee(admin);
+  const run = await createMonthEndDraft(backend, admin, '2026-03');
+
+  await admin.delete(path);
+
+  assert.equal((await admin.get(`/payroll-runs/${run.id}`)).lineCount, 1);
+});
+
+test('refuses to delete an employee with approved pay', async () => {
+  const { admin, path } = await setUpEmployee();
+  await createSimpleRates(admin);
+  await approveMonth(backend, admin, '2026-01');
+
+  await assert.rejects(admin.delete(path), /employee_has_pay/);
+});
+
+test('refuses to delete an employee who has clocked in', async () => {
+  const { admin, worker, employeeId } = await createAttendanceCompany(backend);
+  await postClockEvent(backend, worker, 'in', '2026-03-02T07:59:00+08:00');
+
+  await assert.rejects(admin.delete(`/employees/${employeeId}`), /employee_has_attendance/);
+});
+
+test('deletes an employee only once their user is removed', async () => {
+  const admin = await backend.createCompany();
+  const { employee, session } = await backend.createWorker(admin);
+  await assert.rejects(admin.delete(`/employees/${employee.id}`), /employee_has_user/);
+  await admin.delete(`/users/${session.user.id}`);
+
+  await admin.delete(`/employees/${employee.id}`);
+
+  assert.deepEqual((await admin.get('/employees')).items, []);
 });

@@ -361,3 +361,14 @@ test('keeps the company settings that a change omits', async () => {
 
   assert.deepEqual({ name, address }, { name: 'Test Company', address: '青禾路 18 号' });
 });
+
+test("revokes the invitation to an employee's phone when HR corrects that phone", async () => {
+  const admin = await backend.createCompany();
+  const { id: employeeId, phone } = await backend.createEmployee(admin);
+  const { code } = await admin.post('/invitations', { phone, role: 'employee', employeeId });
+
+  await admin.patch(`/employees/${employeeId}`, { phone: '13500000009' });
+
+  const account = await backend.signIn(phone);
+  await assert.rejects(account.post('/invitations/accept', { code }), /invitation_invalid/);
+});

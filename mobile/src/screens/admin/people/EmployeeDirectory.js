@@ -37,7 +37,11 @@ export function EmployeeDirectory({ filters, onChangeFilters }) {
   const [search, setSearch] = useState('');
   const { data: departments } = useDepartments();
   const employeesQuery = useEmployees({ ...filters, search });
-  const isFiltered = [search, ...Object.values(filters)].some(Boolean);
+  const isFiltered = [search, ...Object.values(filters)].some(value => value && value !== 'current');
+  const statusOptions = [
+    { value: 'current', label: t('people.currentFilter') },
+    ...buildTranslatedOptions(t, 'common.employeeStatuses', EMPLOYEE_STATUSES),
+  ];
 
   function bindFilter(name) {
     return { value: filters[name], onChange: value => onChangeFilters({ ...filters, [name]: value }) };
@@ -58,11 +62,7 @@ export function EmployeeDirectory({ filters, onChangeFilters }) {
             options={buildTranslatedOptions(t, 'common.workerTypes', WORKER_TYPES)}
             {...bindFilter('workerType')}
           />
-          <FilterChip
-            label={t('people.fields.status')}
-            options={buildTranslatedOptions(t, 'common.employeeStatuses', EMPLOYEE_STATUSES)}
-            {...bindFilter('status')}
-          />
+          <FilterChip label={t('people.fields.status')} options={statusOptions} {...bindFilter('status')} />
         </View>
       </View>
       <PagedList

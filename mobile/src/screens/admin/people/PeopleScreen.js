@@ -51,7 +51,7 @@ export function PeopleScreen({ navigation, route }) {
     >
       {view === 'directory' ? (
         <EmployeeDirectory
-          filters={route.params?.filters ?? {}}
+          filters={{ status: 'current', ...route.params?.filters }}
           onChangeFilters={filters => navigation.setParams({ filters })}
         />
       ) : (

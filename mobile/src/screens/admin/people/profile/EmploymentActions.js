@@ -8,10 +8,12 @@ import { ExitSheet } from './ExitSheet';
 export function EmploymentActions({ employee }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const { id: employeeId, name, exitDate } = employee;
+  const { id: employeeId, name, exitDate, exitReason } = employee;
   const cancelExit = useCancelExit(employeeId);
   const [isEditingExit, setEditingExit] = useState(false);
   const hasLeft = employee.status === 'left';
+  // An imported last day has no reason, and nothing is prepared for the exit until HR gives one.
+  const recordedExitLabel = exitReason ? t('people.exit.correct') : t('people.exit.complete');
 
   async function requestCancellation() {
     const message = t('people.exit.cancelMessage', { name });
@@ -58,7 +60,7 @@ export function EmploymentActions({ employee }) {
         <ListItem
           icon="log-out"
           color={exitDate ? 'accent' : 'danger'}
-          title={exitDate ? t('people.exit.correct') : t('people.exit.start')}
+          title={exitDate ? recordedExitLabel : t('people.exit.start')}
           onPress={() => setEditingExit(true)}
         />
       </ListSection>

@@ -3,6 +3,7 @@ import { JobSection } from '../../../../components/employees/JobSection';
 import { NavigationItem } from '../../../../components/NavigationItem';
 import { ListSection } from '../../../../components/ui';
 import { useAttendanceRules } from '../../../../services/attendanceRules.service';
+import { EmployeeDeletion } from './EmployeeDeletion';
 import { EmploymentActions } from './EmploymentActions';
 import { EmploymentHistory } from './EmploymentHistory';
 import { PayHistory } from './PayHistory';
@@ -35,7 +36,7 @@ export function JobTab({ employee }) {
       </ListSection>
       <PayHistory employee={employee} />
       <EmploymentHistory employeeId={employeeId} />
-      {employee.exitDate && employee.isArrivalConfirmed && (
+      {employee.exitReason && employee.isArrivalConfirmed && (
         <ListSection>
           <NavigationItem
             icon="check-square"
@@ -46,6 +47,7 @@ export function JobTab({ employee }) {
         </ListSection>
       )}
       <EmploymentActions employee={employee} />
+      <EmployeeDeletion employee={employee} />
     </>
   );
 }
