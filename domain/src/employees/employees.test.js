@@ -77,6 +77,15 @@ describe('matchRoster', () => {
     assert.deepEqual(matches, [{ employee: undefined }]);
   });
 
+  test("treats a successor with an employee's phone, but another name and hire date, as new", () => {
+    const matches = matchRoster(
+      [employee],
+      [{ name: '李娜', phone: employee.phone, hireDate: '2026-03-01' }],
+    );
+
+    assert.deepEqual(matches, [{ employee: undefined }]);
+  });
+
   test('does not match by name an employee whom a later row identifies', () => {
     assert.deepEqual(matchRoster([employee], [person, employee]), [{ employee: undefined }, { employee }]);
   });

@@ -26,13 +26,14 @@ export function findRosterChanges(employee, fields) {
   );
 }
 
-// The phone of someone who has left may have passed to another person, so it matches only with the name.
+// A phone can pass to another person, so under another name it matches neither a leaver nor another hire date.
 function selectPhoneOwner(owners, fields) {
   const candidates = owners.filter(owner => !hasConflict(owner, fields, 'idNumber'));
   const namesakes = candidates.filter(owner => toNameKey(owner.name) === toNameKey(fields.name));
   return (
     namesakes.find(owner => owner.hireDate === fields.hireDate) ??
-    candidates.find(owner => owner.status !== 'left') ??
+    namesakes.find(owner => owner.status !== 'left') ??
+    candidates.find(owner => owner.status !== 'left' && !hasConflict(owner, fields, 'hireDate')) ??
     namesakes[0]
   );
 }

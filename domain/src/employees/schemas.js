@@ -166,7 +166,7 @@ export const partnerSchema = z.object({
   ...payoutAccountsSchema.shape,
 });
 
-/** `defaults` fill the blank cells of new employees. */
+/** `defaults` fill the blank cells of new employees, and `skipsLeavers` omits the rows of people who have left. */
 export const importOptionsSchema = z.object({
   defaults: z
     .object({
@@ -175,6 +175,8 @@ export const importOptionsSchema = z.object({
       taxCity: makeOptional(citySchema),
     })
     .default({}),
+  sheetName: makeOptional(buildTextSchema(100)),
+  skipsLeavers: z.boolean().default(false),
   effectiveMonth: makeOptional(monthSchema),
 });
 

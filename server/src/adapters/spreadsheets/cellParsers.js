@@ -114,6 +114,17 @@ function createChoiceParser(choices) {
   };
 }
 
+function createRateParser(units) {
+  const parseUnit = createChoiceParser(units);
+  return cell => {
+    const [, amountText, unitText = ''] =
+      toHalfWidth(cell).match(/^(.{1,30}?)(?:\/|每| per | an? )(.+)$/) ?? [];
+    const { value: unit } = parseUnit(unitText);
+    const { value: amount, errorCode } = parseAmount(unit ? amountText : cell);
+    return errorCode ? { errorCode } : { value: { amount, unit } };
+  };
+}
+
 const PARSERS = {
   text: parseText,
   identifier: parseIdentifier,
@@ -123,7 +134,18 @@ const PARSERS = {
   integer: parseInteger,
 };
 
-export function createCellParser({ type = 'text', choices }) {
-  const parseValue = type === 'choice' ? createChoiceParser(choices) : PARSERS[type];
+function createValueParser({ type = 'text', choices, units }) {
+  switch (type) {
+    case 'choice':
+      return createChoiceParser(choices);
+    case 'rate':
+      return createRateParser(units);
+    default:
+      return PARSERS[type];
+  }
+}
+
+export function createCellParser(column) {
+  const parseValue = createValueParser(column);
   return cell => (CORRUPT_VALUE.test(cell) ? { errorCode: 'spreadsheet_cell_corrupt' } : parseValue(cell));
 }

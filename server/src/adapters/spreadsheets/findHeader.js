@@ -1,16 +1,14 @@
 import { ValidationError } from '../../http/errors.js';
+import { isGroupRow, listHeaderCells } from './headerCells.js';
 import { normalizeLabel, selectLabel } from './labels.js';
 
 const MAX_TITLE_ROW_COUNT = 30;
-const MAX_HEADER_LENGTH = 100;
+// A later sheet, such as a list of leavers, may have a few more columns than the main one.
+const MIN_MAIN_SHEET_MATCH_RATIO = 0.7;
 
-function removeRemark(header) {
-  return header.replace(/[(（[【].*[)）\]】]/s, '');
-}
-
-/** Returns the cells that carry the earliest of `column.headers` present, with or without a remark in brackets. */
+/** Returns the cells that carry the earliest of `column.labels` present, with or without a remark in brackets. */
 function findHeaderCells(headerCells, column) {
-  for (const label of column.headers.map(normalizeLabel)) {
+  for (const label of column.labels) {
     for (const labelKey of ['label', 'shortLabel']) {
       const matches = headerCells.filter(headerCell => headerCell[labelKey] === label);
       if (matches.length > 0) {
@@ -21,17 +19,40 @@ function findHeaderCells(headerCells, column) {
   return [];
 }
 
-function matchColumns(row, columns) {
-  const headerCells = row.cells.flatMap((cell, index) => {
-    const name = String(cell ?? '').slice(0, MAX_HEADER_LENGTH);
-    return name
-      ? { index, name, label: normalizeLabel(name), shortLabel: normalizeLabel(removeRemark(name)) }
-      : [];
+/** Lists each row near the top, first as the group row above the next one, then alone. */
+function listHeaderCandidates({ rows }) {
+  return rows.slice(0, MAX_TITLE_ROW_COUNT).flatMap((row, index) => {
+    const nextRow = rows[index + 1];
+    return nextRow && isGroupRow(row, nextRow) ? [{ groupRow: row, row: nextRow }, { row }] : [{ row }];
   });
-  const matches = columns
-    .map(column => ({ column, cells: findHeaderCells(headerCells, column) }))
-    .filter(match => match.cells.length > 0);
-  return { rowNumber: row.rowNumber, headerCells, matches };
+}
+
+/** Selects the candidate that names the most `columns`. The earliest one wins a tie. */
+function findSheetHeader(sheet, columns) {
+  const knownLabels = new Set(columns.flatMap(column => column.labels));
+  const headers = listHeaderCandidates(sheet).map(candidate => {
+    const headerCells = listHeaderCells(candidate, knownLabels);
+    const knownCells = headerCells.filter(
+      cell => knownLabels.has(cell.label) || knownLabels.has(cell.shortLabel),
+    );
+    const matches = columns
+      .map(column => ({ column, cells: findHeaderCells(knownCells, column) }))
+      .filter(match => match.cells.length > 0);
+    return { sheet, rowNumber: candidate.row.rowNumber, headerCells, matches };
+  });
+  return headers.toSorted((first, second) => second.matches.length - first.matches.length)[0];
+}
+
+function selectHeader(headers, sheetName) {
+  if (sheetName) {
+    const header = headers.find(({ sheet }) => sheet.name.trim() === sheetName);
+    if (!header) {
+      throw new ValidationError('spreadsheet_sheet_missing', { sheetName });
+    }
+    return header;
+  }
+  const maxMatchCount = Math.max(...headers.map(header => header.matches.length));
+  return headers.find(header => header.matches.length >= maxMatchCount * MIN_MAIN_SHEET_MATCH_RATIO);
 }
 
 function assertHeaderUsable(matches, columns, language) {
@@ -51,24 +72,23 @@ function assertHeaderUsable(matches, columns, language) {
   }
 }
 
-/** Selects the row, near the top of any sheet, that names the most `columns`. The earliest row wins a tie. */
-export function findHeader(sheets, columns, language) {
-  const candidates = sheets.flatMap(sheet =>
-    sheet.rows.slice(0, MAX_TITLE_ROW_COUNT).map(row => ({ sheet, ...matchColumns(row, columns) })),
-  );
-  const [header] = candidates.toSorted((first, second) => second.matches.length - first.matches.length);
+/** Finds the table in the sheet `sheetName`, or by default in the first sheet that has one. */
+export function findHeader(sheets, { columns: declaredColumns, language, sheetName }) {
+  const columns = declaredColumns.map(column => ({ ...column, labels: column.headers.map(normalizeLabel) }));
+  const headers = sheets.filter(sheet => sheet.rows.length > 0).map(sheet => findSheetHeader(sheet, columns));
+  const header = selectHeader(headers, sheetName);
   assertHeaderUsable(header?.matches ?? [], columns, language);
 
   const { sheet, rowNumber, headerCells, matches } = header;
-  const otherTables = candidates.filter(
-    candidate => candidate.sheet !== sheet && candidate.matches.length > 1,
-  );
   return {
     dataRows: sheet.rows.filter(row => row.rowNumber > rowNumber),
     fileColumns: matches.map(({ column, cells: [{ index, name }] }) => ({ ...column, index, name })),
     unrecognizedColumns: headerCells
       .filter(headerCell => !matches.some(match => match.cells[0] === headerCell))
       .map(headerCell => headerCell.name),
-    ignoredSheets: [...new Set(otherTables.map(candidate => candidate.sheet.name))],
+    sheetName: sheet.name,
+    ignoredSheets: headers
+      .filter(other => other !== header && other.matches.length > 1)
+      .map(other => other.sheet.name),
   };
 }

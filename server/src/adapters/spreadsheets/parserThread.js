@@ -4,10 +4,11 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { MAX_DECLARED_CELL_COUNT, MAX_VISITED_CELL_COUNT, SizeLimitError } from './limits.js';
 import { sanitizeArchive, sanitizeCompoundFile } from './sanitizeWorkbook.js';
 
-// Only the CommonJS build of SheetJS includes the code pages of .xls files. `require` also lets each
+// Only the full CommonJS build of SheetJS includes the code pages of .xls files. `require` also lets each
 // thread load only the libraries that its file format needs.
 const require = createRequire(import.meta.url);
-const XLSX = require('@e965/xlsx');
+// The core build omits the code pages, and loads in a quarter of the time.
+const XLSX = require('@e965/xlsx/dist/xlsx.core.min');
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -44,7 +45,7 @@ function readWorkbook(content) {
     case ZIP_SIGNATURE:
       return XLSX.read(sanitizeArchive(content), READ_OPTIONS);
     case COMPOUND_FILE_SIGNATURE:
-      return XLSX.read(sanitizeCompoundFile(content), READ_OPTIONS);
+      return require('@e965/xlsx').read(sanitizeCompoundFile(content), READ_OPTIONS);
     default:
       return XLSX.read(decodeText(content), { ...READ_OPTIONS, type: 'string' });
   }

@@ -139,6 +139,17 @@ describe('readSpreadsheet', () => {
       ),
     ],
     ['an .xls file with a hyperlink across the whole grid', buildXlsWithGridHyperlink()],
+    ['a table with counted totals', `${HEADER}\n${ROW}\n前厅小计,,8000\n合计 1 人,,8000\n共1人,,`],
+    ['a subtotal after a department cell', `部门,${HEADER}\n前厅,${ROW}\n前厅,小计,,8000`],
+    ['two header rows saved as CSV', '姓名,入职日期,待遇,\n,,补贴,工资\n王喆,2026-03-02,300,8000'],
+    [
+      'two header rows with merged cells',
+      buildWorkbook(
+        { Roster: [HEADER, [null, null, '补贴', '工资'], ['王喆', '2026-03-02', 300, 8000]] },
+        { merges: ['A1:A2', 'B1:B2', 'C1:D1'] },
+      ),
+    ],
+    ['a header that is repeated after a subtotal', `${HEADER}\n${ROW}\n小计,,8000\n${HEADER}`],
     ['a table after a cover sheet', buildWorkbook({ Cover: [['2026']], Roster: [HEADER, dateCellRow] })],
   ]) {
     test(`reads ${description}`, async () => {

@@ -25,16 +25,16 @@ export const messages = {
       `${name} has sent or signed documents, so the profile is kept. A document that is not signed yet can be withdrawn first.`,
   },
   employee_has_application: {
-    zh: ({ name }) => `${name}是通过招聘录用的。如果没有到岗，请在入职办理中撤销录用`,
+    zh: ({ name }) => `${name}是通过招聘录用的。如果没有到岗，请在入职清单中撤销录用`,
     en: ({ name }) =>
       `${name} was hired through recruiting. If they never started, withdraw the hire from the onboarding checklist.`,
   },
   employee_has_pay_items: {
-    zh: ({ name }) => `${name}还有奖金、津贴或扣款，请先删除这些薪资项`,
+    zh: ({ name }) => `${name}还有奖金、补贴或扣款记录，请先删除这些记录`,
     en: ({ name }) => `${name} has bonuses, allowances or deductions. Delete those pay items first.`,
   },
   employee_has_user: {
-    zh: ({ name }) => `${name}的档案关联了登录账号，请先在成员管理中解除关联或移除该成员`,
+    zh: ({ name }) => `${name}的档案关联了登录账号，请先在“成员与权限”中解除关联或移除该成员`,
     en: ({ name }) => `${name} is linked to a member who can sign in. Unlink or remove that member first.`,
   },
   employee_id_number_taken: {

@@ -30,8 +30,18 @@ export const messages = {
     en: "This differs from the record. Start or change an exit in the employee's profile.",
   },
   roster_exit_date_required: {
-    zh: '已离职的员工需要填写离职日期，也可以删除此行',
-    en: 'Someone who has left needs a Last day. Add it, or delete the row.',
+    zh: '已离职的员工需要填写离职日期，也可以选择跳过已离职人员',
+    en: 'Someone who has left needs a Last day. Add it, or skip the people who have left.',
+  },
+  roster_exit_contradicts_status: {
+    zh: '状态是在职，但离职日期已过。请清空离职日期或修改状态',
+    en: 'The status is Active, but this day has passed. Clear it, or change the status.',
+  },
+  roster_pay_basis_unclear: {
+    zh: ({ amount }) =>
+      `无法确定 ${amount} 元是月薪、日薪还是时薪。请写作“${amount}/月”“${amount}/天”或“${amount}/小时”，或加一列“计薪方式”`,
+    en: ({ amount }) =>
+      `Is ${amount} for a month, a day or an hour? Write ${amount}/month, ${amount}/day or ${amount}/hour, or add a Pay basis column.`,
   },
   roster_sheet: { zh: '花名册', en: 'Roster' },
   roster_template: { zh: '花名册模板', en: 'Roster template' },

@@ -9,6 +9,10 @@ export const messages = {
     en: ({ maxRowCount }) =>
       `This spreadsheet is too large. An import takes at most ${maxRowCount.toLocaleString('en')} rows. Copy the rows and columns you need to a new file, or split it.`,
   },
+  spreadsheet_sheet_missing: {
+    zh: ({ sheetName }) => `文件中没有名为“${sheetName}”的工作表`,
+    en: ({ sheetName }) => `The file has no sheet named "${sheetName}".`,
+  },
   spreadsheet_empty: {
     zh: '表头下面没有数据，请填写后再导入',
     en: 'There are no rows below the header. Fill some in and try again.',

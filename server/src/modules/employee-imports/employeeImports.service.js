@@ -3,7 +3,6 @@ import { splitIntoBatches } from '@lingban/domain/collections';
 import { hasAnyField } from '@lingban/domain/employees/changes';
 import { PAY_RATE_FIELDS, TERMS_FIELDS } from '@lingban/domain/employees/workerTypes';
 import { selectLabel } from '../../adapters/spreadsheets/labels.js';
-import { readSpreadsheet } from '../../adapters/spreadsheets/readSpreadsheet.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { createDepartments, listDepartmentTree } from '../departments/departments.service.js';
 import { recalculateUpdatedAttendance } from '../employee-changes/employeeChanges.service.js';
@@ -11,12 +10,14 @@ import { createEmployees, listAllUnmaskedEmployees } from '../employees/employee
 import { createUpdateValidator, updateEmployees } from '../employees/employeeUpdates.service.js';
 import { listFuturePayRates } from '../employees/payRates.service.js';
 import { getOwnUpload, readFile } from '../files/files.service.js';
+import { revokeInvitationsToReplacedPhones } from '../invitations/invitations.service.js';
 import { listPartners } from '../partners/partners.service.js';
 import { createDepartmentResolver } from './departmentResolver.js';
-import { analyzeEmployeeTables } from './employeeImports.queries.js';
+import { analyzeEmployeeTables, replanForeignKeyChecks } from './employeeImports.queries.js';
 import { planImport } from './importPlan.js';
 import { ROSTER_COLUMNS } from './rosterColumns.js';
 import { buildRosterEntries, isValidEntry } from './rosterEntries.js';
+import { readRosterTable } from './rosterTable.js';
 
 // Batches bound the memory of a large import, and let other requests run between them.
 const BATCH_SIZE = 1000;
@@ -75,9 +76,20 @@ function buildReport({ language }, table, { entries, newDepartments, creations, 
   }
 
   function describeEntry({ rowNumber, employee, changes }) {
-    const { name, workerType, hireDate, payBasis, baseSalary } = { ...employee, ...changes };
+    const { name, workerType, hireDate, exitDate, payBasis, baseSalary } = { ...employee, ...changes };
     const changedColumns = employee ? Object.keys(changes).map(getColumnName) : [];
-    return { rowNumber, isNew: !employee, name, workerType, hireDate, payBasis, baseSalary, changedColumns };
+    return {
+      rowNumber,
+      isNew: !employee,
+      name,
+      previousName: changes.name && employee?.name,
+      workerType,
+      hireDate,
+      exitDate,
+      payBasis,
+      baseSalary,
+      changedColumns,
+    };
   }
 
   const entryErrors = entries.flatMap(({ rowNumber, issues }) =>
@@ -100,6 +112,8 @@ function buildReport({ language }, table, { entries, newDepartments, creations, 
       hasAnyField(changes, [...PAY_RATE_FIELDS, ...TERMS_FIELDS]),
     ),
     unrecognizedColumns: table.unrecognizedColumns,
+    leaverCount: table.leaverCount,
+    sheetName: table.sheetName,
     ignoredSheets: table.ignoredSheets,
   };
 }
@@ -110,6 +124,8 @@ async function applyPlan(context, { newDepartments, updates, creations }, effect
     await updateEmployees(context, batch, effectiveMonth);
   }
   await recalculateUpdatedAttendance(context, updates, effectiveMonth);
+  await revokeInvitationsToReplacedPhones(context, updates);
+  await replanForeignKeyChecks(context.db);
   for (const batch of splitIntoBatches(
     creations.map(entry => entry.changes),
     BATCH_SIZE,
@@ -126,9 +142,12 @@ function refreshStatistics({ pool, logger }) {
 }
 
 /** Writes every row or none. A dry run counts what the valid rows would do. */
-export async function importEmployees(context, { fileUrl, dryRun, defaults, effectiveMonth }) {
+export async function importEmployees(
+  context,
+  { fileUrl, dryRun, defaults, effectiveMonth, ...readOptions },
+) {
   const file = await readFile(context, (await getOwnUpload(context, fileUrl)).id);
-  const table = await readSpreadsheet(file.content, { columns: ROSTER_COLUMNS, language: context.language });
+  const table = await readRosterTable(context, file.content, readOptions);
   await context.db.acquireLock('employees');
   await context.db.acquireLock('departments');
   const plan = await buildPlan(context, table, defaults);

@@ -4,6 +4,7 @@ import { createApiClient } from '@lingban/dev/testing/apiClient';
 import { buildResidentId } from '@lingban/dev/testing/fictionalData';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
+import { writeSpreadsheet } from '../../adapters/spreadsheets/writeSpreadsheet.js';
 
 const backend = await startTestBackend();
 const DEFAULT_ROW = {
@@ -151,6 +152,79 @@ test('adds someone with a past last day as having left', async () => {
   assert.equal((await listEmployees(admin))[0].status, 'left');
 });
 
+for (const [description, cells, expected] of [
+  ['a unit after the amount', { 基本工资: '25元/小时' }, { payBasis: 'hourly', baseSalary: '25.00' }],
+  [
+    'a column per pay basis',
+    { 基本工资: undefined, 月薪: '0', 日薪: '200' },
+    { payBasis: 'daily', baseSalary: '200.00' },
+  ],
+  [
+    'a low salary that is stated as monthly',
+    { 基本工资: '800', 计薪方式: '月薪' },
+    { payBasis: 'monthly', baseSalary: '800.00' },
+  ],
+]) {
+  test(`reads the pay rate from ${description}`, async () => {
+    const report = await importFile(await backend.createCompany(), buildCsv(cells), { dryRun: true });
+
+    const [{ payBasis, baseSalary }] = report.rows;
+    assert.deepEqual({ payBasis, baseSalary }, expected);
+  });
+}
+
+test('builds the department path from a column per level', async () => {
+  const content = buildCsv({ 部门: undefined, 一级部门: '门店', 二级部门: '后厨' });
+
+  const report = await importFile(await backend.createCompany(), content);
+
+  assert.deepEqual(report.newDepartments, ['门店', '门店/后厨']);
+});
+
+test("reads a second phone column after the emergency contact as that contact's", async () => {
+  const admin = await setUpImportedCompany();
+
+  await importFile(
+    admin,
+    Buffer.from('姓名,联系电话,紧急联系人,关系,联系电话\n沈一诺,13500000001,沈建国,父亲,13500000008'),
+  );
+
+  const [{ phone, emergencyContactPhone }] = await listEmployees(admin);
+  assert.deepEqual([phone, emergencyContactPhone], ['13500000001', '13500000008']);
+});
+
+test('omits people who have left, and their errors, with skipsLeavers', async () => {
+  const content = buildCsv({ 状态: '在职' }, { ...SECOND_PERSON, 状态: '离职', 入职日期: '不详' });
+
+  const report = await importFile(await backend.createCompany(), content, { skipsLeavers: true });
+
+  assert.deepEqual([report.createdCount, report.leaverCount, report.errors], [1, 1, []]);
+});
+
+for (const [description, sheetName, expectedName] of [
+  ['the first sheet, although the sheet of leavers has more columns', undefined, '沈一诺'],
+  ['the sheet that sheetName selects', '离职', '顾北'],
+]) {
+  test(`imports ${description}`, async () => {
+    const buildSheet = (name, row) => ({
+      name,
+      columns: Object.keys(row).map(key => ({ key, header: key })),
+      rows: [row],
+    });
+    const { name, content } = await writeSpreadsheet('roster', [
+      buildSheet('在职', DEFAULT_ROW),
+      buildSheet('离职', { ...DEFAULT_ROW, ...SECOND_PERSON, 离职日期: '2026-02-01' }),
+    ]);
+
+    const report = await importFile(await backend.createCompany(), content, { name, sheetName });
+
+    assert.deepEqual(
+      report.rows.map(row => row.name),
+      [expectedName],
+    );
+  });
+}
+
 for (const [description, rows, expectedCell, expectedMessage] of [
   ['a phone repeated in the file', [{}, { ...SECOND_PERSON, 手机号: '13500000001' }], '3 手机号', /row 2/],
   ["a stored employee's phone", [{ ...SECOND_PERSON, 手机号: '13500000001' }], '2 手机号', /沈一诺/],
@@ -165,6 +239,30 @@ for (const [description, rows, expectedCell, expectedMessage] of [
   ['21 department levels', [{ 部门: 'A/'.repeat(21) }], '2 部门', /20 levels/],
   ['an unknown partner', [{ 合作方: '远方人力' }], '2 合作方', /no partner/],
   ['a new exit of a stored employee', [{ 离职日期: '2026-02-01' }], '2 离职日期', /profile/],
+  [
+    'an amount too low for a month, without a pay basis',
+    [{ ...SECOND_PERSON, 基本工资: '25' }],
+    '2 基本工资',
+    /25\/hour/,
+  ],
+  [
+    'a monthly column for an hourly pay basis',
+    [{ 基本工资: undefined, 月薪: '4000', 计薪方式: '时薪' }],
+    '2 月薪',
+    /4000\/month/,
+  ],
+  [
+    'a leaver who is marked only in a remark',
+    [{ ...SECOND_PERSON, 备注: '2月已离职' }],
+    '2 Status',
+    /Last day/,
+  ],
+  [
+    'a past last day of someone active',
+    [{ ...SECOND_PERSON, 状态: '在职', 离职日期: '2026-02-01' }],
+    '2 离职日期',
+    /has passed/,
+  ],
   ['a leaver without a last day', [{ ...SECOND_PERSON, 状态: '离职' }], '2 状态', /Last day/],
 ]) {
   test(`reports ${description}`, async () => {

@@ -1,15 +1,20 @@
 import { groupBy, indexBy } from '@lingban/domain/collections';
+import { hasAnyField } from '@lingban/domain/employees/changes';
 import {
   findRosterChanges,
   matchRoster,
   toNameAndDepartmentKey,
 } from '@lingban/domain/employees/rosterMatching';
 import { findIdNumberIssue } from '@lingban/domain/employees/schemas';
+import { PAY_RATE_FIELDS } from '@lingban/domain/employees/workerTypes';
 import { translateMessage } from '../../i18n/translate.js';
 import { isValidEntry } from './rosterEntries.js';
 
 // Excel replaces every digit after the 15th with 0, and a CSV file no longer shows that the cell was a number.
 const ROUNDED_NUMBER = /^\d{15}0{3,}$/;
+
+// Separates monthly salaries from daily and hourly rates where the row does not state its unit.
+const MIN_PLAUSIBLE_MONTHLY_SALARY = 1000;
 
 // The column that provides each field without which no employee can be created.
 const REQUIRED_COLUMN_KEYS = {
@@ -88,6 +93,9 @@ function planCreation(context, entry, defaults) {
   if (employee.exitDate < employee.hireDate) {
     addIssue(context, entry, 'exitDate', 'exit_before_hire_date', { hireDate: employee.hireDate });
   }
+  if (entry.status === 'active' && hasLeft(context, entry)) {
+    addIssue(context, entry, 'exitDate', 'roster_exit_contradicts_status');
+  }
   return employee;
 }
 
@@ -100,11 +108,27 @@ function planUpdate(context, entry, findFieldErrors) {
   return changes;
 }
 
+function isPayBasisDoubtful({ employee, changes, isPayBasisStated }) {
+  if (isPayBasisStated || !hasAnyField(changes, PAY_RATE_FIELDS)) {
+    return false;
+  }
+  const { payBasis, baseSalary } = { ...employee, ...changes };
+  const amount = Number(baseSalary);
+  return payBasis === 'monthly'
+    ? amount > 0 && amount < MIN_PLAUSIBLE_MONTHLY_SALARY
+    : amount >= MIN_PLAUSIBLE_MONTHLY_SALARY;
+}
+
 function checkChanges(context, entry, phoneOwners) {
   const { changes, employee, status } = entry;
   const phoneOwner = changes.phone && !hasLeft(context, entry) && phoneOwners.get(changes.phone);
   if (phoneOwner) {
     addIssue(context, entry, 'phone', 'employee_phone_taken', { name: phoneOwner.name });
+  }
+  if (isPayBasisDoubtful(entry)) {
+    addIssue(context, entry, 'baseSalary', 'roster_pay_basis_unclear', {
+      amount: Number(entry.fields.baseSalary ?? employee.baseSalary),
+    });
   }
   if (status === 'left' && !changes.exitDate && !employee?.exitDate) {
     addIssue(context, entry, 'status', employee ? 'roster_exit_changed' : 'roster_exit_date_required');

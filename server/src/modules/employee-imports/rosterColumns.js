@@ -11,6 +11,30 @@ function buildChoices(field, aliasesByValue) {
   );
 }
 
+const PHONE_HEADERS = [
+  '手机号',
+  'Phone',
+  '手机号码',
+  '手机',
+  '移动电话',
+  'Mobile',
+  'Mobile number',
+  'Mobile phone',
+  'Phone number',
+  '联系电话',
+  '联系方式',
+  '电话',
+  '电话号码',
+  'Telephone',
+  'Tel',
+];
+
+export const PAY_BASIS_CHOICES = buildChoices('payBasis', {
+  monthly: ['按月', '月薪制', '月', 'Month'],
+  daily: ['按日', '按天', '日薪制', '日', '天', 'Day'],
+  hourly: ['按小时', '时薪制', '小时', '时', 'Hour', 'hr', 'h'],
+});
+
 /** The columns of the template and the export, in order, and the headers that an import recognizes. */
 export const ROSTER_COLUMNS = [
   {
@@ -21,23 +45,7 @@ export const ROSTER_COLUMNS = [
   {
     key: 'phone',
     type: 'identifier',
-    headers: [
-      '手机号',
-      'Phone',
-      '手机号码',
-      '手机',
-      '移动电话',
-      'Mobile',
-      'Mobile number',
-      'Mobile phone',
-      'Phone number',
-      '联系电话',
-      '联系方式',
-      '电话',
-      '电话号码',
-      'Telephone',
-      'Tel',
-    ],
+    headers: PHONE_HEADERS,
   },
   {
     key: 'idNumber',
@@ -110,23 +118,18 @@ export const ROSTER_COLUMNS = [
     key: 'payBasis',
     type: 'choice',
     headers: ['计薪方式', 'Pay basis', '薪资类型', '计薪类型', '工资类型', 'Pay type'],
-    choices: buildChoices('payBasis', {
-      monthly: ['按月', '月薪制', '月', 'Month'],
-      daily: ['按日', '按天', '日薪制', '日', '天', 'Day'],
-      hourly: ['按小时', '时薪制', '小时', 'Hour'],
-    }),
+    choices: PAY_BASIS_CHOICES,
   },
   {
     key: 'baseSalary',
-    type: 'amount',
+    type: 'rate',
+    units: PAY_BASIS_CHOICES,
     headers: [
       '基本工资',
       'Base salary',
       '基本薪资',
       '底薪',
       '工资标准',
-      '月薪',
-      '月工资',
       '工资',
       '薪资',
       'Basic salary',
@@ -207,17 +210,35 @@ export const ROSTER_COLUMNS = [
   {
     key: 'emergencyContactPhone',
     type: 'identifier',
-    headers: ['紧急联系人电话', 'Emergency contact phone', '紧急联系电话'],
+    headers: [
+      '紧急联系人电话',
+      'Emergency contact phone',
+      '紧急联系电话',
+      '紧急联系方式',
+      ...PHONE_HEADERS.map(header => `紧急联系人${header}`),
+    ],
   },
   {
     key: 'status',
     type: 'choice',
-    headers: ['状态', 'Status', '员工状态', '在职状态'],
+    headers: ['状态', 'Status', '员工状态', '在职状态', '在职情况', '是否在职'],
     choices: {
-      active: ['在职', 'Active', '在岗', '正式', '试用', '试用期', '转正', '已转正', '正常', 'Probation'],
+      active: [
+        '在职',
+        'Active',
+        '在岗',
+        '正式',
+        '试用',
+        '试用期',
+        '转正',
+        '已转正',
+        '正常',
+        '是',
+        'Probation',
+      ],
       onboarding: ['待入职', 'Onboarding'],
       leaving: ['待离职', 'Leaving'],
-      left: ['已离职', 'Left', '离职', 'Resigned', 'Terminated', 'Inactive'],
+      left: ['已离职', 'Left', '离职', '辞职', '辞退', '自离', '否', 'Resigned', 'Terminated', 'Inactive'],
     },
   },
   {

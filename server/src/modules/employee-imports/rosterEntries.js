@@ -1,5 +1,6 @@
-// An entry is one roster row: `{ rowNumber, fields, status?, issues, hasErrors }`. `fields` holds its valid
-// employee fields, `issues` maps a column key to a message, and `hasErrors` marks a cell that the reader refused.
+// An entry is one roster row: `{ rowNumber, fields, status?, isPayBasisStated, issues, hasErrors }`.
+// `fields` holds its valid employee fields, `issues` maps a column key to a message, and `hasErrors` marks
+// a cell that the reader refused.
 import { indexBy } from '@lingban/domain/collections';
 import { MAX_DEPARTMENT_DEPTH } from '@lingban/domain/employees/departmentTree';
 import { toComparableText } from '@lingban/domain/employees/rosterMatching';
@@ -10,7 +11,7 @@ import { translateMessage } from '../../i18n/translate.js';
 function parseFields(values, parseOptions) {
   const fields = {};
   const issues = {};
-  for (const [field, value] of Object.entries(values)) {
+  for (const [field, value] of Object.entries(values).filter(([, cell]) => cell !== undefined)) {
     const { success, data, error } = employeeFieldsSchema.shape[field].safeParse(value, parseOptions);
     if (success) {
       fields[field] = data;
@@ -25,26 +26,24 @@ export function buildRosterEntries(rows, { language, partners, resolvePath }) {
   const parseOptions = { error: createErrorMap(language) };
   const partnersByName = indexBy(partners, partner => toComparableText(partner.name));
 
-  return rows.map(
-    ({ rowNumber, hasErrors, values: { department, partnerName, status, exitDate, ...values } }) => {
-      const { fields, issues } = parseFields(values, parseOptions);
-      fields.exitDate = exitDate;
-      if (department) {
-        const { departmentId, errorCode } = resolvePath(department);
-        fields.departmentId = departmentId;
-        if (errorCode) {
-          issues.department = translateMessage(language, errorCode, { maxDepth: MAX_DEPARTMENT_DEPTH });
-        }
+  return rows.map(({ values: { department, partnerName, status, exitDate, ...values }, ...row }) => {
+    const { fields, issues } = parseFields(values, parseOptions);
+    fields.exitDate = exitDate;
+    if (department) {
+      const { departmentId, errorCode } = resolvePath(department);
+      fields.departmentId = departmentId;
+      if (errorCode) {
+        issues.department = translateMessage(language, errorCode, { maxDepth: MAX_DEPARTMENT_DEPTH });
       }
-      if (partnerName) {
-        fields.partnerId = partnersByName.get(toComparableText(partnerName))?.id;
-        if (!fields.partnerId) {
-          issues.partnerName = translateMessage(language, 'roster_partner_unknown');
-        }
+    }
+    if (partnerName) {
+      fields.partnerId = partnersByName.get(toComparableText(partnerName))?.id;
+      if (!fields.partnerId) {
+        issues.partnerName = translateMessage(language, 'roster_partner_unknown');
       }
-      return { rowNumber, hasErrors, fields, status, issues };
-    },
-  );
+    }
+    return { ...row, fields, status, issues };
+  });
 }
 
 export function isValidEntry({ hasErrors, issues }) {

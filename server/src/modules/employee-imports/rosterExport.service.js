@@ -9,6 +9,7 @@ import { listDepartmentTree } from '../departments/departments.service.js';
 import { listAllUnmaskedEmployees } from '../employees/employees.service.js';
 import { ROSTER_COLUMNS } from './rosterColumns.js';
 
+const CELL_TYPES = { date: 'date', rate: 'amount' };
 const CHOICE_COLUMNS = ROSTER_COLUMNS.filter(column => column.choices);
 
 function buildRosterSheet(language, rows) {
@@ -16,7 +17,7 @@ function buildRosterSheet(language, rows) {
     key,
     width,
     header: selectLabel(headers, language),
-    type: ['date', 'amount'].includes(type) ? type : 'text',
+    type: CELL_TYPES[type] ?? 'text',
   }));
   return { name: translateMessage(language, 'roster_sheet'), columns, rows };
 }

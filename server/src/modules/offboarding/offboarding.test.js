@@ -212,7 +212,7 @@ test('refuses to delete an employee with approved pay', async () => {
 
 test('refuses to delete an employee who has clocked in', async () => {
   const { admin, worker, employeeId } = await createAttendanceCompany(backend);
-  await postClockEvent(backend, worker, 'in', '2026-03-02T07:59:00+08:00');
+  await postClockEvent(backend, worker, 'in', '2026-03-02T07:59');
 
   await assert.rejects(admin.delete(`/employees/${employeeId}`), /employee_has_attendance/);
 });

@@ -191,6 +191,21 @@ describe('the roster import', () => {
     expect(screen.queryByRole('button', { name: 'Import 1 person' })).toBeNull();
   });
 
+  test('imports the sheet that the user chooses', async () => {
+    const api = await chooseRoster({ ...REPORT, sheetName: 'North', ignoredSheets: ['South'] });
+
+    await pressButton('Choose another sheet');
+    fireEvent.press(await screen.findByText('South'));
+    await waitFor(() => expect(api.listRequests('POST /employee-imports')).toHaveLength(2));
+    await pressButton('Import 1 person');
+
+    await screen.findByText('Import complete');
+    expect(api.listRequests('POST /employee-imports').at(-1).body).toMatchObject({
+      sheetName: 'South',
+      dryRun: false,
+    });
+  });
+
   test('offers a retry for a refused file', async () => {
     await chooseRoster(
       buildRefusal(422, { code: 'spreadsheet_unreadable', message: 'This file cannot be read.' }),

@@ -7,10 +7,13 @@ import {
   ListSection,
   MetricPanel,
   StatusIndicator,
+  SwitchItem,
   VirtualizedSection,
 } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
 import { ImportOptionsSheet } from './ImportOptionsSheet';
+import { SheetSelector } from './SheetSelector';
 
 const MAX_LISTED_NAMES = 12;
 
@@ -19,9 +22,9 @@ function joinNames(t, names) {
   return names.slice(0, MAX_LISTED_NAMES).join(t('roster.listSeparator')) + suffix;
 }
 
-function ReportSummary({ fileName, report, onEditOptions }) {
+function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptions }) {
   const { t } = useTranslation();
-  const { errorCount, newDepartments, unrecognizedColumns, ignoredSheets, blankFields } = report;
+  const { errorCount, newDepartments, unrecognizedColumns, leaverCount, blankFields } = report;
   const metrics = [
     { label: t('roster.new'), value: report.createdCount },
     { label: t('roster.updated'), value: report.updatedCount },
@@ -68,13 +71,15 @@ function ReportSummary({ fileName, report, onEditOptions }) {
             onPress={onEditOptions}
           />
         )}
+        {leaverCount > 0 && (
+          <SwitchItem
+            title={t('roster.skipLeavers', { count: leaverCount })}
+            value={options.skipsLeavers}
+            onChange={skipsLeavers => onChangeOptions({ ...options, skipsLeavers })}
+          />
+        )}
       </ListSection>
-      {ignoredSheets.length > 0 && (
-        <InlineAlert
-          color="warning"
-          message={t('roster.ignoredSheets', { names: joinNames(t, ignoredSheets) })}
-        />
-      )}
+      <SheetSelector report={report} onSelect={sheetName => onChangeOptions({ ...options, sheetName })} />
       {errorCount > 0 && <InlineAlert color="danger" message={t('roster.fixErrors')} />}
       {errorCount === 0 && report.rows.length === 0 && (
         <InlineAlert color="success" message={t('roster.noChanges')} />
@@ -91,15 +96,16 @@ function ErrorItem({ error: { rowNumber, columnName, message } }) {
 function PersonItem({ row }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const details = [
+  const details = joinDetails(
     t(`common.workerTypes.${row.workerType}`),
     formatPayRate(t, row),
     formatDate(row.hireDate),
-  ];
+    row.exitDate && t('roster.lastDay', { date: formatDate(row.exitDate) }),
+  );
   return (
     <ListItem
-      title={row.name}
-      subtitle={row.isNew ? details.join(' · ') : joinNames(t, row.changedColumns)}
+      title={row.previousName ? `${row.previousName} → ${row.name}` : row.name}
+      subtitle={row.isNew ? details : joinNames(t, row.changedColumns)}
       status={
         <StatusIndicator
           label={row.isNew ? t('roster.new') : t('roster.updated')}
@@ -120,7 +126,13 @@ export function ImportPreview({ fileName, report, options, onChangeOptions }) {
         items={hasErrors ? report.errors : report.rows}
         getItemKey={(item, index) => String(index)}
         header={
-          <ReportSummary fileName={fileName} report={report} onEditOptions={() => setEditingOptions(true)} />
+          <ReportSummary
+            fileName={fileName}
+            report={report}
+            options={options}
+            onChangeOptions={onChangeOptions}
+            onEditOptions={() => setEditingOptions(true)}
+          />
         }
         renderItem={item => (hasErrors ? <ErrorItem error={item} /> : <PersonItem row={item} />)}
       />

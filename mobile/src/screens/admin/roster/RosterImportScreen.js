@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationItem } from '../../../components/NavigationItem';
 import {
   ActionButton,
   InlineAlert,
@@ -16,6 +15,7 @@ import { useImportRoster } from '../../../services/roster.service';
 import { describeError } from '../../../utils/describeError';
 import { showErrorToast } from '../../../utils/toast';
 import { ImportPreview } from './ImportPreview';
+import { ImportResult } from './ImportResult';
 
 function ImportGuide() {
   const { t } = useTranslation();
@@ -44,37 +44,13 @@ function ImportGuide() {
   );
 }
 
-function ImportResult({ report: { createdCount, updatedCount }, onDone }) {
-  const { t } = useTranslation();
-  return (
-    <ScreenLayout
-      title={t('roster.title')}
-      footer={<ActionButton label={t('common.done')} onPress={onDone} />}
-    >
-      <InlineAlert
-        color="success"
-        title={t('roster.doneTitle')}
-        message={t('roster.doneMessage', { createdCount, updatedCount })}
-      />
-      <ListSection title={t('roster.nextSteps')}>
-        <NavigationItem
-          icon="map-pin"
-          title={t('people.assignRule.title')}
-          screen="AttendanceRuleAssignment"
-        />
-        <NavigationItem icon="send" title={t('people.inviteDepartment')} screen="DepartmentInvitation" />
-      </ListSection>
-    </ScreenLayout>
-  );
-}
-
 export function RosterImportScreen({ navigation }) {
   const { t } = useTranslation();
   const { files } = useDevice();
   const upload = useUploadFile();
   const preview = useImportRoster();
   const commit = useImportRoster();
-  const [options, setOptions] = useState({ defaults: {} });
+  const [options, setOptions] = useState({ defaults: {}, skipsLeavers: false });
   // The records can change after the preview, so the import itself can still report errors.
   const report = commit.data ?? preview.data;
   const changeCount = report?.errorCount === 0 ? report.createdCount + report.updatedCount : 0;
@@ -89,7 +65,7 @@ export function RosterImportScreen({ navigation }) {
   function uploadFile(file) {
     preview.reset();
     commit.reset();
-    upload.mutate(file, { onSuccess: ({ url }) => requestPreview(url, options) });
+    upload.mutate(file, { onSuccess: ({ url }) => requestPreview(url, { ...options, sheetName: null }) });
   }
 
   async function chooseFile() {
@@ -100,7 +76,13 @@ export function RosterImportScreen({ navigation }) {
   }
 
   if (commit.data?.errorCount === 0) {
-    return <ImportResult report={commit.data} onDone={navigation.goBack} />;
+    return (
+      <ImportResult
+        report={commit.data}
+        onSelectSheet={sheetName => requestPreview(upload.data.url, { ...options, sheetName })}
+        onDone={navigation.goBack}
+      />
+    );
   }
   const footer = (
     <>
