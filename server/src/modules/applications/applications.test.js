@@ -83,6 +83,15 @@ test('stores the résumé for HR, and not for a worker', async () => {
   assert.equal((await worker.sendRequest('get', resumeUrl)).status, 404);
 });
 
+test('deletes a résumé that HR removes', async () => {
+  await submitApplication({ resume: RESUME });
+  const [{ id, resumeUrl }] = await listCandidates();
+
+  await admin.patch(`/candidates/${id}`, { resumeUrl: null });
+
+  assert.equal((await admin.sendRequest('get', resumeUrl)).status, 404);
+});
+
 test('notifies HR of an application', async () => {
   await submitApplication();
 

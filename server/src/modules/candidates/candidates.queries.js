@@ -80,6 +80,10 @@ export function updateResume(db, candidateId, fileId) {
   return db.executeStatement(sql`UPDATE candidates SET resume_file_id = ${fileId} WHERE id = ${candidateId}`);
 }
 
+export function isResumeInUse(db, fileId) {
+  return db.queryValue(sql`SELECT EXISTS (SELECT FROM candidates WHERE resume_file_id = ${fileId})`);
+}
+
 export function updateStage(db, candidateId, { stage, employeeId }) {
   const timeColumn = STAGE_TIME_COLUMNS[stage];
   return db.executeStatement(sql`

@@ -4,11 +4,12 @@ import { buildPage } from '../../http/pagination.js';
 import { MANAGERS } from '../../http/roles.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { buildNameSearchKeys, normalizeSearch } from '../employees/nameSearchKeys.js';
-import { attachUpload, storeFiles, toFileUrl } from '../files/files.service.js';
+import { attachUpload, deleteFiles, storeFiles, toFileUrl } from '../files/files.service.js';
 import {
   findCandidate,
   findCandidateByPhone,
   insertCandidates,
+  isResumeInUse,
   selectCandidatePage,
   updateCandidateRow,
   updateResume,
@@ -27,14 +28,13 @@ function addSearchText(candidate) {
   return { ...candidate, searchText: searchKeys.join(' ') };
 }
 
-/** The name is masked, because audit entries are permanent and a rejected candidate's data is not. */
+/** `recordId` is always the candidate's, by which erasure finds the entry. */
 export function recordCandidateChange(context, action, { id, name, positionTitle }, changes) {
-  const [initial] = name;
   return recordAuditEntry(context, {
     action,
     recordType: 'candidate',
     recordId: id,
-    recordName: `${initial}** · ${positionTitle}`,
+    recordName: `${name} · ${positionTitle}`,
     changes,
   });
 }
@@ -123,6 +123,9 @@ export async function updateCandidate(context, candidateId, fields) {
     candidate.resumeFileId = await attachResume(context, candidate.resumeUrl);
   }
   await updateCandidateRow(context.db, addSearchText(candidate));
+  if (before.resumeFileId && !(await isResumeInUse(context.db, before.resumeFileId))) {
+    await deleteFiles(context, [before.resumeFileId]);
+  }
   const changes = describeChanges(before, { phone: candidate.phone });
   await recordCandidateChange(context, 'candidate_updated', candidate, changes);
   return getCandidate(context, candidateId);

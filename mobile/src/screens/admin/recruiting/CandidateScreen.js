@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CandidateErasureSection } from '../../../components/CandidateErasureSection';
 import {
   ActionButton,
   IconAction,
@@ -67,6 +68,7 @@ function CandidateDetails({ candidate }) {
       <CandidateInterviews candidate={candidate} />
       {offer && <OfferSection offer={offer} action={stage === 'offer' && changeOfferAction} />}
       {onboardingDetails && <OnboardingDetailsSection details={onboardingDetails} />}
+      {stage === 'rejected' && <CandidateErasureSection candidate={candidate} />}
     </>
   );
 }
