@@ -131,11 +131,11 @@ CREATE TABLE gig_inspections (
 CREATE INDEX ON gig_inspections (company_id, task_id, worker_id);
 CALL enable_tenant_isolation('gig_inspections');
 
--- Accepted tasks whose fees are all paid or passed to payroll, so that settling lacks only the invoice.
+-- Unsettled tasks whose fees are all paid or passed to payroll. Work accepted per worker can be paid in_progress.
 CREATE VIEW uninvoiced_gig_tasks WITH (security_invoker = true) AS
 SELECT company_id, id, title, end_date
 FROM gig_tasks task
-WHERE status = 'accepted' AND (
+WHERE status IN ('in_progress', 'accepted') AND (
   SELECT bool_and(fee.method = 'payroll' OR fee.paid_at IS NOT NULL)
   FROM service_fee_statuses fee
   WHERE fee.batch_id = task.id

@@ -21,15 +21,15 @@ export function InspectionItem({ inspection, subject }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { inspectedAt, inspectorName, result, notes, photoUrls } = inspection;
+  const lines = [
+    formatDateTime(inspectedAt),
+    inspectorName && joinDetails(inspectorName, describePosition(t, inspection)),
+  ];
   return (
     <View>
       <ListItem
         title={joinDetails(subject, notes) || t('gigs.inspection.noNotes')}
-        subtitle={joinDetails(
-          formatDateTime(inspectedAt),
-          inspectorName,
-          inspectorName && describePosition(t, inspection),
-        )}
+        subtitle={lines.filter(Boolean).join('\n')}
         status={<GigStatus kind="inspection" status={result} />}
       />
       {photoUrls.length > 0 && (

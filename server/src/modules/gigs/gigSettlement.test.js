@@ -80,6 +80,34 @@ describe('withholding', () => {
     assert.deepEqual(await listReceivedAmounts(member.session.phone), ['2560.00', '2560.00']);
   });
 
+  test('fees that are recorded as paid elsewhere share the monthly total', async () => {
+    const { admin, member, acceptTask } = await createCompanyWithMember();
+    const tasks = [await acceptTask({ fee: 20_000 }), await acceptTask({ fee: 20_000 })];
+
+    for (const task of tasks) {
+      await admin.post(`/payment-batches/${task.id}/external-payments`, { note: 'Cash' });
+    }
+
+    const { items } = await member.get('/service-fees');
+    assert.deepEqual(
+      items.map(fee => fee.tax),
+      ['4400.00', '3200.00'],
+    );
+  });
+
+  test('a refused transfer keeps its amount, and is paid once at its retry', async () => {
+    const { admin, member, acceptTask } = await createCompanyWithMember();
+    const accountPath = `/dev/payment-accounts/${member.session.phone}`;
+    await admin.put(accountPath, { behavior: 'refuse' });
+    const refusedTask = await payTask(admin, await acceptTask({ fee: 1000 }));
+    await admin.put(accountPath, { behavior: 'succeed' });
+    await payTask(admin, await acceptTask({ fee: 500 }));
+
+    await payTask(admin, refusedTask);
+
+    assert.deepEqual(await listReceivedAmounts(member.session.phone), ['400.00', '960.00']);
+  });
+
   test('two users with one ID number share the monthly total', async () => {
     const { admin, member } = await createCompanyWithMember();
     const users = [member, await createPoolMember(backend, admin)];
@@ -156,6 +184,17 @@ describe('people with an employee record', () => {
     const response = await requestSettlement(admin, await createAcceptedTask(backend, admin, [worker]));
 
     assert.equal(response.body.status, 'settled');
+  });
+
+  test('a pool member who is hired is paid through payroll before their account is linked', async () => {
+    const { admin, member, acceptTask } = await createCompanyWithMember();
+    const idNumber = buildResidentId(7);
+    await savePayeeProfile(member, { idNumber });
+    await backend.createEmployee(admin, { phone: member.session.phone, idNumber });
+
+    const { feeTotals } = await acceptTask();
+
+    assert.equal(feeTotals.payrollAmount, '300.00');
   });
 
   test('a dispatched worker, whom payroll excludes, is paid as an individual', async () => {
@@ -255,6 +294,18 @@ describe('settling', () => {
     assert.deepEqual(await listTaskKinds(), ['missing_invoices']);
     await requestSettlement(admin, task);
     assert.deepEqual(await listTaskKinds(), []);
+  });
+
+  test('the register lists a task whose workers were accepted and paid singly', async () => {
+    const { admin, member } = await createCompanyWithMember();
+    const task = await createGigTask(backend, admin);
+    const assignment = await submitWork(member, await takeTask(member, task));
+    await admin.post(`/gig-assignments/${assignment.id}/accept`);
+    await payTask(admin, task);
+
+    const { items } = await admin.get('/gig-tasks', { needsInvoice: true });
+
+    assert.equal(items[0].id, task.id);
   });
 
   test('the register lists only paid tasks without an invoice', async () => {

@@ -1,5 +1,4 @@
-// Disbursing and retrying are routes of payroll, gigs and referrals, which check their own rules first.
-import { externalPaymentSchema } from '@lingban/domain/payments/schemas';
+// The routes that pay belong to payroll, gigs and service-fees, which apply their own rules first.
 import { idSchema } from '@lingban/domain/validation/fields';
 import { z } from 'zod';
 import {
@@ -11,12 +10,7 @@ import {
 import { ALL_USERS, MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { previewChannels } from './destinations.js';
-import {
-  getAccessiblePayment,
-  getBatchSummary,
-  listPayments,
-  recordExternalPayments,
-} from './payments.service.js';
+import { getAccessiblePayment, getBatchSummary, listPayments } from './payments.service.js';
 
 export const routes = [
   {
@@ -58,14 +52,5 @@ export const routes = [
       const filter = { batchId: params.id, paymentIds: query.paymentId && [query.paymentId] };
       return slicePage(await previewChannels(context, filter), query);
     },
-  },
-  {
-    method: 'post',
-    path: '/payment-batches/:id/external-payments',
-    summary: 'Record payments that were made outside the app',
-    roles: MANAGERS,
-    params: idParamsSchema,
-    body: externalPaymentSchema,
-    handler: (context, { params, body }) => recordExternalPayments(context, { ...body, batchId: params.id }),
   },
 ];

@@ -311,3 +311,35 @@ describe('rewards', () => {
     );
   });
 });
+
+test("HR's invitation to a position credits the member's referrer", async () => {
+  const { admin, leader, phone } = await createCompanyWithLeader();
+  const member = await createPoolMember(backend, leader, { phone });
+  const position = await createPosition(admin);
+
+  await admin.post(`/pool-members/${member.session.user.id}/position-invitations`, {
+    positionId: position.id,
+  });
+  await submitApplicationForm(backend, await readSmsLink(phone), { name: 'Liu Yang', phone });
+
+  assert.equal((await getOnlyReferral(leader)).status, 'applied');
+});
+
+test('every list of gigs and referrals accepts its filters together with a cursor', async () => {
+  const admin = await backend.createCompany();
+  const { id } = admin.session.user;
+  const cursor = Buffer.from('["9"]').toString('base64url');
+
+  for (const [path, filters] of [
+    ['/gig-tasks', { status: 'open', hasVacancy: true, needsInvoice: true }],
+    ['/gig-tasks', { scope: 'available' }],
+    ['/gig-assignments', { taskId: id, status: 'accepted' }],
+    ['/gig-assignments', { workerId: id }],
+    ['/service-fees', { month: '2026-03', isPayable: true }],
+    ['/invoices', {}],
+    ['/pool-members', { skillTag: 'Serving' }],
+    ['/referrals', { rewardStatus: 'pending' }],
+  ]) {
+    assert.deepEqual(await listNames(admin, path, { ...filters, search: "100%'", cursor }), []);
+  }
+});

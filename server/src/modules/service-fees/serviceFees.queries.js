@@ -50,14 +50,17 @@ export function selectBatchTotals(db, batchId) {
 /** Returns each user's `employeeId`, and `isOnPayroll`: whether they are at work and payroll pays them in `month`. */
 export function selectEarners(db, userIds, month) {
   return db.queryRows(sql`
-    SELECT users.id AS user_id, users.employee_id,
+    SELECT users.id AS user_id, employment.employee_id,
       (employment.status IN ('active', 'leaving') AND terms.payroll_treatment <> 'excluded') IS TRUE AS is_on_payroll
     FROM users
-    LEFT JOIN employment_statuses employment ON employment.employee_id = users.employee_id
+    LEFT JOIN payee_profiles profile ON profile.user_id = users.id
+    -- A pool member who is hired has no link to the employee record until they accept the invitation.
+    LEFT JOIN employees unlinked ON unlinked.id_number_hash = profile.id_number_hash AND unlinked.phone = users.phone
+    LEFT JOIN employment_statuses employment ON employment.employee_id = coalesce(users.employee_id, unlinked.id)
     LEFT JOIN LATERAL (
       SELECT payroll_treatment
       FROM employment_terms
-      WHERE employee_id = users.employee_id AND from_month <= ${month}
+      WHERE employee_id = employment.employee_id AND from_month <= ${month}
       ORDER BY from_month DESC
       LIMIT 1
     ) terms ON true

@@ -8,6 +8,7 @@ import {
   createPayments,
   disburseBatch,
   getBatchSummary,
+  recordExternalPayments,
   retryPayment,
 } from '../payments/payments.service.js';
 import {
@@ -111,6 +112,12 @@ export async function disburseFees(context, batchId, channel) {
 
 export async function retryFee(context, feeId, channel) {
   const batchId = requireRecord(await findFeeBatchId(context.db, feeId));
-  await recalculateWithholding(context, { batchId, feeId });
+  await recalculateWithholding(context, { batchId, feeIds: [feeId] });
   return retryPayment(context, feeId, channel);
+}
+
+/** Takes any payment batch. A payroll run has no fees, so nothing of it is recalculated. */
+export async function recordBatchAsPaid(context, { batchId, paymentIds, note }) {
+  await recalculateWithholding(context, { batchId, feeIds: paymentIds });
+  return recordExternalPayments(context, { batchId, paymentIds, note });
 }

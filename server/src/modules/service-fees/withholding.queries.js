@@ -6,7 +6,7 @@ const TAXPAYER_KEY = sql`coalesce(employee.id_number_hash, profile.id_number_has
 const HAS_ATTEMPT = sql`EXISTS (SELECT FROM payment_attempts WHERE payment_id = fee.id)`;
 
 /** Someone with an employee record is paid through a payee profile once they have left, or if only it has an account. */
-export function selectUnattemptedFees(db, { batchId, feeId }) {
+export function selectUnattemptedFees(db, { batchId, feeIds }) {
   return db.queryRows(sql`
     SELECT fee.id, fee.gross, fee.user_id, users.employee_id, ${TAXPAYER_KEY} AS taxpayer_key,
       employee.id IS NULL OR (
@@ -19,7 +19,7 @@ export function selectUnattemptedFees(db, { batchId, feeId }) {
     ${EARNER_JOINS}
     LEFT JOIN employment_statuses employment ON employment.employee_id = employee.id
     WHERE fee.batch_id = ${batchId} AND fee.method = 'individual' AND NOT ${HAS_ATTEMPT}
-      ${feeId ? sql`AND fee.id = ${feeId}` : empty}
+      ${feeIds ? sql`AND fee.id = ANY (${feeIds})` : empty}
     ORDER BY fee.sequence_id
   `);
 }

@@ -8,7 +8,7 @@ function buildPayment({ id, net, usesPayeeProfile, userId, employeeId }) {
 }
 
 /**
- * Calculates the tax of the fees of `{ batchId, feeId? }` as if they were paid now, unless they have a payment
+ * Calculates the tax of the fees of `{ batchId, feeIds? }` as if they were paid now, unless they have a payment
  * attempt. Attempts are created under the same lock, so concurrent disbursements each include the other's fees.
  */
 export async function recalculateWithholding(context, filter) {

@@ -23,7 +23,13 @@ function UninvoicedTaskList({ search }) {
           title={t('gigs.invoice.noneMissing')}
         />
       }
-      renderItem={task => <GigTaskItem task={task} amount={task.invoiceableAmount} screen="GigSettlement" />}
+      renderItem={task => (
+        <GigTaskItem
+          task={task}
+          amount={task.invoiceableAmount}
+          screen={task.status === 'accepted' ? 'GigSettlement' : 'GigTask'}
+        />
+      )}
     />
   );
 }
