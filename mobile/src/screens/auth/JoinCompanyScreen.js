@@ -4,19 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen, FormTextInput, useSchemaForm } from '../../components/form';
 import { QrScannerSheet } from '../../components/QrScannerSheet';
 import { ActionButton } from '../../components/ui';
+import { useDevice } from '../../context/DeviceContext';
 import { useAcceptInvitation } from '../../services/auth.service';
-import { parseInvitationUrl } from '../../utils/invitationLinks';
+import { parseInvitationUrl, parseReferralPath } from '../../utils/invitationLinks';
 
 export function JoinCompanyScreen({ route }) {
   const { t } = useTranslation();
+  const { config, links } = useDevice();
   const form = useSchemaForm(invitationAcceptanceSchema, { code: route.params?.code ?? '' });
   const acceptInvitation = useAcceptInvitation();
   const [isScanning, setScanning] = useState(false);
 
-  function fillScannedCode(text) {
+  function handleScan(text) {
     const code = parseInvitationUrl(text);
+    const referralPath = parseReferralPath(text);
     if (code) {
       form.setValue('code', code, { shouldValidate: true });
+    } else if (referralPath) {
+      links.openUrl(config.apiBaseUrl + referralPath);
     } else {
       form.setError('code', { message: t('auth.notAnInvitation') });
     }
@@ -45,7 +50,7 @@ export function JoinCompanyScreen({ route }) {
       {isScanning && (
         <QrScannerSheet
           title={t('auth.scanInvitation')}
-          onScan={fillScannedCode}
+          onScan={handleScan}
           onClose={() => setScanning(false)}
         />
       )}

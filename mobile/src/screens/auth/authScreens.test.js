@@ -3,6 +3,7 @@ import { buildRefusal, DROP_CONNECTION } from '../../testing/apiStub';
 import { createFakeDevice } from '../../testing/fakeDevice';
 import { renderScreen } from '../../testing/renderScreen';
 import { CodeEntryScreen } from './CodeEntryScreen';
+import { CompanySetupScreen } from './CompanySetupScreen';
 import { CreateCompanyScreen } from './CreateCompanyScreen';
 import { JoinCompanyScreen } from './JoinCompanyScreen';
 import { SignInScreen } from './SignInScreen';
@@ -114,6 +115,23 @@ test('fills the invitation code from a scanned link', async () => {
   fireEvent(await screen.findByTestId('QrScanner'), 'scan', 'lingban://join/ABCD2345');
 
   expect(await screen.findByDisplayValue('ABCD2345')).toBeOnTheScreen();
+});
+
+test("opens the joining page for a scanned group leader's code", async () => {
+  const { api, device } = await renderScreen(JoinCompanyScreen);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Scan the invitation QR code' }));
+  fireEvent(await screen.findByTestId('QrScanner'), 'scan', `${api.url}/refer/ABCD2345`);
+
+  expect(device.links.openUrl).toHaveBeenCalledWith(`${api.url}/refer/ABCD2345`);
+});
+
+test('offers a company whose pool the phone joined after signing in', async () => {
+  await renderScreen(CompanySetupScreen, {
+    responses: { 'GET /auth/companies': { items: [{ id: 'company-2', name: 'Second Company' }] } },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Second Company' })).toBeOnTheScreen();
 });
 
 test('offers typed entry when the camera permission is denied', async () => {
