@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useConsents, useGrantConsent } from '../services/consents.service';
 import { useConfirmation } from './ui';
 
-/** `requestConsent()` asks once for `kind`, records the answer and resolves to whether consent is given. */
+/**
+ * `requestConsent()` asks once for `kind`, records the answer and resolves to whether consent is given.
+ * `confirmConsent()` only asks, for a caller that records the answer itself.
+ */
 export function useConsentRequest(kind) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
@@ -11,17 +14,20 @@ export function useConsentRequest(kind) {
   // Undefined until the consents have loaded.
   const hasConsent = consents?.some(consent => consent.kind === kind);
 
-  async function requestConsent() {
-    if (hasConsent) {
-      return true;
-    }
-    const isConfirmed = await requestConfirmation({
+  function confirmConsent() {
+    return requestConfirmation({
       title: t(`common.consent.${kind}.title`),
       message: t(`common.consent.${kind}.message`),
       confirmLabel: t('common.consent.agree'),
     });
+  }
+
+  async function requestConsent() {
+    if (hasConsent) {
+      return true;
+    }
     return (
-      isConfirmed &&
+      (await confirmConsent()) &&
       grantConsent.mutateAsync(kind).then(
         () => true,
         () => false,
@@ -29,5 +35,5 @@ export function useConsentRequest(kind) {
     );
   }
 
-  return { hasConsent, requestConsent };
+  return { hasConsent, confirmConsent, requestConsent };
 }

@@ -23,16 +23,19 @@ export function ClockQueueProvider({ children }) {
   const [queue] = useState(() => createClockEventQueue({ storage, clock, onChange: setEntries }));
   const userId = user?.id;
   const token = session?.token;
-  const latestEventId = entries.at(-1)?.event.id;
+  const latestReadyEventId = entries.findLast(entry => !entry.isLocating)?.event.id;
 
   const syncQueue = useEffectEvent(() => {
-    async function postEvent(entryToken, body) {
+    async function postEvent(entryToken, { isConsentUnrecorded, ...body }) {
       const httpClient = createHttpClient({
         baseUrl: config.apiBaseUrl,
         token: entryToken,
         language,
         onReachabilityChange: setServerReachable,
       });
+      if (isConsentUnrecorded) {
+        await httpClient.post('/consents', { kind: 'location' });
+      }
       const event = await httpClient.post('/clock-events', body);
       queryClient.invalidateQueries();
       return event;
@@ -53,12 +56,13 @@ export function ClockQueueProvider({ children }) {
       clearInterval(interval);
       subscription.remove();
     };
-  }, [isOnline, latestEventId, token]);
+  }, [isOnline, latestReadyEventId, token]);
 
   const value = useMemo(
     () => ({
       entries: entries.filter(entry => entry.userId === userId),
-      enqueueEvent: event => queue.enqueueEvent({ userId, token, event }),
+      enqueueEvent: entry => queue.enqueueEvent({ ...entry, userId, token }),
+      addPosition: queue.addPosition,
       dismissRefusal: queue.dismissRefusal,
     }),
     [entries, queue, token, userId],
@@ -66,7 +70,7 @@ export function ClockQueueProvider({ children }) {
   return <ClockQueueContext value={value}>{children}</ClockQueueContext>;
 }
 
-/** Returns the signed-in user's `entries`, `enqueueEvent(event)` and `dismissRefusal(eventId)`. */
+/** Returns the signed-in user's `entries`, and the queue's enqueueEvent, addPosition and dismissRefusal. */
 export function useClockQueue() {
   return useContext(ClockQueueContext);
 }

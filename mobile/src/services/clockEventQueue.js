@@ -2,6 +2,8 @@ import { DAY_MS } from '@lingban/domain/dates';
 
 const STORAGE_KEY = 'lingban.clockEventQueue';
 const SYNCED_RETENTION_MS = 3 * DAY_MS;
+// A later position says nothing about where the tap was made.
+const POSITION_TIMEOUT_MS = 30_000;
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 // An error without the API's `code` came from a proxy or a captive portal, so it is not a refusal.
@@ -21,8 +23,8 @@ function assignToken(entries, userId, token) {
 }
 
 /**
- * The device's clock events for all of its users. An entry is `{ userId, token, event, status }`, with the status
- * queued, synced or refused. `onChange(entries)` is called after each change has been stored.
+ * The device's clock events for all of its users. An entry is `{ userId, token, event, status, isLocating }`, with
+ * the status queued, synced or refused. `onChange(entries)` is called after each change has been stored.
  */
 export function createClockEventQueue({ storage, clock, onChange }) {
   let lastUpdate = Promise.resolve();
@@ -30,11 +32,16 @@ export function createClockEventQueue({ storage, clock, onChange }) {
   let currentFlush = null;
   let isFlushRequested = false;
 
+  function applyPositionTimeout(entry) {
+    const hasTimedOut = Math.abs(clock.getTime() - new Date(entry.event.at)) > POSITION_TIMEOUT_MS;
+    return entry.isLocating && hasTimedOut ? { ...entry, isLocating: false } : entry;
+  }
+
   // Updates run one at a time, and each reads storage first, so a failed read or write overwrites nothing.
   function updateEntries(transform) {
     const update = lastUpdate.then(async () => {
       const storedText = (await storage.getItem(STORAGE_KEY)) ?? '[]';
-      const entries = transform(JSON.parse(storedText));
+      const entries = transform(JSON.parse(storedText).map(applyPositionTimeout));
       const text = JSON.stringify(entries);
       if (text !== storedText) {
         await storage.setItem(STORAGE_KEY, text);
@@ -59,14 +66,21 @@ export function createClockEventQueue({ storage, clock, onChange }) {
     return status === 'synced' && clock.getTime() - new Date(event.at) > SYNCED_RETENTION_MS;
   }
 
-  /** Resolves once the event is stored on the device. */
-  function enqueueEvent({ userId, token, event }) {
+  /** Resolves once the event is stored. With `isLocating`, it is sent after addPosition or POSITION_TIMEOUT_MS. */
+  function enqueueEvent({ userId, token, event, isLocating }) {
     return updateEntries(entries =>
       assignToken(
-        [...entries.filter(entry => !isExpired(entry)), { userId, event, status: 'queued' }],
+        [...entries.filter(entry => !isExpired(entry)), { userId, event, status: 'queued', isLocating }],
         userId,
         token,
       ),
+    );
+  }
+
+  /** `position` is null without a fix. */
+  function addPosition(eventId, position) {
+    return replaceEntry(eventId, entry =>
+      entry.isLocating ? { ...entry, isLocating: false, event: { ...entry.event, ...position } } : entry,
     );
   }
 
@@ -103,12 +117,12 @@ export function createClockEventQueue({ storage, clock, onChange }) {
     return Boolean(outcome);
   }
 
-  // A failure holds back the same user's later events, which keeps their order.
+  // An unsent event holds back the same user's later events, which keeps their order.
   async function sendQueuedEntries(postEvent) {
     const blockedUserIds = new Set();
     for (const entry of await updateEntries(entries => entries)) {
       const isSendable = entry.status === 'queued' && entry.token && !blockedUserIds.has(entry.userId);
-      if (isSendable && !(await sendEntry(entry, postEvent))) {
+      if (isSendable && (entry.isLocating || !(await sendEntry(entry, postEvent)))) {
         blockedUserIds.add(entry.userId);
       }
     }
@@ -132,5 +146,5 @@ export function createClockEventQueue({ storage, clock, onChange }) {
     return currentFlush;
   }
 
-  return { enqueueEvent, renewToken, dismissRefusal, flushQueue };
+  return { enqueueEvent, addPosition, renewToken, dismissRefusal, flushQueue };
 }

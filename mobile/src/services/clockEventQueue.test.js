@@ -121,6 +121,50 @@ test('deletes the token and the position of a synced event', async () => {
   expect(JSON.stringify(queue.getEntries())).not.toMatch(/token|lat|lng/);
 });
 
+describe('an event that waits for its position', () => {
+  const POSITION = { lat: 31, lng: 121 };
+
+  async function startLocating() {
+    const queue = startQueue(createFakeDevice({ now: CLOCK_IN_AT }));
+    const event = { id: 'first', kind: 'in', at: CLOCK_IN_AT };
+    await queue.enqueueEvent({ userId: 'user-1', token: 'token', event, isLocating: true });
+    return queue;
+  }
+
+  function setElapsedSeconds({ clock }, secondCount) {
+    clock.getTime.mockReturnValue(new Date(Date.parse(CLOCK_IN_AT) + secondCount * 1000));
+  }
+
+  test('holds back itself and later events', async () => {
+    const queue = await startLocating();
+    await queue.addEvent('second');
+    const postEvent = createServer();
+
+    await queue.flushQueue(postEvent);
+
+    expect(postEvent).not.toHaveBeenCalled();
+  });
+
+  test('is sent without it after the app was killed', async () => {
+    const { device } = await startLocating();
+    setElapsedSeconds(device, 31);
+    const postEvent = createServer();
+
+    await startQueue(device).flushQueue(postEvent);
+
+    expect(postEvent.mock.lastCall[1]).toMatchObject({ id: 'first', at: CLOCK_IN_AT });
+  });
+
+  test('ignores a position that arrives over 30 seconds after the tap', async () => {
+    const queue = await startLocating();
+    setElapsedSeconds(queue.device, 31);
+
+    await queue.addPosition('first', POSITION);
+
+    expect(queue.getEntries()[0].event).not.toHaveProperty('lat');
+  });
+});
+
 test('a failed storage read rejects the new event and keeps the stored ones', async () => {
   const queue = startQueue();
   await queue.addEvent('first');

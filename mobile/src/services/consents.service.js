@@ -6,8 +6,8 @@ export function useConsents() {
   return useListQuery('/consents', undefined, PERSISTED_QUERY_OPTIONS);
 }
 
-export function useGrantConsent() {
-  return useApiMutation((httpClient, kind) => httpClient.post('/consents', { kind }));
+export function useGrantConsent(options) {
+  return useApiMutation((httpClient, kind) => httpClient.post('/consents', { kind }), options);
 }
 
 export function useWithdrawConsent() {

@@ -4,6 +4,7 @@ import { LanguageSheet } from '../../components/LanguageSheet';
 import { NavigationItem } from '../../components/NavigationItem';
 import { NotificationsAction } from '../../components/NotificationsAction';
 import { ListItem, ListSection, NameBadge, ScreenLayout, useConfirmation } from '../../components/ui';
+import { useClockQueue } from '../../context/ClockQueueContext';
 import { useSession } from '../../context/SessionContext';
 import { useSignOutEverywhere } from '../../services/auth.service';
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -13,8 +14,23 @@ export function AccountScreen() {
   const { user, company, signOut } = useSession();
   const requestConfirmation = useConfirmation();
   const signOutEverywhere = useSignOutEverywhere();
+  const queuedCount = useClockQueue().entries.filter(entry => entry.status === 'queued').length;
   const [openSheet, setOpenSheet] = useState(null);
   const roleName = user.hasLeft ? t('common.employeeStatuses.left') : t(`common.roles.${user.role}`);
+
+  async function confirmSignOut() {
+    const isConfirmed =
+      queuedCount === 0 ||
+      (await requestConfirmation({
+        title: t('attendance.clock.signOutTitle', { count: queuedCount }),
+        message: t('attendance.clock.signOutMessage'),
+        confirmLabel: t('auth.signOut'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      signOut();
+    }
+  }
 
   async function confirmSignOutEverywhere() {
     const isConfirmed = await requestConfirmation({
@@ -67,7 +83,7 @@ export function AccountScreen() {
         <NavigationItem icon="user-x" title={t('privacy.closure.title')} screen="AccountClosure" />
       </ListSection>
       <ListSection>
-        <ListItem icon="log-out" color="danger" title={t('auth.signOut')} onPress={signOut} />
+        <ListItem icon="log-out" color="danger" title={t('auth.signOut')} onPress={confirmSignOut} />
         <ListItem
           icon="shield-off"
           color="danger"

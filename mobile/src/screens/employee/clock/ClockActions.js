@@ -10,8 +10,8 @@ import { showErrorToast, showSuccessToast } from '../../../utils/toast';
 export function ClockActions({ clockState, livePosition, gigTaskId }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { clock } = useDevice();
-  const { enqueueEvent } = useClockQueue();
+  const { clock, location } = useDevice();
+  const { enqueueEvent, addPosition } = useClockQueue();
   const [isSaving, setSaving] = useState(false);
   const isSavingRef = useRef(false);
   const { nextKind, isDebouncing } = clockState;
@@ -22,9 +22,15 @@ export function ClockActions({ clockState, livePosition, gigTaskId }) {
     if (!(await livePosition.requestAccess())) {
       return;
     }
-    // The time is read first, because a position can take 12 seconds.
+    const { position, hasRecordedConsent } = livePosition;
     const at = clock.getTime().toISOString();
-    await enqueueEvent({ id: generateUuid(), kind, at, gigTaskId, ...(await livePosition.readPosition()) });
+    const event = { id: generateUuid(), kind, at, gigTaskId, isConsentUnrecorded: !hasRecordedConsent };
+    // The event is stored first, because a position can take 12 seconds, in which the app may be killed.
+    await enqueueEvent({ event: { ...event, ...position }, isLocating: !position });
+    if (!position) {
+      // After a failure here, the stored event is still sent, without a position.
+      await addPosition(event.id, await location.getPosition()).catch(() => {});
+    }
     showSuccessToast(t(`attendance.clock.saved.${kind}`, { time: formatTime(at) }));
   }
 

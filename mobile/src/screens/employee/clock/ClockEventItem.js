@@ -27,7 +27,7 @@ export function ClockEventItem({ event, date, onPress }) {
   ];
   const details = [
     event.isCorrection && t('approvals.kinds.correction'),
-    event.state === 'queued' && t('attendance.clock.queuedHint'),
+    event.state === 'queued' && t(`attendance.clock.${event.isLocating ? 'locatingHint' : 'queuedHint'}`),
     event.refusalMessage,
     event.reviewReason && t(`attendance.reviewReasons.${event.reviewReason}`),
     Number.isFinite(event.distanceM) &&

@@ -1,9 +1,10 @@
 import { buildShift } from '@lingban/domain/scheduling/shifts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { buildList, buildRefusal } from '../../../testing/apiStub';
+import { buildList, buildRefusal, DROP_CONNECTION } from '../../../testing/apiStub';
 import { createFakeDevice } from '../../../testing/fakeDevice';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
+import { AccountScreen } from '../../account/AccountScreen';
 import { MyHomeScreen } from '../home/MyHomeScreen';
 import { ClockInScreen } from './ClockInScreen';
 
@@ -69,6 +70,58 @@ test('clocks in without a position when there is no fix', async () => {
 
   await screen.findByText('Synced');
   expect(Object.keys(api.listRequests('POST /clock-events')[0].body)).toEqual(['id', 'kind', 'at', 'sentAt']);
+});
+
+test("stores the tap's time before a slow position arrives, then sends both", async () => {
+  let resolvePosition;
+  const device = createFakeDevice();
+  device.location.watchPosition.mockReturnValue(jest.fn());
+  device.location.getPosition.mockReturnValue(new Promise(resolve => (resolvePosition = resolve)));
+  const { api } = await renderClockIn({ device });
+  await waitFor(() => expect(device.location.watchPosition).toHaveBeenCalled());
+  pressButton('Clock in');
+  await screen.findByText(/^Time saved/);
+
+  device.clock.getTime.mockReturnValue(new Date('2026-03-02T08:55:12+08:00'));
+  await act(async () => resolvePosition({ lat: 31, lng: 121 }));
+
+  await screen.findByText('Synced');
+  expect(api.listRequests('POST /clock-events')).toMatchObject([
+    { body: { at: '2026-03-02T00:55:00.000Z', lat: 31 } },
+  ]);
+});
+
+test('a first clock-in without a connection records its consent when it syncs', async () => {
+  const device = createFakeDevice();
+  device.network.setOnline(false);
+  const { api } = await renderClockIn({
+    device,
+    responses: { 'GET /consents': buildList([]), 'POST /consents': DROP_CONNECTION },
+  });
+  pressButton('Clock in');
+  fireEvent.press(await screen.findByRole('button', { name: 'I agree' }));
+  await screen.findByText('Queued');
+  const grantConsent = jest.fn(({ body }) => body);
+  api.responses['POST /consents'] = grantConsent;
+
+  act(() => device.network.setOnline(true));
+
+  await screen.findByText('Synced');
+  expect(grantConsent).toHaveReturnedWith({ kind: 'location' });
+});
+
+test('signing out with a queued event asks first', async () => {
+  const device = await queueEventOffline();
+  const { api } = await renderScreen(AccountScreen, {
+    device,
+    session: SESSION,
+    responses: { 'POST /clock-events': buildRefusal(500, { code: 'internal_error' }) },
+  });
+  await waitFor(() => expect(api.listRequests('POST /clock-events')).not.toEqual([]));
+
+  pressButton('Sign out');
+
+  expect(await screen.findByText('1 clock event is not synced')).toBeOnTheScreen();
 });
 
 test('a denied permission disables clocking in and offers the settings', async () => {

@@ -2,8 +2,15 @@ import { indexBy } from '@lingban/domain/collections';
 import { useClockQueue } from '../../../context/ClockQueueContext';
 
 /** Adds `state` to an event: queued, refused, synced, or the status of its review. */
-export function describeQueueEntry({ event, status, reviewStatus, reviewReason, refusalMessage }) {
-  return { ...event, state: reviewStatus ?? status, reviewReason, refusalMessage };
+export function describeQueueEntry({
+  event,
+  status,
+  isLocating,
+  reviewStatus,
+  reviewReason,
+  refusalMessage,
+}) {
+  return { ...event, state: reviewStatus ?? status, isLocating, reviewReason, refusalMessage };
 }
 
 export function describeServerEvent(event) {

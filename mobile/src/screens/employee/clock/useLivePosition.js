@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useConsentRequest } from '../../../components/useConsentRequest';
 import { useDevice } from '../../../context/DeviceContext';
 import { useIsScreenActive } from './useIsScreenActive';
+import { useLocationConsent } from './useLocationConsent';
 
 function getAccess({ permission, wasRefused, hasConsent }) {
   if (permission === undefined) {
@@ -20,7 +20,7 @@ function getAccess({ permission, wasRefused, hasConsent }) {
  */
 export function useLivePosition() {
   const { location, permissions } = useDevice();
-  const { hasConsent, requestConsent } = useConsentRequest('location');
+  const { hasConsent, hasRecordedConsent, requestConsent } = useLocationConsent();
   const isActive = useIsScreenActive();
   const [permission, setPermission] = useState();
   // Android reports a refusal only in answer to a request, never to a check.
@@ -60,5 +60,5 @@ export function useLivePosition() {
     return position ?? location.getPosition();
   }
 
-  return { access, position, requestAccess, readPosition };
+  return { access, position, hasRecordedConsent, requestAccess, readPosition };
 }
