@@ -64,7 +64,7 @@ test('a shift repeated by dragging reaches My Shifts once it is published', asyn
   await page.mouse.up();
   await page.getByRole('button', { name: 'Publish 3 changes' }).click();
   await page.getByRole('button', { name: 'Publish and notify' }).click();
-  await expect(page.getByText('Schedule published')).toBeVisible();
+  await expect.poll(async () => (await worker.get('/shift-assignments')).items).toHaveLength(3);
 
   await openApp(page, { session: worker.session });
   await page.getByRole('button', { name: 'My shifts' }).click();

@@ -60,6 +60,8 @@ CREATE TABLE attendance_requests (
   portion text CHECK (portion IN ('full', 'first_half', 'second_half')),
   pay_percent integer,
   charged_dates date[],
+  -- The dates that were charged without a published shift when the leave was requested.
+  estimated_dates date[],
   -- A correction or a clock event has clock_kind and start_at; requested overtime has start_at and end_at.
   clock_kind text CHECK (clock_kind IN ('in', 'out')),
   start_at timestamptz,
@@ -80,7 +82,7 @@ CREATE TABLE attendance_requests (
   FOREIGN KEY (company_id, created_by) REFERENCES users,
   FOREIGN KEY (company_id, reviewed_by) REFERENCES users,
   CHECK (CASE kind
-    WHEN 'leave' THEN num_nulls(leave_type_id, leave_category, portion, pay_percent, charged_dates) = 0
+    WHEN 'leave' THEN num_nulls(leave_type_id, leave_category, portion, pay_percent, charged_dates, estimated_dates) = 0
     WHEN 'correction' THEN num_nulls(clock_kind, start_at) = 0
     WHEN 'overtime' THEN overtime_min IS NOT NULL
     ELSE num_nulls(clock_kind, start_at, clock_event_id) = 0

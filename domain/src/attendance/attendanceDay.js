@@ -3,7 +3,7 @@ import { calculateLeaveTime } from '../leave/leaveTime.js';
 import { getDailyMin, getExpectedWork, isSalariedDay, STANDARD_DAY_MIN } from './expectedWork.js';
 import { classifyPaidTime, detectOvertimeMin, hasDailyOvertime, listApprovedParts } from './overtime.js';
 import { getAccountingPeriod } from './periods.js';
-import { hasMissingClockIn, measurePunctuality } from './punctuality.js';
+import { hasMissingClockIn, hasMissingClockOut, measurePunctuality } from './punctuality.js';
 import { calculateWorkedTime } from './workedTime.js';
 
 // A clock-in without a shift keeps its day open for this long, so unscheduled night work is not missing at 02:00.
@@ -42,7 +42,7 @@ function getStatus({ plan, pairs, leaves, expectedWork, lateMin, earlyMin, isFin
   if (pairs.length === 0 && isFinished && expectedWork.expectedMin > 0 && isAttendanceRequired(plan)) {
     return 'absent';
   }
-  const isClockOutMissing = isFinished && pairs.some(pair => !pair.outEvent);
+  const isClockOutMissing = isFinished && hasMissingClockOut(pairs);
   const isClockInMissing =
     now >= getShiftEndMs(plan) && hasMissingClockIn(pairs, expectedWork.requiredIntervals);
   if (isClockOutMissing || isClockInMissing) {
@@ -109,7 +109,17 @@ export function calculateAttendanceDay(inputs) {
   const decision = storedDay?.status === status ? storedDay.decision : null;
   const isDocked = decision === 'dock' && isSalariedDay(plan);
   const dockedMin = isDocked ? Math.max(0, expectedWork.expectedMin - workedTime.base.minutes) : 0;
-  const { unpaidLeaveMin, ...leaveTime } = calculateLeaveTime(plan, leaves);
+  const paidTime = calculatePaidTime({
+    plan,
+    calendar,
+    isPartTime,
+    expectedWork,
+    workedTime,
+    overtimeRequests,
+    status,
+    decision,
+  });
+  const { unpaidLeaveMin, ...leaveTime } = calculateLeaveTime(plan, leaves, paidTime.regularMin);
   const hasPeriod = plan.rule?.system === 'comprehensive' && !isPartTime && status !== null;
   const period = hasPeriod ? getAccountingPeriod(plan.date, plan.rule.periodMonths) : null;
 
@@ -131,15 +141,6 @@ export function calculateAttendanceDay(inputs) {
     periodEnd: period?.to ?? null,
     periodDailyMin: period && getDailyMin(plan.rule),
     ...leaveTime,
-    ...calculatePaidTime({
-      plan,
-      calendar,
-      isPartTime,
-      expectedWork,
-      workedTime,
-      overtimeRequests,
-      status,
-      decision,
-    }),
+    ...paidTime,
   };
 }

@@ -2,6 +2,7 @@ import { listWorkdays } from '../calendar/calendar.js';
 import { listShiftSpans, pairClockEvents } from '../clock/pairing.js';
 import { groupBy, indexBy } from '../collections.js';
 import { addDays, getEarlierDate, getLaterDate, getMonth, getWeekStart } from '../dates.js';
+import { listLeavesOn } from '../leave/leaveTime.js';
 import { calculateAttendanceDay } from './attendanceDay.js';
 import { STANDARD_DAY_MIN } from './expectedWork.js';
 import { hasDailyOvertime } from './overtime.js';
@@ -56,7 +57,7 @@ export function calculateAttendanceDays(inputs) {
       plan,
       calendar,
       pairs: pairsByDate.get(date) ?? [],
-      leaves: leaves.filter(leave => leave.fromDate <= date && leave.toDate >= date),
+      leaves: listLeavesOn(leaves, date),
       overtimeRequests: overtimeRequests.filter(request => request.startAt || request.fromDate === date),
       storedDay: storedDaysByDate.get(date),
       isPartTime,

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { buildCalendar, listWorkdays } from '../calendar/calendar.js';
 import { getClockState } from '../clock/pairing.js';
 import { addDays, listDates, MINUTE_MS, toInstant } from '../dates.js';
-import { listChargedDates } from '../leave/leaveTime.js';
+import { calculateLeaveCharge, reviseChargedDates } from '../leave/leaveTime.js';
 import { buildDayPlans } from '../scheduling/dayPlans.js';
 import { calculateAttendanceDays, getInputRange } from './attendanceDays.js';
 import { calculatePeriodBalance, getAccountingPeriod } from './periods.js';
@@ -124,6 +124,18 @@ describe('a shift from 09:00 to 18:00 with breakMin 60 and graceMin 5', () => {
     const events = [...buildEvents('in 09:00, out 10:00'), ...buildCorrections('out 18:00')];
 
     assertDay({ events }, { status: 'normal', workedMin: 480 });
+  });
+
+  test('a corrected clock-out supersedes a clock-in that was tapped when leaving', () => {
+    const events = [...buildEvents('in 18:02'), ...buildCorrections('in 09:00, out 18:00')];
+
+    assertDay({ events }, { status: 'normal', regularMin: 480 });
+  });
+
+  test('a corrected clock-out at lunch leaves the afternoon missing', () => {
+    const events = [...buildEvents('in 09:00, in 13:00'), ...buildCorrections('out 12:00')];
+
+    assertDay({ events }, { status: 'missing' });
   });
 
   test('a clock-out over 8 hours after the shift is unmatched', () => {
@@ -394,6 +406,25 @@ describe('leave', () => {
     );
   });
 
+  test('approved work during unpaid leave is not docked', () => {
+    const work = {
+      events: buildEvents('in 15:00, out 18:00'),
+      overtimeRequests: [buildOvertime('15:00', '18:00')],
+    };
+
+    assertDay(
+      { ...work, leaves: [buildLeave('full', 0)] },
+      { regularMin: 180, leaveMin: 300, unpaidMin: 300 },
+    );
+  });
+
+  test('the worked half of a day does not replace the unpaid half', () => {
+    assertDay(
+      { events: buildEvents('in 13:00, out 18:00'), leaves: [buildLeave('first_half', 0)] },
+      { regularMin: 240, unpaidMin: 240 },
+    );
+  });
+
   const chargeCases = [
     ['skips the weekend under a default shift', {}, '2026-03-06', ['2026-03-06']],
     ['uses the published shifts', { rule: ROSTERED, shifts: [[SUNDAY, 'day']] }, MONDAY, [SUNDAY]],
@@ -402,7 +433,28 @@ describe('leave', () => {
   ];
   for (const [title, options, fromDate, expectedDates] of chargeCases) {
     test(`leave until Sunday ${title}`, () => {
-      assert.deepEqual(listChargedDates(buildPlans(options), { fromDate, toDate: SUNDAY }), expectedDates);
+      const { chargedDates } = calculateLeaveCharge(buildPlans(options), { fromDate, toDate: SUNDAY });
+
+      assert.deepEqual(chargedDates, expectedDates);
+    });
+  }
+
+  // Days of March. The leave runs from Friday the 6th to Sunday the 8th.
+  const revisionCases = [
+    ['only the shifts published inside it', { before: [], after: [3, 4, 5, 7, 8], charged: [7, 8] }],
+    ['one day once four other days are published', { before: [], after: [2, 3, 4, 5], charged: [6] }],
+    ['a shift that was removed', { before: [2, 3, 4, 5, 6, 7], after: [2, 3, 4, 5], charged: [6, 7] }],
+    ['a moved shift once', { before: [6], after: [7], charged: [7] }],
+  ];
+  for (const [title, { before, after, charged }] of revisionCases) {
+    test(`a rostered leave is revised to charge ${title}`, () => {
+      const toDate = day => `2026-03-0${day}`;
+      const buildRoster = days =>
+        buildPlans({ rule: ROSTERED, shifts: days.map(day => [toDate(day), 'day']) });
+      const range = { fromDate: toDate(6), toDate: SUNDAY };
+      const leave = { ...range, ...calculateLeaveCharge(buildRoster(before), range) };
+
+      assert.deepEqual(reviseChargedDates(buildRoster(after), leave), charged.map(toDate));
     });
   }
 });

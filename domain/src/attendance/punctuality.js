@@ -53,6 +53,16 @@ export function measurePunctuality({ plan, pairs, expectedWork, workedMin, now }
     : measureFlexibleDay({ visits, requiredIntervals, expectedMin, workedMin, rule: plan.rule });
 }
 
+/** Someone who forgot to clock in is offered a clock-in when leaving, which a corrected clock-out supersedes. */
+function isSupersededClockIn({ inEvent, shiftSpan }, previousPair) {
+  const isAfterShift = Boolean(shiftSpan) && new Date(inEvent.at) >= shiftSpan.endMs;
+  return isAfterShift && previousPair?.shiftSpan === shiftSpan && previousPair.outEvent?.isCorrection;
+}
+
+export function hasMissingClockOut(pairs) {
+  return pairs.some((pair, index) => !pair.outEvent && !isSupersededClockIn(pair, pairs[index - 1]));
+}
+
 /** An unmatched clock-out means a missing clock-in, unless no required time precedes it since the last pair. */
 export function hasMissingClockIn(pairs, requiredIntervals) {
   const hasClockIn = pairs.some(pair => pair.inEvent);

@@ -4,7 +4,8 @@ import { finalizeAttendance } from './recalculation.service.js';
 export const jobs = [
   {
     name: 'finalize-attendance',
-    cron: '0 18 * * *', // 02:00 in UTC+8
+    // 02:00 in UTC+8, and 10:00 for the night shifts that were still running at 02:00.
+    cron: '0 18,2 * * *',
     handler: dependencies => runInEachCompany(dependencies, finalizeAttendance),
   },
 ];

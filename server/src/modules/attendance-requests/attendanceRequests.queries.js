@@ -58,13 +58,14 @@ export function insertRequest(db, request) {
   return db.queryValue(sql`
     INSERT INTO attendance_requests (
       employee_id, kind, status, from_date, to_date, reason,
-      leave_type_id, leave_category, portion, pay_percent, charged_dates,
+      leave_type_id, leave_category, portion, pay_percent, charged_dates, estimated_dates,
       clock_kind, start_at, end_at, overtime_min, clock_event_id, created_by, reviewed_by, reviewed_at
     )
     VALUES (
       ${request.employeeId}, ${request.kind}, ${request.status}, ${request.fromDate}, ${request.toDate},
       ${request.reason}, ${request.leaveTypeId}, ${request.leaveCategory}, ${request.portion},
-      ${request.payPercent}, ${request.chargedDates}, ${request.clockKind}, ${request.startAt}, ${request.endAt},
+      ${request.payPercent}, ${request.chargedDates}, ${request.estimatedDates},
+      ${request.clockKind}, ${request.startAt}, ${request.endAt},
       ${request.overtimeMin}, ${request.clockEventId}, ${request.createdBy}, ${request.reviewedBy},
       ${request.reviewedAt}
     )

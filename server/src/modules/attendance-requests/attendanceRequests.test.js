@@ -234,6 +234,21 @@ test('annual leave over the new year is charged to each year', async () => {
   assert.equal((await getBalance(2027)).takenDays, 1);
 });
 
+test('annual leave is returned when its date becomes a day off', async () => {
+  const { admin, employeeId } = await createAttendanceCompany(backend, undefined, { hireDate: '2020-01-01' });
+  const { id: leaveTypeId } = await findLeaveType(admin, 'Annual leave');
+  await admin.post('/leave-requests', {
+    employeeId,
+    leaveTypeId,
+    fromDate: '2026-03-05',
+    toDate: '2026-03-09',
+  });
+
+  await admin.put('/calendar-days', { days: [{ date: '2026-03-06', dayType: 'rest_day' }] });
+
+  assert.equal((await admin.get(`/employees/${employeeId}/annual-leave`)).takenDays, 2);
+});
+
 test('concurrent requests cannot exceed the annual leave balance', async () => {
   const { worker } = await createCompany();
   const firstLeave = await buildLeave(worker, 'Annual leave', { toDate: '2026-03-04' });

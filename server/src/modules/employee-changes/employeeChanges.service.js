@@ -16,6 +16,7 @@ import { buildEmployeeAuditEntry, lockEmployee } from '../employees/employees.se
 import { updateEmployee } from '../employees/employeeUpdates.service.js';
 import { confirmArrival } from '../employees/employment.service.js';
 import { revokeInvitationsToReplacedPhones } from '../invitations/invitations.service.js';
+import { applyPlanChanges } from '../leave/planChanges.service.js';
 import { replaceRuleAssignments, selectAssignees } from './ruleAssignments.queries.js';
 
 const MAX_BACKDATED_DAYS = 92;
@@ -49,7 +50,7 @@ export async function assignAttendanceRule(
     return buildEmployeeAuditEntry('employee_rule_assigned', assignee.id, changes);
   });
   await recordAuditEntries(context, auditEntries);
-  await recalculateAttendance(
+  await applyPlanChanges(
     context,
     assignees.map(({ id }) => ({ employeeId: id, from: date })),
   );

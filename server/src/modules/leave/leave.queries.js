@@ -27,6 +27,39 @@ export function updateLeaveTypeRow(db, leaveTypeId, { name, category, payPercent
   `);
 }
 
+export function selectApprovedLeaves(db, { employeeIds, from, to }) {
+  return db.queryRows(sql`
+    SELECT employee_id, from_date, to_date, portion
+    FROM attendance_requests
+    WHERE employee_id = ANY (${employeeIds}) AND kind = 'leave' AND status = 'approved'
+      AND to_date >= ${from} AND from_date <= ${to}
+    ORDER BY sequence_number
+  `);
+}
+
+/** Returns the pending and approved leaves that share a week with one of the `{ employeeId, from, to? }` ranges. */
+export function selectLeavesInWeeks(db, ranges) {
+  return db.queryRows(sql`
+    SELECT id, employee_id, from_date, to_date,
+      to_json(charged_dates) AS charged_dates, to_json(estimated_dates) AS estimated_dates
+    FROM attendance_requests
+    WHERE kind = 'leave' AND status IN ('pending', 'approved')
+      AND EXISTS (
+        SELECT FROM json_to_recordset(${JSON.stringify(ranges)}) AS range ("employeeId" uuid, "from" date, "to" date)
+        WHERE "employeeId" = employee_id AND to_date >= date_trunc('week', "from"::timestamp)
+          AND date_trunc('week', from_date::timestamp) <= coalesce("to", 'infinity')
+      )
+  `);
+}
+
+export function updateChargedDates(db, leaves) {
+  return db.executeStatement(sql`
+    UPDATE attendance_requests SET charged_dates = leave."chargedDates"
+    FROM json_to_recordset(${JSON.stringify(leaves)}) AS leave (id uuid, "chargedDates" date[])
+    WHERE attendance_requests.id = leave.id
+  `);
+}
+
 /** Returns the employment that applies on `date`, with the annual leave used during it in that year. */
 export function findAnnualLeaveUsage(db, employeeId, date) {
   return db.queryRow(sql`

@@ -1,10 +1,16 @@
 import { groupBy } from '@lingban/domain/collections';
 import { getYear } from '@lingban/domain/dates';
-import { getDayFraction, listChargedDates } from '@lingban/domain/leave/leaveTime';
+import { calculateLeaveCharge, getDayFraction } from '@lingban/domain/leave/leaveTime';
 import { ValidationError } from '../../http/errors.js';
 import { assertEmployed, createRequest } from '../attendance-requests/requestCreation.service.js';
+import { selectApprovedLeaves } from './leave.queries.js';
 import { getAnnualLeaveBalanceOn } from './leaveBalances.service.js';
 import { getLeaveType } from './leaveTypes.service.js';
+
+/** Returns a Map of employee ID to the approved leaves that overlap `{ employeeIds, from, to }`. */
+export async function listApprovedLeaves({ db }, filter) {
+  return groupBy(await selectApprovedLeaves(db, filter), leave => leave.employeeId);
+}
 
 async function assertAnnualLeaveAvailable(context, { employeeId, chargedDates, portion }) {
   for (const [year, dates] of groupBy(chargedDates, getYear)) {
@@ -30,13 +36,13 @@ export async function createLeaveRequest(context, leave) {
   const range = { employeeId: leave.employeeId, from: fromDate, to: toDate };
   return createRequest(context, range, async ({ employeeId, plans }) => {
     assertEmployed(plans, fromDate, toDate);
-    const chargedDates = listChargedDates(plans, leave);
+    const { chargedDates, estimatedDates } = calculateLeaveCharge(plans, leave);
     if (chargedDates.length === 0) {
       throw new ValidationError('leave_has_no_workday', {}, { field: 'toDate' });
     }
     if (category === 'annual') {
       await assertAnnualLeaveAvailable(context, { employeeId, chargedDates, portion });
     }
-    return { ...leave, kind: 'leave', leaveCategory: category, payPercent, chargedDates };
+    return { ...leave, kind: 'leave', leaveCategory: category, payPercent, chargedDates, estimatedDates };
   });
 }

@@ -1,9 +1,9 @@
 import { splitIntoBatches } from '@lingban/domain/collections';
 import { countDaysBetween, getEarlierDate, getLaterDate } from '@lingban/domain/dates';
 import { formatDateRange } from '@lingban/domain/formatting';
-import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import { describeChanges, recordAuditEntries } from '../audit/audit.service.js';
 import { listDayPlans, PLAN_BATCH_SIZE } from '../day-plans/dayPlans.service.js';
+import { applyPlanChanges } from '../leave/planChanges.service.js';
 import { countChanges, listEmployeesWithDrafts, publishDrafts } from '../shift-assignments/drafts.service.js';
 import { describePlans, isShortNotice, sendShiftNotices } from './shiftNotices.js';
 
@@ -60,7 +60,7 @@ export async function publishSchedule(context, scope) {
   await publishDrafts(context, scope, employees);
 
   const ranges = employees.map(({ id, dates }) => ({ employeeId: id, from: dates[0], to: dates.at(-1) }));
-  await recalculateAttendance(context, ranges);
+  await applyPlanChanges(context, ranges);
   await recordAuditEntries(
     context,
     employees.map(employee => employee.auditEntry),

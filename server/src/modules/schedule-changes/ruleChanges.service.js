@@ -7,7 +7,6 @@ import {
   getWeekStart,
 } from '@lingban/domain/dates';
 import { buildShift } from '@lingban/domain/scheduling/shifts';
-import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
 import {
   listAttendanceRules,
   listRuleEmployeeIds,
@@ -15,13 +14,14 @@ import {
 } from '../attendance-rules/attendanceRules.service.js';
 import { saveCalendarDays } from '../calendar/calendar.service.js';
 import { listDayPlans, listEmployedIds } from '../day-plans/dayPlans.service.js';
+import { applyPlanChanges } from '../leave/planChanges.service.js';
 import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
 import { checkTemplateShifts } from '../shift-assignments/shiftAssignments.service.js';
 import { saveShiftTemplate } from '../shift-templates/shiftTemplates.service.js';
 import { isShortNotice, sendShiftNotices } from './shiftNotices.js';
 
 function recalculateFrom(context, employeeIds, from) {
-  return recalculateAttendance(
+  return applyPlanChanges(
     context,
     employeeIds.map(employeeId => ({ employeeId, from })),
   );
@@ -81,7 +81,7 @@ export async function updateCalendarDays(context, days) {
       to: getLaterDate(getMonthEnd(getMonth(to)), context.today),
     };
     const employeeIds = await listEmployedIds(context, { ...payRange, from: getWeekStart(payRange.from) });
-    await recalculateAttendance(
+    await applyPlanChanges(
       context,
       employeeIds.map(employeeId => ({ employeeId, from, to })),
     );

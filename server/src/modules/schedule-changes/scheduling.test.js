@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createAttendanceCompany } from '@lingban/dev/testing/attendanceBuilders';
+import { createAttendanceCompany, findLeaveType } from '@lingban/dev/testing/attendanceBuilders';
 import {
   createAttendanceRule,
   createShiftTemplate,
@@ -284,6 +284,49 @@ test('totals drafts and default shifts, counting a split shift once', async () =
     days.map(day => day.employeeCount),
     [1, 0, 1, 0],
   );
+});
+
+async function addLeave(client, employeeId, date, portion) {
+  const { id: leaveTypeId } = await findLeaveType(client, 'Sick leave');
+  await client.post('/leave-requests', { employeeId, leaveTypeId, fromDate: date, toDate: date, portion });
+}
+
+test('omits a whole day of leave, but not a half, from the daily totals', async () => {
+  const { admin, employeeId } = await createAttendanceCompany(backend);
+  await addLeave(admin, employeeId, '2026-03-12', 'full');
+  await addLeave(admin, employeeId, '2026-03-13', 'first_half');
+
+  const { days } = await admin.get('/schedule/summary', { from: '2026-03-12', to: '2026-03-13' });
+
+  assert.deepEqual(
+    days.map(day => day.employeeCount),
+    [0, 1],
+  );
+});
+
+test('stops charging leave for a date that the published week makes a day off', async () => {
+  const { admin, employeeId, buildAssignment } = await createSchedule();
+  await addLeave(admin, employeeId, '2026-03-15', 'full');
+
+  await publishShifts(
+    admin,
+    listDates('2026-03-09', '2026-03-13').map(date => buildAssignment(date, 'Early')),
+  );
+
+  const { summary } = await admin.get(`/employees/${employeeId}/attendance-months/2026-03`);
+  assert.equal(summary.leaveMin, 0);
+});
+
+test('lists only approved leave in a grid row', async () => {
+  const { admin, worker, employeeId } = await createAttendanceCompany(backend);
+  await addLeave(admin, employeeId, '2026-03-12', 'full');
+  await addLeave(worker, employeeId, '2026-03-13', 'full');
+
+  const { items } = await admin.get('/schedule', MARCH);
+
+  assert.deepEqual(items[0].leaves, [
+    { employeeId, fromDate: '2026-03-12', toDate: '2026-03-12', portion: 'full' },
+  ]);
 });
 
 test("includes the previous month's last shifts in a grid row", async () => {

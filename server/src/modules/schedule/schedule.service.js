@@ -1,6 +1,8 @@
+import { getExpectedWork } from '@lingban/domain/attendance/expectedWork';
 import { getDayType } from '@lingban/domain/calendar/calendar';
 import { indexBy, splitIntoBatches } from '@lingban/domain/collections';
 import { addDays, listDates } from '@lingban/domain/dates';
+import { listLeavesOn } from '@lingban/domain/leave/leaveTime';
 import { buildDayPlans, isScheduledToWork } from '@lingban/domain/scheduling/dayPlans';
 import { buildAssignedDays } from '@lingban/domain/scheduling/scheduleEdits';
 import { getCheckMarginDays } from '@lingban/domain/scheduling/scheduleRules';
@@ -12,6 +14,7 @@ import {
   loadDayPlanInputs,
   PLAN_BATCH_SIZE,
 } from '../day-plans/dayPlans.service.js';
+import { listApprovedLeaves } from '../leave/leaveRequests.service.js';
 import { getScheduleRule } from '../schedule-rule/scheduleRule.service.js';
 import { getDraftDayCount, resolveScope } from '../shift-assignments/drafts.service.js';
 import { listTemplateVersions } from '../shift-templates/shiftTemplates.service.js';
@@ -34,8 +37,10 @@ export async function listScheduleRows(context, query) {
   const { items, nextCursor } = buildPage(rows, limit, row => [row.namePinyin, row.id]);
   const scheduleRule = await getScheduleRule(context);
   const marginDays = getCheckMarginDays(scheduleRule);
+  const employeeIds = items.map(row => row.id);
+  const leavesByEmployeeId = await listApprovedLeaves(context, { employeeIds, from, to });
   const inputs = await loadDayPlanInputs(context, {
-    employeeIds: items.map(row => row.id),
+    employeeIds,
     from: addDays(from, -marginDays),
     to: addDays(to, marginDays),
     includesDrafts: true,
@@ -53,6 +58,7 @@ export async function listScheduleRows(context, query) {
       assignedDays: buildAssignedDays(assignments),
       defaultDays: buildDefaultDays(defaultPlans.get(id)),
       draftDates,
+      leaves: leavesByEmployeeId.get(id) ?? [],
     };
   }
 
@@ -62,6 +68,12 @@ export async function listScheduleRows(context, query) {
     scheduleRule,
     templateVersions: await listTemplateVersions(context),
   };
+}
+
+function isOnDuty(plan, leaves = []) {
+  const dayLeaves = listLeavesOn(leaves, plan.date);
+  const isOnLeaveAllDay = dayLeaves.length > 0 && getExpectedWork(plan, dayLeaves).expectedMin === 0;
+  return isScheduledToWork(plan) && !isOnLeaveAllDay;
 }
 
 async function listDailyTotals(context, scope) {
@@ -75,16 +87,17 @@ async function listDailyTotals(context, scope) {
   const employedIds = await listEmployedIds(context, await resolveScope(context, scope));
   for (const employeeIds of splitIntoBatches(employedIds, PLAN_BATCH_SIZE)) {
     const plansByEmployeeId = await listDayPlans(context, { employeeIds, from, to, includesDrafts: true });
-    for (const plans of plansByEmployeeId.values()) {
+    const leavesByEmployeeId = await listApprovedLeaves(context, { employeeIds, from, to });
+    for (const [employeeId, plans] of plansByEmployeeId) {
       plans.forEach((plan, index) => {
-        days[index].employeeCount += Number(isScheduledToWork(plan));
+        days[index].employeeCount += Number(isOnDuty(plan, leavesByEmployeeId.get(employeeId)));
       });
     }
   }
   return days;
 }
 
-/** The daily totals count drafts and default shifts. */
+/** The daily totals count drafts and default shifts, and omit people who are on leave all day. */
 export async function getScheduleSummary(context, scope) {
   return {
     days: await listDailyTotals(context, scope),

@@ -8,6 +8,7 @@ import { AppText, InlineAlert } from '../../../components/ui';
 import { useEditScheduleRow } from '../../../services/schedule.service';
 import { showErrorToast } from '../../../utils/toast';
 import { DayAssignmentSheet } from './DayAssignmentSheet';
+import { getMinCellWidth } from './gridLayout';
 import { getRepeatedTemplateIds } from './rowCells';
 import { ScheduleGrid } from './ScheduleGrid';
 import { CELL_STYLES } from './ScheduleRow';
@@ -53,6 +54,7 @@ export function ScheduleEditor({ schedule, days, onEndReached, onRefresh }) {
   const [selectedDay, setSelectedDay] = useState(null);
   const selectedRow = rows.find(row => row.id === selectedDay?.employeeId);
   const getShift = useMemo(() => createShiftResolver(templateVersions), [templateVersions]);
+  const templates = listActiveTemplates(templateVersions);
 
   // Saves the days and returns null, or returns the message of the rule that they would break.
   const replaceDays = useCallback(
@@ -87,6 +89,7 @@ export function ScheduleEditor({ schedule, days, onEndReached, onRefresh }) {
       <ScheduleGrid
         rows={rows}
         days={days}
+        minCellWidth={getMinCellWidth(templates.map(template => template.name))}
         getShift={getShift}
         onPressDay={selectDay}
         onRepeatDay={repeatDay}
@@ -98,9 +101,7 @@ export function ScheduleEditor({ schedule, days, onEndReached, onRefresh }) {
         <DayAssignmentSheet
           row={selectedRow}
           date={selectedDay.date}
-          shifts={listActiveTemplates(templateVersions).map(template =>
-            getShift(template.id, selectedDay.date),
-          )}
+          shifts={templates.map(template => getShift(template.id, selectedDay.date))}
           onAssign={templateIds => replaceDays(selectedRow, [selectedDay.date], templateIds)}
           onClose={() => setSelectedDay(null)}
         />

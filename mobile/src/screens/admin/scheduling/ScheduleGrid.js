@@ -64,18 +64,18 @@ function DailyTotals({ days, layout }) {
 }
 
 /** Returns the props of the horizontal scroll view, and the `layout` that its rows share. */
-function useGridScroll(columnCount, initialColumnIndex) {
+function useGridScroll({ columnCount, minCellWidth, initialColumnIndex }) {
   const { width, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
   const [scrollX] = useState(() => new Animated.Value(0));
 
   const layout = useMemo(() => {
-    const { nameWidth, cellWidth } = getColumnWidths({ width, fontScale, columnCount });
+    const { nameWidth, cellWidth } = getColumnWidths({ width, fontScale, columnCount, minCellWidth });
     const scrollByColumns = step =>
       scrollViewRef.current.scrollTo({ x: offsetRef.current + step * cellWidth, animated: false });
     return { nameWidth, cellWidth, windowWidth: width, scrollX, scrollByColumns };
-  }, [width, fontScale, columnCount, scrollX]);
+  }, [width, fontScale, columnCount, minCellWidth, scrollX]);
 
   const onScroll = useMemo(
     () =>
@@ -104,11 +104,15 @@ function useGridScroll(columnCount, initialColumnIndex) {
 }
 
 /** Employees against `days`. `rowProps` keep their identity, so that an edit renders only its own row. */
-export function ScheduleGrid({ rows, days, onEndReached, onRefresh, ...rowProps }) {
+export function ScheduleGrid({ rows, days, minCellWidth, onEndReached, onRefresh, ...rowProps }) {
   const today = useToday();
   const [from, to] = [days[0].date, days.at(-1).date];
   const dates = useMemo(() => listDates(from, to), [from, to]);
-  const { layout, scrollViewProps } = useGridScroll(dates.length, Math.max(0, dates.indexOf(today) - 1));
+  const { layout, scrollViewProps } = useGridScroll({
+    columnCount: dates.length,
+    minCellWidth,
+    initialColumnIndex: Math.max(0, dates.indexOf(today) - 1),
+  });
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <Animated.ScrollView

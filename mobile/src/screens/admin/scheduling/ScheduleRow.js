@@ -65,9 +65,11 @@ export const ScheduleRow = memo(function ScheduleRowContent({
   const [emptyLabel, draftLabel] = [t('scheduling.grid.noShift'), t('scheduling.grid.draft')];
   const cellStyle = { width: layout.cellWidth };
 
-  function renderCell({ date, kind, lines, isDraft }) {
+  function renderCell({ date, kind, lines, leaveLabel, isDraft }) {
     const { className, color } = CELL_STYLES[isDraft ? 'draft' : kind];
-    const description = [lines.join(' + ') || emptyLabel, ...(isDraft ? [draftLabel] : [])].join(', ');
+    const description = [lines.join(' + ') || emptyLabel, leaveLabel, isDraft && draftLabel]
+      .filter(Boolean)
+      .join(', ');
     return (
       <Pressable
         key={date}
@@ -81,10 +83,15 @@ export const ScheduleRow = memo(function ScheduleRowContent({
       >
         <View className={`grow justify-center rounded-md ${className}`}>
           {lines.map((line, index) => (
-            <AppText key={index} variant="caption" color={color} numberOfLines={1} className="text-center">
+            <AppText key={index} variant="caption" color={color} numberOfLines={3} className="text-center">
               {line}
             </AppText>
           ))}
+          {leaveLabel && (
+            <AppText variant="caption" color="danger" className="text-center">
+              {leaveLabel}
+            </AppText>
+          )}
         </View>
       </Pressable>
     );

@@ -1,3 +1,4 @@
+import { listLeavesOn, sumDayFractions } from '@lingban/domain/leave/leaveTime';
 import { findEmploymentPeriod } from '@lingban/domain/scheduling/dayPlans';
 import { sortShifts } from '@lingban/domain/scheduling/shifts';
 
@@ -21,11 +22,20 @@ function getCellContent({ assignedDays, defaultDays, employmentPeriods }, date, 
   };
 }
 
-/** Returns `{ date, kind, lines, isDraft }` for each of `dates`, with one line per shift. */
+function getLeaveLabel({ leaves }, date, t) {
+  const dayFraction = sumDayFractions(listLeavesOn(leaves, date));
+  if (dayFraction === 0) {
+    return null;
+  }
+  return dayFraction === 1 ? t('scheduling.grid.leaveMark') : t('scheduling.grid.halfLeaveMark');
+}
+
+/** Returns `{ date, kind, lines, leaveLabel, isDraft }` for each of `dates`, with one line per shift. */
 export function buildRowCells(row, dates, getShift, t) {
   return dates.map(date => ({
     date,
     isDraft: row.draftDates.includes(date),
+    leaveLabel: getLeaveLabel(row, date, t),
     ...getCellContent(row, date, getShift, t),
   }));
 }

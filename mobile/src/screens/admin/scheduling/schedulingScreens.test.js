@@ -10,6 +10,7 @@ import { MyShiftsScreen } from '../../employee/shifts/MyShiftsScreen';
 import { AttendanceRuleFormScreen } from '../rules/AttendanceRuleFormScreen';
 import { AttendanceRulesScreen } from '../rules/AttendanceRulesScreen';
 import { HolidayCalendarScreen } from '../rules/HolidayCalendarScreen';
+import { getColumnWidths, getMinCellWidth } from './gridLayout';
 import * as rowCells from './rowCells';
 import { ScheduleScreen } from './ScheduleScreen';
 
@@ -40,6 +41,7 @@ function buildRow(index, assignedDays = {}) {
     assignedDays,
     defaultDays: {},
     draftDates: [],
+    leaves: [],
   };
 }
 
@@ -161,6 +163,21 @@ describe('schedule grid', () => {
     dragColumns(0, 6);
 
     expect(await screen.findByText(/7 consecutive days of work/)).toBeOnTheScreen();
+  });
+
+  test('marks the days of approved leave', async () => {
+    const leaves = [{ fromDate: '2026-03-03', toDate: '2026-03-04', portion: 'full' }];
+
+    await renderSchedule([{ ...buildRow(0, { '2026-03-04': [EARLY.id] }), leaves }]);
+
+    expect(screen.getByLabelText('Person 0, 4 Mar: Early, Leave')).toBeOnTheScreen();
+    expect(screen.getAllByText('Leave')).toHaveLength(2);
+  });
+
+  test('widens the cells for the longest word of a shift name, times the font scale', () => {
+    const minCellWidth = getMinCellWidth(['仓库夜班', 'Weekends late']);
+
+    expect(getColumnWidths({ width: 360, fontScale: 1.3, columnCount: 7, minCellWidth }).cellWidth).toBe(78);
   });
 
   test('shows the warnings before publishing', async () => {
