@@ -27,7 +27,7 @@ test('opens the table of a chart, whose label holds its figures', async () => {
   const [costChart] = await screen.findAllByTestId('report-chart');
   fireEvent(costChart, 'layout', { nativeEvent: { layout: { width: 328 } } });
 
-  fireEvent.press(screen.getAllByLabelText('Mar 2026: ¥13,770.00')[0]);
+  fireEvent.press(screen.getByRole('image', { name: 'Mar 2026: ¥13,770.00' }));
 
   expect(onNavigate.mock.lastCall[0].payload.name).toBe('LabourCostReport');
 });
