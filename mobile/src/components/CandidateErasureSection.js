@@ -2,26 +2,23 @@ import { REJECTED_CANDIDATE_RETENTION_DAYS } from '@lingban/domain/privacy/reten
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useEraseCandidate } from '../services/erasure.service';
-import { ListItem, ListSection, useConfirmation } from './ui';
+import { ListItem, ListSection } from './ui';
+import { useConfirmedAction } from './useConfirmedAction';
 
 /** Deletes a rejected candidate's data before its retention period ends. */
 export function CandidateErasureSection({ candidate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const eraseCandidate = useEraseCandidate();
-
-  async function confirmErasure() {
-    const isConfirmed = await requestConfirmation({
+  const erasure = useConfirmedAction(
+    useEraseCandidate(candidate.id),
+    {
       title: t('privacy.candidate.erase'),
       message: t('privacy.candidate.eraseMessage', { name: candidate.name }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      eraseCandidate.mutate(candidate.id, { onSuccess: () => navigation.goBack() });
-    }
-  }
+    },
+    () => navigation.goBack(),
+  );
 
   return (
     <ListSection note={t('privacy.candidate.retention', { dayCount: REJECTED_CANDIDATE_RETENTION_DAYS })}>
@@ -29,8 +26,8 @@ export function CandidateErasureSection({ candidate }) {
         icon="trash-2"
         color="danger"
         title={t('privacy.candidate.erase')}
-        disabled={eraseCandidate.isPending}
-        onPress={confirmErasure}
+        disabled={erasure.isLoading}
+        onPress={erasure.onPress}
       />
     </ListSection>
   );

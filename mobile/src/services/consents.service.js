@@ -10,12 +10,12 @@ export function useGrantConsent(options) {
   return useApiMutation((httpClient, kind) => httpClient.post('/consents', { kind }), options);
 }
 
-export function useWithdrawConsent() {
+export function useWithdrawConsent(kind) {
   const queryClient = useQueryClient();
   const { user } = useSession();
-  return useApiMutation((httpClient, kind) => httpClient.delete(`/consents/${kind}`), {
+  return useApiMutation(httpClient => httpClient.delete(`/consents/${kind}`), {
     // The cached consents allow location readings offline, so they must not depend on the refetch.
-    onSuccess: (response, kind) =>
+    onSuccess: () =>
       queryClient.setQueriesData({ queryKey: [user.id, '/consents'] }, consents =>
         consents?.filter(consent => consent.kind !== kind),
       ),

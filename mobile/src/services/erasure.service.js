@@ -1,5 +1,5 @@
 import { useApiMutation } from './apiHooks';
 
-export function useEraseCandidate() {
-  return useApiMutation((httpClient, candidateId) => httpClient.delete(`/candidates/${candidateId}`));
+export function useEraseCandidate(candidateId) {
+  return useApiMutation(httpClient => httpClient.delete(`/candidates/${candidateId}`));
 }

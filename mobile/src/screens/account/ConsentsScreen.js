@@ -1,14 +1,8 @@
 import { CONSENT_KINDS } from '@lingban/domain/accounts/schemas';
 import { toBusinessDate } from '@lingban/domain/dates';
 import { useTranslation } from 'react-i18next';
-import {
-  ListItem,
-  ListSection,
-  QueryBoundary,
-  ScreenLayout,
-  StatusIndicator,
-  useConfirmation,
-} from '../../components/ui';
+import { ListItem, ListSection, QueryBoundary, ScreenLayout, StatusIndicator } from '../../components/ui';
+import { useConfirmedAction } from '../../components/useConfirmedAction';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useConsents, useWithdrawConsent } from '../../services/consents.service';
 
@@ -17,22 +11,14 @@ const ICONS = { location: 'map-pin', id_number: 'user-check', payout_account: 'c
 function ConsentSection({ kind, consent }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const requestConfirmation = useConfirmation();
-  const withdrawConsent = useWithdrawConsent();
   const name = t(`privacy.consents.names.${kind}`);
   const withdrawalTitle = t('privacy.consents.withdrawNamed', { name });
-
-  async function confirmWithdrawal() {
-    const isConfirmed = await requestConfirmation({
-      title: withdrawalTitle,
-      message: t(`privacy.consents.consequences.${kind}`),
-      confirmLabel: t('privacy.consents.withdraw'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      withdrawConsent.mutate(kind);
-    }
-  }
+  const withdrawal = useConfirmedAction(useWithdrawConsent(kind), {
+    title: withdrawalTitle,
+    message: t(`privacy.consents.consequences.${kind}`),
+    confirmLabel: t('privacy.consents.withdraw'),
+    isDestructive: true,
+  });
 
   const statusProps = consent
     ? {
@@ -51,8 +37,8 @@ function ConsentSection({ kind, consent }) {
           icon="x-circle"
           color="danger"
           title={withdrawalTitle}
-          disabled={withdrawConsent.isPending}
-          onPress={confirmWithdrawal}
+          disabled={withdrawal.isLoading}
+          onPress={withdrawal.onPress}
         />
       )}
     </ListSection>
