@@ -6,6 +6,7 @@ CREATE TABLE data_exports (
   -- evidence: one employee and period, for Admin and HR users. personal: all of the requester's own data.
   kind text NOT NULL CHECK (kind IN ('evidence', 'personal')),
   requested_by uuid NOT NULL,
+  -- No foreign key: the row outlives a deleted employee, so that its file is still deleted at expiry.
   employee_id uuid,
   from_date date,
   to_date date CHECK (to_date >= from_date),
@@ -17,7 +18,6 @@ CREATE TABLE data_exports (
   updated_at timestamptz NOT NULL DEFAULT business_now(),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, requested_by) REFERENCES users,
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees,
   FOREIGN KEY (company_id, file_id) REFERENCES files,
   CHECK (kind = 'personal' OR num_nulls(employee_id, from_date, to_date) = 0),
   CHECK ((status = 'ready') = (file_id IS NOT NULL))

@@ -9,7 +9,7 @@ CREATE TABLE account_closures (
   review_date date NOT NULL,
   PRIMARY KEY (company_id, user_id),
   FOREIGN KEY (company_id, user_id) REFERENCES users,
-  FOREIGN KEY (company_id, employee_id) REFERENCES employees
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE SET NULL (employee_id)
 );
 CALL enable_tenant_isolation('account_closures');
 

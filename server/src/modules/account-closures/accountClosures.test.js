@@ -287,6 +287,18 @@ test('erases nothing of an employee who has a new account', async () => {
   assert.equal((await admin.get(employeePath)).name, '王喆');
 });
 
+test('lets HR delete a mistaken employee who has an export and a closed account', async () => {
+  const admin = await backend.createCompany();
+  const worker = await backend.createWorker(admin);
+  const employeeId = worker.employee.id;
+  await admin.post('/evidence-exports', { employeeId, from: '2026-01-01', to: '2026-01-07' });
+  await closeAccount(backend, worker);
+
+  await admin.delete(`/employees/${employeeId}`);
+
+  await assert.rejects(admin.get(`/employees/${employeeId}`), /404/);
+});
+
 test('rejects a change of an approved amount during erasure', async () => {
   const admin = await createEmployer(backend);
   await backend.createEmployee(admin);
