@@ -9,13 +9,14 @@ CREATE TABLE period_overtime_totals (
 );
 CALL enable_tenant_isolation('period_overtime_totals');
 
--- What the recruiting funnel still counts once a rejected candidate's personal data is deleted.
+-- What the recruiting funnel still counts once a candidate's personal data is deleted.
 CREATE TABLE deleted_applications (
   company_id uuid NOT NULL REFERENCES companies,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   month text NOT NULL,
   has_interview boolean NOT NULL,
   has_offer boolean NOT NULL,
+  is_hired boolean NOT NULL,
   PRIMARY KEY (company_id, id)
 );
 CREATE INDEX ON deleted_applications (company_id, month);
@@ -23,16 +24,16 @@ CALL enable_tenant_isolation('deleted_applications');
 
 CREATE FUNCTION record_deleted_application() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO deleted_applications (company_id, month, has_interview, has_offer)
+  INSERT INTO deleted_applications (company_id, month, has_interview, has_offer, is_hired)
   VALUES (
     OLD.company_id, to_char(OLD.applied_at AT TIME ZONE 'Asia/Shanghai', 'YYYY-MM'),
-    OLD.interview_at IS NOT NULL, OLD.offer_at IS NOT NULL
+    OLD.interview_at IS NOT NULL, OLD.offer_at IS NOT NULL, OLD.stage = 'hired'
   );
   RETURN NULL;
 END $$;
 
 CREATE TRIGGER candidates_keep_funnel_counts AFTER DELETE ON candidates
-  FOR EACH ROW WHEN (OLD.stage = 'rejected') EXECUTE FUNCTION record_deleted_application();
+  FOR EACH ROW EXECUTE FUNCTION record_deleted_application();
 
 CREATE INDEX ON candidates (company_id, applied_at);
 CREATE INDEX ON attendance_days (company_id, date)

@@ -68,7 +68,7 @@ export function selectFunnelCounts(db, firstMonth) {
       FROM candidates
       WHERE applied_at >= ${toInstant(getMonthStart(firstMonth))}
       UNION ALL
-      SELECT month, has_interview, has_offer, false FROM deleted_applications WHERE month >= ${firstMonth}
+      SELECT month, has_interview, has_offer, is_hired FROM deleted_applications WHERE month >= ${firstMonth}
     ) application (month, has_interview, has_offer, is_hired)
     GROUP BY month
   `);

@@ -229,13 +229,10 @@ describe('the recruiting funnel', () => {
     assert.deepEqual(await getFunnelCounts(), [3, 2, 2, 1]);
   });
 
-  test('still counts a rejected candidate whose data is deleted', async () => {
+  test('still counts a candidate whose data is deleted', async () => {
     await addCandidate(admin, await createPosition(admin));
 
-    await backend.runAsUser(admin, async ({ db }) => {
-      await db.executeStatement(sql`UPDATE candidates SET stage = 'rejected'`);
-      await db.executeStatement(sql`DELETE FROM candidates`);
-    });
+    await backend.runAsUser(admin, ({ db }) => db.executeStatement(sql`DELETE FROM candidates`));
 
     assert.deepEqual(await getFunnelCounts(), [1, 0, 0, 0]);
   });
