@@ -1,4 +1,5 @@
 // An alert is `{ kind, employee?, dueDate? }` with the figures of its kind. Without `dueDate`, it is due at once.
+import { groupBy } from '../collections.js';
 import { countDaysBetween } from '../dates.js';
 
 export const WORKING_HOUR_KINDS = [
@@ -33,17 +34,13 @@ export function isAlertOverdue({ dueDate }, today) {
   return !dueDate || dueDate < today;
 }
 
-function compareText(first = '', second = '') {
-  return Number(first > second) - Number(first < second);
+function buildSortKey(alert, today) {
+  const kindIndex = String(ALERT_KINDS.indexOf(alert.kind)).padStart(2, '0');
+  return [isAlertOverdue(alert, today) ? 0 : 1, kindIndex, alert.dueDate, alert.employee?.id].join();
 }
 
 /** Puts overdue alerts first, then orders by kind and deadline. */
 export function sortAlerts(alerts, today) {
-  return alerts.toSorted(
-    (first, second) =>
-      isAlertOverdue(second, today) - isAlertOverdue(first, today) ||
-      ALERT_KINDS.indexOf(first.kind) - ALERT_KINDS.indexOf(second.kind) ||
-      compareText(first.dueDate, second.dueDate) ||
-      compareText(first.employee?.id, second.employee?.id),
-  );
+  const alertsByKey = groupBy(alerts, alert => buildSortKey(alert, today));
+  return [...alertsByKey.keys()].sort().flatMap(sortKey => alertsByKey.get(sortKey));
 }

@@ -5,8 +5,7 @@ import sql from 'sql-template-tag';
 const SELECT_HEADCOUNTS = sql`
   SELECT employees.worker_type, count(*)::integer AS headcount
   FROM employees
-  JOIN employment_statuses employment ON employment.employee_id = employees.id
-  WHERE employment.status NOT IN ('onboarding', 'left')
+  WHERE id NOT IN (SELECT employee_id FROM employment_statuses WHERE status IN ('onboarding', 'left'))
   GROUP BY employees.worker_type
 `;
 
