@@ -7,6 +7,8 @@ CREATE TABLE exits (
   recorded_at timestamptz NOT NULL DEFAULT business_now(),
   -- The inputs, calculation and amounts of severance and unused leave. NULL until HR confirms them.
   settlement jsonb,
+  -- Set when a calculation on or after the last day found nothing that approved runs do not hold.
+  is_pay_covered boolean NOT NULL DEFAULT false,
   certificate_id uuid,
   -- Set when HR has handled the remaining steps outside the app.
   is_closed boolean NOT NULL DEFAULT false,
@@ -21,12 +23,12 @@ CALL enable_tenant_isolation('exits');
 CREATE VIEW exit_statuses WITH (security_invoker = true) AS
 SELECT exits.company_id, exits.employment_period_id, employment.employee_id, employment.exit_date,
   employment.exit_reason, employment.is_arrival_confirmed, exits.recorded_at, exits.settlement, exits.is_closed,
-  exits.certificate_id, certificate.status AS certificate_status, final_line.run_id AS final_run_id,
+  exits.is_pay_covered, exits.certificate_id, certificate.status AS certificate_status, final_line.run_id AS final_run_id,
   CASE
     WHEN exits.is_closed OR employees.payroll_treatment = 'excluded' OR NOT employment.is_arrival_confirmed
       THEN 'complete'
     WHEN exits.settlement IS NULL THEN 'settlement'
-    WHEN final_line.is_sent IS NOT TRUE
+    WHEN NOT coalesce(final_line.is_sent, exits.is_pay_covered)
       OR EXISTS (
         SELECT FROM pay_item_statuses
         WHERE status <> 'paid' AND source_reference IN (
@@ -54,9 +56,11 @@ LEFT JOIN LATERAL (
   FROM approved_pay_lines line
   JOIN payroll_runs run ON run.id = line.run_id
   LEFT JOIN payment_statuses payment ON payment.payment_id = line.id
-  WHERE line.employee_id = employment.employee_id AND line.through_date >= employment.exit_date
-    AND run.approved_at >= exits.recorded_at
-    AND (pay_rate.pay_basis = 'monthly' OR run.approved_at AT TIME ZONE 'Asia/Shanghai' >= employment.exit_date)
+  WHERE line.employee_id = employment.employee_id AND (
+    exits.is_pay_covered
+    OR line.through_date >= employment.exit_date AND run.approved_at >= exits.recorded_at
+      AND (pay_rate.pay_basis = 'monthly' OR run.approved_at AT TIME ZONE 'Asia/Shanghai' >= employment.exit_date)
+  )
   ORDER BY line.approval_number DESC
   LIMIT 1
 ) final_line ON true;

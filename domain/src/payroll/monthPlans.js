@@ -1,4 +1,4 @@
-import { getLaterDate } from '../dates.js';
+import { addMonths, getLaterDate, getMonth } from '../dates.js';
 import { findEmploymentTerms } from './earnedItems.js';
 import { listPaySegments } from './paySegments.js';
 
@@ -10,12 +10,30 @@ function isOwedInFull(month, run, { history, openingBalances }) {
   return run.closedMonths.includes(month);
 }
 
+/**
+ * All wages are due on the last day (工资支付暂行规定 art. 9), so final pay also holds the previous month if that is
+ * the company's next regular run. After a longer gap, the company may be paying outside the app.
+ */
+function isDueWithFinalPay(month, run, { employmentPeriods }) {
+  return (
+    run.kind === 'off_cycle' &&
+    month === addMonths(run.month, -1) &&
+    run.closedMonths.includes(addMonths(month, -1)) &&
+    run.closedMonths.every(closedMonth => closedMonth < month) &&
+    employmentPeriods.some(
+      ({ hireDate, exitDate }) => exitDate === run.throughDate && getMonth(hireDate) <= month,
+    )
+  );
+}
+
 function findOwedThroughDate(payMonth, run, employee) {
   if (payMonth.month === run.month) {
     // Once the regular run is approved, no later run would pay the days after throughDate.
     return run.closedMonths.includes(run.month) ? payMonth.endDate : run.throughDate;
   }
-  return isOwedInFull(payMonth.month, run, employee) ? payMonth.endDate : undefined;
+  const isOwed =
+    isOwedInFull(payMonth.month, run, employee) || isDueWithFinalPay(payMonth.month, run, employee);
+  return isOwed ? payMonth.endDate : undefined;
 }
 
 /**

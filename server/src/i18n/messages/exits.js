@@ -28,9 +28,8 @@ export const messages = {
     en: 'Severance or unused leave has been approved, so the exit cannot be cancelled. Void that run first or, if it is paid, rehire the person.',
   },
   exit_nothing_to_pay: {
-    zh: ({ name }) => `${name}截至最后工作日的工资都已核算，没有需要再发的金额，可以直接办结`,
-    en: ({ name }) =>
-      `Approved runs already hold everything that ${name} earned. You can mark the exit as handled.`,
+    zh: ({ name }) => `${name}目前没有待发的工资，请在最后工作日再计算`,
+    en: ({ name }) => `Nothing is owed to ${name} so far. Calculate it again on the last day.`,
   },
   exit_item_severance: { zh: '经济补偿', en: 'Severance' },
   exit_item_unused_leave: { zh: '未休年假工资', en: 'Unused annual leave' },

@@ -51,7 +51,7 @@ export async function reviseExit(context, exit, { exitDate, exitReason }) {
   }
   const settlement = await discardUnapprovedPay(context, exit);
   const recordedAt = hasNewDate ? context.now : exit.recordedAt;
-  await updateExitRow(context.db, { ...exit, settlement, recordedAt, isClosed: false });
+  await updateExitRow(context.db, { ...exit, settlement, recordedAt, isClosed: false, isPayCovered: false });
   if (hasNewDate && exit.isOnPayroll) {
     await revokeCertificate(context, exit);
     await prepareCertificate(context, exit.employeeId);

@@ -5,7 +5,8 @@ export function findExit(db, employeeId) {
   return db.queryRow(sql`
     SELECT exit.employee_id, exit.employment_period_id, exit.exit_date, exit.exit_reason, exit.stage,
       exit.is_closed, exit.recorded_at, exit.settlement, exit.certificate_id, exit.certificate_status, exit.final_run_id,
-      employees.name, employees.worker_type, employees.tax_city, employment.hire_date, employment.status,
+      exit.is_pay_covered, employees.name, employees.worker_type, employees.tax_city,
+      employment.hire_date, employment.status,
       employees.payroll_treatment <> 'excluded' AND employment.is_arrival_confirmed AS is_on_payroll,
       (
         SELECT id FROM payroll_runs
@@ -40,11 +41,12 @@ export function insertExit(db, employeeId) {
   `);
 }
 
-export function updateExitRow(db, { employmentPeriodId, settlement, certificateId, isClosed, recordedAt }) {
+export function updateExitRow(db, exit) {
+  const { employmentPeriodId, settlement, certificateId, isClosed, isPayCovered, recordedAt } = exit;
   return db.executeStatement(sql`
     UPDATE exits
     SET settlement = ${settlement}, certificate_id = ${certificateId}, is_closed = ${isClosed},
-      recorded_at = ${recordedAt}
+      is_pay_covered = ${isPayCovered}, recorded_at = ${recordedAt}
     WHERE employment_period_id = ${employmentPeriodId}
   `);
 }

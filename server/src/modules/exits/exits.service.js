@@ -1,11 +1,13 @@
-import { getMonth } from '@lingban/domain/dates';
+import { addMonthsToDate, getMonth } from '@lingban/domain/dates';
 import { calculateSettlement } from '@lingban/domain/exits/settlement';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { buildEmployeeAuditEntry, lockEmployee } from '../employees/employees.service.js';
+import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
 import {
   createPayrollRun,
+  deletePayrollRun,
   getPayrollRun,
   recalculatePayrollRun,
 } from '../payroll-runs/payrollRuns.service.js';
@@ -96,7 +98,17 @@ export async function confirmSettlement(context, employeeId, inputs) {
   return getExit(context, employeeId);
 }
 
-/** Returns the draft of an off-cycle run through the last day. Repeating the request recalculates it. */
+async function recordPayCovered(context, exit) {
+  if (exit.exitDate > context.today) {
+    throw new ConflictError('exit_nothing_to_pay', { name: exit.name });
+  }
+  await updateExitRow(context.db, { ...exit, isPayCovered: true });
+}
+
+/**
+ * Returns the draft of an off-cycle run through the last day, or undefined if nothing is left to pay.
+ * Repeating the request recalculates it.
+ */
 export async function prepareFinalPay(context, employeeId) {
   const exit = await assessExit(context, await lockExit(context, employeeId));
   assertOnPayroll(exit);
@@ -106,6 +118,10 @@ export async function prepareFinalPay(context, employeeId) {
   if (exit.settlementStatus === 'outdated') {
     throw new ConflictError('exit_settlement_outdated');
   }
+  // A run reads an earlier month only if it is marked, and the previous month may still be unpaid.
+  await invalidatePayroll(context, [
+    { employeeId, from: addMonthsToDate(exit.exitDate, -1), to: exit.exitDate },
+  ]);
   const run = await createPayrollRun(context, {
     kind: 'off_cycle',
     month: getMonth(exit.exitDate),
@@ -113,7 +129,9 @@ export async function prepareFinalPay(context, employeeId) {
     employeeIds: [employeeId],
   });
   if (run.lineCount === 0) {
-    throw new ConflictError('exit_nothing_to_pay', { name: exit.name });
+    await recordPayCovered(context, exit);
+    await deletePayrollRun(context, run.id);
+    return undefined;
   }
   return run;
 }

@@ -171,11 +171,13 @@ export function selectUndecidedAttendance(db, { employeeIds, from, to }) {
   `);
 }
 
+/** Omits a month of which only the first days are paid. */
 export function selectPaidMonths(db, employeeId) {
   return db.queryRows(sql`
     SELECT month, sum(gross - severance) AS wage, sum(overtime_pay) AS overtime_pay
     FROM approved_pay_lines
     WHERE employee_id = ${employeeId}
     GROUP BY month
+    HAVING to_char(max(through_date) + 1, 'YYYY-MM') > month
   `);
 }

@@ -8,8 +8,8 @@ import {
   MetricPanel,
   QueryBoundary,
   ScreenLayout,
-  useConfirmation,
 } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useEmployee } from '../../../services/employees.service';
 import { useCloseExit, useExit } from '../../../services/exits.service';
 import { EmploymentActions } from '../people/profile/EmploymentActions';
@@ -56,18 +56,14 @@ function Settlement({ exit: { settlement, suggestion, settlementStatus, isClosed
 export function ExitScreen({ navigation, route }) {
   const { employeeId } = route.params;
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const exitQuery = useExit(employeeId);
   const { data: employee } = useEmployee(employeeId);
-  const closeExit = useCloseExit(employeeId);
+  const closing = useConfirmedAction(useCloseExit(employeeId), {
+    title: t('exits.close'),
+    message: t('exits.closeMessage'),
+    confirmLabel: t('common.confirm'),
+  });
   const isOpen = exitQuery.data && exitQuery.data.stage !== 'complete';
-
-  async function requestClosing() {
-    const message = t('exits.closeMessage');
-    if (await requestConfirmation({ title: t('exits.close'), message, confirmLabel: t('common.confirm') })) {
-      closeExit.mutate();
-    }
-  }
 
   if (exitQuery.error?.code === 'exit_not_found') {
     return (
@@ -108,7 +104,7 @@ export function ExitScreen({ navigation, route }) {
                   icon="check-circle"
                   color="accent"
                   title={t('exits.close')}
-                  onPress={requestClosing}
+                  onPress={closing.onPress}
                 />
               </ListSection>
             )}

@@ -8,6 +8,7 @@ import {
   usePrepareCertificate,
   usePrepareFinalPay,
 } from '../../../services/exits.service';
+import { showSuccessToast } from '../../../utils/toast';
 import { RunItem } from '../payroll/RunItem';
 
 function useOpenCertificate(employeeId) {
@@ -54,6 +55,7 @@ export function NextStepAction({ exit: { employeeId, stage, settlement, finalPay
   const prepareFinalPay = usePrepareFinalPay(employeeId);
   const openCertificate = useOpenCertificate(employeeId);
   const openRun = run => navigation.navigate('PayrollRun', { runId: run.id });
+  const showFinalPay = run => (run ? openRun(run) : showSuccessToast(t('exits.nothingToPay')));
 
   if (stage === 'settlement') {
     return (
@@ -74,7 +76,7 @@ export function NextStepAction({ exit: { employeeId, stage, settlement, finalPay
     <ActionButton
       label={t('exits.calculateFinalPay')}
       isLoading={prepareFinalPay.isPending}
-      onPress={() => prepareFinalPay.mutate(undefined, { onSuccess: openRun })}
+      onPress={() => prepareFinalPay.mutate(undefined, { onSuccess: showFinalPay })}
     />
   );
 }
