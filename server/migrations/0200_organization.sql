@@ -85,6 +85,8 @@ CREATE TABLE employment_periods (
   is_latest boolean NOT NULL DEFAULT true,
   -- A partner pays the days from this date on, although a rehire has put their month on the company's payroll.
   partner_paid_from date,
+  -- For a rehire: the job fields that it replaced and their effectiveMonth, which its withdrawal restores.
+  previous_job jsonb,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE,
   EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)

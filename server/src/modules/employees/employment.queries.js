@@ -38,13 +38,13 @@ export function markArrivalConfirmed(db, employeeId) {
   `);
 }
 
-export async function insertLatestPeriod(db, employeeId, { hireDate, isArrivalConfirmed }) {
+export async function insertLatestPeriod(db, employeeId, { hireDate, isArrivalConfirmed, previousJob }) {
   await db.executeStatement(
     sql`UPDATE employment_periods SET is_latest = false WHERE employee_id = ${employeeId}`,
   );
   await db.executeStatement(sql`
-    INSERT INTO employment_periods (employee_id, hire_date, is_arrival_confirmed)
-    VALUES (${employeeId}, ${hireDate}, ${isArrivalConfirmed})
+    INSERT INTO employment_periods (employee_id, hire_date, is_arrival_confirmed, previous_job)
+    VALUES (${employeeId}, ${hireDate}, ${isArrivalConfirmed}, ${previousJob})
   `);
 }
 
@@ -95,6 +95,18 @@ export async function updateEmploymentTerms(db, termsChanges) {
 export function closeUnstartedPeriod(db, periodId) {
   return db.executeStatement(sql`
     UPDATE employment_periods SET exit_date = hire_date, is_arrival_confirmed = false WHERE id = ${periodId}
+  `);
+}
+
+/** A department or partner that has been deleted since the rehire is null. */
+export function findPreviousJob(db, periodId) {
+  return db.queryValue(sql`
+    SELECT previous_job || jsonb_build_object(
+      'departmentId', (SELECT id FROM departments WHERE id = (previous_job ->> 'departmentId')::uuid),
+      'partnerId', (SELECT id FROM partners WHERE id = (previous_job ->> 'partnerId')::uuid)
+    )
+    FROM employment_periods
+    WHERE id = ${periodId}
   `);
 }
 

@@ -6,6 +6,7 @@ import { assertIdentityUnused, buildEmployeeAuditEntry, getEmployee } from './em
 import { updateEmployee } from './employeeUpdates.service.js';
 import {
   closeUnstartedPeriod,
+  findPreviousJob,
   insertLatestPeriod,
   markArrivalConfirmed,
   markExitMonthPartnerPaid,
@@ -83,6 +84,10 @@ export async function clearExit(context, employee) {
   await storeExit(context, employee, { exitDate: null, exitReason: null }, 'exit_cancelled');
 }
 
+function pickJobFields({ departmentId, jobTitle, workerType, partnerId, payrollTreatment, taxCity }) {
+  return { departmentId, jobTitle, workerType, partnerId, payrollTreatment, taxCity };
+}
+
 /** Starts another employment period for `employee`, who has left. `rehire` is the output of rehireSchema. */
 export async function startEmploymentPeriod(context, employee, rehire, { isArrivalConfirmed = true } = {}) {
   const { hireDate, payBasis = employee.payBasis, baseSalary = employee.baseSalary, ...fields } = rehire;
@@ -99,17 +104,16 @@ export async function startEmploymentPeriod(context, employee, rehire, { isArriv
   const replacesExitMonthTerms =
     employee.payrollTreatment === 'excluded' && getMonth(hireDate) === getMonth(exitDate);
   const firstFreeMonth = addMonths(getMonth(exitDate), replacesExitMonthTerms ? 0 : 1);
+  const effectiveMonth = getLaterDate(getMonth(hireDate), firstFreeMonth);
   if (replacesExitMonthTerms) {
     await markExitMonthPartnerPaid(context.db, employeeId);
   }
-  await insertLatestPeriod(context.db, employeeId, { hireDate, isArrivalConfirmed });
+  const previousJob = { ...pickJobFields(employee), effectiveMonth };
+  await insertLatestPeriod(context.db, employeeId, { hireDate, isArrivalConfirmed, previousJob });
   // A raise that was planned for after the exit never took effect.
   await deletePayRates(context.db, { employeeId, from: addDays(exitDate, 1), to: null });
   await storePayRates(context, [{ employeeId, effectiveFrom: hireDate, payBasis, baseSalary }]);
-  await updateEmployee(context, employeeId, {
-    ...fields,
-    effectiveMonth: getLaterDate(getMonth(hireDate), firstFreeMonth),
-  });
+  await updateEmployee(context, employeeId, { ...fields, effectiveMonth });
   const changes = describeChanges(employee, { hireDate, payBasis, baseSalary });
   await recordAuditEntry(context, buildEmployeeAuditEntry('employee_rehired', employeeId, changes));
 }
@@ -120,8 +124,10 @@ export async function cancelEmploymentPeriod(context, employee) {
   const { id: employeeId, hireDate } = employee;
   const [latestPeriod, previousPeriod] = await selectEmploymentPeriods(db, employeeId);
   if (previousPeriod) {
+    const previousJob = await findPreviousJob(db, latestPeriod.id);
     await restorePreviousPeriod(db, latestPeriod.id, previousPeriod.id);
     await deletePayRates(db, { employeeId, from: addDays(previousPeriod.exitDate, 1), to: null });
+    await updateEmployee(context, employeeId, previousJob);
   } else {
     // An employee always has a period. It ends before today, and payroll skips it as unconfirmed.
     await updateEmployee(context, employeeId, { hireDate: getEarlierDate(hireDate, addDays(today, -1)) });
