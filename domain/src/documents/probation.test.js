@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../dates.js';
+import { moveContractTerm } from './contractTerm.js';
 import { findProbationViolation } from './probation.js';
 
 for (const [termStart, termEnd, latestEnd] of [
@@ -43,4 +44,14 @@ test('allows no probation for a part-timer', () => {
   };
 
   assert.equal(findProbationViolation(contract).code, 'probation_for_parttime');
+});
+
+test('keeps a 12-month term and a 2-month probation when the start moves to 31 December', () => {
+  const contract = { termStart: '2026-12-01', termEnd: '2027-11-30', probationEnd: '2027-01-31' };
+
+  assert.deepEqual(moveContractTerm(contract, '2026-12-31'), {
+    termStart: '2026-12-31',
+    termEnd: '2027-12-30',
+    probationEnd: '2027-02-28',
+  });
 });

@@ -33,7 +33,8 @@ export const onboarding = {
     arrivalHint: '确认到岗后才开始计考勤和工资',
     confirmArrival: '确认到岗',
     firstDay: '实际到岗日期',
-    firstDayHint: '工资从这一天起算。原定{{date}}入职；如有变动，请同时核对合同日期。',
+    firstDayHint:
+      '工资从这一天起算。原定{{date}}入职；如有变动，合同草稿的日期会随之调整，已发出的合同不变。',
     application: '应聘记录',
     withdraw: '未到岗，撤销录用',
     withdrawTitle: '撤销对{{name}}的录用？',
@@ -77,7 +78,7 @@ export const onboarding = {
     confirmArrival: 'Confirm arrival',
     firstDay: 'First day of work',
     firstDayHint:
-      "Pay starts on this day. The plan was {{date}}; if it differs, check the contract's dates too.",
+      'Pay starts on this day. The plan was {{date}}. A draft contract moves to a new day; a sent one does not.',
     application: 'Application',
     withdraw: 'No-show: withdraw the hire',
     withdrawTitle: 'Withdraw the hire of {{name}}?',

@@ -101,7 +101,8 @@ export const people = {
       confirm: '确认离职',
       correct: '更正离职信息',
       complete: '补办离职手续',
-      effect: '最后工作日之后的排班会被删除。该日过后，员工只能查看自己的工资条和文件。',
+      effect:
+        '最后工作日之后的排班会被删除，未签的续签合同会被撤回。该日过后，员工只能查看自己的工资条和文件。',
       cancel: '撤销离职',
       cancelMessage: '{{name}}将继续在职。已删除的排班不会恢复。',
       keepEmployed: '继续在职',
@@ -282,7 +283,7 @@ export const people = {
       correct: 'Change last day or reason',
       complete: 'Prepare final pay and papers',
       effect:
-        'Shifts after the last day are removed. After that day, they can only open their own payslips and documents.',
+        'Shifts after the last day are removed, and an unsigned renewal is withdrawn. After that day, they can only open their own payslips and documents.',
       cancel: 'Cancel exit',
       cancelMessage: '{{name}} stays employed. Shifts that were removed are not restored.',
       keepEmployed: 'Keep employed',

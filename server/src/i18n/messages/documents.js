@@ -177,6 +177,7 @@ export const messages = {
   audit_document_reminded: { zh: '提醒签署', en: 'Sent a signing reminder' },
   audit_document_withdrawn: { zh: '撤回文件', en: 'Withdrew a document' },
   audit_document_signed: { zh: '签署文件', en: 'Signed a document' },
+  audit_document_downloaded: { zh: '查看或下载文件', en: 'Opened or downloaded a document' },
   audit_document_voided: { zh: '作废文件', en: 'Voided a document' },
   audit_document_batch_created: { zh: '批量起草文件', en: 'Drafted a batch of documents' },
   audit_document_batch_deleted: { zh: '批量删除文件草稿', en: 'Deleted the drafts of a batch' },

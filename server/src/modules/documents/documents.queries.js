@@ -32,6 +32,15 @@ export function lockDocumentRow(db, documentId) {
   return db.queryRow(sql`SELECT signature_top FROM documents WHERE id = ${documentId} FOR UPDATE`);
 }
 
+export function lockSentContractsAfter(db, employeeId, date) {
+  return db.queryRows(sql`
+    SELECT id
+    FROM documents
+    WHERE employee_id = ${employeeId} AND kind = 'contract' AND status = 'sent' AND term_start > ${date}
+    FOR UPDATE
+  `);
+}
+
 function buildSearchCondition(search) {
   const pattern = buildContainsPattern(search.toLowerCase());
   return sql`AND (

@@ -14,7 +14,7 @@ import { buildPageQuerySchema, searchSchema, sequenceIdSchema } from '../../http
 import { respondWithFile } from '../../http/responses.js';
 import { ALL_USERS, MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { filePaperDocument, getDocument, listDocuments } from './documents.service.js';
+import { downloadDocumentFile, filePaperDocument, getDocument, listDocuments } from './documents.service.js';
 import { createDraft, deleteDraft, previewDraft, updateDraft } from './drafts.service.js';
 import { remindSigner, sendDocument, voidDocument, withdrawDocument } from './sending.service.js';
 import { sendSigningCode, signDocument } from './signing.service.js';
@@ -87,6 +87,15 @@ export const routes = [
     roles: MANAGERS,
     params: idParamsSchema,
     handler: async (context, { params }) => respondWithFile(await previewDraft(context, params.id)),
+  },
+  {
+    method: 'get',
+    path: '/documents/:id/files/:fileId',
+    summary: "Download a document's current file, which its fileUrl names",
+    roles: ALL_USERS,
+    params: idParamsSchema.extend({ fileId: idSchema }),
+    handler: async (context, { params }) =>
+      respondWithFile(await downloadDocumentFile(context, params.id, params.fileId)),
   },
   {
     method: 'post',

@@ -1,4 +1,3 @@
-import { MANAGER_ROLES } from '@lingban/domain/accounts/roles';
 import { toInstant } from '@lingban/domain/dates';
 import { ConflictError, NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
@@ -6,7 +5,7 @@ import { translateMessage } from '../../i18n/translate.js';
 import { recordAuditEntries } from '../audit/audit.service.js';
 import { listFormFields } from '../document-templates/templateText.js';
 import { getEmployee } from '../employees/employees.service.js';
-import { attachUpload, toFileUrl } from '../files/files.service.js';
+import { attachUpload, readFile } from '../files/files.service.js';
 import {
   findDocument,
   insertPaperDocument,
@@ -15,16 +14,15 @@ import {
 } from './documents.queries.js';
 import { loadDrafts } from './draftContent.service.js';
 
+/** GET /files/:id serves a document's file to nobody but its uploader, so that downloadDocumentFile can audit. */
+export const DOCUMENT_FILE_READERS = {};
+
 function formatDocument({ fileId, ...document }) {
-  return { ...document, fileUrl: toFileUrl(fileId) };
+  return { ...document, fileUrl: fileId && `/documents/${document.id}/files/${fileId}` };
 }
 
 export function isRecipient(actor, { employeeId, userId }) {
   return employeeId ? employeeId === actor.employeeId : userId === actor.userId;
-}
-
-export function buildFileReaders({ employeeId, userId }) {
-  return { roles: MANAGER_ROLES, ...(employeeId ? { employeeIds: [employeeId] } : { userIds: [userId] }) };
 }
 
 export function recordDocumentChanges(context, action, documents, changes) {
@@ -73,17 +71,36 @@ async function describeDraft(context, documentId) {
   };
 }
 
-/** A draft also has `fields`, `formFields` and `problems`, and is hidden from its recipient. */
-export async function getDocument(context, documentId) {
-  const document = formatDocument(requireRecord(await findDocument(context.db, documentId)));
-  const isDraft = document.status === 'draft';
-  if (!context.actor.isManager && !isRecipient(context.actor, document)) {
+/** A draft is hidden from its recipient. */
+async function loadVisibleDocument({ db, actor }, documentId) {
+  const document = requireRecord(await findDocument(db, documentId));
+  if (!actor.isManager && !isRecipient(actor, document)) {
     throw new NotFoundError();
   }
-  if (!context.actor.isManager && isDraft) {
+  if (!actor.isManager && document.status === 'draft') {
     throw new NotFoundError('document_is_draft');
   }
-  return isDraft ? { ...document, ...(await describeDraft(context, documentId)) } : document;
+  return document;
+}
+
+/** A draft also has `fields`, `formFields` and `problems`. */
+export async function getDocument(context, documentId) {
+  const document = formatDocument(await loadVisibleDocument(context, documentId));
+  return document.status === 'draft'
+    ? { ...document, ...(await describeDraft(context, documentId)) }
+    : document;
+}
+
+/** The file can hold the full ID number, so a download by anyone but the recipient is audited. */
+export async function downloadDocumentFile(context, documentId, fileId) {
+  const document = await loadVisibleDocument(context, documentId);
+  if (document.fileId !== fileId) {
+    throw new NotFoundError('document_changed');
+  }
+  if (!isRecipient(context.actor, document)) {
+    await recordDocumentChanges(context, 'document_downloaded', [document]);
+  }
+  return readFile(context, fileId);
 }
 
 export async function listDocuments({ db, actor }, query) {
@@ -104,7 +121,7 @@ export async function filePaperDocument(
   if (signedDate && signedDate > context.today) {
     throw new ValidationError('signed_date_in_future', {}, { field: 'signedDate' });
   }
-  const file = await attachUpload(context, fileUrl, { readers: buildFileReaders(document) });
+  const file = await attachUpload(context, fileUrl, { readers: DOCUMENT_FILE_READERS });
   const signedAt = signedDate ? toInstant(signedDate) : context.now;
   const id = await insertPaperDocument(context.db, { ...document, ...term, fileId: file.id, signedAt });
   await recordDocumentChanges(context, 'document_uploaded', [{ ...document, id }]);

@@ -295,6 +295,27 @@ describe('sending', () => {
     assert.equal((await worker.sendRequest('get', document.fileUrl)).status, 404);
   });
 
+  test("audits the Admin's download of the PDF, and not the recipient's", async () => {
+    const { admin, worker, document } = await createSentContract();
+
+    await worker.downloadFile(document.fileUrl);
+    await admin.downloadFile(document.fileUrl);
+
+    const { items } = await admin.get('/audit-entries');
+    assert.deepEqual(
+      items.slice(0, 2).map(entry => entry.action),
+      ['document_downloaded', 'document_sent'],
+    );
+  });
+
+  test('does not serve the PDF at /files, where a download is not audited', async () => {
+    const { admin, document } = await createSentContract();
+
+    const response = await admin.sendRequest('get', `/files/${document.fileUrl.split('/').at(-1)}`);
+
+    assert.equal(response.status, 404);
+  });
+
   test('hides a document and its PDF from a colleague and from another company', async () => {
     const { admin, employeeId, document } = await createSentContract();
 

@@ -25,6 +25,28 @@ export function updateDraftContent(db, documentId, { termStart, termEnd, probati
   `);
 }
 
+/** Returns the draft contracts that start on `from`, for each `{ employeeId, from, to }`. */
+export function lockDraftContracts(db, hireDateChanges) {
+  return db.queryRows(sql`
+    SELECT id, term_start, term_end, probation_end, "to" AS new_start
+    FROM json_to_recordset(${JSON.stringify(hireDateChanges)}) AS input ("employeeId" uuid, "from" date, "to" date)
+    JOIN documents ON employee_id = "employeeId" AND term_start = "from"
+    WHERE kind = 'contract' AND status = 'draft'
+    FOR UPDATE OF documents
+  `);
+}
+
+export function updateDraftTerms(db, terms) {
+  return db.executeStatement(sql`
+    UPDATE documents
+    SET term_start = "termStart", term_end = "termEnd", probation_end = "probationEnd"
+    FROM json_to_recordset(${JSON.stringify(terms)}) AS input (
+      id uuid, "termStart" date, "termEnd" date, "probationEnd" date
+    )
+    WHERE documents.id = input.id
+  `);
+}
+
 export function deleteDraftRow(db, documentId) {
   return db.executeStatement(sql`DELETE FROM documents WHERE id = ${documentId}`);
 }

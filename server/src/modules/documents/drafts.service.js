@@ -1,3 +1,4 @@
+import { moveContractTerm } from '@lingban/domain/documents/contractTerm';
 import { findProbationViolation, getPeriodEnd } from '@lingban/domain/documents/probation';
 import { maskIdentifier } from '@lingban/domain/identifiers/identifiers';
 import { ValidationError } from '../../http/errors.js';
@@ -10,7 +11,14 @@ import {
 import { getEmployee } from '../employees/employees.service.js';
 import { assertTermOrdered, getDocument, lockDocument, recordDocumentChanges } from './documents.service.js';
 import { loadDrafts } from './draftContent.service.js';
-import { deleteDraftRow, insertDrafts, selectDrafts, updateDraftContent } from './drafts.queries.js';
+import {
+  deleteDraftRow,
+  insertDrafts,
+  lockDraftContracts,
+  selectDrafts,
+  updateDraftContent,
+  updateDraftTerms,
+} from './drafts.queries.js';
 
 const DEFAULT_TERM_MONTHS = 12;
 
@@ -49,7 +57,7 @@ export async function createDraft(context, { templateId, employeeId, userId, fie
 }
 
 /** Drafts the contract for a new hire's worker type, or returns null if the company signs none with them. */
-export async function createDraftContract(context, employeeId, { termEnd, probationEnd } = {}) {
+export async function createDraftContract(context, employeeId) {
   const { workerType, hireDate } = await getEmployee(context, employeeId);
   const template = (await listTemplates(context)).find(({ workerTypes }) =>
     workerTypes?.includes(workerType),
@@ -60,9 +68,24 @@ export async function createDraftContract(context, employeeId, { termEnd, probat
   return createDraft(context, {
     templateId: template.id,
     employeeId,
-    termEnd: termEnd ?? getPeriodEnd(hireDate, DEFAULT_TERM_MONTHS),
-    probationEnd,
+    termEnd: getPeriodEnd(hireDate, DEFAULT_TERM_MONTHS),
   });
+}
+
+/** Each update is `{ employee, changes }`. A draft contract that starts on the hire date follows a change of it. */
+export async function moveDraftContracts({ db }, updates) {
+  const hireDateChanges = updates
+    .filter(({ changes }) => changes.hireDate)
+    .map(({ employee, changes }) => ({
+      employeeId: employee.id,
+      from: employee.hireDate,
+      to: changes.hireDate,
+    }));
+  const drafts = await lockDraftContracts(db, hireDateChanges);
+  await updateDraftTerms(
+    db,
+    drafts.map(draft => ({ id: draft.id, ...moveContractTerm(draft, draft.newStart) })),
+  );
 }
 
 /** Replaces the draft's dates and typed fields. */

@@ -9,12 +9,18 @@ import { createLinkCodes } from '../link-codes/linkCodes.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
 import {
+  lockSentContractsAfter,
   markDocumentReminded,
   markDocumentsSent,
   markDocumentVoided,
   markDocumentWithdrawn,
 } from './documents.queries.js';
-import { buildFileReaders, getDocument, lockDocument, recordDocumentChanges } from './documents.service.js';
+import {
+  DOCUMENT_FILE_READERS,
+  getDocument,
+  lockDocument,
+  recordDocumentChanges,
+} from './documents.service.js';
 import { loadDrafts } from './draftContent.service.js';
 
 function buildNotification(kind, { id, employeeId, userId, title }) {
@@ -65,7 +71,7 @@ async function sendDrafts(context, drafts) {
   // One at a time, so that someone who is signing waits for one PDF and not for all of them.
   for (const [index, draft] of drafts.entries()) {
     const pdf = await renderDraft(context, company, draft, codes[index]);
-    pdfs.push({ ...pdf, name: `${draft.title}.pdf`, mediaType: PDF_TYPE, readers: buildFileReaders(draft) });
+    pdfs.push({ ...pdf, name: `${draft.title}.pdf`, mediaType: PDF_TYPE, readers: DOCUMENT_FILE_READERS });
   }
   const files = await storeFiles(context, pdfs);
   await markDocumentsSent(
@@ -127,6 +133,13 @@ export async function withdrawDocument(context, documentId) {
     { ...buildNotification('document_withdrawn', document), target: { screen: 'MyDocuments' } },
   ]);
   return getDocument(context, documentId);
+}
+
+/** Withdraws the employee's unsigned contracts that start after `date`, which a signature would still make binding. */
+export async function withdrawContractsAfter(context, employeeId, date) {
+  for (const { id } of await lockSentContractsAfter(context.db, employeeId, date)) {
+    await withdrawDocument(context, id);
+  }
 }
 
 export async function voidDocument(context, documentId, reason) {

@@ -8,7 +8,7 @@ import { notifyManagers } from '../notifications/notifications.service.js';
 import { consumeOneTimeCode, sendOneTimeCode } from '../one-time-codes/oneTimeCodes.service.js';
 import { markDocumentSigned } from './documents.queries.js';
 import {
-  buildFileReaders,
+  DOCUMENT_FILE_READERS,
   getDocument,
   isRecipient,
   lockDocument,
@@ -77,7 +77,7 @@ async function storeSignedPdf(context, document, signatureFileId) {
       ...signedPdf,
       name: `${title}-${recipientName}.pdf`,
       mediaType: PDF_TYPE,
-      readers: buildFileReaders(document),
+      readers: DOCUMENT_FILE_READERS,
     },
   ]);
   return file;

@@ -1,4 +1,4 @@
-// Changes of an employee that also concern attendance or invitations, which depend on the employees module.
+// Changes of an employee that also concern attendance, invitations or contracts, which depend on the employees module.
 import {
   countDaysBetween,
   getEarlierDate,
@@ -12,6 +12,7 @@ import { recalculateAttendance } from '../attendance-days/recalculation.service.
 import { getAttendanceRule } from '../attendance-rules/attendanceRules.service.js';
 import { describeChanges, recordAuditEntries } from '../audit/audit.service.js';
 import { listSubtreeIds } from '../departments/departments.service.js';
+import { moveDraftContracts } from '../documents/drafts.service.js';
 import { buildEmployeeAuditEntry, lockEmployee } from '../employees/employees.service.js';
 import { updateEmployee } from '../employees/employeeUpdates.service.js';
 import { confirmArrival } from '../employees/employment.service.js';
@@ -82,14 +83,16 @@ export async function changeEmployee(context, employeeId, { attendanceRuleId, ..
   const update = { employee, changes: findChanges(employee, fields) };
   await recalculateUpdatedAttendance(context, [update], fields.effectiveMonth);
   await revokeInvitationsToReplacedPhones(context, [update]);
+  await moveDraftContracts(context, [update]);
   return updatedEmployee;
 }
 
 export async function confirmEmployeeArrival(context, employeeId, arrival) {
-  const { hireDate: plannedHireDate } = await lockEmployee(context, employeeId);
+  const joiner = await lockEmployee(context, employeeId);
   const employee = await confirmArrival(context, employeeId, arrival);
   await recalculateAttendance(context, [
-    { employeeId, from: getEarlierDate(plannedHireDate, employee.hireDate) },
+    { employeeId, from: getEarlierDate(joiner.hireDate, employee.hireDate) },
   ]);
+  await moveDraftContracts(context, [{ employee: joiner, changes: findChanges(joiner, arrival) }]);
   return employee;
 }

@@ -5,6 +5,7 @@ import { PAY_RATE_FIELDS, TERMS_FIELDS } from '@lingban/domain/employees/workerT
 import { selectLabel } from '../../adapters/spreadsheets/labels.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { createDepartments, listDepartmentTree } from '../departments/departments.service.js';
+import { moveDraftContracts } from '../documents/drafts.service.js';
 import { recalculateUpdatedAttendance } from '../employee-changes/employeeChanges.service.js';
 import { createEmployees, listAllUnmaskedEmployees } from '../employees/employees.service.js';
 import { createUpdateValidator, updateEmployees } from '../employees/employeeUpdates.service.js';
@@ -125,6 +126,7 @@ async function applyPlan(context, { newDepartments, updates, creations }, effect
   }
   await recalculateUpdatedAttendance(context, updates, effectiveMonth);
   await revokeInvitationsToReplacedPhones(context, updates);
+  await moveDraftContracts(context, updates);
   await replanForeignKeyChecks(context.db);
   for (const batch of splitIntoBatches(
     creations.map(entry => entry.changes),

@@ -304,6 +304,40 @@ test('restores the earlier exit and pay when a rehire is withdrawn', async () =>
   assert.deepEqual([status, exitDate, baseSalary], ['left', '2026-01-31', '10000.00']);
 });
 
+test('restores the earlier job when a rehire is withdrawn', async () => {
+  const { id: departmentId } = await admin.post('/departments', { name: 'Kitchen' });
+  const job = { departmentId, jobTitle: 'Cook', workerType: 'parttime', taxCity: '北京' };
+  await createFormerWorker(job);
+  const { employeeId } = await hireWithDetails();
+
+  const employee = await admin.post(`/employees/${employeeId}/withdraw-hire`);
+
+  assert.deepEqual(employee, { ...employee, ...job, payrollTreatment: 'injury_only' });
+});
+
+test('withdraws a rehire whose earlier department has been deleted', async () => {
+  const { id: departmentId } = await admin.post('/departments', { name: 'Kitchen' });
+  await createFormerWorker({ departmentId });
+  const { employeeId } = await hireWithDetails();
+  await admin.delete(`/departments/${departmentId}`);
+
+  assert.equal((await admin.post(`/employees/${employeeId}/withdraw-hire`)).departmentId, null);
+});
+
+for (const [method, pathSuffix] of [
+  ['patch', ''],
+  ['post', '/confirm-arrival'],
+]) {
+  test(`moves the draft contract to the hireDate of ${method} /employees/:id${pathSuffix}`, async () => {
+    const { employeeId } = await hireCandidate(admin, candidate.id);
+
+    await admin[method](`/employees/${employeeId}${pathSuffix}`, { hireDate: '2026-03-02' });
+
+    const [{ termStart, termEnd }] = await listItems('/documents');
+    assert.deepEqual([termStart, termEnd], ['2026-03-02', '2027-03-01']);
+  });
+}
+
 for (const [action, expectedGrossAmounts] of [
   // 17 paid days from 9 March, at 6,000 / 21.75.
   ['confirm-arrival', ['4689.66']],

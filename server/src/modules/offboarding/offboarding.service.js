@@ -2,6 +2,7 @@ import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { addDays, getEarlierDate } from '@lingban/domain/dates';
 import { ForbiddenError } from '../../http/errors.js';
 import { recalculateAttendance } from '../attendance-days/recalculation.service.js';
+import { withdrawContractsAfter } from '../documents/sending.service.js';
 import { getEmployee, lockEmployee } from '../employees/employees.service.js';
 import {
   cancelEmploymentPeriod,
@@ -30,6 +31,7 @@ export async function startExit(context, employeeId, exit) {
   const previousExit = await findExitForUpdate(context, employeeId);
   await recordExit(context, employee, exit);
   await removeShiftsAfter(context, employeeId, exit.exitDate);
+  await withdrawContractsAfter(context, employeeId, exit.exitDate);
   const from = getEarlierDate(exit.exitDate, employee.exitDate ?? exit.exitDate);
   await recalculateAttendance(context, [{ employeeId, from }]);
   if (previousExit) {

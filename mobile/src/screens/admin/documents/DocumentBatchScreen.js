@@ -12,8 +12,8 @@ import {
   QueryBoundary,
   ScreenLayout,
   SegmentedControl,
-  useConfirmation,
 } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import {
   useDeleteBatchDrafts,
   useDocumentBatch,
@@ -44,12 +44,9 @@ function BatchSummary({ batch: { totalCount, draftCount, queuedCount, sentCount,
 export function DocumentBatchScreen({ navigation, route }) {
   const { batchId } = route.params;
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const [status, setStatus] = useState('');
   const batchQuery = useDocumentBatch(batchId);
   const documentsQuery = useDocuments({ batchId, status });
-  const sendBatch = useSendDocumentBatch(batchId);
-  const deleteDrafts = useDeleteBatchDrafts(batchId);
   const { title, draftCount: count, queuedCount } = batchQuery.data ?? {};
   const hasIdleDrafts = count > 0 && queuedCount === 0;
   const { refetch: refetchDocuments } = documentsQuery;
@@ -58,28 +55,28 @@ export function DocumentBatchScreen({ navigation, route }) {
     refetchDocuments();
   }, [queuedCount, refetchDocuments]);
 
-  async function requestSending() {
-    const message = t('documents.batch.sendMessage', { count });
-    if (await requestConfirmation({ title, message, confirmLabel: t('documents.send') })) {
-      sendBatch.mutate();
-    }
-  }
-
-  async function requestDeletion() {
-    const message = t('documents.batch.deleteMessage', { count });
-    if (
-      await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })
-    ) {
-      deleteDrafts.mutate(undefined, { onSuccess: () => navigation.popTo('Documents') });
-    }
-  }
+  const sending = useConfirmedAction(useSendDocumentBatch(batchId), {
+    title,
+    message: t('documents.batch.sendMessage', { count }),
+    confirmLabel: t('documents.send'),
+  });
+  const deletion = useConfirmedAction(
+    useDeleteBatchDrafts(batchId),
+    {
+      title,
+      message: t('documents.batch.deleteMessage', { count }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    () => navigation.popTo('Documents'),
+  );
 
   return (
     <ScreenLayout
       title={title ?? t('documents.batch.title')}
       isScrollable={false}
       actions={
-        hasIdleDrafts && <IconAction icon="trash-2" label={t('common.delete')} onPress={requestDeletion} />
+        hasIdleDrafts && <IconAction icon="trash-2" label={t('common.delete')} onPress={deletion.onPress} />
       }
       toolbar={
         <SegmentedControl
@@ -91,15 +88,7 @@ export function DocumentBatchScreen({ navigation, route }) {
           onChange={setStatus}
         />
       }
-      footer={
-        hasIdleDrafts && (
-          <ActionButton
-            label={t('documents.batch.send', { count })}
-            isLoading={sendBatch.isPending}
-            onPress={requestSending}
-          />
-        )
-      }
+      footer={hasIdleDrafts && <ActionButton label={t('documents.batch.send', { count })} {...sending} />}
     >
       <QueryBoundary query={batchQuery}>
         {batch => (

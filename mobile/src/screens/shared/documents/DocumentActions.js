@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, FormTextInput, useSchemaForm } from '../../../components/form';
 import { NavigationItem } from '../../../components/NavigationItem';
-import { InlineAlert, ListItem, ListSection, useConfirmation } from '../../../components/ui';
+import { InlineAlert, ListItem, ListSection } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import {
   useDeleteDraft,
   useRemindSigner,
@@ -35,30 +36,20 @@ function VoidSheet({ documentId, onClose }) {
 export function DocumentActions({ document }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const { id, title, status, batchId } = document;
-  const deleteDraft = useDeleteDraft(id);
   const remindSigner = useRemindSigner(id);
-  const withdrawDocument = useWithdrawDocument(id);
   const [isVoiding, setVoiding] = useState(false);
-
-  async function requestDeletion() {
-    const message = t('documents.deleteMessage');
-    if (
-      await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })
-    ) {
-      deleteDraft.mutate(undefined, { onSuccess: () => navigation.goBack() });
-    }
-  }
-
-  async function requestWithdrawal() {
-    const message = t('documents.withdrawMessage');
-    if (
-      await requestConfirmation({ title, message, confirmLabel: t('common.confirm'), isDestructive: true })
-    ) {
-      withdrawDocument.mutate();
-    }
-  }
+  const deletion = useConfirmedAction(
+    useDeleteDraft(id),
+    { title, message: t('documents.deleteMessage'), confirmLabel: t('common.delete'), isDestructive: true },
+    () => navigation.goBack(),
+  );
+  const withdrawal = useConfirmedAction(useWithdrawDocument(id), {
+    title,
+    message: t('documents.withdrawMessage'),
+    confirmLabel: t('common.confirm'),
+    isDestructive: true,
+  });
 
   function sendReminder() {
     remindSigner.mutate(undefined, { onSuccess: () => showSuccessToast(t('documents.reminderSent')) });
@@ -89,7 +80,7 @@ export function DocumentActions({ document }) {
             icon="trash-2"
             color="danger"
             title={t('documents.deleteDraft')}
-            onPress={requestDeletion}
+            onPress={deletion.onPress}
           />
         )}
         {status === 'sent' && (
@@ -100,7 +91,7 @@ export function DocumentActions({ document }) {
             icon="rotate-ccw"
             color="danger"
             title={t('documents.withdraw')}
-            onPress={requestWithdrawal}
+            onPress={withdrawal.onPress}
           />
         )}
         {status === 'signed' && (

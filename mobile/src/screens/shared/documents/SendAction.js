@@ -1,25 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, useConfirmation } from '../../../components/ui';
+import { ActionButton } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useSendDocument } from '../../../services/documents.service';
 
 export function SendAction({ draft: { id, title, recipientName, recipientPhone, problems } }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const sendDocument = useSendDocument(id);
+  const sending = useConfirmedAction(useSendDocument(id), {
+    title,
+    message: t('documents.sendMessage', { name: recipientName, phone: recipientPhone }),
+    confirmLabel: t('documents.send'),
+  });
 
-  async function requestSending() {
-    const message = t('documents.sendMessage', { name: recipientName, phone: recipientPhone });
-    if (await requestConfirmation({ title, message, confirmLabel: t('documents.send') })) {
-      sendDocument.mutate();
-    }
-  }
-
-  return (
-    <ActionButton
-      label={t('documents.sendForSigning')}
-      isDisabled={problems.length > 0}
-      isLoading={sendDocument.isPending}
-      onPress={requestSending}
-    />
-  );
+  return <ActionButton label={t('documents.sendForSigning')} isDisabled={problems.length > 0} {...sending} />;
 }
