@@ -1,4 +1,4 @@
-// A payload is `{ body, contentType? }`, for `fetch`.
+// A payload is `{ body, contentType? }`. The body of a form is a FormData or a URLSearchParams.
 export const JSON_TYPE = 'application/json';
 const FORM_TYPE = 'application/x-www-form-urlencoded';
 const MULTIPART_TYPE = 'multipart/form-data';

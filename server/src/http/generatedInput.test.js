@@ -7,6 +7,7 @@ import {
   listInvalidRequests,
   listOperations,
 } from '@lingban/dev/testing/generatedInput/requests';
+import { sendHttpRequest } from '@lingban/dev/testing/generatedInput/sendHttpRequest';
 import { createSimpleRates, listRunLines } from '@lingban/dev/testing/payrollBuilders';
 import { createStandardRule } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
@@ -28,26 +29,11 @@ const clientsByRole = {
   interviewer: await backend.inviteUser(admin, { role: 'interviewer' }),
 };
 
-async function sendRequest({ method, path, roles }, { label, url, body, contentType }) {
+async function sendRequest({ method, path, roles }, { label, url, ...payload }) {
   const role = Object.keys(clientsByRole).find(candidate => roles.includes(candidate));
-  const response = await fetch(backend.url + url, {
-    method,
-    body,
-    redirect: 'manual',
-    headers: {
-      Authorization: `Bearer ${clientsByRole[role].session.token}`,
-      ...(contentType && { 'Content-Type': contentType }),
-    },
-  });
-  const text = await response.text();
-  const mediaType = response.headers.get('Content-Type') ?? '';
-  return {
-    route: `${method} ${path}`,
-    label,
-    status: response.status,
-    isPage: mediaType.startsWith('text/html'),
-    body: mediaType.startsWith('application/json') ? JSON.parse(text) : undefined,
-  };
+  const { token } = clientsByRole[role].session;
+  const response = await sendHttpRequest(backend.url + url, { method, token, ...payload });
+  return { route: `${method} ${path}`, label, ...response };
 }
 
 /** Maps the path of each collection that has or accepts a record to that record's ID or public link code. */
