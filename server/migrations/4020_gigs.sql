@@ -93,6 +93,8 @@ CREATE TABLE gig_assignments (
   status text NOT NULL DEFAULT 'assigned'
     CHECK (status IN ('assigned', 'in_progress', 'submitted', 'accepted', 'rejected', 'withdrawn', 'removed')),
   proof_file_ids uuid[] NOT NULL DEFAULT '{}',
+  -- The photos of earlier submissions, which are erased with the worker's other records.
+  earlier_file_ids uuid[] NOT NULL DEFAULT '{}',
   proof_note text,
   submitted_at timestamptz,
   rejection_reason text,

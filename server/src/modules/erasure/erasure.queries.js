@@ -126,13 +126,14 @@ export function deleteAttendanceRecords(db, people) {
 export function clearGigRecords(db, { userIds }) {
   return db.queryValue(sql`
     WITH cleared_assignments AS (
-      UPDATE gig_assignments SET proof_file_ids = '{}', proof_note = NULL, rejection_reason = NULL
+      UPDATE gig_assignments
+      SET proof_file_ids = '{}', earlier_file_ids = '{}', proof_note = NULL, rejection_reason = NULL
       WHERE worker_id = ANY (${userIds})
     ), cleared_inspections AS (
       UPDATE gig_inspections SET photo_file_ids = '{}', notes = NULL WHERE worker_id = ANY (${userIds})
     )
     SELECT ARRAY(
-      SELECT unnest(proof_file_ids) FROM gig_assignments WHERE worker_id = ANY (${userIds})
+      SELECT unnest(proof_file_ids || earlier_file_ids) FROM gig_assignments WHERE worker_id = ANY (${userIds})
       UNION
       SELECT unnest(photo_file_ids) FROM gig_inspections WHERE worker_id = ANY (${userIds})
     )

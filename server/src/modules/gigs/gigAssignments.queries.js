@@ -62,7 +62,8 @@ export function upsertAssignment(db, taskId, workerId) {
 export function updateProof(db, assignmentId, { fileIds, proofNote }) {
   return db.executeStatement(sql`
     UPDATE gig_assignments
-    SET proof_file_ids = ${fileIds}, proof_note = ${proofNote}, submitted_at = business_now()
+    SET proof_file_ids = ${fileIds}, proof_note = ${proofNote}, submitted_at = business_now(),
+      earlier_file_ids = ARRAY(SELECT DISTINCT unnest(earlier_file_ids || proof_file_ids))
     WHERE id = ${assignmentId}
   `);
 }

@@ -15,6 +15,7 @@ import {
   takeTask,
 } from '@lingban/dev/testing/gigBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import { clearGigRecords } from '../erasure/erasure.queries.js';
 
 const backend = await startTestBackend();
 const CLOCK_TIME = '2026-03-02T07:59';
@@ -209,6 +210,18 @@ describe('reviews', () => {
     assert.equal(rejectedTask.status, 'rejected');
     assert.equal(resubmission.rejectionReason, 'Aisle 3 is missing');
     assert.equal((await admin.get(`/gig-tasks/${task.id}`)).status, 'accepted');
+  });
+
+  test('erasure also covers the photo that a resubmission replaced', async () => {
+    const { admin, worker, assignment } = await createTakenTask();
+    await submitWork(worker, assignment);
+    await submitWork(worker, assignment);
+
+    const fileIds = await backend.runAsUser(admin, ({ db }) =>
+      clearGigRecords(db, { userIds: [assignment.workerId] }),
+    );
+
+    assert.equal(fileIds.length, 2);
   });
 
   test('a no-show neither blocks acceptance nor gets a fee', async () => {
