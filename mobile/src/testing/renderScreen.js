@@ -16,6 +16,13 @@ const Stack = createNativeStackNavigator();
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction(notify => act(notify));
+// FlashList sets state in an animation frame after its first layout.
+global.requestAnimationFrame = callback =>
+  setTimeout(() =>
+    act(() => {
+      callback(Date.now());
+    }),
+  );
 // The cache's garbage collection timers must not keep Jest's process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -182,7 +182,7 @@ export const approvals = {
       leaveType: 'Leave type',
       fromDate: 'First day',
       toDate: 'Last day',
-      leaveDaysHint: 'Days off and public holidays are not counted.',
+      leaveDaysHint: 'Days off and statutory holidays are not counted.',
       portion: 'Part of the day',
       clockKind: 'Missing event',
       date: 'Date',

@@ -46,6 +46,7 @@ export const attendance = {
       overtimeMin: '超出',
     },
     plan: {
+      shift: '{{names}}',
       flexible: '弹性工时 {{duration}}',
       core: '核心时段 {{start}}–{{end}}',
       noWork: {
@@ -80,7 +81,7 @@ export const attendance = {
       events: '打卡记录',
       workingSince: '{{time}} 已上班',
       locatingHint: '时间已记下，正在定位，请先别离开本页',
-      queuedHint: '已存在手机上，联网后自动发送',
+      queuedHint: '已保存到手机，联网后自动发送',
       debounceHint: '一分钟内的重复打卡不计入考勤。',
       distance: '距离 {{distance}}',
       syncedLate: '延迟同步于 {{time}}',
@@ -113,6 +114,7 @@ export const attendance = {
       workedDays: '出勤天数',
       workedHours: '工时（小时）',
       overtimeHours: '加班（小时）',
+      hoursHint: '打卡工时还包含提前到岗和未获批准的加班。',
       exceptions: '异常与请假',
       period: '综合工时 · {{range}}',
       periodHint: '周期结束时，超出应出勤的部分按 150% 计加班。',
@@ -225,12 +227,13 @@ export const attendance = {
       overtimeMin: 'Excess',
     },
     plan: {
+      shift: 'Shift: {{names}}',
       flexible: 'Flexible, {{duration}}',
       core: 'Core hours {{start}}–{{end}}',
       noWork: {
         workday: 'No shift',
         rest_day: 'Day off',
-        statutory_holiday: 'Public holiday',
+        statutory_holiday: 'Statutory holiday',
       },
     },
     home: {
@@ -296,6 +299,7 @@ export const attendance = {
       workedDays: 'Days worked',
       workedHours: 'Hours',
       overtimeHours: 'Overtime hours',
+      hoursHint: 'Clocked time also includes early arrivals and overtime that is not approved.',
       exceptions: 'Exceptions and leave',
       period: 'Comprehensive hours · {{range}}',
       periodHint: 'Time over the required hours is paid at 150% when the period ends.',

@@ -208,7 +208,7 @@ export const scheduling = {
     monthCount_one: '{{count}} month',
     monthCount_other: '{{count}} months',
     minutes: '{{minutes}} min',
-    dayTitle: '{{weekday}}, {{date}}',
+    dayTitle: '{{weekday}} {{date}}',
     effectiveFrom: 'The new hours apply from {{date}}. Earlier days stay as they were.',
     deleteTitle: 'Delete "{{name}}"?',
     deleteMessage: 'It can no longer be used. Past attendance stays as it is.',

@@ -391,6 +391,14 @@ test('the daily list pages past employees who are not expected', async () => {
   assert.deepEqual([page.items.map(row => row.employeeId), page.nextCursor], [[employeeId], null]);
 });
 
+test('the daily list gives the shift of someone who has not clocked in', async () => {
+  const { admin } = await createRosteredCompany([MONDAY], NIGHT_SHIFT);
+
+  const { items } = await admin.get('/daily-attendance', { date: MONDAY });
+
+  assert.deepEqual(items[0].shifts, [{ start: '22:00', end: '06:00' }]);
+});
+
 async function createDispatchedCompany() {
   const { admin, worker: ownWorker } = await createAttendanceCompany(backend);
   const partner = await admin.post('/partners', { name: 'Agency', kind: 'agency' });

@@ -11,8 +11,8 @@ export function getEmployeeSortKey(row) {
   return [row.namePinyin, row.employeeId];
 }
 
-/** Returns a Map of employee ID to "absent", "not_clocked_in", or null for someone who is not expected. */
-async function getUnrecordedStatuses(context, employeeIds, date) {
+/** Returns a Map of employee ID to `{ status, shifts }`. `status` is null for someone who is not expected. */
+async function getUnrecordedDays(context, employeeIds, date) {
   if (employeeIds.length === 0) {
     return new Map();
   }
@@ -20,7 +20,10 @@ async function getUnrecordedStatuses(context, employeeIds, date) {
   return new Map(
     [...plansByEmployeeId].map(([employeeId, [plan]]) => [
       employeeId,
-      getUnrecordedStatus(plan, context.now),
+      {
+        status: getUnrecordedStatus(plan, context.now),
+        shifts: plan.shifts.map(({ start, end }) => ({ start, end })),
+      },
     ]),
   );
 }
@@ -28,14 +31,17 @@ async function getUnrecordedStatuses(context, employeeIds, date) {
 export async function getAttendanceCounts(context, date) {
   const storedCounts = await countDaysByStatus(context.db, date);
   const groups = await selectUnrecordedGroups(context.db, date);
-  const unrecordedStatuses = await getUnrecordedStatuses(
+  const unrecordedDays = await getUnrecordedDays(
     context,
     groups.map(group => group.employeeId),
     date,
   );
   const counts = [
     ...storedCounts,
-    ...groups.map(({ employeeId, dayCount }) => ({ status: unrecordedStatuses.get(employeeId), dayCount })),
+    ...groups.map(({ employeeId, dayCount }) => ({
+      status: unrecordedDays.get(employeeId).status,
+      dayCount,
+    })),
   ];
   const countStatuses = statuses =>
     counts.reduce((total, { status, dayCount }) => total + (statuses.includes(status) ? dayCount : 0), 0);
@@ -49,7 +55,7 @@ export async function getAttendanceCounts(context, date) {
   };
 }
 
-/** Lists everyone who has a record on `date` or is expected on it. */
+/** Lists everyone who has a record on `date` or is expected on it. Only the latter have `shifts`. */
 export async function listDailyAttendance(context, { date, status, search, cursor, limit }) {
   const statuses = status && (status === 'present' ? PRESENT_STATUSES : [status]);
   const storedStatuses = UNRECORDED_STATUSES.includes(status) ? [status, 'none'] : statuses;
@@ -60,11 +66,8 @@ export async function listDailyAttendance(context, { date, status, search, curso
   while (matches.length <= limit) {
     const rows = await selectDailyRows(context.db, { date, search, statuses: storedStatuses, ...scan });
     const unrecordedIds = rows.filter(row => !row.status).map(row => row.employeeId);
-    const unrecordedStatuses = await getUnrecordedStatuses(context, unrecordedIds, date);
-    const resolvedRows = rows.map(row => ({
-      ...row,
-      status: row.status ?? unrecordedStatuses.get(row.employeeId),
-    }));
+    const unrecordedDays = await getUnrecordedDays(context, unrecordedIds, date);
+    const resolvedRows = rows.map(row => ({ ...row, shifts: [], ...unrecordedDays.get(row.employeeId) }));
     matches.push(...resolvedRows.filter(row => (statuses ? statuses.includes(row.status) : row.status)));
     if (rows.length < scan.limit) {
       break;

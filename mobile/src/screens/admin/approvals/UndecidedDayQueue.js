@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyPlaceholder } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useUndecidedDays } from '../../../services/attendance.service';
+import { joinDetails } from '../../../utils/joinDetails';
 import { AttendanceStatus } from '../../employee/attendance/AttendanceStatus';
 import { describeDay } from '../../employee/attendance/attendanceText';
 import { DayDecisionActions } from './DayDecisionActions';
@@ -16,7 +17,7 @@ export function UndecidedDayQueue({ range, tabs, ...layoutProps }) {
     const { employeeId, employeeName, date, status } = day;
     return {
       title: employeeName,
-      subtitle: [formatMonthDay(date), describeDay(t, day)].filter(Boolean).join(' · '),
+      subtitle: joinDetails(formatMonthDay(date), describeDay(t, day)),
       status: <AttendanceStatus status={status} />,
       isSelectable: true,
       screen: 'AttendanceDay',

@@ -40,6 +40,10 @@ async function waitForBody(api, key) {
   return api.listRequests(key)[0].body;
 }
 
+function waitForSelectionEnd() {
+  return screen.findByText('Select several');
+}
+
 test("a bulk approval leaves out the reviewer's own request", async () => {
   const requests = [buildRequest('first'), buildRequest('own', { canReview: false }), buildRequest('second')];
   const { api } = await renderScreen(ApprovalsScreen, {
@@ -47,6 +51,7 @@ test("a bulk approval leaves out the reviewer's own request", async () => {
   });
 
   await pressButtons('Select several', 'Select all', 'Approve', 'Approve all');
+  await waitForSelectionEnd();
 
   expect(await waitForBody(api, 'POST /attendance-requests/reviews')).toEqual({
     ids: ['first', 'second'],
@@ -67,6 +72,7 @@ test('docks only the ticked days', async () => {
   await pressButtons('Select several');
   fireEvent.press(screen.getByRole('checkbox', { name: /3 Mar/ }));
   await pressButtons('Dock pay', 'Confirm');
+  await waitForSelectionEnd();
 
   expect(await waitForBody(api, 'PUT /attendance-days/decisions')).toEqual({
     decision: 'dock',

@@ -16,6 +16,7 @@ import {
 } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceCounts, useDailyAttendance } from '../../../services/attendance.service';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useToday } from '../../../utils/useToday';
 import { AttendanceStatus, STATUS_COLORS } from '../../employee/attendance/AttendanceStatus';
 import { describeDay } from '../../employee/attendance/attendanceText';
@@ -40,7 +41,7 @@ function CountPanel({ counts, onSelect }) {
 
 export function DailyAttendanceScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatWeekdayDate } = useFormatters();
+  const { formatShiftHours, formatWeekdayDate } = useFormatters();
   const today = useToday();
   const [date, setDate] = useState(today);
   const [status, setStatus] = useState(route.params?.status);
@@ -94,7 +95,9 @@ export function DailyAttendanceScreen({ navigation, route }) {
           <NavigationItem
             leading={<NameBadge name={row.employeeName} />}
             title={row.employeeName}
-            subtitle={describeDay(t, row) || row.departmentName}
+            subtitle={
+              describeDay(t, row) || joinDetails(...row.shifts.map(formatShiftHours), row.departmentName)
+            }
             status={<AttendanceStatus status={row.status} />}
             screen="AttendanceDay"
             params={{ employeeId: row.employeeId, date }}

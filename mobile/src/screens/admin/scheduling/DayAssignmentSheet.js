@@ -16,7 +16,7 @@ import { ShiftTemplateSheet } from '../rules/ShiftTemplateSheet';
 /** `onAssign(templateIds)` takes an entry of `assignedDays`, and returns a message if it is refused. */
 export function DayAssignmentSheet({ row, date, shifts, onAssign, onClose }) {
   const { t } = useTranslation();
-  const { formatMonthDay, formatShiftHours, formatWeekday } = useFormatters();
+  const { formatShiftHours, formatWeekdayDate } = useFormatters();
   const [violationMessage, setViolationMessage] = useState(null);
   const [isCreatingTemplate, setCreatingTemplate] = useState(false);
   const assignedIds = row.assignedDays[date];
@@ -81,11 +81,7 @@ export function DayAssignmentSheet({ row, date, shifts, onAssign, onClose }) {
     </>
   );
   return (
-    <BottomSheet
-      title={`${row.name} · ${t('scheduling.dayTitle', { date: formatMonthDay(date), weekday: formatWeekday(date) })}`}
-      footer={footer}
-      onClose={onClose}
-    >
+    <BottomSheet title={`${row.name} · ${formatWeekdayDate(date)}`} footer={footer} onClose={onClose}>
       <ListSection note={assignedIds?.length > 0 && t('scheduling.grid.splitHint')}>
         {shifts.map(renderShift)}
         {shifts.length === 0 && (

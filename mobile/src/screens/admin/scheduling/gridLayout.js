@@ -1,6 +1,6 @@
 const MIN_CELL_WIDTH = 44;
 const MAX_WORD_WIDTH = 80;
-const LETTER_WIDTH = 7.5;
+const LETTER_WIDTH = 7.25;
 const MIN_NAME_WIDTH = 52;
 const MAX_NAME_WIDTH = 88;
 

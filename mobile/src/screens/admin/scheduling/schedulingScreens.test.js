@@ -162,7 +162,7 @@ describe('schedule grid', () => {
 
     dragColumns(0, 6);
 
-    expect(await screen.findByText(/7 consecutive days of work/)).toBeOnTheScreen();
+    expect(screen.getByText(/7 consecutive days of work/)).toBeOnTheScreen();
   });
 
   test('marks the days of approved leave', async () => {
@@ -177,7 +177,9 @@ describe('schedule grid', () => {
   test('widens the cells for the longest word of a shift name, times the font scale', () => {
     const minCellWidth = getMinCellWidth(['仓库夜班', 'Weekends late']);
 
-    expect(getColumnWidths({ width: 360, fontScale: 1.3, columnCount: 7, minCellWidth }).cellWidth).toBe(78);
+    expect(
+      getColumnWidths({ width: 360, fontScale: 1.3, columnCount: 7, minCellWidth }).cellWidth,
+    ).toBeCloseTo(75.4);
   });
 
   test('shows the warnings before publishing', async () => {

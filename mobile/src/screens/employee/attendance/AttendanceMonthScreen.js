@@ -68,8 +68,12 @@ function MonthContent({ attendance, today, onOpenDay }) {
       {summary && (
         <MinutesSection
           title={t('attendance.day.hours')}
+          note={
+            summary.workedMin > summary.regularMin + sumOvertimeMin(summary) &&
+            t('attendance.month.hoursHint')
+          }
           record={summary}
-          fields={[...PAID_TIME_FIELDS, 'leaveMin']}
+          fields={['workedMin', ...PAID_TIME_FIELDS, 'leaveMin']}
         />
       )}
       {periodBalances.map(balance => (

@@ -5,6 +5,7 @@ import { IconAction, ListItem, StatusIndicator } from '../../../components/ui';
 import { useClockQueue } from '../../../context/ClockQueueContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { formatDistance } from '../../../utils/formatDistance';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const STATE_COLORS = {
   queued: 'accent',
@@ -39,8 +40,8 @@ export function ClockEventItem({ event, date, onPress }) {
   return (
     <ListItem
       icon={event.kind === 'in' ? 'log-in' : 'log-out'}
-      title={titleParts.filter(Boolean).join(' · ')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      title={joinDetails(...titleParts)}
+      subtitle={joinDetails(...details)}
       status={
         <StatusIndicator
           color={STATE_COLORS[event.state]}

@@ -13,7 +13,7 @@ export function PlanItem({ plan, status }) {
       <ListItem
         icon="clock"
         title={shifts.map(formatShiftHours).join('\n')}
-        subtitle={shifts.map(shift => shift.name).join(' + ')}
+        subtitle={t('attendance.plan.shift', { names: shifts.map(shift => shift.name).join(' + ') })}
         status={status}
       />
     );

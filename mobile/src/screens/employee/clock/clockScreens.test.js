@@ -63,7 +63,7 @@ test('clocks in without a position when there is no fix', async () => {
   device.location.watchPosition.mockReturnValue(jest.fn());
   device.location.getPosition.mockResolvedValue(null);
   const { api } = await renderClockIn({ device });
-  await screen.findByText('Day');
+  await screen.findByText('Shift: Day');
   await waitFor(() => expect(device.location.watchPosition).toHaveBeenCalled());
 
   pressButton('Clock in');
@@ -137,7 +137,7 @@ test('a denied permission disables clocking in and offers the settings', async (
 
 test('reads no position before the user consents', async () => {
   const { device } = await renderClockIn({ responses: { 'GET /consents': buildList([]) } });
-  await screen.findByText('Day');
+  await screen.findByText('Shift: Day');
 
   pressButton('Clock in');
 

@@ -1,6 +1,6 @@
 import { getClockState, listEventsOfWorkDate } from '@lingban/domain/clock/pairing';
 import { toBusinessDate } from '@lingban/domain/dates';
-import { useEffect, useReducer } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useDevice } from '../../../context/DeviceContext';
 import { useIsScreenActive } from './useIsScreenActive';
 
@@ -11,11 +11,14 @@ const VOID_STATES = ['refused', 'rejected'];
 function useNow() {
   const { clock } = useDevice();
   const isActive = useIsScreenActive();
-  const [, requestRender] = useReducer(renderCount => renderCount + 1, 0);
-  useEffect(() => {
-    const interval = isActive ? setInterval(requestRender, TICK_INTERVAL_MS) : undefined;
-    return () => clearInterval(interval);
-  }, [isActive]);
+  const subscribeToTicks = useCallback(
+    listener => {
+      const interval = isActive ? setInterval(listener, TICK_INTERVAL_MS) : undefined;
+      return () => clearInterval(interval);
+    },
+    [isActive],
+  );
+  useSyncExternalStore(subscribeToTicks, () => Math.floor(clock.getTime() / TICK_INTERVAL_MS));
   return clock.getTime();
 }
 
