@@ -26,7 +26,9 @@ CREATE PROCEDURE enable_tenant_isolation(table_name regclass) LANGUAGE plpgsql A
 BEGIN
   EXECUTE format('ALTER TABLE %s ALTER company_id SET DEFAULT current_company_id()', table_name);
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', table_name);
-  EXECUTE format('CREATE POLICY tenant_isolation ON %s USING (company_id = current_company_id())', table_name);
+  -- The subquery hides the value from the planner, so every company gets the same plans. Otherwise it expects one
+  -- row for a company that the statistics do not know yet, and its joins become quadratic.
+  EXECUTE format('CREATE POLICY tenant_isolation ON %s USING (company_id = (SELECT current_company_id()))', table_name);
 END $$;
 
 -- A trigger function for rows, or columns, that never change.

@@ -35,7 +35,9 @@ const tables = relations.filter(relation => !relation.is_view);
 
 test('every tenant table forces the company policy, and no other', () => {
   const unprotectedTables = tables.filter(
-    table => !table.is_forced || table.policies.join() !== '(company_id = current_company_id())',
+    table =>
+      !table.is_forced ||
+      table.policies.join() !== '(company_id = ( SELECT current_company_id() AS current_company_id))',
   );
 
   assert.deepEqual(unprotectedTables, []);

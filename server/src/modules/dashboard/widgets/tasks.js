@@ -7,7 +7,9 @@ const MAX_LISTED_RECORDS = 10;
 
 async function loadTaskGroup({ db, language }, taskKind) {
   const { kind, icon, listTarget, statement, getTarget, formatName = record => record.name } = taskKind;
-  const { count, records } = await selectFirstRecords(db, statement, MAX_LISTED_RECORDS);
+  const { count, records } = await selectFirstRecords(db, statement, MAX_LISTED_RECORDS, {
+    name: `select-task-${kind}`,
+  });
   return {
     kind,
     icon,
