@@ -1,4 +1,4 @@
-// Figures in force in January 2027. Minimum wages come from the legal texts; rates and base limits are
+// Figures known in January 2027. Minimum wages come from the legal texts; rates and base limits are
 // second-hand, so the Admin checks them before saving. See docs/payroll.md.
 
 function buildScheme(scheme, employeeRate, employerRate, [baseMin, baseMax], options) {
@@ -40,6 +40,24 @@ function buildGuangdongInsurance({ medicalLimits, maternityRate, unemploymentLim
   ];
 }
 
+function buildShenzhenPreset(effectiveFrom, medicalLimits) {
+  return {
+    city: '深圳',
+    effectiveFrom,
+    monthlyMinimumWage: '2700.00',
+    hourlyMinimumWage: '25.40',
+    schemes: [
+      ...buildGuangdongInsurance({
+        medicalLimits,
+        maternityRate: '0.005',
+        unemploymentLimits: [2700, 48471],
+      }),
+      buildHousingFund('0.05', [2520, 48471]),
+    ],
+  };
+}
+
+/** A city's presets are in order of `effectiveFrom`. */
 export const CITY_PRESETS = [
   {
     city: '上海',
@@ -101,26 +119,21 @@ export const CITY_PRESETS = [
       buildHousingFund('0.05', [2680, 41697]),
     ],
   },
-  {
-    city: '深圳',
-    effectiveFrom: '2027-01-01',
-    monthlyMinimumWage: '2700.00',
-    hourlyMinimumWage: '25.40',
-    schemes: [
-      ...buildGuangdongInsurance({
-        medicalLimits: [7188, 35940],
-        maternityRate: '0.005',
-        unemploymentLimits: [2700, 48471],
-      }),
-      buildHousingFund('0.05', [2520, 48471]),
-    ],
-  },
+  buildShenzhenPreset('2026-09-01', [6727, 33633]),
+  buildShenzhenPreset('2027-01-01', [7188, 35940]),
 ];
+
+export const PRESET_CITIES = [...new Set(CITY_PRESETS.map(preset => preset.city))];
 
 /** These cities compare the minimum wage with pay after the employee's contributions. */
 export const NET_MINIMUM_WAGE_CITIES = ['上海', '北京'];
 
 /** `city` is a result of normalizeCity. */
+export function listCityPresets(city) {
+  return CITY_PRESETS.filter(preset => preset.city === city);
+}
+
+/** Returns the city's latest preset. */
 export function findCityPreset(city) {
-  return CITY_PRESETS.find(preset => preset.city === city);
+  return CITY_PRESETS.findLast(preset => preset.city === city);
 }

@@ -46,6 +46,11 @@ function decideAfterFailure(attempt, queriedAt) {
   return attempt.retry ? 'wait' : 'fail';
 }
 
+// `reasonDetail` is the unlisted error code of the last response. A timeout has none, so it stays pending.
+function hasPersistentError({ unansweredSendCount, reasonDetail }) {
+  return unansweredSendCount >= MAX_UNANSWERED_SEND_COUNT && Boolean(reasonDetail);
+}
+
 function decideAfterNotFound(attempt, queriedAt) {
   // "Not found" contradicts the provider's earlier answer, so it confirms nothing.
   if (attempt.isAccepted) {
@@ -57,7 +62,7 @@ function decideAfterNotFound(attempt, queriedAt) {
   if (attempt.paymentStatus === 'failed') {
     return hasSendInFlight(attempt, queriedAt) ? 'wait' : 'expire';
   }
-  return attempt.retry || attempt.unansweredSendCount < MAX_UNANSWERED_SEND_COUNT ? 'send' : 'fail';
+  return !attempt.retry && hasPersistentError(attempt) ? 'fail' : 'send';
 }
 
 // A merchant whose credentials were revoked cannot query, and must still be able to pay another way.

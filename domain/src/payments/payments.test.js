@@ -60,9 +60,15 @@ describe('attempt actions', () => {
     assert.equal(decideFor('not_found', { paymentStatus: 'failed', elapsedMs: SEND_EXPIRY_MS }), 'expire');
   });
 
-  test('a payment fails after 10 unanswered sends that the provider does not know', () => {
-    assert.equal(decideFor('not_found', { unansweredSendCount: 9 }), 'send');
-    assert.equal(decideFor('not_found', { unansweredSendCount: 10 }), 'fail');
+  test('a payment fails after 10 sends that end in an unlisted error code', () => {
+    const attempt = { reasonDetail: 'UNLISTED_CODE' };
+
+    assert.equal(decideFor('not_found', { ...attempt, unansweredSendCount: 9 }), 'send');
+    assert.equal(decideFor('not_found', { ...attempt, unansweredSendCount: 10 }), 'fail');
+  });
+
+  test('a payment whose sends time out is sent again without a limit', () => {
+    assert.equal(decideFor('not_found', { unansweredSendCount: 100 }), 'send');
   });
 
   test('a failed transfer stays open while another send may still arrive', () => {

@@ -6,6 +6,7 @@ import {
   alipayAccountSchema,
   bankAccountSchema,
   buildTextSchema,
+  dateSchema,
   fileUrlSchema,
   idSchema,
   makeOptional,
@@ -26,6 +27,7 @@ export const retrySchema = z.object({ channel: makeOptional(z.enum(PAYMENT_CHANN
 
 export const externalPaymentSchema = z.object({
   note: buildTextSchema(100),
+  paidDate: dateSchema.optional(),
   paymentIds: paymentIdsSchema.optional(),
 });
 

@@ -81,6 +81,14 @@ function hasAccountChange({ employee: { payoutAccountChangedAt, history } }) {
   );
 }
 
+/** No later pay would recover the balance. */
+function hasLeftOwingBalance({ run, employee, line }) {
+  return (
+    Number(line.carriedForward) < 0 &&
+    employee.employmentPeriods.every(({ exitDate }) => exitDate && getMonth(exitDate) <= run.month)
+  );
+}
+
 const FLAG_CHECKS = {
   account_changed: hasAccountChange,
   below_minimum_wage: isBelowMinimumWage,
@@ -88,6 +96,7 @@ const FLAG_CHECKS = {
     employee.employmentPeriods.some(({ hireDate }) => hireDate.startsWith(run.month)),
   leaver: ({ run, employee }) =>
     employee.employmentPeriods.some(({ exitDate }) => exitDate?.startsWith(run.month)),
+  leaver_owes_balance: hasLeftOwingBalance,
   pay_rate_changed: hasPayRateChange,
   back_pay: ({ run, line }) => line.breakdown.months.some(({ month }) => month < run.month),
   base_pay_difference: review => findLargeChangeCause(review) === 'basePay',

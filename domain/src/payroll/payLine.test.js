@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { findCityPreset } from '../contributions/presets.js';
+import { findCityPreset, listCityPresets } from '../contributions/presets.js';
 import { addDays, listDates } from '../dates.js';
 import { toAmount } from '../money.js';
 import { sumItems } from './itemDifferences.js';
@@ -173,6 +173,18 @@ describe('contributions', () => {
     assert.equal(calculateWithPreset('北京', { baseSalary: '50000.00' }).siEmployee, '3819.54');
   });
 
+  test("raises Shenzhen's medical floor from 6,727 to 7,188 in January 2027", () => {
+    const { approveRun } = createPayrollSimulator({
+      baseSalary: '5000.00',
+      companyRates: listCityPresets('深圳').map(preset => ({ ...preset, city: '上海' })),
+    });
+
+    assert.deepEqual(
+      ['2026-12', '2027-01'].map(month => approveRun(month).siEmployee),
+      ['586.22', '595.44'],
+    );
+  });
+
   test('uses a declared base instead of the salary', () => {
     const line = calculateMonth('2026-03', {
       declaredBases: [{ fromMonth: '2026-02', siBase: '8000.00', hfBase: '6000.00' }],
@@ -264,6 +276,15 @@ describe('review flags', () => {
     });
 
     assert.deepEqual(line.flags, ['below_minimum_wage']);
+  });
+
+  test('flags a leaver whose last pay does not cover a carried shortfall', () => {
+    const { approveRun } = createPayrollSimulator({ days: buildUnpaidDays(22), exitDate: '2026-04-01' });
+    assert.deepEqual(approveRun('2026-03').flags, []);
+
+    const { carriedForward, flags } = approveRun('2026-04');
+
+    assert.deepEqual([carriedForward, flags], ['-1290.23', ['leaver', 'leaver_owes_balance']]);
   });
 
   test('names overtime as the cause of a large difference', () => {

@@ -38,8 +38,12 @@ export function listPayslipItems({ breakdown, carriedIn, carriedForward }) {
     item: { code: 'tax', type, ...tax },
   }));
   const carriedEntries = [
-    { section: 'adjustments', amount: carriedIn, item: { code: 'carried_in' } },
-    { section: 'adjustments', amount: negateAmount(carriedForward), item: { code: 'carried_forward' } },
+    { section: 'adjustments', amount: carriedIn, item: { code: 'carried_in', balance: carriedIn } },
+    {
+      section: 'adjustments',
+      amount: negateAmount(carriedForward),
+      item: { code: 'carried_forward', balance: carriedForward },
+    },
   ].filter(entry => Number(entry.amount) !== 0);
   return [...monthEntries, ...taxEntries, ...carriedEntries];
 }

@@ -2,7 +2,8 @@ import { formatYuan } from '@lingban/domain/money';
 import { externalPaymentSchema } from '@lingban/domain/payments/schemas';
 import { useTranslation } from 'react-i18next';
 import { usePaymentBatch, useRecordExternalPayments } from '../../services/payments.service';
-import { FormSheet, FormTextInput, useSchemaForm } from '../form';
+import { useToday } from '../../utils/useToday';
+import { FormDateInput, FormSheet, FormTextInput, useSchemaForm } from '../form';
 import { InlineAlert, QueryBoundary } from '../ui';
 
 /** Records `payment`, or else every unstarted and failed payment of the batch, as paid outside the app. */
@@ -10,7 +11,12 @@ export function ExternalPaymentSheet({ batchId, payment, onClose }) {
   const { t } = useTranslation();
   const batchQuery = usePaymentBatch(batchId);
   const recordPayments = useRecordExternalPayments(batchId);
-  const form = useSchemaForm(externalPaymentSchema, { note: '', paymentIds: payment && [payment.id] });
+  const today = useToday();
+  const form = useSchemaForm(externalPaymentSchema, {
+    note: '',
+    paidDate: today,
+    paymentIds: payment && [payment.id],
+  });
 
   function describeEffect(batch) {
     return payment
@@ -32,6 +38,7 @@ export function ExternalPaymentSheet({ batchId, payment, onClose }) {
       <QueryBoundary query={batchQuery}>
         {batch => <InlineAlert color="warning" message={describeEffect(batch)} />}
       </QueryBoundary>
+      <FormDateInput name="paidDate" label={t('payments.external.paidDate')} />
       <FormTextInput name="note" label={t('payments.external.note')} hint={t('payments.external.noteHint')} />
     </FormSheet>
   );

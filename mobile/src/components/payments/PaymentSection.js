@@ -1,3 +1,4 @@
+import { toBusinessDate } from '@lingban/domain/dates';
 import { formatYuan } from '@lingban/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -7,9 +8,18 @@ import { FailedPaymentActions } from './FailedPaymentActions';
 import { PaymentStatusIndicator } from './PaymentStatusIndicator';
 import { WechatUrlPanel } from './WechatUrlPanel';
 
+function PaidTimeItem({ method, paidAt }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime } = useFormatters();
+  return method === 'external' ? (
+    <ListItem title={t('payments.external.paidDate')} value={formatDate(toBusinessDate(paidAt))} />
+  ) : (
+    <ListItem title={t('payments.receipt.confirmedAt')} value={formatDateTime(paidAt)} />
+  );
+}
+
 function PaymentDetails({ payment: { title, amount, status, isStarted, paidAt, receipt } }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   return (
     <ListSection>
       <ListItem
@@ -24,7 +34,7 @@ function PaymentDetails({ payment: { title, amount, status, isStarted, paidAt, r
           value={receipt.account}
         />
       )}
-      {receipt && <ListItem title={t('payments.receipt.confirmedAt')} value={formatDateTime(paidAt)} />}
+      {receipt && <PaidTimeItem method={receipt.method} paidAt={paidAt} />}
       {receipt?.reference && (
         <ListItem title={t('payments.receipt.reference')} subtitle={receipt.reference} />
       )}

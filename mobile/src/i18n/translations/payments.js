@@ -58,8 +58,9 @@ export const payments = {
     external: {
       action: '已在线下支付',
       submit: '登记为已发放',
+      paidDate: '付款日期',
       note: '支付方式或凭证',
-      noteHint: '例如“3月10日现金”或银行回单号，收款人可以看到。',
+      noteHint: '例如“现金”或银行回单号，收款人可以看到。',
       paymentEffect: '将{{name}}的 {{amount}} 登记为已发放。灵班不会再发放这笔款项，登记后无法撤销。',
       batchEffect: '将 {{count}} 笔共 {{amount}} 登记为已发放。灵班不会再发放这些款项，登记后无法撤销。',
     },
@@ -272,8 +273,9 @@ export const payments = {
     external: {
       action: 'Already paid elsewhere',
       submit: 'Record as paid',
+      paidDate: 'Paid on',
       note: 'How it was paid',
-      noteHint: 'Such as "Cash on 10 March" or a bank receipt number. The payee sees this.',
+      noteHint: 'Such as "Cash" or a bank receipt number. The payee sees this.',
       paymentEffect:
         'This records {{amount}} as paid to {{name}}. Lingban will never send it, and this cannot be undone.',
       batchEffect_one:

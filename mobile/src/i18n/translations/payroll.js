@@ -14,7 +14,10 @@ export const payroll = {
     deleteDraft: '删除草稿',
     deleteDraftMessage: '考勤和薪资项目都会保留，之后可以重新计算这个月的工资。',
     omittedItems: '有 {{count}} 个薪资项目属于之前的月份，但不在任何工资表中。如需本次发放，请修改其月份。',
-    taxYearChanged: '这份工资按 {{year}} 年计税，只能在该年发放。如需现在发放，请管理员作废后重新计算。',
+    skippedMonth: '{{month}}还没有月度工资表，本次不包含该月的工资。',
+    payDatePassed: '发薪日{{date}}已过。个税按实际发薪的月份计算，如果还没有付款，请先修改发薪日。',
+    taxYearChanged:
+      '这份工资按 {{year}} 年计税，只能在该年发放。如需现在发放，请管理员作废后重新计算；如已在该年线下支付，登记时填写实际付款日期即可。',
     tabs: { overview: '概览', lines: '员工明细' },
     statuses: {
       draft: '待审批',
@@ -58,6 +61,7 @@ export const payroll = {
       below_minimum_wage: '低于最低工资',
       joiner: '本月入职',
       leaver: '本月离职',
+      leaver_owes_balance: '离职时仍有款项未扣回',
       pay_rate_changed: '本月调薪',
       back_pay: '补发或调整往月',
       base_pay_difference: '出勤工资变动较大',
@@ -87,7 +91,8 @@ export const payroll = {
     approval: {
       action: '审批',
       title: '审批{{month}}的工资？',
-      message: '{{count}} 人，实发合计 {{amount}}。审批后金额锁定，员工会收到工资条。此时还不会付款。',
+      message:
+        '{{count}} 人，实发合计 {{amount}}，发薪日{{payDate}}。审批后金额锁定，员工会收到工资条。此时还不会付款。',
       confirm: '审批并锁定',
     },
     void: { action: '作废并重新计算', confirm: '作废', hint: '{{count}} 张工资条将被撤回，员工会收到通知。' },
@@ -153,8 +158,11 @@ export const payroll = {
     omittedItems_one: 'A pay item from an earlier month is in no run. Change its month to pay it now.',
     omittedItems_other:
       '{{count}} pay items from earlier months are in no run. Change their month to pay them now.',
+    skippedMonth: '{{month}} has no monthly run, and this run does not include its pay.',
+    payDatePassed:
+      'The pay date, {{date}}, has passed. Tax follows the month in which you pay, so change the date unless you have already paid.',
     taxYearChanged:
-      'This run was taxed for {{year}} and can only be paid in that year. To pay it now, an Admin must void and recalculate it.',
+      'This run was taxed for {{year}} and can only be paid in that year. To pay it now, an Admin must void and recalculate it. If you paid it elsewhere in {{year}}, record that with its date.',
     tabs: { overview: 'Overview', lines: 'Employees' },
     statuses: {
       draft: 'Draft',
@@ -198,6 +206,7 @@ export const payroll = {
       below_minimum_wage: 'Below the minimum wage',
       joiner: 'Joined this month',
       leaver: 'Left this month',
+      leaver_owes_balance: 'Left owing the company',
       pay_rate_changed: 'New pay rate',
       back_pay: 'Back pay or correction',
       base_pay_difference: 'Large change in base pay',
@@ -230,9 +239,10 @@ export const payroll = {
     approval: {
       action: 'Approve',
       title: 'Approve pay for {{month}}?',
-      message_one: 'This locks {{amount}} for 1 person and sends the payslip. No money moves yet.',
+      message_one:
+        'This locks {{amount}} for 1 person, to be paid on {{payDate}}, and sends the payslip. No money moves yet.',
       message_other:
-        'This locks {{amount}} for {{count}} people and sends their payslips. No money moves yet.',
+        'This locks {{amount}} for {{count}} people, to be paid on {{payDate}}, and sends their payslips. No money moves yet.',
       confirm: 'Approve and lock',
     },
     void: {

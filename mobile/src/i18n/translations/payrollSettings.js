@@ -55,6 +55,7 @@ export const payrollSettings = {
       adminOnly: '只有管理员可以添加或修改缴费比例。',
       legend: '比例为个人 / 单位，金额为缴费基数的上下限。',
       preset: '{{city}}预设',
+      laterPreset: '{{date}}起基数有调整，请再保存这一组',
       presetNote:
         '预设数据整理自公开资料，可能不是最新的。保存前请与当地社保和公积金中心核对，尤其是本公司的工伤和公积金比例。',
       enterTotals: '只填合计比例',
@@ -203,6 +204,7 @@ export const payrollSettings = {
       adminOnly: 'Only an Admin can add or change contribution rates.',
       legend: 'Rates are employee / employer. Amounts are the limits of the base.',
       preset: '{{city}} preset',
+      laterPreset: 'The figures change on {{date}}. Save this set too.',
       presetNote:
         "These figures come from second-hand sources and may be out of date. Check them with the local offices before saving, above all your company's injury and housing fund rates.",
       enterTotals: 'Enter total rates only',

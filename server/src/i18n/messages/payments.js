@@ -18,6 +18,7 @@ export const messages = {
     en: 'These payments have been sent or are being sent.',
   },
   payment_not_failed: { zh: '只有发放失败的款项才能重试', en: 'Only a failed payment can be retried.' },
+  payment_date_in_future: { zh: '付款日期不能晚于今天', en: 'The payment date cannot be in the future.' },
   payment_unresolved: {
     zh: ({ name }) => `给${name}的上一次转账仍可能到账。请勿另行付款，待支付平台确认后（约 10 分钟）再试`,
     en: ({ name }) =>

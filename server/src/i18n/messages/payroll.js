@@ -60,7 +60,10 @@ export const messages = {
     zh: '发薪日不能早于工资所属月份',
     en: 'The pay date cannot be before the month worked.',
   },
-  pay_line_not_failed: { zh: '只有发放失败的工资可以重试', en: 'Only a failed payment can be retried.' },
+  pay_line_not_failed: {
+    zh: '只有发放失败的工资可以重试。发放中的工资无需操作，系统会自动查询结果',
+    en: 'Only a failed payment can be retried. A payment in progress is checked automatically.',
+  },
   payroll_month_approved: {
     zh: ({ month }) => `${formatMonth(month, 'zh')}的工资已审批。之后的变动会自动计入下一次，也可以单独发放`,
     en: ({ month }) =>

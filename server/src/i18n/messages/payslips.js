@@ -224,6 +224,17 @@ export const messages = {
     zh: '本次结余不足 ¥0.10，不转账，余额并入下一张工资条。',
     en: 'Less than ¥0.10 is left, so nothing is transferred. The balance moves to your next payslip.',
   },
+  payslip_step_carried_in_shortfall: {
+    zh: ({ balance }) => `上一次工资不够扣，还差的 ${formatMagnitude(balance)} 在本次扣回。`,
+    en: ({ balance }) =>
+      `Your previous pay was ${formatMagnitude(balance)} short of its deductions. That is taken here.`,
+  },
+  payslip_step_carried_forward_shortfall: {
+    zh: ({ balance }) =>
+      `本次工资不够扣，没有可发的金额。还差的 ${formatMagnitude(balance)} 将从下一次工资中扣回。`,
+    en: ({ balance }) =>
+      `Your deductions exceed your pay by ${formatMagnitude(balance)}, so nothing is transferred. That amount is taken from your next pay.`,
+  },
   payslip_step_difference: {
     zh: ({ month, amount, approvedAmount }) =>
       `这一项在${formatMonth(month, 'zh')}应为 ${formatYuan(sumAmounts([amount, approvedAmount]))}，之前的工资条已计 ${formatYuan(approvedAmount)}，差额 ${formatYuan(amount)}。`,

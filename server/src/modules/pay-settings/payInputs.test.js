@@ -32,6 +32,7 @@ describe('contribution rates', () => {
     assert.deepEqual(items.map(rates => rates.siRate).sort(), [
       '0.102',
       '0.102',
+      '0.102',
       '0.104',
       '0.105',
       '0.105',

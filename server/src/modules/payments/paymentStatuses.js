@@ -11,7 +11,7 @@ export function buildPendingUpdate({ paymentId, method, state }) {
   return { id: paymentId, status: 'pending', reasonCode: isAwaitingExport ? 'awaiting_export' : null };
 }
 
-/** Stores each `{ id, status, reasonCode?, reasonDetail? }`, and notifies the people who were paid. */
+/** Stores each `{ id, status, reasonCode?, reasonDetail?, paidAt? }`, and notifies the people who were paid. */
 export async function setPaymentStatuses(context, updates) {
   const payments = await updatePaymentStatuses(context.db, updates);
   const notifications = payments

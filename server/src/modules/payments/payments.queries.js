@@ -146,13 +146,15 @@ export function updatePaymentChannel(db, paymentIds, channel) {
   return db.executeStatement(sql`UPDATE payments SET channel = ${channel} WHERE id = ANY (${paymentIds})`);
 }
 
-/** Each update is `{ id, status, reasonCode?, reasonDetail? }`. Returns the updated payments. */
+/** Each update is `{ id, status, reasonCode?, reasonDetail?, paidAt? }`. Returns the updated payments. */
 export function updatePaymentStatuses(db, updates) {
   return db.queryRows(sql`
     UPDATE payments payment
     SET status = input.status, reason_code = input."reasonCode", reason_detail = left(input."reasonDetail", 200),
-      paid_at = CASE WHEN input.status = 'sent' THEN business_now() END
-    FROM json_to_recordset(${JSON.stringify(updates)}) AS input (id uuid, status text, "reasonCode" text, "reasonDetail" text)
+      paid_at = CASE WHEN input.status = 'sent' THEN coalesce(input."paidAt", business_now()) END
+    FROM json_to_recordset(${JSON.stringify(updates)}) AS input (
+      id uuid, status text, "reasonCode" text, "reasonDetail" text, "paidAt" timestamptz
+    )
     WHERE payment.id = input.id
     RETURNING payment.id, payment.status, payment.title, payment.amount, payment.employee_id, payment.user_id
   `);

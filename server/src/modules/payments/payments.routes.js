@@ -1,4 +1,4 @@
-// The routes that pay belong to payroll, gigs and service-fees, which apply their own rules first.
+// The routes that start or record a payment belong to the modules above, which check their own rules first.
 import { idSchema } from '@lingban/domain/validation/fields';
 import { z } from 'zod';
 import {

@@ -187,7 +187,7 @@ async function closeRefusedAttempts({ db }, paymentIds) {
 }
 
 /** Records `paymentIds`, or else every unstarted or failed payment of the batch, as paid outside the app. */
-export async function recordExternalPayments(context, { batchId, paymentIds: requestedIds, note }) {
+export async function recordExternalPayments(context, { batchId, paymentIds: requestedIds, note, paidAt }) {
   const { db } = context;
   const paymentIds = await lockPayments(context, { batchId, paymentIds: requestedIds });
   await closeRefusedAttempts(context, paymentIds);
@@ -206,7 +206,7 @@ export async function recordExternalPayments(context, { batchId, paymentIds: req
   await updatePaymentChannel(db, paymentIds, 'external');
   await setPaymentStatuses(
     context,
-    paymentIds.map(id => ({ id, status: 'sent' })),
+    paymentIds.map(id => ({ id, status: 'sent', paidAt })),
   );
   await recordBatchAudit(context, 'payments_recorded_external', { batchId, payments, note });
   return getBatchSummary(context, batchId);

@@ -37,6 +37,9 @@ function listStepKeys(item) {
       return listContributionStepKeys(item);
     case 'tax':
       return listTaxStepKeys(item);
+    case 'carried_in':
+    case 'carried_forward':
+      return [Number(item.balance) < 0 ? `${item.code}_shortfall` : item.code];
     default:
       return [item.code];
   }

@@ -4,10 +4,9 @@ const STORED_RUN_COLUMNS = sql`
   id, kind, month, through_date, employee_ids, pay_date, state, revision, fingerprint, summary, confirmed_nets
 `;
 
-const SELECT_RUNS = sql`
-  SELECT id, sequence_number, kind, month, through_date, pay_date, status, revision, summary, created_at,
-    approved_at, void_reason
-  FROM payroll_run_statuses
+const RUN_COLUMNS = sql`
+  id, sequence_number, kind, month, through_date, pay_date, status, revision, summary, created_at, approved_at,
+  void_reason
 `;
 
 export function findStoredRun(db, runId) {
@@ -25,12 +24,17 @@ export function findEquivalentRun(db, { kind, month, throughDate, employeeIds })
 }
 
 export function findRun(db, runId) {
-  return db.queryRow(sql`${SELECT_RUNS} WHERE id = ${runId}`);
+  return db.queryRow(sql`
+    SELECT ${RUN_COLUMNS}, (SELECT employee_ids FROM payroll_runs WHERE id = ${runId})
+    FROM payroll_run_statuses
+    WHERE id = ${runId}
+  `);
 }
 
 export function selectRunPage(db, { cursor, limit }) {
   return db.queryRows(sql`
-    ${SELECT_RUNS}
+    SELECT ${RUN_COLUMNS}
+    FROM payroll_run_statuses
     ${cursor ? sql`WHERE (month, sequence_number) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY month DESC, sequence_number DESC
     LIMIT ${limit + 1}

@@ -21,7 +21,7 @@ import {
   publishShifts,
 } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
-import { listDates } from '@lingban/domain/dates';
+import { listDates, toBusinessDate } from '@lingban/domain/dates';
 import sql from 'sql-template-tag';
 import { getAverageMonthlyWage } from './payrollRuns.service.js';
 
@@ -353,11 +353,23 @@ describe('back pay', () => {
     assert.deepEqual([january.siEmployeeTotal, february.siEmployeeTotal], ['0.00', '1050.00']);
   });
 
-  test('counts a pay item of a month without a run as omitted', async () => {
+  test('counts a pay item of a month without a run as omitted, however old it is', async () => {
     const { admin, employeeId } = await createPayrollCompany();
     await addPayItem(admin, employeeId);
+    await admin.post('/opening-balances', { employeeId, taxYear: 2026 });
+    await addPayItem(admin, employeeId, { month: '2026-02' });
+    await approveMonth(backend, admin, '2026-02');
 
-    assert.equal((await createMonthEndDraft(backend, admin, '2026-02')).omittedItemCount, 1);
+    assert.equal((await createMonthEndDraft(backend, admin, '2026-09')).omittedItemCount, 1);
+  });
+
+  test('a draft names the last month that has a run, which a voided run is not', async () => {
+    const { admin } = await createPayrollCompany();
+    await approveMonth(backend, admin, '2026-01');
+    const february = await approveMonth(backend, admin, '2026-02');
+    await admin.post(`/payroll-runs/${february.id}/void`, { reason: 'Mistake' });
+
+    assert.equal((await createMonthEndDraft(backend, admin, '2026-03')).previousRunMonth, '2026-01');
   });
 });
 
@@ -521,16 +533,49 @@ describe('voiding and disbursement', () => {
       'payroll_run_is_draft',
     ]);
   });
+});
 
-  test('refuses a first disbursement in another tax year', async () => {
+describe('a December run that is unpaid on 4 January', () => {
+  async function createDecemberRun() {
     const { admin } = await createPayrollCompany({ hireDate: '2026-12-01' });
     const run = await approveMonth(backend, admin, '2026-12');
     await backend.setTime('2027-01-04T10:00:00+08:00');
+    return { admin, run, externalPath: `/payment-batches/${run.id}/external-payments` };
+  }
+
+  test('cannot be disbursed', async () => {
+    const { admin, run } = await createDecemberRun();
 
     assert.deepEqual(await getRefusal(admin, `/payroll-runs/${run.id}/disburse`, { channel: 'bank' }), [
       409,
       'payroll_tax_year_changed',
     ]);
+  });
+
+  test('cannot be recorded as paid elsewhere today', async () => {
+    const { admin, externalPath } = await createDecemberRun();
+
+    assert.deepEqual(await getRefusal(admin, externalPath, { note: 'Cash' }), [
+      409,
+      'payroll_tax_year_changed',
+    ]);
+  });
+
+  test('cannot be recorded as paid elsewhere tomorrow', async () => {
+    const { admin, externalPath } = await createDecemberRun();
+
+    assert.deepEqual(await getRefusal(admin, externalPath, { note: 'Cash', paidDate: '2027-01-05' }), [
+      422,
+      'payment_date_in_future',
+    ]);
+  });
+
+  test('can be recorded as paid elsewhere on 31 December', async () => {
+    const { admin, run, externalPath } = await createDecemberRun();
+
+    await admin.post(externalPath, { note: 'Cash', paidDate: '2026-12-31' });
+
+    assert.equal(toBusinessDate((await admin.get(`/payments/${run.lines[0].id}`)).paidAt), '2026-12-31');
   });
 });
 

@@ -1,9 +1,6 @@
 import { addMonths, getMonthStart } from '@lingban/domain/dates';
 import sql, { empty } from 'sql-template-tag';
 
-// One-off pay items of this many earlier months are reported if no run holds them.
-const OMITTED_ITEM_MONTH_COUNT = 3;
-
 /** Selects the IDs of the people in the run's scope whom a partner pays. */
 function buildExcludedIdsQuery({ month, throughDate, employeeIds }) {
   return sql`
@@ -44,6 +41,19 @@ function buildCodeCountsQuery(runId, column) {
   `;
 }
 
+/** Selects the IDs of the one-off pay items of any earlier month that no run holds. */
+function buildOmittedItemIdsQuery({ month }) {
+  return sql`
+    WITH earlier_items AS (SELECT id, employee_id FROM pay_items WHERE month < ${month} AND NOT is_recurring)
+    SELECT id FROM earlier_items
+    EXCEPT
+    SELECT unnest(pay_item_ids)
+    FROM pay_lines
+    WHERE employee_id IN (SELECT employee_id FROM earlier_items)
+      AND run_id NOT IN (SELECT id FROM payroll_runs WHERE state = 'voided')
+  `;
+}
+
 export function selectRunSummary(db, run) {
   return db.queryRow(sql`
     SELECT count(*)::integer AS line_count,
@@ -62,16 +72,9 @@ export function selectRunSummary(db, run) {
         WHERE state = 'approved' AND kind = 'regular' AND month = ${addMonths(run.month, -1)}
       ) AS previous_gross_total,
       (
-        SELECT count(*)::integer
-        FROM pay_items item
-        WHERE item.month < ${run.month} AND NOT item.is_recurring AND item.month >= ${addMonths(run.month, -OMITTED_ITEM_MONTH_COUNT)}
-          AND (
-            SELECT count(*) = 0
-            FROM pay_lines line
-            WHERE line.employee_id = item.employee_id AND item.id = ANY (line.pay_item_ids)
-              AND (SELECT state FROM payroll_runs WHERE id = line.run_id) <> 'voided'
-          )
-      ) AS omitted_item_count
+        SELECT max(month) FROM payroll_runs WHERE state <> 'voided' AND kind = 'regular' AND month < ${run.month}
+      ) AS previous_run_month,
+      (SELECT count(*)::integer FROM (${buildOmittedItemIdsQuery(run)}) omitted) AS omitted_item_count
     FROM pay_lines
     WHERE run_id = ${run.id}
   `);

@@ -1,5 +1,5 @@
 // A fee batch is the fees of one gig task, or the reward of one referral, and has that record's ID.
-import { disbursementSchema, externalPaymentSchema, retrySchema } from '@lingban/domain/payments/schemas';
+import { disbursementSchema, retrySchema } from '@lingban/domain/payments/schemas';
 import { idSchema, monthSchema } from '@lingban/domain/validation/fields';
 import { z } from 'zod';
 import { buildPageQuerySchema, searchSchema, sequenceIdSchema } from '../../http/pagination.js';
@@ -7,13 +7,7 @@ import { respondWithFile } from '../../http/responses.js';
 import { ALL_USERS, MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { exportFees } from './feeExports.service.js';
-import {
-  disburseFees,
-  listFees,
-  recalculateFeeBatch,
-  recordBatchAsPaid,
-  retryFee,
-} from './serviceFees.service.js';
+import { disburseFees, listFees, recalculateFeeBatch, retryFee } from './serviceFees.service.js';
 
 export const routes = [
   {
@@ -63,14 +57,5 @@ export const routes = [
     params: idParamsSchema,
     body: disbursementSchema,
     handler: (context, { params, body }) => disburseFees(context, params.id, body.channel),
-  },
-  {
-    method: 'post',
-    path: '/payment-batches/:id/external-payments',
-    summary: 'Record wages, fees or rewards that were paid outside the app',
-    roles: MANAGERS,
-    params: idParamsSchema,
-    body: externalPaymentSchema,
-    handler: (context, { params, body }) => recordBatchAsPaid(context, { ...body, batchId: params.id }),
   },
 ];

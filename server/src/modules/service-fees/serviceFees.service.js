@@ -8,7 +8,6 @@ import {
   createPayments,
   disburseBatch,
   getBatchSummary,
-  recordExternalPayments,
   retryPayment,
 } from '../payments/payments.service.js';
 import {
@@ -114,10 +113,4 @@ export async function retryFee(context, feeId, channel) {
   const batchId = requireRecord(await findFeeBatchId(context.db, feeId));
   await recalculateWithholding(context, { batchId, feeIds: [feeId] });
   return retryPayment(context, feeId, channel);
-}
-
-/** Takes any payment batch. A payroll run has no fees, so nothing of it is recalculated. */
-export async function recordBatchAsPaid(context, { batchId, paymentIds, note }) {
-  await recalculateWithholding(context, { batchId, feeIds: paymentIds });
-  return recordExternalPayments(context, { batchId, paymentIds, note });
 }

@@ -21,14 +21,18 @@ import { useDraftRefresh } from './useDraftRefresh';
 
 function ApproveAction({ run, isRefreshing }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
+  const { formatDate, formatMonth } = useFormatters();
   const requestConfirmation = useConfirmation();
   const approveRun = useApproveRun(run.id);
 
   async function confirmApproval() {
     const isConfirmed = await requestConfirmation({
       title: t('payroll.approval.title', { month: formatMonth(run.month) }),
-      message: t('payroll.approval.message', { amount: formatYuan(run.transferTotal), count: run.lineCount }),
+      message: t('payroll.approval.message', {
+        amount: formatYuan(run.transferTotal),
+        count: run.lineCount,
+        payDate: formatDate(run.payDate),
+      }),
       confirmLabel: t('payroll.approval.confirm'),
     });
     if (isConfirmed) {
@@ -39,7 +43,7 @@ function ApproveAction({ run, isRefreshing }) {
   return (
     <ActionButton
       label={t('payroll.approval.action')}
-      isDisabled={run.blockers.length > 0}
+      isDisabled={run.blockers.length > 0 || run.lineCount === 0}
       isLoading={isRefreshing || approveRun.isPending}
       onPress={confirmApproval}
     />

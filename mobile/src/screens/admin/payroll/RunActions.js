@@ -1,33 +1,13 @@
-import { PAYROLL_EXPORT_KINDS, recalculationSchema } from '@lingban/domain/payroll/schemas';
+import { PAYROLL_EXPORT_KINDS } from '@lingban/domain/payroll/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDateInput, FormSheet, useSchemaForm } from '../../../components/form';
 import { IconAction, MenuSheet, useConfirmation } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useShareDownload } from '../../../services/files.service';
-import { useDeletePayrollRun, useRecalculateRun } from '../../../services/payrollRuns.service';
+import { useDeletePayrollRun } from '../../../services/payrollRuns.service';
+import { PayDateSheet } from './PayDateSheet';
 import { VoidRunSheet } from './VoidRunSheet';
-
-function PayDateSheet({ run, onClose }) {
-  const { t } = useTranslation();
-  const form = useSchemaForm(recalculationSchema, { payDate: run.payDate });
-  const recalculateRun = useRecalculateRun(run.id);
-  return (
-    <FormSheet
-      title={t('payroll.changePayDate')}
-      form={form}
-      onSubmit={recalculateRun.mutateAsync}
-      onClose={onClose}
-    >
-      <FormDateInput
-        name="payDate"
-        label={t('payroll.fields.payDate')}
-        hint={t('payroll.form.payDateHint')}
-      />
-    </FormSheet>
-  );
-}
 
 /** The header actions of a run: its exports, and what can still be changed. */
 export function RunActions({ run }) {

@@ -13,7 +13,11 @@ export function VoidRunSheet({ run, onClose }) {
 
   async function submitVoid(values) {
     await voidRun.mutateAsync(values);
-    navigation.replace('PayrollRunForm', { kind: run.kind, month: run.month });
+    const { kind, month, employeeIds, throughDate } = run;
+    navigation.replace(
+      'PayrollRunForm',
+      kind === 'regular' ? { month } : { kind, month, employeeIds, throughDate },
+    );
   }
 
   return (

@@ -105,6 +105,18 @@ describe('runs', () => {
     });
   });
 
+  test('a draft whose tax month has ended asks for a new pay date', async () => {
+    await renderDraft({ payDate: '2025-12-31', taxMonth: '2025-12' });
+
+    expect(await screen.findByText(/31 Dec 2025, has passed/)).toBeOnTheScreen();
+  });
+
+  test('a draft names the month before it that has no run', async () => {
+    await renderDraft({ previousRunMonth: '2026-01' });
+
+    expect(await screen.findByText(/Feb 2026 has no monthly run/)).toBeOnTheScreen();
+  });
+
   test('approval names the total, and sends the revision that was shown', async () => {
     const { api } = await renderDraft({}, { 'POST /payroll-runs/run-1/approve': DRAFT });
 

@@ -1,4 +1,4 @@
-import { CITY_PRESETS } from '@lingban/domain/contributions/presets';
+import { listCityPresets, PRESET_CITIES } from '@lingban/domain/contributions/presets';
 import { toPercent } from '@lingban/domain/contributions/schemas';
 import { formatCity } from '@lingban/domain/employees/cities';
 import { formatYuan } from '@lingban/domain/money';
@@ -50,12 +50,17 @@ export function ContributionRatesScreen({ navigation, route }) {
   const createAction = isAdmin && { label: t('payrollSettings.rates.add'), onPress: () => setAddition({}) };
   const openSchemeForm = params => navigation.navigate('SchemeRatesForm', params);
 
+  function openPresets(city) {
+    const [rates, ...laterPresets] = listCityPresets(city);
+    openSchemeForm({ rates, laterPresets });
+  }
+
   function listAddActions({ city }) {
     return [
-      ...CITY_PRESETS.filter(preset => !city || preset.city === city).map(preset => ({
-        label: t('payrollSettings.rates.preset', { city: formatCity(preset.city, i18n.language) }),
+      ...PRESET_CITIES.filter(presetCity => !city || presetCity === city).map(presetCity => ({
+        label: t('payrollSettings.rates.preset', { city: formatCity(presetCity, i18n.language) }),
         icon: 'map-pin',
-        onPress: () => openSchemeForm({ rates: preset }),
+        onPress: () => openPresets(presetCity),
       })),
       {
         label: t('payrollSettings.rates.enterTotals'),

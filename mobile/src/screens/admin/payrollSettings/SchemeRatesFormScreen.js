@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormScreen, FormSegmentedControl, FormTextInput, useSchemaForm } from '../../../components/form';
 import { AppText, InlineAlert } from '../../../components/ui';
+import { useFormatters } from '../../../i18n/useFormatters';
 import {
   useDeleteContributionRates,
   useSaveContributionRates,
@@ -65,17 +66,28 @@ function SchemeFields({ scheme, index }) {
   );
 }
 
-/** `rates` is a stored rate set, a preset, or only a `city`. */
+function openNextPreset(navigation, [rates, ...laterPresets]) {
+  if (rates) {
+    navigation.replace('SchemeRatesForm', { rates, laterPresets, isLaterPreset: true });
+  } else {
+    navigation.goBack();
+  }
+}
+
+/** `rates` is a stored rate set, a preset, or only a `city`. Each of `laterPresets` opens after it is saved. */
 export function SchemeRatesFormScreen({ route }) {
-  const { rates } = route.params;
+  const { rates, laterPresets = [], isLaterPreset } = route.params;
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const schemes = rates.schemes ?? SEPARATE_SCHEMES.map(scheme => ({ scheme }));
   const cityDefaults = useCityDefaults(rates);
   const form = useSchemaForm(schemeRatesFormSchema, {
     ...cityDefaults,
     schemes: schemes.map(buildSchemeValues),
   });
-  const saveRates = useSaveAndClose(useSaveContributionRates());
+  const saveRates = useSaveAndClose(useSaveContributionRates(), navigation =>
+    openNextPreset(navigation, laterPresets),
+  );
   const deleteRates = useDeleteContributionRates(rates.id);
 
   const deleteAction = rates.id && (
@@ -89,7 +101,13 @@ export function SchemeRatesFormScreen({ route }) {
   return (
     <FormScreen title={t('menu.contributionRates')} actions={deleteAction} form={form} onSubmit={saveRates}>
       {rates.schemes && !rates.id && (
-        <InlineAlert color="warning" message={t('payrollSettings.rates.presetNote')} />
+        <InlineAlert
+          color="warning"
+          title={
+            isLaterPreset && t('payrollSettings.rates.laterPreset', { date: formatDate(rates.effectiveFrom) })
+          }
+          message={t('payrollSettings.rates.presetNote')}
+        />
       )}
       <CityFields />
       {schemes.map(({ scheme }, index) => (
