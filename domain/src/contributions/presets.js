@@ -137,3 +137,20 @@ export function listCityPresets(city) {
 export function findCityPreset(city) {
   return CITY_PRESETS.findLast(preset => preset.city === city);
 }
+
+// Each company has its own rate for these schemes, so a preset holds only a starting value.
+const COMPANY_RATE_SCHEMES = ['injury', 'housing_fund'];
+
+/** Returns `preset` with the company's own rates from `savedRates`, which has the same schemes. */
+export function applyCompanyRates(preset, savedRates) {
+  const schemes = preset.schemes.map(presetScheme => {
+    if (!COMPANY_RATE_SCHEMES.includes(presetScheme.scheme)) {
+      return presetScheme;
+    }
+    const { employeeRate, employerRate, roundingUnit } = savedRates.schemes.find(
+      ({ scheme }) => scheme === presetScheme.scheme,
+    );
+    return { ...presetScheme, employeeRate, employerRate, roundingUnit };
+  });
+  return { ...preset, schemes };
+}

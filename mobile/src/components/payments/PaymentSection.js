@@ -14,7 +14,7 @@ function PaidTimeItem({ method, paidAt }) {
   return method === 'external' ? (
     <ListItem title={t('payments.external.paidDate')} value={formatDate(toBusinessDate(paidAt))} />
   ) : (
-    <ListItem title={t('payments.receipt.confirmedAt')} value={formatDateTime(paidAt)} />
+    <ListItem title={t('payments.receipt.sentAt')} value={formatDateTime(paidAt)} />
   );
 }
 

@@ -51,7 +51,7 @@ export const payments = {
       external: '线下支付',
     },
     receipt: {
-      confirmedAt: '确认时间',
+      sentAt: '发放时间',
       reference: '付款凭证',
       transferNumber: '商户订单号',
     },
@@ -266,7 +266,7 @@ export const payments = {
       external: 'Paid outside the app',
     },
     receipt: {
-      confirmedAt: 'Confirmed',
+      sentAt: 'Sent on',
       reference: 'Reference',
       transferNumber: 'Transfer number',
     },

@@ -170,17 +170,14 @@ describe('attendance', () => {
     });
     const { id: templateId } = await createShiftTemplate(admin);
     const { id: leaveTypeId } = await findLeaveType(admin, 'Personal leave');
-    await admin.post('/leave-requests', {
-      employeeId,
-      leaveTypeId,
-      fromDate: '2026-03-02',
-      toDate: '2026-03-03',
-    });
+    for (const date of ['2026-03-02', '2026-03-09']) {
+      await admin.post('/leave-requests', { employeeId, leaveTypeId, fromDate: date, toDate: date });
+    }
     await publishShifts(
       admin,
-      listDates('2026-03-03', '2026-03-21').map(date => ({ employeeId, date, templateId })),
+      listDates('2026-03-09', '2026-03-27').map(date => ({ employeeId, date, templateId })),
     );
-    await backend.setTime('2026-03-04T08:00:00+08:00');
+    await backend.setTime('2026-03-10T08:00:00+08:00');
 
     // 10,000 / 20 scheduled days, and 10,000 / 21.75.
     assert.equal(await getMarchGross(admin), '9040.23');

@@ -41,8 +41,8 @@ function PayDateAlert({ run }) {
   );
 }
 
-/** The earlier pay that a draft does not include. */
-function OmissionAlerts({ run: { kind, month, previousRunMonth, omittedItemCount } }) {
+/** The earlier pay that a regular draft does not include. */
+function OmissionAlerts({ run: { month, previousRunMonth, omittedItemCount } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormatters();
@@ -59,7 +59,7 @@ function OmissionAlerts({ run: { kind, month, previousRunMonth, omittedItemCount
           }}
         />
       )}
-      {kind === 'regular' && omittedItemCount > 0 && (
+      {omittedItemCount > 0 && (
         <InlineAlert
           color="warning"
           message={t('payroll.omittedItems', { count: omittedItemCount })}
@@ -85,7 +85,7 @@ export function RunAlerts({ run }) {
       {run.status === 'approved' && getYear(run.payDate) !== getYear(today) && <TaxYearAlert run={run} />}
       {isDraft && run.lineCount === 0 && <InlineAlert message={t('payroll.lines.empty')} />}
       {isDraft && run.taxMonth < getMonth(today) && <PayDateAlert run={run} />}
-      {isDraft && <OmissionAlerts run={run} />}
+      {isDraft && run.kind === 'regular' && <OmissionAlerts run={run} />}
     </>
   );
 }

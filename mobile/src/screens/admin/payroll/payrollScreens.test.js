@@ -1,4 +1,4 @@
-import { findCityPreset } from '@lingban/domain/contributions/presets';
+import { findCityPreset, listCityPresets } from '@lingban/domain/contributions/presets';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
@@ -195,6 +195,22 @@ describe('settings', () => {
     await pressButton('Save');
 
     expect(await waitForRequestBody(api, 'POST /contribution-rates')).toMatchObject(preset);
+  });
+
+  test("saving a preset opens the city's next one with the company's housing fund rate", async () => {
+    const [rates, ...laterPresets] = listCityPresets('深圳');
+    const schemes = rates.schemes.map(scheme => ({ ...scheme, employeeRate: '0.12' }));
+    const { onNavigate } = await renderScreen(SchemeRatesFormScreen, {
+      params: { rates, laterPresets },
+      responses: { 'POST /contribution-rates': { schemes } },
+    });
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+    const [, medical, , , housingFund] = onNavigate.mock.calls[0][0].payload.params.rates.schemes;
+    expect(medical).toMatchObject({ employeeRate: '0.02', baseMin: '7188.00' });
+    expect(housingFund.employeeRate).toBe('0.12');
   });
 
   test('HR can read contribution rates but not add them', async () => {

@@ -7,7 +7,7 @@ import { useRecalculateRun } from '../../../services/payrollRuns.service';
  * `draftId` is falsy for a run that is not a draft.
  */
 export function useDraftRefresh(draftId, { includesFirstFocus = false } = {}) {
-  const { mutate, isPending } = useRecalculateRun(draftId);
+  const { mutate, isIdle, isPending } = useRecalculateRun(draftId);
   const isStaleRef = useRef(includesFirstFocus);
   const refreshDraft = useCallback(() => mutate({}), [mutate]);
 
@@ -19,5 +19,5 @@ export function useDraftRefresh(draftId, { includesFirstFocus = false } = {}) {
       isStaleRef.current = Boolean(draftId);
     }, [draftId, refreshDraft]),
   );
-  return { refreshDraft, isRefreshing: isPending };
+  return { refreshDraft, isRefreshing: isPending || (includesFirstFocus && isIdle) };
 }

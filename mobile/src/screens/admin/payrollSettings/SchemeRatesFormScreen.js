@@ -1,4 +1,5 @@
 import { ROUNDING_UNITS } from '@lingban/domain/contributions/contributions';
+import { applyCompanyRates } from '@lingban/domain/contributions/presets';
 import { schemeRatesFormSchema, SEPARATE_SCHEMES, toPercent } from '@lingban/domain/contributions/schemas';
 import { formatYuan } from '@lingban/domain/money';
 import { useTranslation } from 'react-i18next';
@@ -66,8 +67,9 @@ function SchemeFields({ scheme, index }) {
   );
 }
 
-function openNextPreset(navigation, [rates, ...laterPresets]) {
-  if (rates) {
+function openNextPreset(navigation, savedRates, [preset, ...laterPresets]) {
+  if (preset) {
+    const rates = applyCompanyRates(preset, savedRates);
     navigation.replace('SchemeRatesForm', { rates, laterPresets, isLaterPreset: true });
   } else {
     navigation.goBack();
@@ -85,8 +87,8 @@ export function SchemeRatesFormScreen({ route }) {
     ...cityDefaults,
     schemes: schemes.map(buildSchemeValues),
   });
-  const saveRates = useSaveAndClose(useSaveContributionRates(), navigation =>
-    openNextPreset(navigation, laterPresets),
+  const saveRates = useSaveAndClose(useSaveContributionRates(), (navigation, savedRates) =>
+    openNextPreset(navigation, savedRates, laterPresets),
   );
   const deleteRates = useDeleteContributionRates(rates.id);
 
