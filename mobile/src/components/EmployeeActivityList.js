@@ -1,4 +1,3 @@
-import { toBusinessDate } from '@lingban/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../i18n/useFormatters';
 import { useEmployeeActivity } from '../services/audit.service';
@@ -8,7 +7,7 @@ import { EmptyPlaceholder, PagedList, StatusIndicator } from './ui';
 
 const REVIEW_COLORS = { pending: 'warning', approved: 'success', rejected: 'danger' };
 
-function ClockEventItem({ employeeId, at, clockEvent }) {
+function ClockEventItem({ employeeId, at, workDate, clockEvent }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { kind, reviewStatus } = clockEvent;
@@ -25,7 +24,7 @@ function ClockEventItem({ employeeId, at, clockEvent }) {
         )
       }
       screen="AttendanceDay"
-      params={{ employeeId, date: toBusinessDate(at) }}
+      params={{ employeeId, date: workDate }}
     />
   );
 }
@@ -35,9 +34,9 @@ export function EmployeeActivityList({ employeeId, header }) {
   const { t } = useTranslation();
   const activityQuery = useEmployeeActivity(employeeId);
 
-  function renderActivity({ at, auditEntry, clockEvent }) {
+  function renderActivity({ at, workDate, auditEntry, clockEvent }) {
     if (clockEvent) {
-      return <ClockEventItem employeeId={employeeId} at={at} clockEvent={clockEvent} />;
+      return <ClockEventItem employeeId={employeeId} at={at} workDate={workDate} clockEvent={clockEvent} />;
     }
     const { recordName, employeeName } = auditEntry;
     return <AuditEntryItem entry={auditEntry} subjects={recordName === employeeName ? [] : [recordName]} />;

@@ -6,8 +6,8 @@ export const messages = {
     en: 'Files cannot be saved or opened at the moment. Try again shortly.',
   },
   file_type_unsupported: {
-    zh: '不支持这种文件。请上传 PDF、图片、Word、Excel 或 CSV 文件',
-    en: 'This kind of file is not supported. Upload a PDF, image, Word, Excel or CSV file.',
+    zh: '文件已损坏或格式不受支持。请另存为 PDF、图片、.docx、.xlsx 或 CSV 后重试',
+    en: 'This file is damaged, or its format is not supported. Save it as a PDF, image, .docx, .xlsx or CSV file.',
   },
   file_type_unexpected: {
     zh: ({ name }) => `这里不能使用“${name}”这种格式的文件`,

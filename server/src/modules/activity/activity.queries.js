@@ -1,9 +1,18 @@
 import sql, { empty } from 'sql-template-tag';
 
-/** `at` is cut to milliseconds, as in a cursor, and an audit entry's ID is padded so that it sorts as text. */
+/**
+ * `at` is cut to milliseconds, as in a cursor, and an audit entry's ID is padded so that it sorts as text.
+ * `workDate` is the previous day while a shift of that day lasts past midnight.
+ */
 export function selectActivityPage(db, employeeId, { excludedActions, cursor, limit }) {
   return db.queryRows(sql`
-    SELECT *
+    SELECT activity.*, coalesce(
+      (
+        SELECT date FROM attendance_days
+        WHERE employee_id = ${employeeId} AND date = calendar_date - 1 AND last_out_at >= date_trunc('minute', at)
+      ),
+      calendar_date
+    ) AS work_date
     FROM (
       SELECT lpad(id::text, 19, '0') AS id, created_at AS at, id AS audit_entry_id, NULL::json AS clock_event
       FROM audit_entries
@@ -17,6 +26,7 @@ export function selectActivityPage(db, employeeId, { excludedActions, cursor, li
       LEFT JOIN attendance_requests review ON review.clock_event_id = clock_events.id
       WHERE clock_events.employee_id = ${employeeId} AND gig_task_id IS NULL
     ) activity
+    CROSS JOIN LATERAL (SELECT (at AT TIME ZONE 'Asia/Shanghai')::date AS calendar_date) calendar
     ${cursor ? sql`WHERE (at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY at DESC, id DESC
     LIMIT ${limit + 1}

@@ -15,7 +15,7 @@ export const MANAGER_ONLY_ACTIONS = [
   'pay_item_deleted',
 ];
 
-/** Each item is `{ id, at, auditEntry, clockEvent }`, and one of the last two is null. */
+/** Each item is `{ id, at, workDate, auditEntry, clockEvent }`, and one of the last two is null. */
 export async function listEmployeeActivity(context, employeeId, query) {
   const employee = await getEmployee(context, employeeId);
   const excludedActions = context.actor.isManager ? [] : MANAGER_ONLY_ACTIONS;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
-import { postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
+import { clockShift, createAttendanceCompany, postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
 import { draftContract } from '@lingban/dev/testing/documentBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { describeChanges, recordAuditEntry } from './audit.service.js';
@@ -109,6 +109,16 @@ test("merges clock events into an employee's activity by time", async () => {
     items.map(item => item.auditEntry?.action ?? item.clockEvent.kind),
     ['user_access_changed', 'in', 'invitation_accepted'],
   );
+});
+
+test("dates a night shift's clock-out on the day of its clock-in", async () => {
+  const { worker, employeeId } = await createAttendanceCompany(backend);
+  await backend.setTime('2026-03-03T07:00:00+08:00');
+  await clockShift(backend, worker, '2026-03-02', '17:00', '01:00');
+
+  const { items } = await worker.get(`/employees/${employeeId}/activity`);
+
+  assert.deepEqual([items[0].clockEvent.kind, items[0].workDate], ['out', '2026-03-02']);
 });
 
 test("omits a draft document from the worker's own activity", async () => {

@@ -38,7 +38,12 @@ async function removeScheduledPayChanges(context, entries) {
   }
 }
 
-async function buildPlan(context, table, defaults) {
+async function buildPlan(context, table, chosenDefaults) {
+  // A roster without a worker type column lists full-time staff; a blank cell in that column is an omission.
+  const defaults = {
+    ...chosenDefaults,
+    workerType: chosenDefaults.workerType ?? (table.columnNames.workerType ? undefined : 'fulltime'),
+  };
   const { resolvePath, newDepartments } = createDepartmentResolver(await listDepartmentTree(context));
   const partners = await listPartners(context);
   const entries = [];
@@ -48,11 +53,7 @@ async function buildPlan(context, table, defaults) {
   }
   planImport(context, entries, {
     employees: await listAllUnmaskedEmployees(context),
-    // A roster without a worker type column lists full-time staff; a blank cell in that column is an omission.
-    defaults: {
-      ...defaults,
-      workerType: defaults.workerType ?? (table.columnNames.workerType ? undefined : 'fulltime'),
-    },
+    defaults,
     findFieldErrors: await createUpdateValidator(context),
   });
   const validEntries = entries.filter(isValidEntry);
@@ -60,6 +61,7 @@ async function buildPlan(context, table, defaults) {
   const changedEntries = validEntries.filter(({ changes }) => Object.keys(changes).length > 0);
   return {
     entries,
+    defaults,
     newDepartments,
     creations: changedEntries.filter(entry => !entry.employee),
     updates: changedEntries.filter(entry => entry.employee),
@@ -67,7 +69,9 @@ async function buildPlan(context, table, defaults) {
   };
 }
 
-function buildReport({ language }, table, { entries, newDepartments, creations, updates, unchangedCount }) {
+function buildReport({ language }, table, plan) {
+  const { entries, defaults, newDepartments, creations, updates, unchangedCount } = plan;
+
   function getColumnName(field) {
     const key = COLUMN_KEYS_BY_FIELD[field] ?? field;
     return (
@@ -109,6 +113,7 @@ function buildReport({ language }, table, { entries, newDepartments, creations, 
     rows: [...updates, ...creations].slice(0, MAX_REPORTED_ITEMS).map(describeEntry),
     newDepartments: newDepartments.slice(0, MAX_REPORTED_ITEMS).map(({ pathNames }) => pathNames.join('/')),
     blankFields: DEFAULTABLE_FIELDS.filter(field => newEntries.some(({ fields }) => !fields[field])),
+    defaults,
     hasDatedChanges: updates.some(({ changes }) =>
       hasAnyField(changes, [...PAY_RATE_FIELDS, ...TERMS_FIELDS]),
     ),

@@ -42,6 +42,10 @@ export function EmployeeDirectory({ filters, onChangeFilters }) {
     { value: 'current', label: t('people.currentFilter') },
     ...buildTranslatedOptions(t, 'common.employeeStatuses', EMPLOYEE_STATUSES),
   ];
+  const includeLeaversAction = {
+    label: t('people.includeLeavers'),
+    onPress: () => onChangeFilters({ ...filters, status: undefined }),
+  };
 
   function bindFilter(name) {
     return { value: filters[name], onChange: value => onChangeFilters({ ...filters, [name]: value }) };
@@ -68,7 +72,15 @@ export function EmployeeDirectory({ filters, onChangeFilters }) {
       <PagedList
         query={employeesQuery}
         empty={
-          isFiltered ? <EmptyPlaceholder icon="search" title={t('common.noResults')} /> : <EmptyDirectory />
+          isFiltered ? (
+            <EmptyPlaceholder
+              icon="search"
+              title={t('common.noResults')}
+              action={filters.status === 'current' && includeLeaversAction}
+            />
+          ) : (
+            <EmptyDirectory />
+          )
         }
         renderItem={employee => (
           <EmployeeItem

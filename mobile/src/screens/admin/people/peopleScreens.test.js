@@ -162,7 +162,7 @@ describe('the roster import', () => {
     device.files.uploadFile.mockResolvedValue({ status: 201, body: { url: '/files/1' } });
     const { api } = await renderScreen(RosterImportScreen, {
       device,
-      responses: { 'POST /employee-imports': response },
+      responses: { ...RESPONSES, 'POST /employee-imports': response },
     });
     await pressButton('Choose a file');
     return api;
@@ -189,6 +189,18 @@ describe('the roster import', () => {
 
     expect(await screen.findByText('Row 3 · Hire date')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Import 1 person' })).toBeNull();
+  });
+
+  test('asks for the city that the file lacks', async () => {
+    const api = await chooseRoster({ ...REPORT, errorCount: 1, blankFields: ['taxCity'], defaults: {} });
+
+    await pressButton('Fill in');
+    fireEvent.changeText(await screen.findByLabelText(/^Tax city/), 'Hangzhou');
+    await pressButton('Preview again');
+
+    await waitFor(() =>
+      expect(api.listRequests('POST /employee-imports').at(-1).body.defaults.taxCity).toBe('杭州'),
+    );
   });
 
   test('imports the sheet that the user chooses', async () => {

@@ -12,6 +12,7 @@ import {
 } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { ImportDefaultsItem } from './ImportDefaultsItem';
 import { ImportOptionsSheet } from './ImportOptionsSheet';
 import { SheetSelector } from './SheetSelector';
 
@@ -25,6 +26,7 @@ function joinNames(t, names) {
 function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptions }) {
   const { t } = useTranslation();
   const { errorCount, newDepartments, unrecognizedColumns, leaverCount, blankFields } = report;
+  const lacksDefaults = blankFields.some(field => !report.defaults[field]);
   const metrics = [
     { label: t('roster.new'), value: report.createdCount },
     { label: t('roster.updated'), value: report.updatedCount },
@@ -34,6 +36,13 @@ function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptio
   return (
     <>
       <MetricPanel metrics={metrics} />
+      {lacksDefaults && (
+        <InlineAlert
+          color="warning"
+          message={t('roster.lacksDefaults')}
+          action={{ label: t('roster.fillNow'), onPress: onEditOptions }}
+        />
+      )}
       <ListSection>
         <ListItem icon="file-text" title={fileName} />
         {newDepartments.length > 0 && (
@@ -50,18 +59,7 @@ function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptio
             subtitle={joinNames(t, unrecognizedColumns)}
           />
         )}
-        {blankFields.length > 0 && (
-          <ListItem
-            icon="edit-3"
-            color="accent"
-            title={t('roster.fillBlanks')}
-            subtitle={joinNames(
-              t,
-              blankFields.map(field => t(`roster.blankFields.${field}`)),
-            )}
-            onPress={onEditOptions}
-          />
-        )}
+        {blankFields.length > 0 && <ImportDefaultsItem report={report} onPress={onEditOptions} />}
         {report.hasDatedChanges && (
           <ListItem
             icon="calendar"
@@ -79,9 +77,12 @@ function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptio
           />
         )}
       </ListSection>
-      <SheetSelector report={report} onSelect={sheetName => onChangeOptions({ ...options, sheetName })} />
-      {errorCount > 0 && <InlineAlert color="danger" message={t('roster.fixErrors')} />}
-      {errorCount === 0 && report.rows.length === 0 && (
+      <SheetSelector
+        report={report}
+        onSelect={sheetName => onChangeOptions({ ...options, sheetName, skipsLeavers: false })}
+      />
+      {errorCount > 0 && !lacksDefaults && <InlineAlert color="danger" message={t('roster.fixErrors')} />}
+      {errorCount === 0 && report.rows.length === 0 && report.unchangedCount > 0 && (
         <InlineAlert color="success" message={t('roster.noChanges')} />
       )}
     </>

@@ -79,7 +79,9 @@ export function RosterImportScreen({ navigation }) {
     return (
       <ImportResult
         report={commit.data}
-        onSelectSheet={sheetName => requestPreview(upload.data.url, { ...options, sheetName })}
+        onSelectSheet={sheetName =>
+          requestPreview(upload.data.url, { ...options, sheetName, skipsLeavers: false })
+        }
         onDone={navigation.goBack}
       />
     );
