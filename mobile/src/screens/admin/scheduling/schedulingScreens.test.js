@@ -4,7 +4,7 @@ import { applyScheduleEdits } from '@lingban/domain/scheduling/scheduleEdits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { buildList, buildRefusal, DROP_CONNECTION } from '../../../testing/apiStub';
+import { buildList, buildRefusal } from '../../../testing/apiStub';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { MyShiftsScreen } from '../../employee/shifts/MyShiftsScreen';
 import { AttendanceRuleFormScreen } from '../rules/AttendanceRuleFormScreen';
@@ -137,7 +137,7 @@ describe('schedule grid', () => {
     let sendResponse;
     const response = new Promise(resolve => (sendResponse = resolve));
     const { api } = await renderSchedule([buildRow(0)], { 'POST /shift-assignments': () => response });
-    api.responses['GET /schedule'] = DROP_CONNECTION;
+    api.responses['GET /schedule'] = buildRefusal(429, { code: 'too_many_requests' });
     assignShift('Person 0, 3 Mar: No shift', 'Early');
     await screen.findByLabelText('Person 0, 3 Mar: Early, Draft');
 

@@ -3,8 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssignmentItem } from '../../../components/gigs';
-import { ActionButton, ListItem, ListSection } from '../../../components/ui';
-import { useConsentRequest } from '../../../components/useConsentRequest';
+import { ActionButton, ListSection } from '../../../components/ui';
 import { useGigOverview } from '../../../services/gigAssignments.service';
 
 /** Drawn from the cache, so that a gig's clock-in can be reached from a cold start without a connection. */
@@ -12,7 +11,6 @@ export function CurrentGigsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: overview, refetch } = useGigOverview();
-  const { hasConsent, requestConsent } = useConsentRequest('location');
 
   useFocusEffect(
     useCallback(() => {
@@ -40,14 +38,6 @@ export function CurrentGigsSection() {
           />
         </View>
       ))}
-      {hasConsent === false && (
-        <ListItem
-          icon="wifi-off"
-          title={t('gigs.worker.prepareOffline')}
-          subtitle={t('gigs.worker.prepareOfflineHint')}
-          onPress={requestConsent}
-        />
-      )}
     </ListSection>
   );
 }

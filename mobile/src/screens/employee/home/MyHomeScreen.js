@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { NotificationsAction } from '../../../components/NotificationsAction';
 import { AppText, InlineAlert, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { useConsents } from '../../../services/consents.service';
 import { CurrentGigsSection } from './CurrentGigsSection';
 import { SelfServiceMenu } from './SelfServiceMenu';
 import { TodaySection } from './TodaySection';
@@ -13,6 +14,8 @@ export function MyHomeScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { company, user } = useSession();
+  // Caches the consents, so that an offline clock-in does not ask for one again.
+  useConsents();
   return (
     <ScreenLayout
       title={t('menu.myHome')}
