@@ -1,10 +1,9 @@
-import { addMonthsToDate, getMonth } from '@lingban/domain/dates';
+import { getMonth } from '@lingban/domain/dates';
 import { calculateSettlement } from '@lingban/domain/exits/settlement';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { buildEmployeeAuditEntry, lockEmployee } from '../employees/employees.service.js';
-import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
 import {
   createPayrollRun,
   deletePayrollRun,
@@ -118,10 +117,6 @@ export async function prepareFinalPay(context, employeeId) {
   if (exit.settlementStatus === 'outdated') {
     throw new ConflictError('exit_settlement_outdated');
   }
-  // A run reads an earlier month only if it is marked, and the previous month may still be unpaid.
-  await invalidatePayroll(context, [
-    { employeeId, from: addMonthsToDate(exit.exitDate, -1), to: exit.exitDate },
-  ]);
   const run = await createPayrollRun(context, {
     kind: 'off_cycle',
     month: getMonth(exit.exitDate),

@@ -1,4 +1,11 @@
-import { getLaterDate, getMonth, getMonthEnd, getMonthStart, getYear } from '@lingban/domain/dates';
+import {
+  addMonthsToDate,
+  getLaterDate,
+  getMonth,
+  getMonthEnd,
+  getMonthStart,
+  getYear,
+} from '@lingban/domain/dates';
 import { formatCity } from '@lingban/domain/employees/cities';
 import { formatMonth } from '@lingban/domain/formatting';
 import { calculateAverageWage } from '@lingban/domain/payroll/averageWage';
@@ -10,7 +17,13 @@ import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { getEmployee } from '../employees/employees.service.js';
 import { saveOpeningBalances } from '../pay-settings/openingBalances.service.js';
-import { selectPaidMonths, selectPayees, selectPayRates } from './payInputs.queries.js';
+import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
+import {
+  selectEmploymentPeriods,
+  selectPaidMonths,
+  selectPayees,
+  selectPayRates,
+} from './payInputs.queries.js';
 import { selectBlockedLines } from './payLines.queries.js';
 import {
   deleteRunRow,
@@ -100,6 +113,17 @@ async function listExistingEmployeeIds(db, employeeIds) {
   return payees.map(payee => payee.id);
 }
 
+/** A run reads an earlier month only if it is marked, and final pay may also hold the previous month. */
+async function invalidateFinalPayMonths(context, { employeeIds, throughDate }) {
+  const periods = await selectEmploymentPeriods(context.db, employeeIds);
+  await invalidatePayroll(
+    context,
+    periods
+      .filter(({ exitDate }) => exitDate === throughDate)
+      .map(({ employeeId }) => ({ employeeId, from: addMonthsToDate(throughDate, -1), to: throughDate })),
+  );
+}
+
 /**
  * `fields` is `{ month, payDate?, kind?, employeeIds?, throughDate? }`. Returns the calculated draft.
  * Repeating the request recalculates the same draft.
@@ -119,6 +143,9 @@ export async function createPayrollRun(context, fields) {
   }
   if (run.state !== 'draft') {
     throw new ConflictError('payroll_month_approved', { month }, { field: 'month' });
+  }
+  if (kind === 'off_cycle') {
+    await invalidateFinalPayMonths(context, scope);
   }
   return calculateDraft(context, run, fields.payDate);
 }

@@ -329,6 +329,21 @@ describe('back pay', () => {
     assert.deepEqual([offCycle.netTotal, regular.netTotal], ['3307.47', '4845.03']);
   });
 
+  test("an off-cycle run through a leaver's last day pays the unpaid previous month, once", async () => {
+    const { admin, employeeId } = await createPayrollCompany();
+    await approveMonth(backend, admin, '2026-01');
+    await admin.post(`/employees/${employeeId}/exit`, { exitDate: '2026-03-02', exitReason: 'resignation' });
+
+    const finalRun = await approveMonth(backend, admin, '2026-03', {
+      kind: 'off_cycle',
+      employeeIds: [employeeId],
+      throughDate: '2026-03-02',
+    });
+
+    const february = await admin.post('/payroll-runs', { month: '2026-02' });
+    assert.deepEqual([finalRun.grossTotal, february.lineCount], ['10459.77', 0]);
+  });
+
   test('a recalculation of the month keeps its contribution override', async () => {
     const { admin, employeeId } = await createPayrollCompany();
     const { lines } = await createMonthEndDraft(backend, admin, '2026-01');

@@ -208,9 +208,10 @@ describe('settings', () => {
     await pressButton('Save');
 
     await waitFor(() => expect(onNavigate).toHaveBeenCalled());
-    const [, medical, , , housingFund] = onNavigate.mock.calls[0][0].payload.params.rates.schemes;
-    expect(medical).toMatchObject({ employeeRate: '0.02', baseMin: '7188.00' });
-    expect(housingFund.employeeRate).toBe('0.12');
+    const nextSchemes = onNavigate.mock.calls[0][0].payload.params.rates.schemes;
+    const findScheme = name => nextSchemes.find(({ scheme }) => scheme === name);
+    expect(findScheme('medical')).toMatchObject({ employeeRate: '0.02', baseMin: '7188.00' });
+    expect(findScheme('housing_fund').employeeRate).toBe('0.12');
   });
 
   test('HR can read contribution rates but not add them', async () => {
