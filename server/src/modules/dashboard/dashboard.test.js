@@ -109,6 +109,15 @@ test('lists a pending exit as a task', async () => {
   assert.equal((await getTaskGroup('exits')).count, 1);
 });
 
+test('lists an imported last day as a task that opens the profile', async () => {
+  const roster = '姓名,部门,入职日期,基本工资,纳税城市,离职日期\n顾北,前厅,2026-01-05,8000,上海,2026-03-31';
+  const { url } = await admin.uploadFile('roster.csv', Buffer.from(roster));
+
+  await admin.post('/employee-imports', { fileUrl: url, dryRun: false });
+
+  assert.equal((await getTaskGroup('exits')).records[0].target.screen, 'EmployeeProfile');
+});
+
 test('lists a flagged clock event as an approval task', async () => {
   const worker = await backend.createWorker(admin);
 

@@ -58,8 +58,8 @@ export async function assignAttendanceRule(
   return { assignedCount: assignees.length };
 }
 
-/** Each update is `{ employee, changes }`. The hire date bounds attendance, and the worker type decides overtime. */
-export function recalculateUpdatedAttendance(context, updates, effectiveMonth) {
+/** The hire date bounds attendance, and the worker type decides overtime. */
+function recalculateUpdatedAttendance(context, updates, effectiveMonth) {
   const ranges = [];
   for (const { employee, changes } of updates) {
     const employeeId = employee.id;
@@ -74,6 +74,13 @@ export function recalculateUpdatedAttendance(context, updates, effectiveMonth) {
   return recalculateAttendance(context, ranges);
 }
 
+/** Applies each stored update, `{ employee, changes }`, to attendance, invitations and draft contracts. */
+export async function propagateUpdates(context, updates, effectiveMonth) {
+  await recalculateUpdatedAttendance(context, updates, effectiveMonth);
+  await revokeInvitationsToReplacedPhones(context, updates);
+  await moveDraftContracts(context, updates);
+}
+
 export async function changeEmployee(context, employeeId, { attendanceRuleId, ...fields }) {
   const employee = await lockEmployee(context, employeeId);
   if (attendanceRuleId !== undefined && attendanceRuleId !== employee.attendanceRuleId) {
@@ -81,9 +88,7 @@ export async function changeEmployee(context, employeeId, { attendanceRuleId, ..
   }
   const updatedEmployee = await updateEmployee(context, employeeId, fields);
   const update = { employee, changes: findChanges(employee, fields) };
-  await recalculateUpdatedAttendance(context, [update], fields.effectiveMonth);
-  await revokeInvitationsToReplacedPhones(context, [update]);
-  await moveDraftContracts(context, [update]);
+  await propagateUpdates(context, [update], fields.effectiveMonth);
   return updatedEmployee;
 }
 

@@ -5,13 +5,11 @@ import { PAY_RATE_FIELDS, TERMS_FIELDS } from '@lingban/domain/employees/workerT
 import { selectLabel } from '../../adapters/spreadsheets/labels.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { createDepartments, listDepartmentTree } from '../departments/departments.service.js';
-import { moveDraftContracts } from '../documents/drafts.service.js';
-import { recalculateUpdatedAttendance } from '../employee-changes/employeeChanges.service.js';
+import { propagateUpdates } from '../employee-changes/employeeChanges.service.js';
 import { createEmployees, listAllUnmaskedEmployees } from '../employees/employees.service.js';
 import { createUpdateValidator, updateEmployees } from '../employees/employeeUpdates.service.js';
 import { listFuturePayRates } from '../employees/payRates.service.js';
 import { getOwnUpload, readFile } from '../files/files.service.js';
-import { revokeInvitationsToReplacedPhones } from '../invitations/invitations.service.js';
 import { listPartners } from '../partners/partners.service.js';
 import { createDepartmentResolver } from './departmentResolver.js';
 import { analyzeEmployeeTables, replanForeignKeyChecks } from './employeeImports.queries.js';
@@ -129,9 +127,7 @@ async function applyPlan(context, { newDepartments, updates, creations }, effect
   for (const batch of splitIntoBatches(updates, BATCH_SIZE)) {
     await updateEmployees(context, batch, effectiveMonth);
   }
-  await recalculateUpdatedAttendance(context, updates, effectiveMonth);
-  await revokeInvitationsToReplacedPhones(context, updates);
-  await moveDraftContracts(context, updates);
+  await propagateUpdates(context, updates, effectiveMonth);
   await replanForeignKeyChecks(context.db);
   for (const batch of splitIntoBatches(
     creations.map(entry => entry.changes),
