@@ -4,7 +4,6 @@ import express from 'express';
 import helmet from 'helmet';
 import { NotFoundError } from './http/errors.js';
 import { createHealthRouter } from './http/health.js';
-import { buildOpenApiDocument } from './http/openApi.js';
 import { handleError } from './http/refusals.js';
 import { createRequestLog } from './http/requestLog.js';
 import { createRouter } from './http/router.js';
@@ -38,7 +37,8 @@ export function createApp(dependencies) {
   app.use(createHealthRouter(dependencies));
 
   let openApiDocument;
-  app.get('/openapi.json', (request, response) => {
+  app.get('/openapi.json', async (request, response) => {
+    const { buildOpenApiDocument } = await import('./http/openApi.js');
     openApiDocument ??= buildOpenApiDocument(routes);
     response.json(openApiDocument);
   });

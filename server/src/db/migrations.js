@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runMigrations as runJobQueueMigrations } from 'graphile-worker';
-import { runner as runSqlMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import { createJobLogger } from '../jobs/jobLogger.js';
 import { CONNECTION_TIMEOUT_MS } from './pool.js';
@@ -61,6 +60,8 @@ async function assertDatabaseSupported(databaseUrl) {
 }
 
 export async function migrateDatabase({ databaseUrl, logger }) {
+  // Loaded here, because the server imports this module only to check the migrations.
+  const { runner: runSqlMigrations } = await import('node-pg-migrate');
   await assertDatabaseSupported(databaseUrl);
   await runJobQueueMigrations({ connectionString: databaseUrl, logger: createJobLogger(logger) });
   const appliedMigrations = await runSqlMigrations({

@@ -1,7 +1,6 @@
 import { runInCompany } from '../../db/transaction.js';
 import { getCompany } from '../companies/companies.service.js';
 import { storeFiles } from '../files/files.service.js';
-import { buildArchive } from './archive.js';
 import { findExport, findExportSubject, lockExport, updateExportStatus } from './dataExports.queries.js';
 import { EVIDENCE_SECTIONS } from './evidenceSections.js';
 import { PERSONAL_SECTIONS } from './personalSections.js';
@@ -62,6 +61,8 @@ export async function buildExport(dependencies, { companyId, exportId }) {
       return;
     }
     const entries = await buildEntries(dependencies, companyId, subject);
+    // Loaded on first use, because pdfkit is large.
+    const { buildArchive } = await import('./archive.js');
     const archive = await buildArchive(subject, entries, dependencies.clock.getTime());
     await runInCompany(dependencies, companyId, context => storeArchive(context, exportId, archive));
   } catch (error) {

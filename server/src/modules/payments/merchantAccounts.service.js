@@ -97,7 +97,8 @@ export async function removeMerchantAccount(context, provider) {
 
 // A provider answers "not found" for an unused transfer number only after it has accepted the signature.
 async function testConnection({ paymentChannels }, { provider, settings, secrets }) {
-  const result = await paymentChannels[provider].createClient({ ...settings, ...secrets }).queryTransfer({
+  const client = await paymentChannels[provider].createClient({ ...settings, ...secrets });
+  const result = await client.queryTransfer({
     transferNumber: randomUUID().replaceAll('-', ''),
     method: listProviderMethods(provider)[0],
   });

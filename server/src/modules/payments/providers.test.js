@@ -28,9 +28,9 @@ for (const { provider, merchant, method } of [
   { provider: 'alipay', merchant: ALIPAY_MERCHANT, method: 'bank_card' },
   { provider: 'wechat', merchant: WECHAT_MERCHANT, method: 'wechat' },
 ]) {
-  describe(`${provider} adapter`, () => {
-    const client = backend.dependencies.paymentChannels[provider].createClient(merchant);
+  const client = await backend.dependencies.paymentChannels[provider].createClient(merchant);
 
+  describe(`${provider} adapter`, () => {
     function buildTransfer() {
       const transferNumber = randomUUID().replaceAll('-', '');
       return {
@@ -56,11 +56,9 @@ for (const { provider, merchant, method } of [
       const transfer = buildTransfer();
       await ledger.setBehavior(transfer.account, 'timeout');
       const channels = createPaymentChannels({ urls, timeoutMs: 100 });
+      const shortTimeoutClient = await channels[provider].createClient(merchant);
 
-      assert.equal(
-        (await channels[provider].createClient(merchant).sendTransfer(transfer)).outcome,
-        'unknown',
-      );
+      assert.equal((await shortTimeoutClient.sendTransfer(transfer)).outcome, 'unknown');
     });
 
     test('a refused connection is unreachable', async () => {

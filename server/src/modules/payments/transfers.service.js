@@ -57,7 +57,7 @@ async function claimAttempts(context) {
   const clients = {};
   for (const provider of new Set(attempts.map(attempt => METHOD_PROVIDERS[attempt.method]))) {
     const merchant = await findMerchant(context, provider);
-    clients[provider] = merchant && paymentChannels[provider].createClient(merchant);
+    clients[provider] = merchant && (await paymentChannels[provider].createClient(merchant));
   }
   return attempts.map(attempt => ({
     ...attempt,

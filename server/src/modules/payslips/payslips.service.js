@@ -7,7 +7,6 @@ import { recordAuditEntry } from '../audit/audit.service.js';
 import { getCompany } from '../companies/companies.service.js';
 import { createNotifications, notifyManagers } from '../notifications/notifications.service.js';
 import { getPayLine, listApprovedLines } from '../payroll-runs/payLines.service.js';
-import { renderPayslipPdf } from './payslipPdf.js';
 import {
   insertConfirmation,
   insertQuestion,
@@ -52,6 +51,8 @@ export async function getPayslip(context, payslipId) {
 export async function getPayslipPdf(context, payslipId) {
   const payslip = await getPayslip(context, payslipId);
   const company = await getCompany(context);
+  // Loaded on first use, because pdfkit is large.
+  const { renderPayslipPdf } = await import('./payslipPdf.js');
   return renderPayslipPdf(context, payslip, company.name);
 }
 
