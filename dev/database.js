@@ -107,20 +107,35 @@ export async function prepareDevelopmentDatabase() {
   return databaseUrl;
 }
 
+// Each checkout and role has its own template, so replacing it affects nobody else on the server.
+function getTemplatePrefix() {
+  const hash = createHash('sha256').update(MIGRATIONS_DIRECTORY).update(new URL(getDatabaseUrl()).username);
+  return `lingban_template_${hash.digest('hex').slice(0, 8)}_`;
+}
+
 function getTemplateName() {
-  const hash = createHash('sha256').update(new URL(getDatabaseUrl()).username);
+  const hash = createHash('sha256');
   for (const fileName of readdirSync(MIGRATIONS_DIRECTORY).sort()) {
     hash.update(fileName).update(readFileSync(join(MIGRATIONS_DIRECTORY, fileName)));
   }
-  return `lingban_template_${hash.digest('hex').slice(0, 12)}`;
+  return getTemplatePrefix() + hash.digest('hex').slice(0, 12);
+}
+
+async function dropOutdatedTemplates(client) {
+  const { rows } = await client.query('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [
+    getTemplatePrefix(),
+  ]);
+  for (const { datname } of rows) {
+    await client.query(`DROP DATABASE ${pg.escapeIdentifier(datname)} WITH (FORCE)`);
+  }
 }
 
 // The template gets its final name only once it is migrated, so a failed migration is never cloned.
 async function prepareTemplate(client, templateName) {
-  await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
+  await client.query('SELECT pg_advisory_lock(hashtext($1))', [getTemplatePrefix()]);
   if (!(await hasDatabase(client, templateName))) {
     const draftName = `${templateName}_draft`;
-    await client.query(`DROP DATABASE IF EXISTS ${draftName} WITH (FORCE)`);
+    await dropOutdatedTemplates(client);
     await client.query(`CREATE DATABASE ${draftName} ENCODING 'UTF8' TEMPLATE template0`);
     await migrateDatabase({ databaseUrl: buildDatabaseUrl(draftName), logger: createLogger('warn') });
     await client.query(`ALTER DATABASE ${draftName} RENAME TO ${templateName}`);
