@@ -4,7 +4,8 @@ import { SetupError } from './SetupError.js';
 
 /** Returns `{ server, url }`. `portVariable` names the environment variable that selects another port. */
 export async function listenOnPort({ app, host = '127.0.0.1', port = 0, portVariable }) {
-  const server = createServer(app).listen(port, host);
+  // Only clients close idle connections. On a busy machine the default timeout resets one that is being reused.
+  const server = createServer({ keepAliveTimeout: 0 }, app).listen(port, host);
   await once(server, 'listening').catch(error => {
     throw new SetupError(
       error.code === 'EADDRINUSE'

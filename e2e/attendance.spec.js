@@ -4,8 +4,6 @@ import { expect, test } from './support/fixtures.js';
 
 const MONDAY = '2026-03-02';
 
-test.beforeEach(({ backend }) => backend.setTime('2026-03-02T08:00:00+08:00'));
-
 async function openClockIn(page) {
   await page.getByRole('button', { name: 'Go to clock-in' }).click();
   await page.getByRole('button', { name: 'Allow location' }).click();

@@ -7,6 +7,7 @@ import { openApp, setTime } from './app.js';
 
 export { expect } from '@playwright/test';
 
+const START_TIME = '2026-03-02T08:00:00+08:00';
 const WORKER_SCOPE = { scope: 'worker', timeout: 120_000 };
 
 // Each worker has its own database and servers, so a test that sets the clock affects no other test.
@@ -41,10 +42,10 @@ export const test = baseTest.extend({
 
   baseURL: ({ previewUrl }, provideFixture) => provideFixture(previewUrl),
 
-  // Every test starts at the real time.
+  // Every test starts at START_TIME, so none depends on the real date.
   backend: [
     async ({ workerBackend }, provideFixture) => {
-      await workerBackend.setTime(new Date());
+      await workerBackend.setTime(START_TIME);
       await provideFixture(workerBackend);
     },
     { auto: true },
