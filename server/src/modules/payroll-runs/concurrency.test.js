@@ -16,7 +16,7 @@ const backend = await startTestBackend({ now: NOW });
 async function connectToNewProcess(testContext, { session }) {
   const server = await startServerProcess('./measuredServer.js', backend.databaseUrl);
   testContext.after(server.stop);
-  const client = createApiClient(server.url, { session });
+  const client = createApiClient(server.devUrl, { session });
   await client.put('/dev/clock', { now: NOW });
   return client;
 }
