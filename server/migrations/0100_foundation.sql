@@ -29,6 +29,8 @@ BEGIN
   -- The subquery hides the value from the planner, so every company gets the same plans. Otherwise it expects one
   -- row for a company that the statistics do not know yet, and its joins become quadratic.
   EXECUTE format('CREATE POLICY tenant_isolation ON %s USING (company_id = (SELECT current_company_id()))', table_name);
+  -- The planner then expects the largest company's share of the rows instead of the average share.
+  EXECUTE format('ALTER TABLE %s ALTER company_id SET (n_distinct = 1)', table_name);
 END $$;
 
 -- A trigger function for rows, or columns, that never change.

@@ -1,6 +1,8 @@
+import { createHash } from 'node:crypto';
 import sql from 'sql-template-tag';
 
 const camelCaseNames = new Map();
+const statementNames = new Map();
 
 function toCamelCase(columnName) {
   if (!camelCaseNames.has(columnName)) {
@@ -23,39 +25,38 @@ function buildRecords({ fields, rows }) {
   });
 }
 
-/**
- * Wraps the pg client of one transaction. A `statement` is a `sql` template, and rows have camelCase keys.
- * `options.name` prepares a statement of constant text once per connection.
- */
-export function createDatabase(client) {
-  function runStatement(statement, options) {
-    return client.query({
-      text: statement.text,
-      values: statement.values,
-      rowMode: 'array',
-      name: options?.name,
-    });
+function getStatementName(text) {
+  if (!statementNames.has(text)) {
+    statementNames.set(text, createHash('sha256').update(text).digest('base64url'));
+  }
+  return statementNames.get(text);
+}
+
+function createQueryFunctions(client, { shouldPrepare }) {
+  function runStatement({ text, values }) {
+    const name = shouldPrepare ? getStatementName(text) : undefined;
+    return client.query({ text, values, name, rowMode: 'array' });
   }
 
-  async function queryRows(statement, options) {
-    return buildRecords(await runStatement(statement, options));
+  async function queryRows(statement) {
+    return buildRecords(await runStatement(statement));
   }
 
   /** Returns the first row, or undefined. */
-  async function queryRow(statement, options) {
-    const [row] = await queryRows(statement, options);
+  async function queryRow(statement) {
+    const [row] = await queryRows(statement);
     return row;
   }
 
   /** Returns the first column of the first row, or undefined. */
-  async function queryValue(statement, options) {
-    const { rows } = await runStatement(statement, options);
+  async function queryValue(statement) {
+    const { rows } = await runStatement(statement);
     return rows[0]?.[0];
   }
 
   /** Returns the number of affected rows. */
-  async function executeStatement(statement, options) {
-    const { rowCount } = await runStatement(statement, options);
+  async function executeStatement(statement) {
+    const { rowCount } = await runStatement(statement);
     return rowCount;
   }
 
@@ -67,4 +68,17 @@ export function createDatabase(client) {
   }
 
   return { queryRows, queryRow, queryValue, executeStatement, acquireLock };
+}
+
+/**
+ * Wraps the pg client of one transaction. A `statement` is a `sql` template, and rows have camelCase keys.
+ * `prepared` has the same functions, which parse a statement once per connection and let PostgreSQL reuse its
+ * plan. They are for frequent statements whose best plan does not depend on the values.
+ */
+export function createDatabase(client) {
+  const db = createQueryFunctions(client, { shouldPrepare: false });
+  db.prepared = createQueryFunctions(client, { shouldPrepare: true });
+  // A caller may pass `db.prepared` on as `db`.
+  db.prepared.prepared = db.prepared;
+  return db;
 }

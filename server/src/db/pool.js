@@ -3,6 +3,8 @@ import pg from 'pg';
 export const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// A new connection first loads the catalog and plans its prepared statements, which takes about 100 ms.
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg would parse `date` to midnight in the process's time zone; business dates stay YYYY-MM-DD text.
@@ -12,7 +14,10 @@ export function createPool({ databaseUrl, logger, maxConnections = 12 }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
+    // Lets a transaction send a statement before the previous one has finished: see waitForAll.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Releases the locks of a server that lost power during a transaction.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

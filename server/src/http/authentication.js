@@ -11,9 +11,7 @@ export async function authorizeRequest(context, request, roles) {
   }
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const tokenHash = hashField(context.config, token);
-  const session = await context.db.queryRow(sql`SELECT * FROM authenticate_session(${tokenHash})`, {
-    name: 'authenticate_session',
-  });
+  const session = await context.db.prepared.queryRow(sql`SELECT * FROM authenticate_session(${tokenHash})`);
   if (!session) {
     throw new RefusalError(401, 'unauthenticated');
   }

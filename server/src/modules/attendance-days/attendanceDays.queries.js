@@ -62,8 +62,7 @@ export function selectPeriodTotals(db, { from, to, employeeIds }) {
     WITH totals AS (
       SELECT days.employee_id, min(date) AS first_date, max(date) AS last_date,
         greatest(period_start, hire_date) AS start_date, least(period_end, exit_date) AS end_date,
-        (array_agg(period_daily_min ORDER BY date DESC))[1] AS daily_min,
-        round(sum(regular_min + paid_leave_min + sick_leave_min))::integer AS credited_min
+        round(sum(regular_min) + sum(paid_leave_min) + sum(sick_leave_min))::integer AS credited_min
       FROM attendance_days days
       JOIN employment_periods employment
         ON employment.employee_id = days.employee_id AND date BETWEEN hire_date AND coalesce(exit_date, date)
@@ -71,7 +70,9 @@ export function selectPeriodTotals(db, { from, to, employeeIds }) {
         ${employeeIds ? sql`AND days.employee_id = ANY (${employeeIds})` : empty}
       GROUP BY days.employee_id, period_start, period_end, hire_date, exit_date
     )
-    SELECT employee_id, daily_min, credited_min,
+    SELECT employee_id, credited_min,
+      (SELECT period_daily_min FROM attendance_days WHERE employee_id = totals.employee_id AND date = last_date)
+        AS daily_min,
       greatest(start_date, rule_changes.previous_date) AS "from", least(end_date, rule_changes.next_date - 1) AS "to"
     FROM totals, LATERAL (
       SELECT max(effective_from) FILTER (WHERE effective_from <= first_date) AS previous_date,

@@ -4,9 +4,9 @@ import sql, { empty } from 'sql-template-tag';
  * Runs the statement that `buildStatement(condition)` returns for `employeeIds`. One employee, as in a
  * clock-in, gets a prepared statement; PostgreSQL would plan `= ANY` anew for each array.
  */
-function queryEmployeeRows(db, statementName, employeeIds, buildStatement) {
+function queryEmployeeRows(db, employeeIds, buildStatement) {
   return employeeIds.length === 1
-    ? db.queryRows(buildStatement(sql`employees.id = ${employeeIds[0]}`), { name: statementName })
+    ? db.prepared.queryRows(buildStatement(sql`employees.id = ${employeeIds[0]}`))
     : db.queryRows(buildStatement(sql`employees.id = ANY (${employeeIds})`));
 }
 
@@ -14,7 +14,6 @@ function queryEmployeeRows(db, statementName, employeeIds, buildStatement) {
 export function lockEmployees(db, employeeIds) {
   return queryEmployeeRows(
     db,
-    'lock-employee-attendance',
     employeeIds,
     condition => sql`SELECT id FROM employees WHERE ${condition} ORDER BY id FOR NO KEY UPDATE`,
   );
@@ -24,7 +23,6 @@ export function lockEmployees(db, employeeIds) {
 export function selectAttendanceRecords(db, { employeeIds, from, to, fromAt, toAt }) {
   return queryEmployeeRows(
     db,
-    'select-attendance-records',
     employeeIds,
     condition => sql`
       SELECT id AS employee_id,
@@ -78,39 +76,36 @@ export function selectAttendanceRecords(db, { employeeIds, from, to, fromAt, toA
 }
 
 export function upsertDays(db, days) {
-  return db.executeStatement(
-    sql`
-      INSERT INTO attendance_days (
-        employee_id, date, status, decision, open_until, first_in_at, last_out_at, is_rostered,
-        scheduled_min, worked_min, late_min, early_min,
-        regular_min, workday_overtime_min, rest_day_overtime_min, holiday_overtime_min,
-        leave_min, paid_leave_min, sick_leave_min, paid_sick_leave_min, unpaid_min,
-        period_start, period_end, period_daily_min
-      )
-      SELECT * FROM json_to_recordset(${JSON.stringify(days)}) AS day (
-        "employeeId" uuid, date date, status text, decision text, "openUntil" timestamptz,
-        "firstInAt" timestamptz, "lastOutAt" timestamptz, "isRostered" boolean,
-        "scheduledMin" integer, "workedMin" integer, "lateMin" integer, "earlyMin" integer,
-        "regularMin" integer, "workdayOvertimeMin" integer, "restDayOvertimeMin" integer,
-        "holidayOvertimeMin" integer, "leaveMin" integer, "paidLeaveMin" numeric, "sickLeaveMin" numeric,
-        "paidSickLeaveMin" numeric, "unpaidMin" numeric,
-        "periodStart" date, "periodEnd" date, "periodDailyMin" integer
-      )
-      ON CONFLICT (company_id, employee_id, date) DO UPDATE SET
-        status = excluded.status, decision = excluded.decision, open_until = excluded.open_until,
-        first_in_at = excluded.first_in_at, last_out_at = excluded.last_out_at,
-        is_rostered = excluded.is_rostered, scheduled_min = excluded.scheduled_min,
-        worked_min = excluded.worked_min, late_min = excluded.late_min, early_min = excluded.early_min,
-        regular_min = excluded.regular_min, workday_overtime_min = excluded.workday_overtime_min,
-        rest_day_overtime_min = excluded.rest_day_overtime_min,
-        holiday_overtime_min = excluded.holiday_overtime_min, leave_min = excluded.leave_min,
-        paid_leave_min = excluded.paid_leave_min, sick_leave_min = excluded.sick_leave_min,
-        paid_sick_leave_min = excluded.paid_sick_leave_min, unpaid_min = excluded.unpaid_min,
-        period_start = excluded.period_start, period_end = excluded.period_end,
-        period_daily_min = excluded.period_daily_min
-    `,
-    { name: 'upsert-attendance-days' },
-  );
+  return db.prepared.executeStatement(sql`
+    INSERT INTO attendance_days (
+      employee_id, date, status, decision, open_until, first_in_at, last_out_at, is_rostered,
+      scheduled_min, worked_min, late_min, early_min,
+      regular_min, workday_overtime_min, rest_day_overtime_min, holiday_overtime_min,
+      leave_min, paid_leave_min, sick_leave_min, paid_sick_leave_min, unpaid_min,
+      period_start, period_end, period_daily_min
+    )
+    SELECT * FROM json_to_recordset(${JSON.stringify(days)}) AS day (
+      "employeeId" uuid, date date, status text, decision text, "openUntil" timestamptz,
+      "firstInAt" timestamptz, "lastOutAt" timestamptz, "isRostered" boolean,
+      "scheduledMin" integer, "workedMin" integer, "lateMin" integer, "earlyMin" integer,
+      "regularMin" integer, "workdayOvertimeMin" integer, "restDayOvertimeMin" integer,
+      "holidayOvertimeMin" integer, "leaveMin" integer, "paidLeaveMin" numeric, "sickLeaveMin" numeric,
+      "paidSickLeaveMin" numeric, "unpaidMin" numeric,
+      "periodStart" date, "periodEnd" date, "periodDailyMin" integer
+    )
+    ON CONFLICT (company_id, employee_id, date) DO UPDATE SET
+      status = excluded.status, decision = excluded.decision, open_until = excluded.open_until,
+      first_in_at = excluded.first_in_at, last_out_at = excluded.last_out_at,
+      is_rostered = excluded.is_rostered, scheduled_min = excluded.scheduled_min,
+      worked_min = excluded.worked_min, late_min = excluded.late_min, early_min = excluded.early_min,
+      regular_min = excluded.regular_min, workday_overtime_min = excluded.workday_overtime_min,
+      rest_day_overtime_min = excluded.rest_day_overtime_min,
+      holiday_overtime_min = excluded.holiday_overtime_min, leave_min = excluded.leave_min,
+      paid_leave_min = excluded.paid_leave_min, sick_leave_min = excluded.sick_leave_min,
+      paid_sick_leave_min = excluded.paid_sick_leave_min, unpaid_min = excluded.unpaid_min,
+      period_start = excluded.period_start, period_end = excluded.period_end,
+      period_daily_min = excluded.period_daily_min
+  `);
 }
 
 export function deleteDays(db, days) {

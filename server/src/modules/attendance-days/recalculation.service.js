@@ -1,6 +1,7 @@
 import { getInputRange } from '@lingban/domain/attendance/attendanceDays';
 import { indexBy } from '@lingban/domain/collections';
 import { addDays, toInstant } from '@lingban/domain/dates';
+import { waitForAll } from '../../db/waitForAll.js';
 import { requireRecord } from '../../http/errors.js';
 import { listDayPlans } from '../day-plans/dayPlans.service.js';
 import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
@@ -102,8 +103,10 @@ export async function recalculateAttendance(context, changedRanges) {
 export async function addAttendanceRecord(context, changedRange, insertRecord) {
   const ranges = [addAffectedDays(changedRange, context.today)];
   const inputs = getBatchInputs(ranges);
-  const [employee] = await lockEmployees(context.db, inputs.employeeIds);
-  const plansByEmployeeId = await listDayPlans(context, inputs);
+  const [[employee], plansByEmployeeId] = await waitForAll([
+    lockEmployees(context.db, inputs.employeeIds),
+    listDayPlans(context, inputs),
+  ]);
   const result = await insertRecord(plansByEmployeeId.get(requireRecord(employee).id));
   await recalculateBatch(context, { ranges, inputs, plansByEmployeeId });
   return result;

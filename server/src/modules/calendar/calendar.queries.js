@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 export function selectCalendarDays(db) {
-  return db.queryRows(sql`SELECT date, day_type FROM calendar_days`, { name: 'select-calendar-days' });
+  return db.prepared.queryRows(sql`SELECT date, day_type FROM calendar_days`);
 }
 
 export function upsertCalendarDays(db, days) {

@@ -11,21 +11,18 @@ const SELECT_EVENTS = sql`
 
 /** Returns 0 if an event with this ID is already stored. */
 export function insertClockEvent(db, event) {
-  return db.executeStatement(
-    sql`
-      INSERT INTO clock_events (
-        id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
-        lat, lng, accuracy_m, is_location_mocked, distance_m, review_reason
-      )
-      VALUES (
-        ${event.id}, ${event.userId}, ${event.employeeId}, ${event.gigTaskId}, ${event.kind}, ${event.at},
-        ${event.sentAt}, ${event.receivedAt}, ${event.lat}, ${event.lng}, ${event.accuracyM},
-        ${event.isLocationMocked}, ${event.distanceM}, ${event.reviewReason}
-      )
-      ON CONFLICT (company_id, id) DO NOTHING
-    `,
-    { name: 'insert-clock-event' },
-  );
+  return db.prepared.executeStatement(sql`
+    INSERT INTO clock_events (
+      id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
+      lat, lng, accuracy_m, is_location_mocked, distance_m, review_reason
+    )
+    VALUES (
+      ${event.id}, ${event.userId}, ${event.employeeId}, ${event.gigTaskId}, ${event.kind}, ${event.at},
+      ${event.sentAt}, ${event.receivedAt}, ${event.lat}, ${event.lng}, ${event.accuracyM},
+      ${event.isLocationMocked}, ${event.distanceM}, ${event.reviewReason}
+    )
+    ON CONFLICT (company_id, id) DO NOTHING
+  `);
 }
 
 export function findClockEvent(db, eventId) {

@@ -58,8 +58,7 @@ export function selectUnpaidWork(db, employees) {
 
 /** Returns the people whose last day has passed and whose final pay has not been sent. */
 export function selectUnpaidExits(db) {
-  return db.queryRows(
-    sql`
+  return db.queryRows(sql`
     SELECT exit.employee_id, exit.exit_date, exit.exit_reason, exit.settlement, exit.final_run_id,
       employees.name, employees.worker_type,
       (
@@ -70,7 +69,5 @@ export function selectUnpaidExits(db) {
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
     WHERE exit.exit_date < business_today() AND NOT exit.is_closed AND exit.stage IN ('settlement', 'final_pay')
-  `,
-    { name: 'select-unpaid-exits' },
-  );
+  `);
 }

@@ -4,37 +4,34 @@ import {
   MONTHLY_OVERTIME_LIMIT_MIN,
   PARTTIME_WEEKLY_LIMIT_MIN,
 } from '@lingban/domain/compliance/workingHours';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 
 // A day that has not finished counts with its published shift.
 const WORK_MIN = sql`
   CASE WHEN open_until > (SELECT business_now()) THEN greatest(worked_min, scheduled_min - leave_min) ELSE worked_min END
 `;
 
+// The limit is inlined, because a prepared plan cannot match a parameter to the partial index.
 export function selectLongDays(db, { from, to }) {
   return db.queryRows(sql`
     SELECT employee_id, date, ${WORK_MIN} AS worked_min
     FROM attendance_days
-    WHERE date BETWEEN ${from} AND ${to} AND greatest(worked_min, scheduled_min) > ${DAILY_WORK_LIMIT_MIN}
+    WHERE date BETWEEN ${from} AND ${to} AND greatest(worked_min, scheduled_min) > ${raw(String(DAILY_WORK_LIMIT_MIN))}
   `);
 }
 
 /** Returns the weeks that have a stored day for each date. `from` is a Monday. */
 export function selectFullWeeks(db, { from, to }) {
+  const dayCountQuery = sql`
+    SELECT count(*)::integer
+    FROM attendance_days
+    WHERE employee_id = sunday.employee_id AND date BETWEEN sunday.date - 6 AND sunday.date
+  `;
   return db.queryRows(sql`
-    SELECT employee_id, "from",
-      (
-        SELECT count(*)::integer
-        FROM attendance_days
-        WHERE employee_id = week.employee_id AND date BETWEEN week."from" AND week."from" + 6 AND ${WORK_MIN} > 0
-      ) AS worked_day_count
-    FROM (
-      SELECT employee_id, date - (date - ${from}::date) % 7 AS "from"
-      FROM attendance_days
-      WHERE date BETWEEN ${from} AND ${to}
-      GROUP BY employee_id, "from"
-      HAVING count(*) = 7
-    ) week
+    SELECT employee_id, date - 6 AS "from", (${dayCountQuery} AND ${WORK_MIN} > 0) AS worked_day_count
+    FROM attendance_days sunday
+    WHERE date = ANY (ARRAY(SELECT ${from}::date + generate_series(6, ${to}::date - ${from}::date, 7)))
+      AND (${dayCountQuery}) = 7
   `);
 }
 
@@ -69,7 +66,7 @@ export function selectOvertimeMonths(db, { from, to, includedIds }) {
     WHERE date BETWEEN ${from} AND ${to} AND workday_overtime_min + rest_day_overtime_min + holiday_overtime_min > 0
     GROUP BY employee_id, date_trunc('month', date::timestamp)
     HAVING sum(workday_overtime_min + rest_day_overtime_min + holiday_overtime_min) > ${MONTHLY_OVERTIME_LIMIT_MIN}
-      OR employee_id = ANY (${includedIds})
+      OR employee_id IN (SELECT unnest(${includedIds}::uuid[]))
   `);
 }
 

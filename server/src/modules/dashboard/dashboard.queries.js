@@ -14,12 +14,9 @@ export function updateDashboardLayout(db, userId, layout) {
  * Returns the row count of `statement` and its first `limit` rows. `limit` is a constant and is inlined, so that
  * a prepared statement without parameters is planned only once.
  */
-export async function selectFirstRecords(db, statement, limit, options) {
-  const rows = await db.queryRows(
-    sql`
+export async function selectFirstRecords(db, statement, limit) {
+  const rows = await db.queryRows(sql`
     SELECT *, (count(*) OVER ())::integer AS total_count FROM (${statement}) record LIMIT ${raw(String(limit))}
-  `,
-    options,
-  );
+  `);
   return { count: rows[0]?.totalCount ?? 0, records: rows.map(({ totalCount, ...record }) => record) };
 }

@@ -1,4 +1,5 @@
 import { mergeLayout } from '@lingban/domain/dashboard/layout';
+import { waitForAll } from '../../db/waitForAll.js';
 import { findDashboardLayout, updateDashboardLayout } from './dashboard.queries.js';
 import { WIDGETS } from './widgets/index.js';
 
@@ -13,10 +14,11 @@ export async function getDashboard(context) {
   const { db, actor } = context;
   const savedLayout = await findDashboardLayout(db, actor.userId);
   const layout = mergeLayout(savedLayout ?? [], buildDefaultLayout(actor.role));
-  const widgets = {};
-  for (const { widget } of layout.filter(entry => entry.isVisible)) {
-    widgets[widget] = await WIDGETS[widget].loadData(context);
-  }
+  // Planning the widgets' statements would be a third of the request's work.
+  const widgetContext = { ...context, db: db.prepared };
+  const visibleKeys = layout.filter(entry => entry.isVisible).map(entry => entry.widget);
+  const results = await waitForAll(visibleKeys.map(key => WIDGETS[key].loadData(widgetContext)));
+  const widgets = Object.fromEntries(visibleKeys.map((key, index) => [key, results[index]]));
   return { layout, widgets };
 }
 

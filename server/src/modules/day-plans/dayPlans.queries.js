@@ -69,10 +69,7 @@ export function selectDayPlanInputs(db, { employeeIds, from, to, includesDrafts 
     from,
     to,
   });
-  return db.queryRow(
-    statement,
-    isSingleEmployee && !includesDrafts ? { name: 'select-day-plan-inputs' } : {},
-  );
+  return (isSingleEmployee ? db.prepared : db).queryRow(statement);
 }
 
 export function selectEmployedIds(db, { from, to, departmentIds }) {

@@ -74,9 +74,8 @@ export async function selectEmployeePage(db, { cursor, limit, ...filters }) {
       LIMIT ${limit + 1}
     )
   `);
-  return db.queryRows(
+  return db.prepared.queryRows(
     sql`${SELECT_EMPLOYEES} WHERE employees.id = ANY (${employeeIds}) ORDER BY name_pinyin, employees.id`,
-    { name: 'select_employee_page' },
   );
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getMonthStart } from '@lingban/domain/dates';
+import { waitForAll } from '../../db/waitForAll.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { recordAuditEntry } from '../audit/audit.service.js';
 import { invalidatePayroll } from '../payroll-invalidations/payrollInvalidations.service.js';
@@ -21,12 +22,13 @@ const REPEATABLE_CATEGORIES = ['child_education', 'child_under_3'];
 
 /** Every row of each list has an `employeeId`. */
 export async function getPaySettings({ db }, employeeIds) {
-  return {
-    contributionBases: await selectContributionBases(db, employeeIds),
-    taxDeductions: await selectTaxDeductions(db, employeeIds),
-    basicDeductions: await selectBasicDeductions(db, employeeIds),
-    openingBalances: await selectOpeningBalances(db, employeeIds),
-  };
+  const [contributionBases, taxDeductions, basicDeductions, openingBalances] = await waitForAll([
+    selectContributionBases(db, employeeIds),
+    selectTaxDeductions(db, employeeIds),
+    selectBasicDeductions(db, employeeIds),
+    selectOpeningBalances(db, employeeIds),
+  ]);
+  return { contributionBases, taxDeductions, basicDeductions, openingBalances };
 }
 
 function invalidateBaseMonths(context, { employeeId, fromMonth }) {

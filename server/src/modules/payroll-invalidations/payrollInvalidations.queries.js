@@ -6,24 +6,21 @@ const INCREMENT_ON_CONFLICT = sql`
 
 // A run can be approved before its month starts, so an open range extends to the latest run.
 export function upsertInvalidations(db, ranges) {
-  return db.executeStatement(
-    sql`
-      INSERT INTO payroll_invalidations (employee_id, month)
-      SELECT DISTINCT range."employeeId", to_char(month_start, 'YYYY-MM')
-      FROM json_to_recordset(${JSON.stringify(ranges)}) AS range ("employeeId" uuid, "from" date, "to" date),
-        generate_series(
-          date_trunc('month', range."from"::timestamp),
-          coalesce(
-            range."to",
-            greatest(range."from", business_today(), (SELECT max(through_date) FROM payroll_runs))
-          )::timestamp,
-          '1 month'
-        ) AS month_start
-      ORDER BY 1, 2
-      ${INCREMENT_ON_CONFLICT}
-    `,
-    { name: 'upsert_payroll_invalidations' },
-  );
+  return db.prepared.executeStatement(sql`
+    INSERT INTO payroll_invalidations (employee_id, month)
+    SELECT DISTINCT range."employeeId", to_char(month_start, 'YYYY-MM')
+    FROM json_to_recordset(${JSON.stringify(ranges)}) AS range ("employeeId" uuid, "from" date, "to" date),
+      generate_series(
+        date_trunc('month', range."from"::timestamp),
+        coalesce(
+          range."to",
+          greatest(range."from", business_today(), (SELECT max(through_date) FROM payroll_runs))
+        )::timestamp,
+        '1 month'
+      ) AS month_start
+    ORDER BY 1, 2
+    ${INCREMENT_ON_CONFLICT}
+  `);
 }
 
 function upsertLineInvalidations(db, condition) {

@@ -1,7 +1,8 @@
-import { groupBy, indexBy } from '@lingban/domain/collections';
+import { groupBy } from '@lingban/domain/collections';
 import { getEarlierDate, getYear } from '@lingban/domain/dates';
 import { planPayMonths } from '@lingban/domain/payroll/monthPlans';
 import { NO_PAY_HISTORY } from '@lingban/domain/payroll/payLine';
+import { waitForAll } from '../../db/waitForAll.js';
 import { listPeriodSettlements } from '../attendance-days/periodBalances.service.js';
 import { listPayItemsInMonths } from '../pay-items/payItems.service.js';
 import { getPaySettings } from '../pay-settings/paySettings.service.js';
@@ -21,6 +22,14 @@ import {
 function createRowLookup(rows) {
   const rowsByEmployee = groupBy(rows, row => row.employeeId);
   return employeeId => rowsByEmployee.get(employeeId) ?? [];
+}
+
+/** Returns a row look-up for each property of `rowPromises`. */
+async function loadRowLookups(rowPromises) {
+  const results = await waitForAll(Object.values(rowPromises));
+  return Object.fromEntries(
+    Object.keys(rowPromises).map((key, index) => [key, createRowLookup(results[index])]),
+  );
 }
 
 function buildPayHistory(row, approvedRuns) {
@@ -68,38 +77,40 @@ async function loadEmployees(context, run, employeeIds, invalidations) {
   const fromMonth = invalidations.map(({ month }) => month).reduce(getEarlierDate, run.month);
   const laterRunIds = run.approvedRuns.filter(({ month }) => month >= fromMonth).map(({ id }) => id);
 
-  const settings = await getPaySettings(context, employeeIds);
+  const [settings, payees, lookups] = await waitForAll([
+    getPaySettings(context, employeeIds),
+    selectPayees(db, employeeIds),
+    loadRowLookups({
+      listPeriods: selectEmploymentPeriods(db, employeeIds),
+      listPayRates: selectPayRates(db, employeeIds),
+      listTerms: selectTerms(db, employeeIds),
+      listOverrides: selectContributionOverrides(db, employeeIds),
+      listPayItems: listPayItemsInMonths(context, { employeeIds, fromMonth, toMonth: run.month }),
+      listApprovedLines:
+        laterRunIds.length > 0 ? selectLineBreakdowns(db, monthsByEmployee, laterRunIds) : [],
+      listHistories: selectPayHistories(db, employeeIds, run),
+    }),
+  ]);
   const listBases = createRowLookup(settings.contributionBases);
   const listTaxDeductions = createRowLookup(settings.taxDeductions);
   const listBasicDeductions = createRowLookup(settings.basicDeductions);
   const listOpeningBalances = createRowLookup(settings.openingBalances);
-  const listPeriods = createRowLookup(await selectEmploymentPeriods(db, employeeIds));
-  const listPayRates = createRowLookup(await selectPayRates(db, employeeIds));
-  const listTerms = createRowLookup(await selectTerms(db, employeeIds));
-  const listOverrides = createRowLookup(await selectContributionOverrides(db, employeeIds));
-  const listPayItems = createRowLookup(
-    await listPayItemsInMonths(context, { employeeIds, fromMonth, toMonth: run.month }),
-  );
-  const listApprovedLines = createRowLookup(
-    laterRunIds.length > 0 ? await selectLineBreakdowns(db, monthsByEmployee, laterRunIds) : [],
-  );
-  const histories = indexBy(await selectPayHistories(db, employeeIds, run), row => row.employeeId);
 
-  return (await selectPayees(db, employeeIds)).map(payee => ({
-    employmentPeriods: listPeriods(payee.id),
-    payRates: listPayRates(payee.id),
-    terms: listTerms(payee.id),
+  return payees.map(payee => ({
+    employmentPeriods: lookups.listPeriods(payee.id),
+    payRates: lookups.listPayRates(payee.id),
+    terms: lookups.listTerms(payee.id),
     declaredBases: listBases(payee.id),
-    contributionOverrides: listOverrides(payee.id),
-    payItems: listPayItems(payee.id),
+    contributionOverrides: lookups.listOverrides(payee.id),
+    payItems: lookups.listPayItems(payee.id),
     taxDeductions: listTaxDeductions(payee.id),
     basicDeductionMethod: listBasicDeductions(payee.id).find(
       ({ taxYear }) => taxYear === getYear(run.taxMonth),
     )?.method,
     openingBalances: listOpeningBalances(payee.id),
     invalidatedMonths: listInvalidatedMonths(payee.id),
-    approvedMonths: listApprovedLines(payee.id).flatMap(line => line.breakdown.months),
-    history: buildPayHistory(histories.get(payee.id), run.approvedRuns),
+    approvedMonths: lookups.listApprovedLines(payee.id).flatMap(line => line.breakdown.months),
+    history: buildPayHistory(lookups.listHistories(payee.id)[0], run.approvedRuns),
     ...payee,
   }));
 }
@@ -116,9 +127,13 @@ async function addAttendance(context, run, inputs) {
     from: entries.map(entry => entry.from).reduce(getEarlierDate, run.throughDate),
     to: run.getPayMonth(run.month).endDate,
   };
-  const totals = await selectAttendanceTotals(context.db, entries, context.today);
-  const listSettlements = createRowLookup(await listPeriodSettlements(context, range));
-  const listUndecided = createRowLookup(await selectUndecidedAttendance(context.db, range));
+  const [totals, { listSettlements, listUndecided }] = await waitForAll([
+    selectAttendanceTotals(context.db, entries, context.today),
+    loadRowLookups({
+      listSettlements: listPeriodSettlements(context, range),
+      listUndecided: selectUndecidedAttendance(context.db, range),
+    }),
+  ]);
 
   entries.forEach(({ employeeId, from, to, segment }, index) => {
     const settlements = listSettlements(employeeId).filter(({ date }) => date >= from && date <= to);

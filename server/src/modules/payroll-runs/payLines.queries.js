@@ -71,7 +71,10 @@ export function deleteRunLines(db, runId) {
   return db.queryRows(sql`DELETE FROM pay_lines WHERE run_id = ${runId} RETURNING id, employee_id`);
 }
 
-/** Each of `lines` is `{ id, json }`, because the caller has already serialized it for the fingerprint. */
+/**
+ * Each of `lines` is `{ id, json, breakdownJson }`, as the caller has serialized it for the fingerprint.
+ * The breakdown is a parameter of its own, because json_to_recordset would parse it twice.
+ */
 export function insertPayLines(db, run, lines) {
   return db.executeStatement(sql`
     INSERT INTO pay_lines (
@@ -95,8 +98,9 @@ export function insertPayLines(db, run, lines) {
         "transferAmount" numeric, "previousGross" numeric,
         "employeeName" text, "namePinyin" text, "departmentId" uuid, "departmentName" text, "workerType" text,
         "taxCity" text, blockers text[], flags text[], "cityWithoutRates" text, "itemMonths" text[],
-        "payItemIds" uuid[], breakdown json
-      )
+        "payItemIds" uuid[]
+      ),
+      unnest(string_to_array(${lines.map(line => line.breakdownJson).join('\n')}, chr(10))::json[])
     )
   `);
 }

@@ -1,3 +1,5 @@
+import { waitForAll } from '../../db/waitForAll.js';
+
 /**
  * Reads, transforms and writes `batches` in order. While one is transformed, the previous one is written and the
  * next one is read, so that Node and PostgreSQL work at the same time. No two reads or writes overlap.
@@ -13,10 +15,7 @@ export async function processBatches(batches, { readBatch, transformBatch, write
   let output;
   let input = await writeThenRead(output, batches[0]);
   for (let index = 0; index < batches.length; index += 1) {
-    const steps = [writeThenRead(output, batches[index + 1]), transformBatch(input)];
-    // An error must not end the transaction while the other step can still send a query.
-    await Promise.allSettled(steps);
-    [input, output] = await Promise.all(steps);
+    [input, output] = await waitForAll([writeThenRead(output, batches[index + 1]), transformBatch(input)]);
   }
   await writeThenRead(output);
 }

@@ -65,6 +65,7 @@ function buildLineRow(run, employee, line) {
     // Not stored. It changes the fingerprint when an account changes again after HR's review.
     payoutAccountChangedAt: employee.payoutAccountChangedAt,
     ...line,
+    breakdown: undefined,
   };
 }
 
@@ -79,10 +80,10 @@ async function calculateBatch(run, { invalidations, inputs }) {
   for (const { employee, monthPlans } of inputs) {
     const line = calculatePayLine(run, employee, monthPlans);
     if (line) {
-      const json = JSON.stringify(buildLineRow(run, employee, line));
       lines.push({
         employeeId: employee.id,
-        json,
+        json: JSON.stringify(buildLineRow(run, employee, line)),
+        breakdownJson: JSON.stringify(line.breakdown),
         firstMonth: monthPlans.map(plan => plan.month).reduce(getEarlierDate),
       });
     }
@@ -94,7 +95,8 @@ async function calculateBatch(run, { invalidations, inputs }) {
 
 /**
  * Calculates every line, and awaits `onBatch({ lines, invalidations })` for each batch of employees, where a
- * line has `employeeId` and `json`. Returns the `fingerprint` of the lines and the `firstMonth` calculated.
+ * line has `employeeId`, `json` and `breakdownJson`. Returns the `fingerprint` of the lines and the
+ * `firstMonth` calculated.
  */
 async function calculateRun(context, storedRun, onBatch) {
   const run = await loadRunInputs(context, storedRun);
@@ -103,11 +105,11 @@ async function calculateRun(context, storedRun, onBatch) {
   let firstMonth = run.month;
 
   await processBatches(splitIntoBatches(candidateIds, BATCH_SIZE), {
-    readBatch: employeeIds => loadBatch(context, run, employeeIds),
+    readBatch: employeeIds => loadBatch({ ...context, db: context.db.prepared }, run, employeeIds),
     transformBatch: batch => calculateBatch(run, batch),
     writeBatch: batch => {
       for (const line of batch.lines) {
-        hash.update(line.json);
+        hash.update(line.json + line.breakdownJson);
         firstMonth = getEarlierDate(firstMonth, line.firstMonth);
       }
       return onBatch(batch);
@@ -124,7 +126,7 @@ export async function storeCalculation(context, run) {
     insertPayLines(
       db,
       run,
-      lines.map(({ employeeId, json }) => ({ id: lineIds.get(employeeId) ?? randomUUID(), json })),
+      lines.map(line => ({ id: lineIds.get(line.employeeId) ?? randomUUID(), ...line })),
     ),
   );
   const summary = { ...(await selectRunSummary(db, run)), fromDate: getMonthStart(firstMonth) };

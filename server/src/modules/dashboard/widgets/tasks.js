@@ -1,4 +1,5 @@
 import { MANAGER_ROLES } from '@lingban/domain/accounts/roles';
+import { waitForAll } from '../../../db/waitForAll.js';
 import { translateMessage } from '../../../i18n/translate.js';
 import { selectFirstRecords } from '../dashboard.queries.js';
 import { TASK_KINDS } from '../tasks/index.js';
@@ -7,9 +8,7 @@ const MAX_LISTED_RECORDS = 10;
 
 async function loadTaskGroup({ db, language }, taskKind) {
   const { kind, icon, listTarget, statement, getTarget, formatName = record => record.name } = taskKind;
-  const { count, records } = await selectFirstRecords(db, statement, MAX_LISTED_RECORDS, {
-    name: `select-task-${kind}`,
-  });
+  const { count, records } = await selectFirstRecords(db, statement, MAX_LISTED_RECORDS);
   return {
     kind,
     icon,
@@ -26,10 +25,7 @@ async function loadTaskGroup({ db, language }, taskKind) {
 }
 
 async function loadTaskGroups(context) {
-  const groups = [];
-  for (const taskKind of TASK_KINDS) {
-    groups.push(await loadTaskGroup(context, taskKind));
-  }
+  const groups = await waitForAll(TASK_KINDS.map(taskKind => loadTaskGroup(context, taskKind)));
   return groups.filter(group => group.count > 0);
 }
 
