@@ -161,9 +161,9 @@ describe('contribution_rates_outdated', () => {
 describe('below_minimum_wage', () => {
   function findShortfall(fields) {
     const employee = buildEmployee(fields);
-    const [companyRates, today] = [[findCityPreset(employee.taxCity)], '2026-08-01'];
-    const minimumWage = findMinimumWage(companyRates, employee.taxCity, today);
-    const alert = findMinimumWageAlert(employee, { minimumWage, companyRates, today });
+    const rates = findCityPreset(employee.taxCity);
+    const minimumWage = findMinimumWage([rates], employee.taxCity, '2026-08-01');
+    const alert = findMinimumWageAlert(employee, { minimumWage, schemes: rates.schemes });
     return alert && calculateWageShortfall(alert);
   }
 
@@ -178,6 +178,10 @@ describe('below_minimum_wage', () => {
   test("subtracts the employee's contributions in Shanghai", () => {
     // 2,740 - (3,000 - 10.5% of 7,546 - 7% of 3,000).
     assert.equal(findShortfall({ baseSalary: '3000.00' }), '742.33');
+  });
+
+  test('appears when a deduction takes a high salary below the minimum', () => {
+    assert.equal(findShortfall({ taxCity: '杭州', payItemTotal: '-7340.01' }), '0.01');
   });
 
   test('is absent for a part-timer at the hourly minimum', () => {

@@ -1,6 +1,5 @@
 // `minimumWage` is a result of findMinimumWage, and null for an unknown city.
 import Big from 'big.js';
-import { findCityRates } from '../contributions/cityRates.js';
 import { calculateContributions } from '../contributions/contributions.js';
 import { sumAmounts, toAmount } from '../money.js';
 import { getMonthlyWage, HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
@@ -8,8 +7,8 @@ import { getMonthlyWage, HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
 /** The kinds of pay item that count toward the minimum wage. Overtime never does. */
 export const MINIMUM_WAGE_ITEM_KINDS = ['bonus', 'allowance', 'commission', 'deduction'];
 
-// Contributions on a wage of this multiple of the minimum leave more than the minimum.
-const SCREENING_RATIO = 2;
+// Exceeds the rounding of one amount, in yuan.
+const ROUNDING_MARGIN = 1;
 
 /**
  * Returns `{ unit, wage, requiredWage }` if the pay for full attendance is below the minimum, else null.
@@ -32,22 +31,30 @@ export function findWageShortfall({ workerType, payRate, minimumWage, payItemTot
     : null;
 }
 
-/** A cheap test of whose pay items and contributions findMinimumWageAlert needs. */
-export function isNearMinimumWage({ workerType, payrollTreatment, payBasis, baseSalary }, minimumWage) {
-  if (payrollTreatment === 'excluded' || !minimumWage) {
-    return false;
-  }
+/** Overestimates the contributions in floating point, because big.js is too slow to check every employee. */
+function canBeBelowMinimum(employee, { minimumWage, schemes }) {
+  const { workerType, payBasis, baseSalary, payItemTotal, declaredBase } = employee;
   const hourlyWage = baseSalary / HOURS_PER_PAY_UNIT[payBasis];
-  return workerType === 'parttime'
-    ? hourlyWage < Number(minimumWage.hourly)
-    : hourlyWage * HOURS_PER_PAY_UNIT.monthly < minimumWage.monthly * SCREENING_RATIO;
+  if (workerType === 'parttime') {
+    return hourlyWage < Number(minimumWage.hourly);
+  }
+  const monthlyWage = hourlyWage * HOURS_PER_PAY_UNIT.monthly;
+  const highestBase = Math.max(monthlyWage, declaredBase?.siBase ?? 0, declaredBase?.hfBase ?? 0);
+  let lowestWage = monthlyWage + Number(payItemTotal) - ROUNDING_MARGIN;
+  for (const { employeeRate, baseMin, fixedAmount } of schemes) {
+    lowestWage -= employeeRate * Math.max(highestBase, baseMin) + Number(fixedAmount ?? 0) + ROUNDING_MARGIN;
+  }
+  return lowestWage < Number(minimumWage.monthly);
 }
 
-/** `employee` includes this month's `payItemTotal` and `declaredBase`. */
-export function findMinimumWageAlert(employee, { minimumWage, companyRates, today }) {
-  const { workerType, payrollTreatment, taxCity, declaredBase, payItemTotal } = employee;
+/** `employee` includes this month's `payItemTotal` and `declaredBase`. `schemes` are the rates of their city. */
+export function findMinimumWageAlert(employee, { minimumWage, schemes }) {
+  if (!minimumWage || !canBeBelowMinimum(employee, { minimumWage, schemes })) {
+    return null;
+  }
+  const { workerType, payrollTreatment, declaredBase, payItemTotal } = employee;
   const contributions = calculateContributions({
-    schemes: findCityRates(companyRates, taxCity, today)?.schemes ?? [],
+    schemes,
     payrollTreatment,
     monthlyWage: getMonthlyWage(employee),
     declaredBase,

@@ -41,24 +41,23 @@ export function selectZeroOverrideMonths(db, fromMonth) {
   `);
 }
 
-/** Returns each employee's pay items and declared contribution base for `month`. */
-export function selectWageDetails(db, employeeIds, month) {
+/** Returns the sum of each employee's pay items that count toward the minimum wage of `month`. */
+export function selectPayItemTotals(db, month) {
   return db.queryRows(sql`
-    SELECT employee.id AS employee_id,
-      (
-        SELECT coalesce(sum(CASE kind WHEN 'deduction' THEN -amount ELSE amount END), 0)
-        FROM pay_items
-        WHERE employee_id = employee.id AND kind = ANY (${MINIMUM_WAGE_ITEM_KINDS}) AND month <= ${month}
-          AND (month = ${month} OR is_recurring AND (to_month IS NULL OR to_month >= ${month}))
-      ) AS pay_item_total,
-      (
-        SELECT json_build_object('siBase', si_base::text, 'hfBase', hf_base::text)
-        FROM contribution_bases
-        WHERE employee_id = employee.id AND from_month <= ${month}
-        ORDER BY from_month DESC
-        LIMIT 1
-      ) AS declared_base
-    FROM unnest(${employeeIds}::uuid[]) AS employee (id)
+    SELECT employee_id, sum(CASE kind WHEN 'deduction' THEN -amount ELSE amount END) AS total
+    FROM pay_items
+    WHERE kind = ANY (${MINIMUM_WAGE_ITEM_KINDS}) AND month <= ${month}
+      AND (month = ${month} OR is_recurring AND (to_month IS NULL OR to_month >= ${month}))
+    GROUP BY employee_id
+  `);
+}
+
+export function selectDeclaredBases(db, month) {
+  return db.queryRows(sql`
+    SELECT DISTINCT ON (employee_id) employee_id, si_base, hf_base
+    FROM contribution_bases
+    WHERE from_month <= ${month}
+    ORDER BY employee_id, from_month DESC
   `);
 }
 

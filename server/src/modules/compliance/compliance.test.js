@@ -229,6 +229,16 @@ describe('contributions and wages', () => {
     assert.deepEqual(await listAlerts('below_minimum_wage'), []);
   });
 
+  test('below_minimum_wage subtracts the contributions on a declared base', async () => {
+    await createSimpleRates(admin);
+    const { id: employeeId } = await backend.createEmployee(admin, { baseSalary: '6000' });
+
+    await admin.post('/contribution-bases', { employeeId, fromMonth: '2026-01', siBase: '20000' });
+
+    // 2,740 - (6,000 - 17.5% of 20,000).
+    assert.equal((await listAlerts('below_minimum_wage'))[0].amountAtRisk, '240.00');
+  });
+
   test('below_minimum_wage counts a recurring allowance', async () => {
     const { id: employeeId } = await backend.createEmployee(admin, { taxCity: '杭州', baseSalary: '2000' });
 
@@ -368,6 +378,16 @@ describe('parttime_pay_overdue', () => {
     const [{ dueDate, amountAtRisk }] = await listAlerts('parttime_pay_overdue');
 
     assert.deepEqual([dueDate, amountAtRisk], ['2026-03-17', '240.00']);
+  });
+
+  test('counts a whole daily rate for each 4-hour shift', async () => {
+    await admin.post(`/employees/${worker.employee.id}/pay-rates`, {
+      effectiveFrom: '2026-03-02',
+      payBasis: 'daily',
+      baseSalary: '150',
+    });
+
+    assert.equal((await listAlerts('parttime_pay_overdue'))[0].amountAtRisk, '300.00');
   });
 
   test('opens an approved run that has not been sent', async () => {

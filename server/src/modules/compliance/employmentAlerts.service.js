@@ -1,14 +1,15 @@
-import { indexBy } from '@lingban/domain/collections';
+import { groupBy, indexBy } from '@lingban/domain/collections';
 import { findContractAlert, findProbationAlert } from '@lingban/domain/compliance/contracts';
 import { findContributionAlert, findOutdatedRatesAlert } from '@lingban/domain/compliance/contributions';
-import { findMinimumWageAlert, isNearMinimumWage } from '@lingban/domain/compliance/minimumWage';
+import { findMinimumWageAlert } from '@lingban/domain/compliance/minimumWage';
 import { findDispatchAlert } from '@lingban/domain/compliance/workforce';
-import { findMinimumWage } from '@lingban/domain/contributions/cityRates';
+import { findCityRates, findMinimumWage } from '@lingban/domain/contributions/cityRates';
 import { addMonths, getMonth } from '@lingban/domain/dates';
 import {
   selectContractEnds,
   selectCurrentEmployees,
-  selectWageDetails,
+  selectDeclaredBases,
+  selectPayItemTotals,
   selectZeroOverrideMonths,
 } from './compliance.queries.js';
 import { selectUnconfirmedProbations } from './probation.queries.js';
@@ -23,46 +24,40 @@ export async function loadCurrentEmployees({ db, today }) {
   const contracts = indexByEmployee(await selectContractEnds(db));
   const probations = indexByEmployee(await selectUnconfirmedProbations(db));
   const zeroOverrides = indexByEmployee(await selectZeroOverrideMonths(db, addMonths(getMonth(today), -1)));
+  const payItems = indexByEmployee(await selectPayItemTotals(db, getMonth(today)));
+  const declaredBases = indexByEmployee(await selectDeclaredBases(db, getMonth(today)));
   for (const employee of employees) {
     employee.hasContract = contracts.has(employee.id);
     employee.contractEnd = contracts.get(employee.id)?.contractEnd ?? null;
     employee.probationEnd = probations.get(employee.id)?.probationEnd ?? null;
     employee.zeroOverrideMonth = zeroOverrides.get(employee.id)?.month ?? null;
+    employee.payItemTotal = payItems.get(employee.id)?.total ?? '0';
+    employee.declaredBase = declaredBases.get(employee.id);
   }
   return indexBy(employees, employee => employee.id);
 }
 
-function listPayrollCities(employees) {
-  const paidEmployees = employees.filter(employee => employee.payrollTreatment !== 'excluded');
-  return [...new Set(paidEmployees.map(employee => employee.taxCity))];
-}
-
-async function findMinimumWageAlerts({ db, today }, employees, companyRates) {
-  const minimumWages = new Map(
-    listPayrollCities(employees).map(city => [city, findMinimumWage(companyRates, city, today)]),
-  );
-  const lowPaidEmployees = employees.filter(employee =>
-    isNearMinimumWage(employee, minimumWages.get(employee.taxCity)),
-  );
-  const lowPaidIds = lowPaidEmployees.map(employee => employee.id);
-  const wageDetails = indexByEmployee(await selectWageDetails(db, lowPaidIds, getMonth(today)));
-  return lowPaidEmployees.map(employee =>
-    findMinimumWageAlert(
-      { ...employee, ...wageDetails.get(employee.id) },
-      { minimumWage: minimumWages.get(employee.taxCity), companyRates, today },
-    ),
-  );
+/** `employees` are those of `city` who are on the company's payroll. */
+function listCityAlerts(city, employees, companyRates, today) {
+  const minimumWage = findMinimumWage(companyRates, city, today);
+  const schemes = findCityRates(companyRates, city, today)?.schemes ?? [];
+  return [
+    findOutdatedRatesAlert(city, companyRates, today),
+    ...employees.map(employee => findMinimumWageAlert(employee, { minimumWage, schemes })),
+  ];
 }
 
 /** Returns the alerts on contracts, contributions, wages and the share of dispatched staff. */
-export async function listEmploymentAlerts(context, employees, companyRates) {
-  const { today } = context;
+export function listEmploymentAlerts({ today }, employees, companyRates) {
+  const paidEmployees = employees.filter(employee => employee.payrollTreatment !== 'excluded');
+  const cityGroups = [...groupBy(paidEmployees, employee => employee.taxCity)];
   return [
     ...employees.map(employee => findContractAlert(employee, today)),
     ...employees.map(employee => findProbationAlert(employee, today)),
     ...employees.map(employee => findContributionAlert(employee, companyRates, today)),
-    ...listPayrollCities(employees).map(city => findOutdatedRatesAlert(city, companyRates, today)),
-    ...(await findMinimumWageAlerts(context, employees, companyRates)),
+    ...cityGroups.flatMap(([city, cityEmployees]) =>
+      listCityAlerts(city, cityEmployees, companyRates, today),
+    ),
     findDispatchAlert(employees),
   ].filter(Boolean);
 }

@@ -18,6 +18,13 @@ const LATEST_PAID_RUN = sql`
   LIMIT 1
 `;
 
+// A daily rate is for the whole shift, so a shorter shift is scaled to 8 hours.
+const PAYABLE_MIN = sql`
+  (regular_min + paid_leave_min + paid_sick_leave_min)::float8
+    * CASE WHEN employee."payBasis" = 'daily' THEN 480::float8 / least(nullif(scheduled_min, 0), 480) ELSE 1 END
+    + 3 * holiday_overtime_min
+`;
+
 /** Returns each employee's first unpaid day, the minutes since then, and an approved run that would pay them. */
 export function selectUnpaidWork(db, employees) {
   const inputs = employees.map(({ id, hireDate, payBasis }) => ({ id, hireDate, payBasis }));
@@ -47,8 +54,7 @@ export function selectUnpaidWork(db, employees) {
     FROM json_to_recordset(${JSON.stringify(inputs)}) AS employee (id uuid, "hireDate" date, "payBasis" text)
     LEFT JOIN LATERAL (${LATEST_PAID_RUN}) paid ON true
     CROSS JOIN LATERAL (
-      SELECT min(date) AS first_date,
-        sum(regular_min + 3 * holiday_overtime_min) + sum(paid_leave_min) + sum(paid_sick_leave_min) AS payable_min
+      SELECT min(date) AS first_date, sum(${PAYABLE_MIN}) AS payable_min
       FROM attendance_days
       WHERE employee_id = employee.id AND date >= greatest(employee."hireDate", paid.worked_through_date + 1)
         AND (regular_min + holiday_overtime_min > 0 OR paid_leave_min + paid_sick_leave_min > 0)
