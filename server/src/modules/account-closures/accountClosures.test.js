@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createAcceptedTask, createPoolMember } from '@lingban/dev/testing/gigBuilders';
+import { createAcceptedTask, createGigTask, createPoolMember } from '@lingban/dev/testing/gigBuilders';
 import { linkWechat } from '@lingban/dev/testing/paymentBuilders';
 import { approveMonth, approveRun, listRunLines } from '@lingban/dev/testing/payrollBuilders';
 import {
@@ -233,6 +233,33 @@ test('erases each category on the day after its period ends', async testContext 
 
     assert.deepEqual([payeeName, amount], ['Closed account', run.lines[0].transferAmount]);
   });
+});
+
+test('keeps an exit complete when its certificate is erased', async () => {
+  const { admin, worker, employeePath } = await createLeaver();
+  const exitPath = `${employeePath}/exit`;
+  await admin.put(`${exitPath}/settlement`, (await admin.get(exitPath)).settlement.inputs);
+  await payMonth(backend, admin, '2026-01');
+  const { id: certificateId } = await admin.post(`${exitPath}/certificate`);
+  await admin.post(`/documents/${certificateId}/send`);
+  assert.equal((await admin.get(exitPath)).stage, 'complete');
+  await closeAccount(backend, worker);
+
+  await runErasureOn('2028-02-02');
+
+  assert.equal((await admin.get(exitPath)).stage, 'complete');
+});
+
+test("erases an inspector's position", async () => {
+  const admin = await backend.createCompany();
+  const inspector = await backend.inviteUser(admin, { role: 'hr' });
+  const task = await createGigTask(backend, admin);
+  await inspector.post(`/gig-tasks/${task.id}/inspections`, { result: 'pass', lat: 31.98765, lng: 121.5 });
+  assert.deepEqual(await listTablesContaining(backend, '31.98765'), ['gig_inspections']);
+
+  await closeAccount(backend, inspector);
+
+  assert.deepEqual(await listTablesContaining(backend, '31.98765'), []);
 });
 
 test('pays a gig worker who closed their account', async () => {

@@ -96,6 +96,9 @@ export function deleteDocuments(db, people) {
       RETURNING id, original_file_id, signature_file_id, signed_file_id
     ), deleted_confirmations AS (
       DELETE FROM probation_confirmations WHERE document_id IN (SELECT id FROM deleted)
+    ), closed_exits AS (
+      -- Without its certificate, a finished exit would be pending again.
+      UPDATE exits SET is_closed = true WHERE certificate_id IN (SELECT id FROM deleted)
     )
     SELECT ARRAY(
       SELECT unnest(array_remove(ARRAY[original_file_id, signature_file_id, signed_file_id], NULL)) FROM deleted
@@ -115,6 +118,8 @@ export function deleteAttendanceRecords(db, people) {
       WHERE employee_id = ANY (${people.employeeIds}) AND record_type = 'attendance_request'
     ), cleared_days AS (
       UPDATE attendance_days SET first_in_at = NULL, last_out_at = NULL WHERE employee_id = ANY (${people.employeeIds})
+    ), cleared_inspections AS (
+      UPDATE gig_inspections SET lat = NULL, lng = NULL WHERE inspector_id = ANY (${people.userIds})
     )
     DELETE FROM clock_events
     WHERE gig_task_id IS NULL AND employee_id = ANY (${people.employeeIds})
