@@ -49,6 +49,7 @@ test("a new person goes from a leader's QR code to a paid gig", async ({ page, b
     await page.getByLabel('Fee per worker').fill('3000');
     await page.getByRole('textbox', { name: 'Headcount' }).fill('12');
     await findButton(page, /current location/).click();
+    await findButton(page, 'I agree').click();
     await expect(findText(page, /31\.23/)).toBeVisible();
     await findButton(page, 'Post the task').click();
     await expect(findText(page, 'Nobody has signed up yet')).toBeVisible();

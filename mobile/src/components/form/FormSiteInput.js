@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { colors } from '../../theme/colors';
 import { InlineAlert, ListItem, ListSection } from '../ui';
+import { useConsentRequest } from '../useConsentRequest';
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { FieldLayout } from './FieldLayout';
 
@@ -15,6 +16,7 @@ const MAX_PRECISE_ACCURACY_M = 100;
 export function FormSiteInput({ latName, lngName, ...fieldProps }) {
   const { t } = useTranslation();
   const { location, permissions } = useDevice();
+  const { requestConsent } = useConsentRequest('location');
   const latitude = useController({ name: latName });
   const longitude = useController({ name: lngName });
   // One of null, "locating", "denied", "unavailable" and "imprecise".
@@ -31,6 +33,9 @@ export function FormSiteInput({ latName, lngName, ...fieldProps }) {
   }
 
   async function readCurrentPosition() {
+    if (!(await requestConsent())) {
+      return;
+    }
     setLocationStatus('locating');
     if ((await permissions.requestPermission('location')) !== 'granted') {
       setLocationStatus('denied');

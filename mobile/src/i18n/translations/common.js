@@ -73,7 +73,7 @@ export const common = {
       location: {
         title: '使用你的位置',
         message:
-          '灵班只在打卡或巡检页面打开时读取位置，用于核对你是否在工作地点。位置会随记录保存，公司的管理员和人事可以查看。',
+          '灵班只在你打卡、巡检或设置工作地点时读取位置，不会在后台读取。位置会随记录保存，公司的管理员和人事可以查看。',
       },
       id_number: {
         title: '使用你的证件号码',
@@ -185,7 +185,7 @@ export const common = {
       location: {
         title: 'Use of your location',
         message:
-          "Lingban reads your location only while a clock-in or inspection screen is open, to check that you are at the site. It is saved with the record, where your company's Admin and HR can see it.",
+          "Lingban reads your location only when you clock in, inspect a site or set one, and never in the background. It is saved with the record, where your company's Admin and HR can see it.",
       },
       id_number: {
         title: 'Use of your ID number',

@@ -1,7 +1,7 @@
 import { getOrdinaryDayType } from '@lingban/domain/calendar/calendar';
 import { listDates } from '@lingban/domain/dates';
 import { applyScheduleEdits } from '@lingban/domain/scheduling/scheduleEdits';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
@@ -205,12 +205,19 @@ describe('attendance rules', () => {
     const rendered = await renderScreen(AttendanceRuleFormScreen, {
       responses: {
         'GET /shift-templates': buildList([]),
+        'GET /consents': buildList([]),
+        'POST /consents': {},
         'POST /shift-templates': EARLY,
         'POST /attendance-rules': { id: 'rule-1' },
       },
     });
     fireEvent.changeText(screen.getByLabelText('Rule name'), 'Office');
     return rendered;
+  }
+
+  async function requestCurrentLocation() {
+    pressButton('Use my current location');
+    fireEvent.press(await screen.findByRole('button', { name: 'I agree' }));
   }
 
   test('offers HR no action to add a rule', async () => {
@@ -225,7 +232,7 @@ describe('attendance rules', () => {
 
   test('creates the default shift without losing the form', async () => {
     const { api } = await renderRuleForm();
-    pressButton('Use my current location');
+    await requestCurrentLocation();
     await screen.findByText('31.23040, 121.47370');
 
     pressButton('New shift');
@@ -264,17 +271,26 @@ describe('attendance rules', () => {
     const { device } = await renderRuleForm();
     device.permissions.requestPermission.mockResolvedValue('blocked');
 
-    pressButton('Use my current location');
+    await requestCurrentLocation();
     fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
 
     expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  test('reads no position without location consent', async () => {
+    const { device } = await renderRuleForm();
+
+    pressButton('Use my current location');
+    await fireEventAsync.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+    expect(device.location.getPosition).not.toHaveBeenCalled();
   });
 
   test('says when there is no position fix', async () => {
     const { device } = await renderRuleForm();
     device.location.getPosition.mockResolvedValue(null);
 
-    pressButton('Use my current location');
+    await requestCurrentLocation();
 
     expect(await screen.findByText(/Your position was not found/)).toBeOnTheScreen();
   });
