@@ -7,8 +7,8 @@ const POLLING_OPTIONS = {
     query.state.data?.some(({ status }) => status === 'running') ? POLL_INTERVAL_MS : false,
 };
 
-export function useEvidenceExports(employeeId) {
-  return useListQuery('/evidence-exports', { employeeId }, POLLING_OPTIONS);
+export function useEvidenceExports({ employeeId, userId }) {
+  return useListQuery('/evidence-exports', { employeeId, userId }, POLLING_OPTIONS);
 }
 
 export function useStartEvidenceExport() {

@@ -28,6 +28,8 @@ export const privacy = {
       hint: '用于劳动仲裁或监察',
       description:
         '把{{name}}在这段时间的已签文件、打卡考勤、审批、工资条及确认记录、付款凭证和操作日志打成一个压缩包，附目录和 SHA-256 校验清单。导出和下载都会记入此人的动态，本人可以看到。',
+      gigDescription:
+        '把{{name}}在这段时间的已签协议、零工记录、打卡、完工照片、付款凭证和操作日志打成一个压缩包，附目录和 SHA-256 校验清单。导出和下载都会记入操作日志。',
       from: '开始日期',
       to: '结束日期',
     },
@@ -48,8 +50,7 @@ export const privacy = {
       withdraw: '撤回同意',
       withdrawNamed: '撤回同意：{{name}}',
       consequences: {
-        location:
-          '灵班将不再为打卡和巡检读取你的位置。重新同意前你不能打卡，但可以提交补卡申请。已有的打卡记录会保留。',
+        location: '灵班将不再读取你的位置。重新同意前你不能打卡，但可以提交补卡申请。已有的打卡记录会保留。',
         id_number:
           '如果你是公司员工，或已有付给你的款项，公司须依法保留证件号码，用于合同、社保和个税。否则，证件号码和一起填写的收款信息会立即删除，重新填写前无法向你付款。',
         payout_account:
@@ -109,6 +110,8 @@ export const privacy = {
       hint: 'For a labour dispute or inspection',
       description:
         "One zip file of {{name}}'s signed documents, clock-ins, attendance, approvals, payslips with their confirmations, payment receipts and audit entries, with an index and a SHA-256 list. Each export and download appears in their activity, which they can see.",
+      gigDescription:
+        "One zip file of {{name}}'s signed agreements, gigs, clock-ins, proof photos, payment receipts and audit entries, with an index and a SHA-256 list. Each export and download appears in the audit log.",
       from: 'From',
       to: 'To',
     },
@@ -130,7 +133,7 @@ export const privacy = {
       withdrawNamed: 'Withdraw consent: {{name}}',
       consequences: {
         location:
-          'Lingban stops reading your location for clock-ins and inspections. Until you agree again you cannot clock in, but you can request a clock correction. Earlier clock-ins are kept.',
+          'Lingban stops reading your location. Until you agree again you cannot clock in, but you can request a clock correction. Earlier clock-ins are kept.',
         id_number:
           'If you are an employee or have a payment from the company, the law requires it to keep your ID number for contracts, social insurance and tax. Otherwise the number and the payout details entered with it are deleted now, and you cannot be paid until you enter them again.',
         payout_account:

@@ -12,7 +12,7 @@ const STATUS = sql`
 `;
 
 const SELECT_EXPORTS = sql`
-  SELECT export.id, export.sequence_id, export.kind, export.requested_by, export.employee_id,
+  SELECT export.id, export.sequence_id, export.kind, export.requested_by, export.employee_id, export.user_id,
     export.from_date AS "from", export.to_date AS "to", export.language, ${STATUS} AS status,
     export.progress_percent, export.created_at, ${EXPIRES_AT} AS expires_at,
     export.file_id, files.name AS file_name, files.sha256
@@ -21,11 +21,22 @@ const SELECT_EXPORTS = sql`
   WHERE ${EXPIRES_AT} > business_now()
 `;
 
-function buildOwnerCondition({ kind, employeeId, requestedBy }) {
+function buildOwnerCondition({ kind, employeeId, userId }) {
   return kind === 'evidence'
-    ? sql`export.kind = 'evidence' AND export.employee_id = ${employeeId}`
-    : sql`export.kind = 'personal' AND export.requested_by = ${requestedBy}
+    ? sql`export.kind = 'evidence' AND (export.employee_id = ${employeeId} OR export.user_id = ${userId})`
+    : sql`export.kind = 'personal' AND export.user_id = ${userId}
         AND export.employee_id IS NOT DISTINCT FROM ${employeeId}`;
+}
+
+/** Includes a removed user, because a dispute often follows the closing of an account. */
+export function findLatestUser(db, { employeeId, userId }) {
+  return db.queryRow(sql`
+    SELECT id AS user_id, employee_id
+    FROM users
+    WHERE employee_id = ${employeeId} OR id = ${userId}
+    ORDER BY removed_at DESC NULLS FIRST
+    LIMIT 1
+  `);
 }
 
 export function findExport(db, exportId) {
@@ -52,10 +63,10 @@ export function selectExportPage(db, { cursor, limit, ...owner }) {
   `);
 }
 
-export function insertExport(db, { kind, requestedBy, employeeId, from, to, language }) {
+export function insertExport(db, { kind, requestedBy, employeeId, userId, from, to, language }) {
   return db.queryValue(sql`
-    INSERT INTO data_exports (kind, requested_by, employee_id, from_date, to_date, language)
-    VALUES (${kind}, ${requestedBy}, ${employeeId}, ${from}, ${to}, ${language})
+    INSERT INTO data_exports (kind, requested_by, employee_id, user_id, from_date, to_date, language)
+    VALUES (${kind}, ${requestedBy}, ${employeeId}, ${userId}, ${from}, ${to}, ${language})
     RETURNING id
   `);
 }
@@ -77,20 +88,19 @@ export function deleteExpiredExportRows(db) {
 
 export function deletePersonalExportRows(db, userId) {
   return db.queryRows(
-    sql`DELETE FROM data_exports WHERE kind = 'personal' AND requested_by = ${userId} RETURNING file_id`,
+    sql`DELETE FROM data_exports WHERE kind = 'personal' AND user_id = ${userId} RETURNING file_id`,
   );
 }
 
-export function findExportSubject(db, exportId) {
+export function findExportNames(db, exportId) {
   return db.queryRow(sql`
-    SELECT users.id AS user_id, coalesce(employees.name, users.name, users.phone) AS name,
+    SELECT
+      coalesce(
+        (SELECT name FROM employees WHERE id = export.employee_id),
+        (SELECT name FROM user_names WHERE user_id = export.user_id)
+      ) AS name,
       (SELECT name FROM user_names WHERE user_id = export.requested_by) AS requester_name
     FROM data_exports export
-    LEFT JOIN employees ON employees.id = export.employee_id
-    LEFT JOIN users ON users.removed_at IS NULL AND CASE export.kind
-      WHEN 'personal' THEN users.id = export.requested_by
-      ELSE users.employee_id = export.employee_id
-    END
     WHERE export.id = ${exportId}
   `);
 }

@@ -1,5 +1,4 @@
-import { evidenceExportSchema } from '@lingban/domain/privacy/schemas';
-import { idSchema } from '@lingban/domain/validation/fields';
+import { addEvidenceSubject, evidenceExportSchema } from '@lingban/domain/privacy/schemas';
 import { buildPageQuerySchema, sequenceIdSchema } from '../../http/pagination.js';
 import { respondWithFile } from '../../http/responses.js';
 import { ALL_USERS, MANAGERS } from '../../http/roles.js';
@@ -19,7 +18,7 @@ export const routes = [
   {
     method: 'post',
     path: '/evidence-exports',
-    summary: "Start a zip of one employee's records for a period",
+    summary: "Start a zip of one person's records for a period",
     roles: MANAGERS,
     body: evidenceExportSchema,
     status: 202,
@@ -28,9 +27,9 @@ export const routes = [
   {
     method: 'get',
     path: '/evidence-exports',
-    summary: "List an employee's evidence exports, with their progress",
+    summary: "List a person's evidence exports, with their progress",
     roles: MANAGERS,
-    query: pageQuerySchema.extend({ employeeId: idSchema }),
+    query: addEvidenceSubject(pageQuerySchema),
     handler: (context, { query }) => listEvidenceExports(context, query),
   },
   {

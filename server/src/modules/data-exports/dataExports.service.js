@@ -1,5 +1,5 @@
 import { formatDate } from '@lingban/domain/formatting';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, NotFoundError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
@@ -9,6 +9,8 @@ import {
   deleteExpiredExportRows,
   deletePersonalExportRows,
   findExport,
+  findExportNames,
+  findLatestUser,
   findRunningExport,
   insertExport,
   lockExport,
@@ -20,13 +22,17 @@ export function formatPeriod({ from, to }, language) {
   return `${formatDate(from, language)} – ${formatDate(to, language)}`;
 }
 
-function recordExportAuditEntry(context, event, dataExport, changes) {
-  return recordAuditEntry(context, {
-    action: `${dataExport.kind}_export_${event}`,
+/** Without an employee, the entry names the person and has their user's ID, by which erasure finds it. */
+async function recordExportAuditEntry(context, event, dataExport, changes) {
+  const { id, kind, employeeId, userId, from } = dataExport;
+  const name = !employeeId && kind === 'evidence' && (await findExportNames(context.db, id)).name;
+  const period = from && formatPeriod(dataExport, context.language);
+  await recordAuditEntry(context, {
+    action: `${kind}_export_${event}`,
     recordType: 'data_export',
-    recordId: dataExport.id,
-    recordName: dataExport.from && formatPeriod(dataExport, context.language),
-    employeeId: dataExport.employeeId,
+    recordId: employeeId ? id : userId,
+    recordName: name ? `${name} · ${period}` : period,
+    employeeId,
     changes,
   });
 }
@@ -65,13 +71,17 @@ async function startExport(context, fields) {
   return dataExport;
 }
 
-export async function startEvidenceExport(context, { employeeId, from, to }) {
-  const employee = await getEmployee(context, employeeId);
-  return startExport(context, { kind: 'evidence', employeeId: employee.id, from, to });
+export async function startEvidenceExport(context, { employeeId, userId, from, to }) {
+  const user = await findLatestUser(context.db, { employeeId, userId });
+  const subject = employeeId
+    ? { employeeId: (await getEmployee(context, employeeId)).id, userId: user?.userId }
+    : requireRecord(user);
+  return startExport(context, { kind: 'evidence', ...subject, from, to });
 }
 
 export function startPersonalExport(context) {
-  return startExport(context, { kind: 'personal', employeeId: context.actor.employeeId });
+  const { employeeId, userId } = context.actor;
+  return startExport(context, { kind: 'personal', employeeId, userId });
 }
 
 async function listExports(db, query) {
@@ -83,14 +93,12 @@ export function listEvidenceExports({ db }, query) {
 }
 
 export function listPersonalExports({ db, actor: { userId, employeeId } }, query) {
-  return listExports(db, { ...query, kind: 'personal', requestedBy: userId, employeeId });
+  return listExports(db, { ...query, kind: 'personal', userId, employeeId });
 }
 
-function canAccessExport(actor, { kind, requestedBy, employeeId }) {
+function canAccessExport(actor, { kind, userId, employeeId }) {
   // employeeId is compared too, because a user can be unlinked from the employee record that was exported.
-  return kind === 'evidence'
-    ? actor.isManager
-    : requestedBy === actor.userId && employeeId === actor.employeeId;
+  return kind === 'evidence' ? actor.isManager : userId === actor.userId && employeeId === actor.employeeId;
 }
 
 async function lockAccessibleExport({ db, actor }, exportId) {

@@ -10,6 +10,10 @@ function buildPayslipCondition({ employeeId, from, to }) {
   return sql`line.employee_id = ${employeeId} AND line.month BETWEEN ${getMonth(from)} AND ${getMonth(to)}`;
 }
 
+function buildGigCondition({ userId, from, to }) {
+  return sql`assignment.worker_id = ${userId} AND task.start_date <= ${to} AND task.end_date >= ${from}`;
+}
+
 /** Returns the documents that were signed in the period, or that applied during it. */
 export function selectSignedDocuments(db, { employeeId, userId, from, to }) {
   return db.queryRows(sql`
@@ -66,6 +70,19 @@ export function selectRequests(db, { employeeId, from, to }) {
   `);
 }
 
+export function selectGigAssignments(db, subject) {
+  return db.queryRows(sql`
+    SELECT task.title, task.start_date AS from_date, task.end_date AS to_date, assignment.submitted_at AS created_at,
+      assignment.proof_note AS note, assignment.proof_file_ids, assignment.status = 'accepted' AS is_accepted,
+      assignment.rejection_reason AS review_note, fee.gross, fee.tax
+    FROM gig_assignments assignment
+    JOIN gig_tasks task ON task.id = assignment.task_id
+    LEFT JOIN service_fees fee ON fee.id = assignment.id
+    WHERE ${buildGigCondition(subject)}
+    ORDER BY assignment.sequence_id
+  `);
+}
+
 export function selectPayslipIds(db, subject) {
   return db.queryValue(sql`
     SELECT ARRAY(
@@ -74,7 +91,7 @@ export function selectPayslipIds(db, subject) {
   `);
 }
 
-/** Returns the payments that were made in the period, or that pay one of its payslips. */
+/** Returns the payments that were made in the period, or that pay one of its payslips or gigs. */
 export function selectSentPaymentIds(db, subject) {
   return db.queryValue(sql`
     SELECT ARRAY(
@@ -84,6 +101,12 @@ export function selectSentPaymentIds(db, subject) {
         AND (
           ${buildPeriodCondition(sql`paid_at`, subject)}
           OR id IN (SELECT line.id FROM approved_pay_lines line WHERE ${buildPayslipCondition(subject)})
+          OR id IN (
+            SELECT assignment.id
+            FROM gig_assignments assignment
+            JOIN gig_tasks task ON task.id = assignment.task_id
+            WHERE ${buildGigCondition(subject)}
+          )
         )
     )
   `);

@@ -40,6 +40,13 @@ export const APPROVAL_COLUMNS = [
   ...buildColumns('text', ['reviewedAt', 'reviewNote']),
 ];
 
+export const GIG_COLUMNS = [
+  { key: 'title' },
+  ...buildColumns('date', ['fromDate', 'toDate']),
+  ...buildColumns('text', ['createdAt', 'note', 'isAccepted', 'reviewNote']),
+  ...buildColumns('amount', ['gross', 'tax']),
+];
+
 export const PAYSLIP_COLUMNS = [
   { key: 'month' },
   { key: 'payDate', type: 'date' },

@@ -11,6 +11,7 @@ import {
   selectAttendanceDays,
   selectAuditEntryIds,
   selectClockEvents,
+  selectGigAssignments,
   selectPayslipIds,
   selectRequests,
   selectSentPaymentIds,
@@ -22,6 +23,7 @@ import {
   AUDIT_COLUMNS,
   CLOCK_EVENT_COLUMNS,
   DOCUMENT_COLUMNS,
+  GIG_COLUMNS,
   PAYSLIP_COLUMNS,
   PAYSLIP_QUESTION_COLUMNS,
   RECEIPT_COLUMNS,
@@ -65,6 +67,21 @@ async function buildAttendanceEntries(context, subject) {
     await buildTableEntry(context, 'attendance', ATTENDANCE_COLUMNS, days),
     await buildTableEntry(context, 'approvals', APPROVAL_COLUMNS, requests),
   ];
+}
+
+async function buildGigEntries(context, subject) {
+  const assignments = await selectGigAssignments(context.db, subject);
+  if (assignments.length === 0) {
+    return [];
+  }
+  const photoEntries = [];
+  for (const { title, proofFileIds } of assignments) {
+    for (const fileId of proofFileIds) {
+      const basePath = `gig_photos/${photoEntries.length + 1}`;
+      photoEntries.push(await buildFileEntry(context, fileId, { basePath, title }));
+    }
+  }
+  return [await buildTableEntry(context, 'gigs', GIG_COLUMNS, assignments), ...photoEntries];
 }
 
 async function buildPayslipEntries(context, subject) {
@@ -131,6 +148,7 @@ export const EVIDENCE_SECTIONS = [
   buildDocumentEntries,
   buildClockEventEntries,
   buildAttendanceEntries,
+  buildGigEntries,
   buildPayslipEntries,
   buildReceiptEntries,
   buildAuditLogEntries,

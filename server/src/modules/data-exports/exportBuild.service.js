@@ -1,7 +1,7 @@
 import { runInCompany } from '../../db/transaction.js';
 import { getCompany } from '../companies/companies.service.js';
 import { storeFiles } from '../files/files.service.js';
-import { findExport, findExportSubject, lockExport, updateExportStatus } from './dataExports.queries.js';
+import { findExport, findExportNames, lockExport, updateExportStatus } from './dataExports.queries.js';
 import { EVIDENCE_SECTIONS } from './evidenceSections.js';
 import { PERSONAL_SECTIONS } from './personalSections.js';
 
@@ -9,7 +9,7 @@ import { PERSONAL_SECTIONS } from './personalSections.js';
 const SECTIONS = { evidence: EVIDENCE_SECTIONS, personal: [...PERSONAL_SECTIONS, ...EVIDENCE_SECTIONS] };
 const UNLIMITED_PERIOD = { from: '1900-01-01', to: '2999-12-31' };
 
-/** Returns the export with the person's `userId` and `name`, or undefined if there is nothing to build. */
+/** Returns the export with the names for its index, or undefined if there is nothing to build. */
 async function loadSubject(context, exportId) {
   const dataExport = await findExport(context.db, exportId);
   if (!dataExport || dataExport.status === 'ready') {
@@ -18,7 +18,7 @@ async function loadSubject(context, exportId) {
   return {
     ...dataExport,
     ...(dataExport.kind === 'personal' && UNLIMITED_PERIOD),
-    ...(await findExportSubject(context.db, exportId)),
+    ...(await findExportNames(context.db, exportId)),
     companyName: (await getCompany(context)).name,
   };
 }

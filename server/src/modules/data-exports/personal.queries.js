@@ -64,19 +64,6 @@ export function selectPublishedShifts(db, { employeeId }) {
   `);
 }
 
-export function selectGigAssignments(db, { userId }) {
-  return db.queryRows(sql`
-    SELECT task.title, task.start_date AS from_date, task.end_date AS to_date, assignment.submitted_at AS created_at,
-      assignment.proof_note AS note, assignment.status = 'accepted' AS is_accepted,
-      assignment.rejection_reason AS review_note, fee.gross, fee.tax
-    FROM gig_assignments assignment
-    JOIN gig_tasks task ON task.id = assignment.task_id
-    LEFT JOIN service_fees fee ON fee.id = assignment.id
-    WHERE assignment.worker_id = ${userId}
-    ORDER BY assignment.sequence_id
-  `);
-}
-
 /** Omits the names of the referred people. */
 export function selectReferrals(db, { userId }) {
   return db.queryRows(sql`
@@ -98,15 +85,11 @@ export function selectApplications(db, { employeeId }) {
   `);
 }
 
-export function selectAttachments(db, { employeeId, userId }) {
+export function selectResumes(db, { employeeId }) {
   return db.queryRows(sql`
     SELECT id, name
     FROM files
-    WHERE id IN (
-      SELECT resume_file_id FROM candidates WHERE employee_id = ${employeeId}
-      UNION
-      SELECT unnest(proof_file_ids) FROM gig_assignments WHERE worker_id = ${userId}
-    )
+    WHERE id IN (SELECT resume_file_id FROM candidates WHERE employee_id = ${employeeId})
     ORDER BY created_at
   `);
 }

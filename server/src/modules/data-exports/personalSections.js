@@ -4,13 +4,12 @@ import { buildFileEntry } from './evidenceSections.js';
 import {
   findProfile,
   selectApplications,
-  selectAttachments,
   selectConsentHistory,
   selectEmploymentPeriods,
-  selectGigAssignments,
   selectPayRates,
   selectPublishedShifts,
   selectReferrals,
+  selectResumes,
   selectTaxDeductions,
 } from './personal.queries.js';
 import { buildColumns, buildTableEntry } from './tables.js';
@@ -65,16 +64,6 @@ const HISTORY_TABLES = [
     columns: [{ key: 'date', type: 'date' }, { key: 'title' }],
   },
   {
-    name: 'gigs',
-    selectRecords: selectGigAssignments,
-    columns: [
-      { key: 'title' },
-      ...PERIOD_COLUMNS,
-      ...buildColumns('text', ['createdAt', 'note', 'isAccepted', 'reviewNote']),
-      ...buildColumns('amount', ['gross', 'tax']),
-    ],
-  },
-  {
     name: 'referrals',
     selectRecords: selectReferrals,
     columns: [
@@ -105,14 +94,14 @@ async function buildHistoryEntries(context, subject) {
   return entries;
 }
 
-async function buildAttachmentEntries(context, subject) {
+async function buildResumeEntries(context, subject) {
   const entries = [];
-  for (const [index, file] of (await selectAttachments(context.db, subject)).entries()) {
+  for (const [index, file] of (await selectResumes(context.db, subject)).entries()) {
     entries.push(
-      await buildFileEntry(context, file.id, { basePath: `uploads/${index + 1}`, title: file.name }),
+      await buildFileEntry(context, file.id, { basePath: `resumes/${index + 1}`, title: file.name }),
     );
   }
   return entries;
 }
 
-export const PERSONAL_SECTIONS = [buildProfileEntries, buildHistoryEntries, buildAttachmentEntries];
+export const PERSONAL_SECTIONS = [buildProfileEntries, buildHistoryEntries, buildResumeEntries];

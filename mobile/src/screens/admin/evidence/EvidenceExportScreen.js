@@ -8,17 +8,21 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useEvidenceExports, useStartEvidenceExport } from '../../../services/dataExports.service';
 import { useToday } from '../../../utils/useToday';
 
-function getDefaultPeriod(hireDate, today) {
+function getDefaultPeriod(startDate, today) {
   const earliestDate = addDays(today, 1 - MAX_EVIDENCE_DAYS);
-  return { from: getEarlierDate(getLaterDate(hireDate, earliestDate), today), to: today };
+  return { from: getEarlierDate(getLaterDate(startDate, earliestDate), today), to: today };
 }
 
 export function EvidenceExportScreen({ route }) {
-  const { employeeId, name, hireDate } = route.params;
+  const { employeeId, userId, name, startDate } = route.params;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const form = useSchemaForm(evidenceExportSchema, { employeeId, ...getDefaultPeriod(hireDate, useToday()) });
-  const exportsQuery = useEvidenceExports(employeeId);
+  const form = useSchemaForm(evidenceExportSchema, {
+    employeeId,
+    userId,
+    ...getDefaultPeriod(startDate, useToday()),
+  });
+  const exportsQuery = useEvidenceExports({ employeeId, userId });
   const startExport = useStartEvidenceExport();
 
   async function submitPeriod(values) {
@@ -35,7 +39,7 @@ export function EvidenceExportScreen({ route }) {
       onRefresh={exportsQuery.refetch}
     >
       <AppText variant="footnote" color="secondary" className="px-1">
-        {t('privacy.evidence.description', { name })}
+        {t(employeeId ? 'privacy.evidence.description' : 'privacy.evidence.gigDescription', { name })}
       </AppText>
       <FormDateInput name="from" label={t('privacy.evidence.from')} />
       <FormDateInput name="to" label={t('privacy.evidence.to')} />

@@ -1,3 +1,4 @@
+import { toBusinessDate } from '@lingban/domain/dates';
 import { poolMemberSchema } from '@lingban/domain/referrals/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -29,8 +30,9 @@ export function PoolMemberMenu({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
-  const { id, name, employeeId } = member;
-  const signer = employeeId ? { employeeId } : { userId: id, recipientName: name };
+  const { id, name, employeeId, consentedAt } = member;
+  const person = employeeId ? { employeeId } : { userId: id };
+  const signer = employeeId ? person : { ...person, recipientName: name };
   const removal = useConfirmedAction(
     useRemovePoolMember(id),
     {
@@ -47,6 +49,12 @@ export function PoolMemberMenu({ member }) {
       icon: 'edit-3',
       label: t('referrals.pool.sendAgreement'),
       onPress: () => navigation.navigate('DocumentForm', { ...signer, templateId: 'service_agreement' }),
+    },
+    {
+      icon: 'archive',
+      label: t('privacy.evidence.title'),
+      onPress: () =>
+        navigation.navigate('EvidenceExport', { ...person, name, startDate: toBusinessDate(consentedAt) }),
     },
     { icon: 'user-x', label: t('referrals.pool.remove'), isDestructive: true, onPress: removal.onPress },
   ];

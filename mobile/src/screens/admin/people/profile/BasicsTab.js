@@ -29,7 +29,7 @@ export function BasicsTab({ employee }) {
           title={t('privacy.evidence.title')}
           subtitle={t('privacy.evidence.hint')}
           screen="EvidenceExport"
-          params={{ employeeId, name, hireDate }}
+          params={{ employeeId, name, startDate: hireDate }}
         />
       </ListSection>
     </>
