@@ -33,6 +33,7 @@ export async function startApi({ databaseUrl, host, port, smsSender = createLogg
     pool,
     config: {
       publicBaseUrl: process.env.PUBLIC_BASE_URL ?? url,
+      operator: { name: '示例科技有限公司 (Example Technology Ltd.)', contact: 'privacy@example.com' },
       trustedProxyCount: 0,
       encryptionKeys: [{ version: '1', key: deriveDevelopmentKey('encryption') }],
       hmacKey: deriveDevelopmentKey('hmac'),

@@ -49,6 +49,8 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_BASE_URL: httpUrlSchema.transform(url => url.replace(/\/$/, '')),
+  OPERATOR_NAME: z.string().trim().min(1),
+  OPERATOR_CONTACT: z.string().trim().min(1),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATA_ENCRYPTION_KEYS: versionedKeysSchema,
   DATA_HMAC_KEY: keySchema,

@@ -20,6 +20,7 @@ function createDependencies(environment) {
     pool: createPool({ databaseUrl: environment.DATABASE_URL, logger }),
     config: {
       publicBaseUrl: environment.PUBLIC_BASE_URL,
+      operator: { name: environment.OPERATOR_NAME, contact: environment.OPERATOR_CONTACT },
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       encryptionKeys: environment.DATA_ENCRYPTION_KEYS,
       hmacKey: environment.DATA_HMAC_KEY,

@@ -26,6 +26,8 @@ const baseEnvironment = {
   DATABASE_URL: backend.databaseUrl,
   PORT: '0',
   PUBLIC_BASE_URL: 'http://127.0.0.1',
+  OPERATOR_NAME: config.operator.name,
+  OPERATOR_CONTACT: config.operator.contact,
   TRUSTED_PROXY_COUNT: '1',
   DATA_ENCRYPTION_KEYS: `1:${randomBytes(32).toString('base64')}`,
   DATA_HMAC_KEY: randomBytes(32).toString('base64'),

@@ -66,6 +66,11 @@ const CHINESE_NOTICE = {
       paragraphs: ['灵班不面向未满 16 周岁的人。本政策更新后，应用会再次请你阅读并同意。'],
     },
   ],
+  operatorTitle: '运营者和联系方式',
+  describeOperator: ({ name, contact }) => [
+    `灵班由${name}运营，受各公司委托保存和处理上述信息。`,
+    `对本政策有疑问，或联系不上所在公司时，请联系：${contact}`,
+  ],
 };
 
 const ENGLISH_NOTICE = {
@@ -125,6 +130,11 @@ const ENGLISH_NOTICE = {
         'Lingban is not for anyone under 16. When this notice changes, the app asks you to read and agree to it again.',
       ],
     },
+  ],
+  operatorTitle: 'Operator and contact',
+  describeOperator: ({ name, contact }) => [
+    `Lingban is run by ${name}, which stores and processes this data on each company's behalf.`,
+    `If you have a question about this notice, or cannot reach your company, contact: ${contact}`,
   ],
 };
 

@@ -25,9 +25,19 @@ describe('privacy notice', () => {
       <PrivacyNoticeBoundary>
         <AppText>App content</AppText>
       </PrivacyNoticeBoundary>,
-      { device, session: null },
+      {
+        device,
+        session: null,
+        responses: { 'GET /operator': { name: 'Acme Ltd', contact: '400-000-0000' } },
+      },
     );
   }
+
+  test('names the operator before agreement', async () => {
+    await renderBoundary();
+
+    expect(await screen.findByText(/run by Acme Ltd/)).toBeOnTheScreen();
+  });
 
   test('keeps the app closed when it is declined', async () => {
     await renderBoundary();
@@ -108,7 +118,7 @@ describe('evidence export', () => {
       params: {
         employeeId: '5f0c1f7e-3b0a-4c57-9d0e-2f4a6b8c1d3e',
         name: 'Leo Wang',
-        hireDate: '2026-01-01',
+        startDate: '2026-01-01',
       },
       responses: {
         'GET /evidence-exports': buildExportList(fields),

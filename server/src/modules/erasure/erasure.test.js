@@ -66,6 +66,12 @@ test('serves the privacy notice without a token, in the requested language', asy
   assert.match(response.text, /<h1>隐私政策<\/h1>[^]*180 天后删除/);
 });
 
+test("shows the operator's name and contact on the privacy notice", async () => {
+  const response = await backend.anonymous.sendRequest('get', '/privacy');
+
+  assert.match(response.text, /Example Technology Ltd[^]*privacy@example\.com/);
+});
+
 test('lists a consent until it is withdrawn', async () => {
   const worker = await backend.createWorker(await backend.createCompany());
   await worker.post('/consents', { kind: 'id_number' });

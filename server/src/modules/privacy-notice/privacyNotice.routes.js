@@ -14,7 +14,16 @@ export const routes = [
       renderPage(context, 'modules/privacy-notice/pages/notice.eta', {
         ...PRIVACY_NOTICES[context.language],
         date: formatDate(PRIVACY_NOTICE_DATE, context.language),
+        operator: context.config.operator,
       }),
     renderRefusal: renderRefusalPage,
+  },
+  {
+    method: 'get',
+    path: '/operator',
+    summary: "Get the operator's name and contact, for the privacy notice",
+    roles: PUBLIC,
+    requestsPerHour: 2000,
+    handler: context => context.config.operator,
   },
 ];

@@ -1,0 +1,5 @@
+import { useApiQuery } from './apiHooks';
+
+export function useOperator() {
+  return useApiQuery('/operator');
+}
