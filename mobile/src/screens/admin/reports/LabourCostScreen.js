@@ -14,9 +14,11 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useLabourCostBreakdown, useLabourCostReport } from '../../../services/reports.service';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { LabourCostSection } from './LabourCostSection';
+import { GroupChart } from './ReportChart';
 import { ReportLayout } from './ReportLayout';
 
 const GROUPINGS = ['byMonth', 'byDepartment', 'byWorkerType'];
+const GROUP_COST_PARTS = ['wages', 'employerContributions'];
 
 function CostItem({ title, cost, isIncomplete }) {
   const { t } = useTranslation();
@@ -31,6 +33,35 @@ function CostItem({ title, cost, isIncomplete }) {
   );
 }
 
+function BreakdownSection({ groups, totals, ...sectionProps }) {
+  const { t } = useTranslation();
+  const rows = groups.map(({ workerType, departmentId, departmentName, ...cost }) => ({
+    id: workerType ?? departmentId,
+    title: workerType
+      ? t(`common.workerTypes.${workerType}`)
+      : (departmentName ?? t('reports.labourCost.noDepartment')),
+    ...cost,
+  }));
+  return (
+    <ListSection note={t('reports.labourCost.breakdownNote')} {...sectionProps}>
+      {rows.length > 1 && (
+        <GroupChart
+          rows={rows}
+          series={GROUP_COST_PARTS.map(yKey => ({ yKey, label: t(`reports.labourCost.${yKey}`) }))}
+          describeRow={row => formatYuan(row.total)}
+        />
+      )}
+      {rows.map(row => (
+        <CostItem key={row.id} title={row.title} cost={row} />
+      ))}
+      {Number(totals.gigFees) > 0 && (
+        <ListItem title={t('reports.labourCost.gigFees')} value={formatYuan(totals.gigFees)} />
+      )}
+      <CostItem title={t('reports.total')} cost={totals} />
+    </ListSection>
+  );
+}
+
 function BreakdownTable({ grouping, months }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
@@ -40,32 +71,16 @@ function BreakdownTable({ grouping, months }) {
   const formatPeriod = month => (month ? formatMonth(month) : t('reports.twelveMonths'));
   const periodAction = { label: t('reports.choosePeriod'), onPress: () => setPickingMonth(true) };
 
-  function renderGroup({ workerType, departmentId, departmentName, ...cost }) {
-    const title = workerType ? t(`common.workerTypes.${workerType}`) : departmentName;
-    return (
-      <CostItem
-        key={workerType ?? departmentId}
-        title={title ?? t('reports.labourCost.noDepartment')}
-        cost={cost}
-      />
-    );
-  }
-
   return (
     <>
       <QueryBoundary query={breakdownQuery}>
         {({ totals, [grouping]: groups }) => (
-          <ListSection
+          <BreakdownSection
             title={formatPeriod(selectedMonth)}
             action={periodAction}
-            note={t('reports.labourCost.breakdownNote')}
-          >
-            {groups.map(renderGroup)}
-            {Number(totals.gigFees) > 0 && (
-              <ListItem title={t('reports.labourCost.gigFees')} value={formatYuan(totals.gigFees)} />
-            )}
-            <CostItem title={t('reports.total')} cost={totals} />
-          </ListSection>
+            groups={groups}
+            totals={totals}
+          />
         )}
       </QueryBoundary>
       {isPickingMonth && (

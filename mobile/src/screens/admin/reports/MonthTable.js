@@ -4,8 +4,9 @@ import { AppText, ListSection } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 // Columns share the width in proportion to the length of their longest text.
-const MONTH_COLUMN_STYLE = { flex: 8 };
 const MIN_COLUMN_LENGTH = 5;
+// minWidth fits "2026年12月" on one line.
+const MONTH_COLUMN_STYLE = { flex: 8, minWidth: 74 };
 
 function TableRow({ label, cells, columnLengths, variant, color, ...rowProps }) {
   return (

@@ -9,6 +9,8 @@ import { formatCompactNumber } from './formatFigures';
 
 const CHART_HEIGHT = 170;
 const TICK_COUNT = 4;
+const MAX_GROUP_COUNT = 6;
+const MAX_LABEL_LENGTH = 12;
 const CHART_THEME = {
   background: colors.surface,
   plotBackground: colors.surface,
@@ -64,13 +66,14 @@ function ChartLegend({ series }) {
   );
 }
 
+function pickSeriesValues(row, series, toValue = Number) {
+  return Object.fromEntries(series.map(({ yKey }) => [yKey, toValue(row[yKey])]));
+}
+
 /** Stacks each `{ yKey, label }` of `series`. A screen reader hears `describeRow(row)` for each month. */
-export function MonthlyChart({ rows, series, describeRow, toValue = Number }) {
+export function MonthlyChart({ rows, series, describeRow, toValue }) {
   const { formatMonth } = useFormatters();
-  const data = rows.map(row => ({
-    month: row.month,
-    ...Object.fromEntries(series.map(({ yKey }) => [yKey, toValue(row[yKey])])),
-  }));
+  const data = rows.map(row => ({ month: row.month, ...pickSeriesValues(row, series, toValue) }));
   return (
     <View>
       <ReportChart
@@ -80,6 +83,35 @@ export function MonthlyChart({ rows, series, describeRow, toValue = Number }) {
         mode="stacked"
         formatXLabel={month => String(Number(month.slice(5)))}
         accessibilityLabel={rows.map(row => `${formatMonth(row.month)}: ${describeRow(row)}`).join('; ')}
+      />
+      <ChartLegend series={series} />
+    </View>
+  );
+}
+
+/** Pads the label, because the library reserves one Latin letter's width per character and Chinese needs two. */
+function fitLabel(label) {
+  const maxLength = /[\u4e00-\u9fff]/.test(label) ? MAX_LABEL_LENGTH / 2 : MAX_LABEL_LENGTH;
+  const characters = [...label];
+  const text = characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : label;
+  return text.padStart(MAX_LABEL_LENGTH);
+}
+
+/** Stacks `series` in a horizontal bar for each of the first `rows`, which have a `title`. */
+export function GroupChart({ rows, series, describeRow }) {
+  const visibleRows = rows.slice(0, MAX_GROUP_COUNT);
+  // The index is the key, because two departments can have the same name.
+  const data = visibleRows.map((row, index) => ({ index, ...pickSeriesValues(row, series) }));
+  return (
+    <View className="pr-3">
+      <ReportChart
+        data={data}
+        xKey="index"
+        series={series}
+        mode="stacked"
+        orientation="horizontal"
+        formatXLabel={index => fitLabel(visibleRows[index].title)}
+        accessibilityLabel={visibleRows.map(row => `${row.title}: ${describeRow(row)}`).join('; ')}
       />
       <ChartLegend series={series} />
     </View>
