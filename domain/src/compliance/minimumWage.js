@@ -31,6 +31,11 @@ export function findWageShortfall({ workerType, payRate, minimumWage, payItemTot
     : null;
 }
 
+/** Returns a part-timer's daily or monthly pay as an hourly rate. `scheduledMin` is the work that it pays for. */
+export function convertToHourlyRate({ baseSalary }, scheduledMin) {
+  return { payBasis: 'hourly', baseSalary: toAmount(new Big(baseSalary).times(60).div(scheduledMin)) };
+}
+
 /** Overestimates the contributions in floating point, because big.js is too slow to check every employee. */
 function canBeBelowMinimum(employee, { minimumWage, schemes }) {
   const { workerType, payBasis, baseSalary, payItemTotal, declaredBase } = employee;

@@ -61,6 +61,20 @@ export function selectDeclaredBases(db, month) {
   `);
 }
 
+/** Returns, by pay basis, the minutes of each employee's longest shift (up to 8 hours) and fullest month. */
+export function selectScheduledMinutes(db, employeeIds, from) {
+  return db.queryRows(sql`
+    SELECT employee_id, least(max(day_min), 480) AS daily, max(month_min) AS monthly
+    FROM (
+      SELECT employee_id, max(scheduled_min) AS day_min, sum(scheduled_min)::integer AS month_min
+      FROM attendance_days
+      WHERE employee_id = ANY (${employeeIds}) AND date >= ${from}
+      GROUP BY employee_id, to_char(date, 'YYYY-MM')
+    ) months
+    GROUP BY employee_id
+  `);
+}
+
 export function searchEmployeeIds(db, search) {
   return db.queryValue(sql`
     SELECT coalesce(json_agg(id), '[]')

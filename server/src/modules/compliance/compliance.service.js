@@ -16,7 +16,7 @@ async function listCalendarAlerts(context) {
 async function listAllAlerts(context, companyRates) {
   const employeesById = await loadCurrentEmployees(context);
   return [
-    ...listEmploymentAlerts(context, [...employeesById.values()], companyRates),
+    ...(await listEmploymentAlerts(context, [...employeesById.values()], companyRates)),
     ...(await listWorkingHourAlerts(context, employeesById)),
     ...(await listOverduePayAlerts(context, employeesById)),
     ...(await listCalendarAlerts(context)),

@@ -229,6 +229,25 @@ describe('contributions and wages', () => {
     assert.deepEqual(await listAlerts('below_minimum_wage'), []);
   });
 
+  for (const [payBasis, baseSalary, expectedShortfalls] of [
+    ['daily', '100', []],
+    ['daily', '96', ['1.00']],
+    ['monthly', '200', []],
+    ['monthly', '192', ['1.00']],
+  ]) {
+    test(`a part-timer's ${payBasis} pay of ${baseSalary} with two 4-hour shifts gives ${expectedShortfalls.length} below_minimum_wage`, async () => {
+      const worker = await createRosteredWorker({ ...PARTTIME, payBasis, baseSalary });
+
+      await scheduleShifts(worker, ['2026-03-03', '2026-03-04'], '12:00');
+
+      const alerts = await listAlerts('below_minimum_wage');
+      assert.deepEqual(
+        alerts.map(alert => alert.amountAtRisk),
+        expectedShortfalls,
+      );
+    });
+  }
+
   test('below_minimum_wage subtracts the contributions on a declared base', async () => {
     await createSimpleRates(admin);
     const { id: employeeId } = await backend.createEmployee(admin, { baseSalary: '6000' });

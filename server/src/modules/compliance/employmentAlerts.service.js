@@ -1,15 +1,16 @@
 import { groupBy, indexBy } from '@lingban/domain/collections';
 import { findContractAlert, findProbationAlert } from '@lingban/domain/compliance/contracts';
 import { findContributionAlert, findOutdatedRatesAlert } from '@lingban/domain/compliance/contributions';
-import { findMinimumWageAlert } from '@lingban/domain/compliance/minimumWage';
+import { convertToHourlyRate, findMinimumWageAlert } from '@lingban/domain/compliance/minimumWage';
 import { findDispatchAlert } from '@lingban/domain/compliance/workforce';
 import { findCityRates, findMinimumWage } from '@lingban/domain/contributions/cityRates';
-import { addMonths, getMonth } from '@lingban/domain/dates';
+import { addMonths, getMonth, getMonthStart } from '@lingban/domain/dates';
 import {
   selectContractEnds,
   selectCurrentEmployees,
   selectDeclaredBases,
   selectPayItemTotals,
+  selectScheduledMinutes,
   selectZeroOverrideMonths,
 } from './compliance.queries.js';
 import { selectUnconfirmedProbations } from './probation.queries.js';
@@ -37,6 +38,22 @@ export async function loadCurrentEmployees({ db, today }) {
   return indexBy(employees, employee => employee.id);
 }
 
+/** A part-timer's minimum wage is hourly, so other pay is converted with their schedule since last month. */
+async function convertParttimeRates({ db, today }, employees) {
+  const employeeIds = employees
+    .filter(({ workerType, payBasis }) => workerType === 'parttime' && payBasis !== 'hourly')
+    .map(({ id }) => id);
+  if (employeeIds.length === 0) {
+    return employees;
+  }
+  const from = getMonthStart(addMonths(getMonth(today), -1));
+  const schedules = indexByEmployee(await selectScheduledMinutes(db, employeeIds, from));
+  return employees.map(employee => {
+    const scheduledMin = schedules.get(employee.id)?.[employee.payBasis];
+    return scheduledMin ? { ...employee, ...convertToHourlyRate(employee, scheduledMin) } : employee;
+  });
+}
+
 /** `employees` are those of `city` who are on the company's payroll. */
 function listCityAlerts(city, employees, companyRates, today) {
   const minimumWage = findMinimumWage(companyRates, city, today);
@@ -48,8 +65,12 @@ function listCityAlerts(city, employees, companyRates, today) {
 }
 
 /** Returns the alerts on contracts, contributions, wages and the share of dispatched staff. */
-export function listEmploymentAlerts({ today }, employees, companyRates) {
-  const paidEmployees = employees.filter(employee => employee.payrollTreatment !== 'excluded');
+export async function listEmploymentAlerts(context, employees, companyRates) {
+  const { today } = context;
+  const paidEmployees = await convertParttimeRates(
+    context,
+    employees.filter(employee => employee.payrollTreatment !== 'excluded'),
+  );
   const cityGroups = [...groupBy(paidEmployees, employee => employee.taxCity)];
   return [
     ...employees.map(employee => findContractAlert(employee, today)),
