@@ -12,8 +12,7 @@ const HISTORY_MONTH_COUNT = 3;
  * Runs the files in steps/ in name order. Each exports `seedStep(demo)`, may set the clock, and adds
  * what later steps need to `demo`.
  */
-async function seedCompany(backend, language) {
-  const now = new Date();
+async function seedCompany(backend, { language, now }) {
   const today = toBusinessDate(now);
   const demo = {
     backend,
@@ -26,12 +25,12 @@ async function seedCompany(backend, language) {
   for (const { seedStep } of await importModules(new URL('./steps/', import.meta.url), '.js')) {
     await seedStep(demo);
     await backend.runPendingJobs();
-    await backend.setTime(new Date());
+    await backend.setTime(now);
   }
 }
 
-/** Seeds a database that has no company. Returns whether the database holds the demo data. */
-export async function seedOnce(databaseUrl) {
+/** Seeds a database that has no company with history up to `now`. Returns whether the database holds the demo data. */
+export async function seedOnce(databaseUrl, { now = new Date() } = {}) {
   const seedState = await readSeedState(databaseUrl);
   if (seedState === 'complete') {
     return true;
@@ -51,7 +50,7 @@ export async function seedOnce(databaseUrl) {
     console.log('Creating the demo data...');
     await writeSeedState(databaseUrl, 'started');
     for (const language of DEMO_LANGUAGES) {
-      await seedCompany(createBackendDriver(api, { language }), language);
+      await seedCompany(createBackendDriver(api, { language }), { language, now });
     }
     await writeSeedState(databaseUrl, 'complete');
     return true;

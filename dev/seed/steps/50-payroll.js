@@ -30,8 +30,8 @@ async function createOpeningBalances({ admin, employees }, firstTaxMonth) {
   }
 }
 
-async function createPaySettings({ admin, employees }, fromMonth) {
-  await admin.post('/contribution-rates', findCityPreset('上海'));
+async function createPaySettings({ admin, employees, startDate }, fromMonth) {
+  await admin.post('/contribution-rates', { ...findCityPreset('上海'), effectiveFrom: startDate });
   await admin.post('/contribution-bases', { employeeId: employees.cook.id, fromMonth, siBase: '8200' });
   for (const [key, category, monthlyAmount] of [
     ['admin', 'child_education', '2000'],

@@ -21,7 +21,7 @@ const GLOBAL_TABLES = [
 ];
 
 const backend = await startTestBackend();
-await seedOnce(backend.databaseUrl);
+await seedOnce(backend.databaseUrl, { now: backend.dependencies.clock.getTime() });
 const admin = await backend.createCompany();
 
 const { rows: relations } = await backend.dependencies.pool.query(
