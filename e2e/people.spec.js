@@ -1,4 +1,5 @@
 import { generatePhone } from '@lingban/dev/testing/fictionalData';
+import { waitForToast } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 function pressButton(scope, name) {
@@ -37,9 +38,10 @@ test('a department with one employee cannot be deleted', async ({ page, backend,
 
   await pressButton(page, 'Actions for Operations');
   await pressButton(page, 'Delete department');
+  const toastPromise = waitForToast(page, '"Operations" still has 1 employee.');
   await pressButton(page, 'Delete');
 
-  await expect(page.getByText('"Operations" still has 1 employee.')).toBeVisible();
+  await toastPromise;
   await expect(page.getByRole('button', { name: 'Operations 1 person' })).toBeVisible();
 });
 

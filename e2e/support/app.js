@@ -75,3 +75,12 @@ export function findButton(page, name) {
 export function findText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+/** Call this before the action. The page itself polls, so a toast that expires on a busy machine is not missed. */
+export function waitForToast(page, text) {
+  return page.waitForFunction(
+    expectedText =>
+      [...document.querySelectorAll('[role=alert]')].some(alert => alert.innerText.includes(expectedText)),
+    text,
+  );
+}
