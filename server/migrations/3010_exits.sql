@@ -22,11 +22,10 @@ CALL enable_tenant_isolation('exits');
 -- `stage` is the first step that is still open.
 CREATE VIEW exit_statuses WITH (security_invoker = true) AS
 SELECT exits.company_id, exits.employment_period_id, employment.employee_id, employment.exit_date,
-  employment.exit_reason, employment.is_arrival_confirmed, exits.recorded_at, exits.settlement, exits.is_closed,
+  employment.exit_reason, exits.recorded_at, exits.settlement, exits.is_closed,
   exits.is_pay_covered, exits.certificate_id, certificate.status AS certificate_status, final_line.run_id AS final_run_id,
   CASE
-    WHEN exits.is_closed OR employees.payroll_treatment = 'excluded' OR NOT employment.is_arrival_confirmed
-      THEN 'complete'
+    WHEN exits.is_closed OR employees.payroll_treatment = 'excluded' THEN 'complete'
     WHEN exits.settlement IS NULL THEN 'settlement'
     WHEN NOT coalesce(final_line.is_sent, exits.is_pay_covered)
       OR EXISTS (

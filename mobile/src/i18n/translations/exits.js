@@ -5,9 +5,10 @@ export const exits = {
     emptyTitle: '还没有离职记录',
     emptyMessage: '登记最后工作日和原因后，灵班会算出补偿和未休年假工资，并起草离职证明。',
     lastDay: '{{date}}离职',
+    openBeforeRehire: '上次离职尚未办结。重新入职后将无法再确认补偿或开具离职证明，请先办完。',
     cancelled: '离职已撤销',
     stages: { settlement: '待确认金额', final_pay: '待发薪', certificate: '待开证明', complete: '已办结' },
-    notOnPayroll: '该员工未到岗或不由本公司发薪，无需结算或开具离职证明。',
+    notOnPayroll: '该员工不由本公司发薪，无需结算或开具离职证明。',
     suggestedHint: '以上金额根据档案计算，确认后才会计入离职工资。',
     outdatedHint: '确认金额后，工资或年假记录有变化。',
     review: '按最新记录重新核对',
@@ -57,6 +58,8 @@ export const exits = {
     emptyMessage:
       'Record a last day and a reason. Lingban calculates severance and unused leave, and drafts the certificate.',
     lastDay: 'Last day {{date}}',
+    openBeforeRehire:
+      'The earlier exit is not complete. Finish it first: after a rehire, you cannot confirm its amounts or issue its certificate.',
     cancelled: 'This exit was cancelled',
     stages: {
       settlement: 'To confirm',
@@ -64,8 +67,7 @@ export const exits = {
       certificate: 'Certificate due',
       complete: 'Complete',
     },
-    notOnPayroll:
-      'This person never started or is paid by a partner, so there is no final pay or certificate.',
+    notOnPayroll: 'This person is paid by a partner, so there is no final pay or certificate.',
     suggestedHint: 'These amounts come from the records. They enter final pay once you confirm them.',
     outdatedHint: 'Pay or leave records changed after you confirmed these amounts.',
     review: 'Review the new figures',

@@ -116,7 +116,7 @@ export const messages = {
   application_verify: { zh: '继续', en: 'Continue' },
   application_resend_code: { zh: '重新发送', en: 'Send a new code' },
   application_change_phone: { zh: '换一个手机号', en: 'Use another number' },
-  application_sign_out: { zh: '退出', en: 'Close my session' },
+  application_sign_out: { zh: '退出', en: 'Log out' },
 
   application_stage_applied: {
     zh: '你的申请已收到，有进展会短信通知你。',

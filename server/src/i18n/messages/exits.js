@@ -3,6 +3,11 @@ export const messages = {
     zh: '该员工没有离职记录，可能已撤销',
     en: 'This employee has no exit. It may have been cancelled.',
   },
+  exit_before_arrival: {
+    zh: ({ name }) => `${name}尚未确认到岗。已上过班的，请先在入职清单中确认到岗；没来上班的，请撤销录用`,
+    en: ({ name }) =>
+      `The arrival of ${name} is not confirmed. On the onboarding checklist, confirm it if they have worked, or withdraw the hire.`,
+  },
   exit_not_on_payroll: {
     zh: ({ name }) => `${name}不由本公司发薪，无需结算或开具离职证明`,
     en: ({ name }) => `${name} is not on this company's payroll, so there is no final pay or certificate.`,

@@ -27,14 +27,18 @@ export async function getEmploymentHistory(context, employeeId) {
   };
 }
 
+function assertHireNotWithdrawn({ name, status, isArrivalConfirmed }) {
+  if (status === 'left' && !isArrivalConfirmed) {
+    throw new ConflictError('hire_already_withdrawn', { name });
+  }
+}
+
 export async function confirmArrival(context, employeeId, { hireDate } = {}) {
   const employee = await updateEmployee(context, employeeId, { hireDate });
   if (employee.isArrivalConfirmed) {
     throw new ConflictError('employee_already_arrived', { name: employee.name });
   }
-  if (employee.status === 'left' && !employee.exitReason) {
-    throw new ConflictError('hire_already_withdrawn', { name: employee.name });
-  }
+  assertHireNotWithdrawn(employee);
   await markArrivalConfirmed(context.db, employeeId);
   await invalidatePayroll(context, [{ employeeId, from: employee.hireDate }]);
   await recordAuditEntry(context, buildEmployeeAuditEntry('employee_arrived', employeeId));
@@ -61,6 +65,11 @@ async function assertCanReturn(context, { name, departmentId, phone }) {
 
 /** Sets or corrects the last day of `employee`, which comes from lockEmployee. */
 export async function recordExit(context, employee, { exitDate, exitReason }) {
+  assertHireNotWithdrawn(employee);
+  // Payroll skips an unconfirmed period, so an exit would leave its worked days unpaid.
+  if (!employee.isArrivalConfirmed) {
+    throw new ConflictError('exit_before_arrival', { name: employee.name });
+  }
   if (exitDate < employee.hireDate) {
     throw new ValidationError(
       'exit_before_hire_date',
@@ -101,8 +110,8 @@ export async function startEmploymentPeriod(context, employee, rehire, { isArriv
   await assertCanReturn(context, { ...employee, ...fields });
 
   // A month has one set of terms. The exit month keeps the previous ones, unless those paid nothing.
-  const replacesExitMonthTerms =
-    employee.payrollTreatment === 'excluded' && getMonth(hireDate) === getMonth(exitDate);
+  const wasOffPayroll = employee.payrollTreatment === 'excluded' || !employee.isArrivalConfirmed;
+  const replacesExitMonthTerms = wasOffPayroll && getMonth(hireDate) === getMonth(exitDate);
   const firstFreeMonth = addMonths(getMonth(exitDate), replacesExitMonthTerms ? 0 : 1);
   const effectiveMonth = getLaterDate(getMonth(hireDate), firstFreeMonth);
   if (replacesExitMonthTerms) {

@@ -7,7 +7,7 @@ export function findExit(db, employeeId) {
       exit.is_closed, exit.recorded_at, exit.settlement, exit.certificate_id, exit.certificate_status, exit.final_run_id,
       exit.is_pay_covered, employees.name, employees.worker_type, employees.tax_city,
       employment.hire_date, employment.status,
-      employees.payroll_treatment <> 'excluded' AND employment.is_arrival_confirmed AS is_on_payroll,
+      employees.payroll_treatment <> 'excluded' AS is_on_payroll,
       (
         SELECT id FROM payroll_runs
         WHERE state = 'draft' AND employee_ids = ARRAY[exit.employee_id] AND through_date = exit.exit_date
@@ -20,13 +20,12 @@ export function findExit(db, employeeId) {
   `);
 }
 
-/** Omits hires who never arrived. */
 export function selectExitPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT exit.employee_id, employees.name, exit.exit_date, exit.exit_reason, exit.stage
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
-    WHERE exit.is_arrival_confirmed
+    WHERE true
       ${search ? sql`AND ${buildPersonSearchCondition(sql`employees`, search)}` : empty}
       ${cursor ? sql`AND (exit.exit_date, exit.employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY exit.exit_date DESC, exit.employee_id DESC

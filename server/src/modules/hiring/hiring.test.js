@@ -360,6 +360,22 @@ for (const [action, expectedGrossAmounts] of [
   });
 }
 
+test("applies a rehire's worker type in the month of a withdrawn hire", async () => {
+  const { employeeId } = await hireCandidate(admin, candidate.id);
+  await admin.post(`/employees/${employeeId}/withdraw-hire`);
+
+  await admin.post(`/employees/${employeeId}/rehire`, { hireDate: '2026-03-09', workerType: 'dispatched' });
+
+  assert.deepEqual((await createMonthEndDraft(backend, admin, '2026-03')).lines, []);
+});
+
+test('refuses an exit until the arrival is confirmed', async () => {
+  const { employeeId } = await hireCandidate(admin, candidate.id, { hireDate: '2026-03-02' });
+  const exit = { exitDate: '2026-03-04', exitReason: 'resignation' };
+
+  await assert.rejects(admin.post(`/employees/${employeeId}/exit`, exit), /409.*exit_before_arrival/);
+});
+
 test('refuses to withdraw a hire after arrival', async () => {
   const { employeeId } = await hireCandidate(admin, candidate.id, { hireDate: '2026-03-02' });
   await admin.post(`/employees/${employeeId}/confirm-arrival`);

@@ -10,6 +10,7 @@ import {
   recordExit,
   startEmploymentPeriod,
 } from '../employees/employment.service.js';
+import { discardCertificateDraft } from '../exits/certificates.service.js';
 import { discardExit, prepareExit, reviseExit } from '../exits/exitChanges.service.js';
 import { findExitForUpdate } from '../exits/exits.service.js';
 import { removeShiftsAfter } from '../shift-assignments/shiftAssignments.service.js';
@@ -47,7 +48,7 @@ export async function cancelExit(context, employeeId) {
   await assertCanChangeAccess(context, employee);
   const exit = await findExitForUpdate(context, employeeId);
   await clearExit(context, employee);
-  // A withdrawn hire has a last day, but nothing was prepared for it.
+  // Nothing is prepared for an imported last day.
   if (exit) {
     await discardExit(context, exit);
   }
@@ -59,6 +60,7 @@ export async function cancelExit(context, employeeId) {
 export async function rehireEmployee(context, employeeId, rehire, options) {
   const employee = await lockEmployee(context, employeeId);
   await assertCanChangeAccess(context, employee);
+  await discardCertificateDraft(context, employeeId);
   await startEmploymentPeriod(context, employee, rehire, options);
   await recalculateAttendance(context, [{ employeeId, from: rehire.hireDate }]);
   return getEmployee(context, employeeId);

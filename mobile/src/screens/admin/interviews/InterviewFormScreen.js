@@ -48,6 +48,14 @@ function InterviewersField() {
   );
 }
 
+function EndTimeField() {
+  const { t } = useTranslation();
+  const startTime = useWatch({ name: 'startAt' });
+  return (
+    <FormTimeInput name="endAt" label={t('interviews.end')} {...(startTime && { initialValue: startTime })} />
+  );
+}
+
 function InvitationFields() {
   const { t } = useTranslation();
   const isPlanned = useWatch({ name: 'isInvitationPlanned' });
@@ -99,7 +107,7 @@ export function InterviewFormScreen({ navigation, route }) {
       <InterviewersField />
       <FormDateInput name="date" label={t('interviews.date')} />
       <FormTimeInput name="startAt" label={t('interviews.start')} />
-      <FormTimeInput name="endAt" label={t('interviews.end')} />
+      <EndTimeField />
       <FormTextInput name="place" label={t('interviews.placeOrLink')} autoCapitalize="none" />
       {interview?.invitedAt ? (
         <InlineAlert message={t('interviews.rescheduleNotice', { name: interview.candidateName })} />

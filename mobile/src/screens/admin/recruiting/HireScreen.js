@@ -8,6 +8,7 @@ import {
   ScreenLayout,
 } from '../../../components/ui';
 import { useCandidate, useHireCandidate } from '../../../services/candidates.service';
+import { OpenExitAlert } from '../exits/OpenExitAlert';
 import { OfferSection } from './OfferSection';
 import { OnboardingDetailsSection } from './OnboardingDetailsSection';
 
@@ -26,6 +27,7 @@ function HireReview({ candidate: { name, positionTitle, offer, onboardingDetails
           message={t('recruiting.hire.rehireNotice', { name: formerEmployee.name })}
         />
       )}
+      {formerEmployee && <OpenExitAlert employeeId={formerEmployee.id} />}
       {offer.status === 'sent' && (
         <InlineAlert color="warning" message={t('recruiting.hire.unansweredNotice')} />
       )}

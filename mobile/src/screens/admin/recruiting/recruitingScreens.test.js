@@ -69,7 +69,7 @@ function renderHire(offerStatus, fields) {
   };
   return renderScreen(HireScreen, {
     params: { candidateId: '1' },
-    responses: { 'GET /candidates/1': candidate },
+    responses: { 'GET /candidates/1': candidate, 'GET /employees/2/exit': { stage: 'settlement' } },
   });
 }
 
@@ -132,9 +132,15 @@ test('offers a new offer instead of hiring after a refusal', async () => {
 });
 
 test("warns before a hire that continues a former employee's record", async () => {
-  await renderHire('accepted', { formerEmployee: { name: 'Anna Xu' } });
+  await renderHire('accepted', { formerEmployee: { id: '2', name: 'Anna Xu' } });
 
   expect(await screen.findByText(/Anna Xu has worked here before/)).toBeOnTheScreen();
+});
+
+test('warns before a rehire while the earlier exit is open', async () => {
+  await renderHire('accepted', { formerEmployee: { id: '2', name: 'Anna Xu' } });
+
+  expect(await screen.findByText(/The earlier exit is not complete/)).toBeOnTheScreen();
 });
 
 test('reloads the application form after a failure', async () => {

@@ -7,6 +7,7 @@ import { InlineAlert } from '../../../../components/ui';
 import { useEmployee } from '../../../../services/employees.service';
 import { useRehireEmployee } from '../../../../services/employment.service';
 import { useToday } from '../../../../utils/useToday';
+import { OpenExitAlert } from '../../exits/OpenExitAlert';
 import { PayFields, PositionFields, TermsFields } from './employeeFields';
 import { buildJobValues } from './storedValues';
 
@@ -30,6 +31,7 @@ function RehireForm({ employee }) {
   return (
     <FormScreen title={t('people.rehire')} form={form} onSubmit={submitRehire}>
       <InlineAlert message={t('people.rehireNotice', { name })} />
+      {employee.exitReason && <OpenExitAlert employeeId={employee.id} />}
       <PositionFields />
       <TermsFields />
       <PayFields />

@@ -57,12 +57,14 @@ export function EmploymentActions({ employee }) {
             onPress={requestCancellation}
           />
         )}
-        <ListItem
-          icon="log-out"
-          color={exitDate ? 'accent' : 'danger'}
-          title={exitDate ? recordedExitLabel : t('people.exit.start')}
-          onPress={() => setEditingExit(true)}
-        />
+        {employee.isArrivalConfirmed && (
+          <ListItem
+            icon="log-out"
+            color={exitDate ? 'accent' : 'danger'}
+            title={exitDate ? recordedExitLabel : t('people.exit.start')}
+            onPress={() => setEditingExit(true)}
+          />
+        )}
       </ListSection>
       {isEditingExit && <ExitSheet employee={employee} onClose={() => setEditingExit(false)} />}
     </>

@@ -36,7 +36,7 @@ export function JobTab({ employee }) {
       </ListSection>
       <PayHistory employee={employee} />
       <EmploymentHistory employeeId={employeeId} />
-      {employee.exitReason && employee.isArrivalConfirmed && (
+      {employee.exitReason && (
         <ListSection>
           <NavigationItem
             icon="check-square"
