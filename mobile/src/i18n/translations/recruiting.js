@@ -23,7 +23,7 @@ export const recruiting = {
       openings: '招聘人数',
       description: '职位介绍',
       descriptionHint: '显示在应聘登记页上，可写工作内容、班次和待遇。',
-      referralReward: '推荐奖励（元）',
+      referralReward: '推荐奖励金额',
       referralRewardHint: '被推荐人入职满 30 天后，推荐人可获得这笔奖励。',
       filledNotice: '该职位已招满。',
       closedNotice: '已停止接收新申请，现有候选人仍可继续。',
