@@ -92,6 +92,13 @@ FROM (
   WHERE NOT EXISTS (
     SELECT FROM users WHERE id = candidate.referrer_user_id AND employee_id = candidate.employee_id
   )
+  -- Excludes the rehire of someone who was already referred under another phone number.
+  AND NOT EXISTS (
+    SELECT FROM candidates earlier
+    JOIN referral_applications earlier_application ON earlier_application.candidate_id = earlier.id
+    WHERE earlier.employee_id = candidate.employee_id AND earlier.hired_at < candidate.hired_at
+      AND earlier_application.referral_id <> application.referral_id
+  )
 ) outcome
 ORDER BY referral_id, is_earned DESC,
   array_position(ARRAY['hired', 'offer', 'interview', 'applied'], status), reward_date, applied_at DESC;

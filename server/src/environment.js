@@ -51,6 +51,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_BASE_URL: httpUrlSchema.transform(url => url.replace(/\/$/, '')),
   OPERATOR_NAME: z.string().trim().min(1),
   OPERATOR_CONTACT: z.string().trim().min(1),
+  APP_DOWNLOAD_URL: httpUrlSchema.optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATA_ENCRYPTION_KEYS: versionedKeysSchema,
   DATA_HMAC_KEY: keySchema,

@@ -21,6 +21,7 @@ function createDependencies(environment) {
     config: {
       publicBaseUrl: environment.PUBLIC_BASE_URL,
       operator: { name: environment.OPERATOR_NAME, contact: environment.OPERATOR_CONTACT },
+      appDownloadUrl: environment.APP_DOWNLOAD_URL,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       encryptionKeys: environment.DATA_ENCRYPTION_KEYS,
       hmacKey: environment.DATA_HMAC_KEY,

@@ -86,6 +86,7 @@ export const messages = {
     en: ({ phone }) =>
       `To take gigs, clock in and get paid, sign in to the Lingban app with ${phone}. You need no invitation code.`,
   },
+  referral_page_download: { zh: '下载灵班 App', en: 'Get the app' },
   referral_page_leaving_hint: {
     zh: '你可以随时在 App 里退出人才库。',
     en: 'You can leave the pool in the app at any time.',

@@ -21,6 +21,7 @@ async function renderReferralPage(context, link, templateName, { body = {}, refu
       title: translateMessage(context.language, 'referral_page_title', { companyName }),
       pagePath: link.path,
       referrerName: link.referrerName,
+      appDownloadUrl: context.config.appDownloadUrl,
       companyName,
       positions,
       refusal,

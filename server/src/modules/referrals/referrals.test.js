@@ -9,8 +9,11 @@ import {
 } from '@lingban/dev/testing/gigBuilders';
 import { createPaymentDriver } from '@lingban/dev/testing/paymentBuilders';
 import {
+  buildOnboardingForm,
   createPosition,
   hireCandidate,
+  openCandidateSession,
+  sendOffer,
   submitApplicationForm,
 } from '@lingban/dev/testing/recruitingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
@@ -62,6 +65,17 @@ describe('joining the pool', () => {
 
     assert.deepEqual([role, employeeId], ['employee', null]);
     assert.equal((await getOnlyReferral(leader)).status, 'in_pool');
+  });
+
+  test('ends with a link to appDownloadUrl', async testContext => {
+    const { leader, phone } = await createCompanyWithLeader();
+    const { config } = backend.dependencies;
+    config.appDownloadUrl = 'https://example.com/download';
+    testContext.after(() => delete config.appDownloadUrl);
+
+    const response = await submitJoiningForm(backend, leader.url, { phone });
+
+    assert.match(response.text, /href="https:\/\/example\.com\/download"/);
   });
 
   test('sends no code without consent, and keeps the typed name as text', async () => {
@@ -264,6 +278,27 @@ describe('rewards', () => {
       assert.equal((await getOnlyReferral(leader)).rewardStatus, expectedStatus);
     });
   }
+
+  test('a rehire under a new phone number earns no second reward', async () => {
+    const { admin, leader, phone } = await createCompanyWithLeader();
+    const details = { ...buildOnboardingForm(), name: 'Liu Yang' };
+    const { employeeId } = await hireReferredPerson(admin, leader);
+    await admin.patch(`/employees/${employeeId}`, { idNumber: details.idNumber });
+    await admin.post(`/employees/${employeeId}/exit`, { exitDate: '2026-04-01', exitReason: 'resignation' });
+    await backend.setTime('2026-04-10T08:00:00+08:00');
+    const position = await createPosition(admin, { referralReward: 1000 });
+    const candidate = await applyThroughLink(admin, leader, position, phone);
+    const offer = await sendOffer(admin, candidate.id, { hireDate: '2026-04-10' });
+    const session = await openCandidateSession(backend, position, phone);
+    await session.submitForm('/offer', { offerId: offer.id, status: 'accepted' });
+    await session.submitForm('/details', details);
+
+    await admin.post(`/candidates/${candidate.id}/hire`);
+    await admin.post(`/employees/${employeeId}/confirm-arrival`);
+    await backend.setTime('2026-05-10T07:00:00+08:00');
+
+    assert.equal((await leader.get('/referrals/totals')).earned, '1000.00');
+  });
 
   test('an earned reward is a dashboard task', async () => {
     const { admin, leader } = await createCompanyWithLeader();
