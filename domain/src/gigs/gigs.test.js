@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { gigTaskFormSchema } from './schemas.js';
 import { findUnavailableReason, getTaskStatus } from './statuses.js';
 import { applyWithholding } from './withholding.js';
 
@@ -26,6 +27,19 @@ test('a task can be taken through its last day', () => {
 
   assert.equal(findUnavailableReason(task, '2026-03-07'), null);
   assert.equal(findUnavailableReason(task, '2026-03-08'), 'ended');
+});
+
+test("gigTaskFormSchema requires a subcontract's partnerId", () => {
+  const fields = { title: 'Stocktake', siteLat: 31.2, siteLng: 121.4, fee: '300', headcount: 1 };
+
+  const { error } = gigTaskFormSchema.safeParse({
+    ...fields,
+    mode: 'subcontract',
+    start: '2026-03-07',
+    end: '2026-03-07',
+  });
+
+  assert.deepEqual(error.issues[0].path, ['partnerId']);
 });
 
 describe('applyWithholding', () => {

@@ -16,6 +16,7 @@ import {
 import { GIG_MODES, INSPECTION_RESULTS } from './statuses.js';
 
 export const MAX_PHOTO_COUNT = 9;
+const MAX_HEADCOUNT = 10_000;
 
 export const gigTaskFieldsSchema = z.object({
   title: buildTextSchema(100),
@@ -30,7 +31,7 @@ export const gigTaskFieldsSchema = z.object({
     fee => Number(fee) >= Number(MIN_TRANSFER_AMOUNT),
     describeIssue({ zh: `不能少于 ¥${MIN_TRANSFER_AMOUNT}`, en: `Must be at least ¥${MIN_TRANSFER_AMOUNT}` }),
   ),
-  headcount: z.int().min(1).max(10_000),
+  headcount: z.int().min(1).max(MAX_HEADCOUNT),
   start: dateSchema,
   end: dateSchema,
   supervisorIds: z.array(idSchema).max(20).optional(),
@@ -38,7 +39,16 @@ export const gigTaskFieldsSchema = z.object({
 
 export const gigTaskSchema = gigTaskFieldsSchema.check(checkDateRange(366, 'start', 'end'));
 
-export const gigInvitationSchema = z.object({ userIds: z.array(idSchema).min(1).max(500) });
+/** The API also takes a subcontract without `partnerId`, for systems that know no partners. */
+export const gigTaskFormSchema = gigTaskSchema.refine(
+  ({ mode, partnerId }) => mode !== 'subcontract' || partnerId,
+  describeIssue({ zh: '请选择承包的合作方', en: 'Choose the partner that does this work' }, ['partnerId']),
+);
+
+export const memberSelectionSchema = z.object({ userIds: z.array(idSchema).min(1).max(500) });
+
+/** `submittedCount` is the number of submissions that the reviewer saw. */
+export const acceptanceSchema = z.object({ submittedCount: z.int().min(0).max(MAX_HEADCOUNT).optional() });
 
 export const proofSchema = z.object({
   proofUrls: z.array(fileUrlSchema).min(1).max(MAX_PHOTO_COUNT),

@@ -12,7 +12,7 @@ export const PREVIOUS_STATUSES = {
   assigned: ['withdrawn', 'removed'],
   in_progress: ['assigned'],
   submitted: [...UNFINISHED_STATUSES, 'submitted'],
-  accepted: ['submitted', 'rejected'],
+  accepted: [...UNFINISHED_STATUSES, 'submitted'],
   rejected: ['submitted'],
   withdrawn: UNFINISHED_STATUSES,
   removed: UNFINISHED_STATUSES,

@@ -10,6 +10,7 @@ export function RecordPickerSheet({
   selectedIds = [],
   isMultiple = false,
   emptyMessage,
+  toolbar,
   footer,
   onSearch,
   onSelect,
@@ -33,6 +34,7 @@ export function RecordPickerSheet({
     >
       <View className="px-4">
         <SearchInput onSearch={onSearch} />
+        {toolbar}
       </View>
       <PagedList
         query={query}

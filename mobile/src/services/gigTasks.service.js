@@ -25,8 +25,14 @@ export function useInviteToGigTask() {
   );
 }
 
-export function useAcceptGigTask(taskId) {
-  return useApiMutation(httpClient => httpClient.post(`/gig-tasks/${taskId}/accept`));
+export function useAddGigWorkers() {
+  return useApiMutation((httpClient, { taskId, userIds }) =>
+    httpClient.post(`/gig-tasks/${taskId}/workers`, { userIds }),
+  );
+}
+
+export function useAcceptGigTask(taskId, submittedCount) {
+  return useApiMutation(httpClient => httpClient.post(`/gig-tasks/${taskId}/accept`, { submittedCount }));
 }
 
 export function useRejectGigTask(taskId) {

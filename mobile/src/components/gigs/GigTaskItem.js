@@ -8,15 +8,16 @@ import { GigStatus } from './GigStatus';
 export function GigTaskItem({ task, screen, amount = task.fee }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { id, title, start, end, mode, workerCount, headcount, status } = task;
+  const { id, title, start, end, mode, siteName, workerCount, headcount, status } = task;
+  const details = joinDetails(
+    formatDateRange(start, end),
+    t('gigs.task.signUps', { workerCount, headcount }),
+    mode === 'subcontract' && t('gigs.modes.subcontract'),
+  );
   return (
     <NavigationItem
       title={title}
-      subtitle={joinDetails(
-        formatDateRange(start, end),
-        t('gigs.task.signUps', { workerCount, headcount }),
-        mode === 'subcontract' && t('gigs.modes.subcontract'),
-      )}
+      subtitle={siteName ? `${details}\n${siteName}` : details}
       value={amount && formatYuan(amount)}
       status={<GigStatus kind="task" status={status} />}
       screen={screen}

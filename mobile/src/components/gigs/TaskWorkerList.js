@@ -41,6 +41,7 @@ export function TaskWorkerList({ taskQuery, showsPhotos = false, emptyAction, on
         <View>
           <ListItem
             title={assignment.workerName}
+            subtitle={assignment.needsPayeeProfile && t('gigs.task.noPayeeProfile')}
             status={<GigStatus kind="assignment" status={assignment.status} />}
             onPress={onSelect && (() => onSelect(assignment))}
           />

@@ -9,12 +9,11 @@ export function DisburseAction({ batchId, onDisburse }) {
   const { t } = useTranslation();
   const { data: batch } = usePaymentBatch(batchId);
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const canDisburse = batch?.payableCount > 0 && batch.status !== 'disbursing';
   return (
     <>
-      {canDisburse && (
+      {batch?.payableCount > 0 && (
         <ActionButton
-          label={batch.status === 'failed' ? t('payments.disburseRemaining') : t('payments.disburse')}
+          label={batch.status === 'unpaid' ? t('payments.disburse') : t('payments.disburseRemaining')}
           onPress={() => setSheetOpen(true)}
         />
       )}

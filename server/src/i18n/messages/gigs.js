@@ -39,6 +39,15 @@ export const messages = {
     zh: ({ workerCount }) => `已有 ${workerCount} 人接单，人数不能更少`,
     en: ({ workerCount }) => `The headcount cannot be under the ${workerCount} already signed up.`,
   },
+  gig_headcount_exceeded: {
+    zh: ({ headcount, workerCount }) => `任务只需要 ${headcount} 人。请先编辑任务，把人数改为 ${workerCount}`,
+    en: ({ headcount, workerCount }) =>
+      `The headcount is ${headcount}. Edit the task and raise it to ${workerCount} first.`,
+  },
+  gig_submissions_changed: {
+    zh: '刚刚又有人提交，请查看后再验收',
+    en: 'More work has just been submitted. Check it, then accept again.',
+  },
   gig_mode_locked: {
     zh: '已有人接单，不能更改用工方式',
     en: 'The mode cannot change once a worker has taken the task.',
@@ -72,6 +81,17 @@ export const messages = {
     en: task =>
       `[Lingban] ${task.companyName} invites you to a gig: ${TASK_WITH_DATES.en(task)}. See it in the app.`,
   },
+  sms_gig_added: {
+    zh: task => `【灵班】${task.companyName}已为你安排任务：${TASK_WITH_DATES.zh(task)}。请打开灵班查看。`,
+    en: task =>
+      `[Lingban] ${task.companyName} added you to a gig: ${TASK_WITH_DATES.en(task)}. See it in the app.`,
+  },
+  sms_gig_payee_missing: {
+    zh: ({ companyName, title }) =>
+      `【灵班】你在${companyName}的“${title}”已验收。请登录灵班填写收款信息，以便发放服务费。`,
+    en: ({ companyName, title }) =>
+      `[Lingban] ${companyName} accepted your work on "${title}". Add your payee details in the app to be paid.`,
+  },
   sms_gig_changed: {
     zh: task =>
       `【灵班】${task.companyName}调整了任务的时间或地点：${TASK_WITH_DATES.zh(task)}。请打开灵班查看。`,
@@ -86,6 +106,10 @@ export const messages = {
 
   notification_gig_invitation_title: { zh: '邀请你接单', en: 'You are invited to a gig' },
   notification_gig_invitation_body: TASK_WITH_DATES,
+  notification_gig_added_title: { zh: '已为你安排任务', en: 'You were added to a gig' },
+  notification_gig_added_body: TASK_WITH_DATES,
+  notification_gig_payee_missing_title: { zh: '请填写收款信息', en: 'Add your payee details to be paid' },
+  notification_gig_payee_missing_body: TASK_TITLE,
   notification_gig_changed_title: { zh: '任务时间或地点有调整', en: 'A gig has new dates or a new site' },
   notification_gig_changed_body: TASK_WITH_DATES,
   notification_gig_cancelled_title: { zh: '任务已取消', en: 'A gig was cancelled' },

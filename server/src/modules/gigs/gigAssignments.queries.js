@@ -1,7 +1,12 @@
+import { PREVIOUS_STATUSES } from '@lingban/domain/gigs/statuses';
 import sql, { empty } from 'sql-template-tag';
 import { buildContainsPattern } from '../../db/search.js';
 
 const WORKER_NAME = sql`(SELECT name FROM user_names WHERE user_id = assignment.worker_id)`;
+const CHANGED_COLUMNS = sql`
+  id, worker_id, ${WORKER_NAME} AS worker_name,
+  (SELECT employee_id FROM users WHERE id = assignment.worker_id) AS employee_id
+`;
 
 export function findAssignment(db, assignmentId) {
   return db.queryRow(
@@ -23,7 +28,7 @@ export function selectAssignments(
   return db.queryRows(sql`
     SELECT assignment.id, assignment.sequence_id, task_id, worker_id, assignment.status, proof_file_ids, proof_note,
       submitted_at, rejection_reason, ${WORKER_NAME} AS worker_name,
-      task.title, task.start_date AS start, task.end_date AS "end",
+      task.title, task.mode, task.start_date AS start, task.end_date AS "end",
       json_build_object('name', site_name, 'lat', site_lat, 'lng', site_lng, 'radiusM', radius_m) AS site
     FROM gig_assignments assignment
     JOIN gig_tasks task ON task.id = assignment.task_id
@@ -50,12 +55,14 @@ export function selectAssignmentEvents(db, assignmentIds) {
   `);
 }
 
-export function upsertAssignment(db, taskId, workerId) {
-  return db.queryValue(sql`
-    INSERT INTO gig_assignments (task_id, worker_id)
-    VALUES (${taskId}, ${workerId})
+/** Returns the new and the restored assignments. A worker who is on the task stays as they are. */
+export function upsertAssignments(db, taskId, workerIds) {
+  return db.queryRows(sql`
+    INSERT INTO gig_assignments AS assignment (task_id, worker_id)
+    SELECT ${taskId}, unnest(${workerIds}::uuid[])
     ON CONFLICT (company_id, task_id, worker_id) DO UPDATE SET status = 'assigned'
-    RETURNING id
+    WHERE assignment.status = ANY (${PREVIOUS_STATUSES.assigned})
+    RETURNING ${CHANGED_COLUMNS}
   `);
 }
 
@@ -77,7 +84,6 @@ export function updateAssignmentStatuses(db, filter, { status, reason }) {
     WHERE task_id = ${taskId} AND status = ANY (${fromStatuses})
       ${assignmentId ? sql`AND id = ${assignmentId}` : empty}
       ${excludedWorkerId ? sql`AND worker_id <> ${excludedWorkerId}` : empty}
-    RETURNING id, worker_id, ${WORKER_NAME} AS worker_name,
-      (SELECT employee_id FROM users WHERE id = assignment.worker_id) AS employee_id
+    RETURNING ${CHANGED_COLUMNS}
   `);
 }

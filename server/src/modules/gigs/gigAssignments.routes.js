@@ -6,7 +6,8 @@ import { buildPageQuerySchema, searchSchema, sequenceIdSchema } from '../../http
 import { ALL_USERS, MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { getAssignment, listAssignments } from './gigAssignments.service.js';
-import { removeWorker, restoreWorker, reviewAssignment } from './gigReviews.service.js';
+import { reviewAssignment } from './gigReviews.service.js';
+import { removeWorker, restoreWorker } from './gigStaffing.service.js';
 import { getGigOverview, submitProof, takeGigTask, withdrawFromTask } from './gigWork.service.js';
 
 export const routes = [
@@ -67,7 +68,7 @@ export const routes = [
   {
     method: 'post',
     path: '/gig-assignments/:id/accept',
-    summary: "Accept one worker's work",
+    summary: "Accept one worker's work, with or without proof",
     roles: MANAGERS,
     params: idParamsSchema,
     handler: (context, { params }) => reviewAssignment(context, params.id, { status: 'accepted' }),

@@ -1,5 +1,5 @@
 import { groupBy } from '@lingban/domain/collections';
-import { canChangeStatus, PREVIOUS_STATUSES } from '@lingban/domain/gigs/statuses';
+import { ACTIVE_STATUSES, canChangeStatus, PREVIOUS_STATUSES } from '@lingban/domain/gigs/statuses';
 import { ConflictError, NotFoundError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { toFileUrl } from '../files/files.service.js';
@@ -8,9 +8,11 @@ import {
   selectAssignmentEvents,
   selectAssignments,
   updateAssignmentStatuses,
+  upsertAssignments,
 } from './gigAssignments.queries.js';
 import { selectAssignmentInspections } from './gigInspections.queries.js';
 import { formatInspection } from './gigInspections.service.js';
+import { selectUnpayableUsers } from './gigPeople.queries.js';
 import { canSupervise, lockUnsettledTask, recordAssignmentChanges } from './gigRecords.js';
 
 /** A supervisor gets no proof photos, and a worker only the results and notes of their inspections. */
@@ -53,10 +55,28 @@ export async function loadAssignments({ db, actor }, filter) {
   );
 }
 
+/** Sets `needsPayeeProfile` where the company pays the worker directly and has no account for them. */
+async function addPayeeFlags(db, assignments) {
+  const feeAssignments = assignments.filter(
+    ({ mode, status }) => mode === 'crowdsource' && ACTIVE_STATUSES.includes(status),
+  );
+  const users = await selectUnpayableUsers(
+    db,
+    feeAssignments.map(({ workerId }) => workerId),
+  );
+  const userIds = new Set(users.map(user => user.id));
+  return assignments.map(assignment => ({
+    ...assignment,
+    needsPayeeProfile: userIds.has(assignment.workerId),
+  }));
+}
+
 export async function listAssignments(context, { status, ...query }) {
   const workerId = (await canSupervise(context, query.taskId)) ? query.workerId : context.actor.userId;
   const assignments = await loadAssignments(context, { ...query, workerId, statuses: status && [status] });
-  return buildPage(assignments, query.limit, assignment => [assignment.sequenceId]);
+  return buildPage(await addPayeeFlags(context.db, assignments), query.limit, assignment => [
+    assignment.sequenceId,
+  ]);
 }
 
 export async function getAssignment(context, assignmentId) {
@@ -87,5 +107,16 @@ export async function changeAssignments(context, task, filter, change) {
   const fullFilter = { taskId: task.id, fromStatuses: PREVIOUS_STATUSES[change.status], ...filter };
   const assignments = await updateAssignmentStatuses(context.db, fullFilter, change);
   await recordAssignmentChanges(context, task, assignments, change);
+  return assignments;
+}
+
+/** Puts `workerIds` on the locked task, and returns the changed assignments. The caller then calls refreshTask. */
+export async function assignWorkers(context, task, workerIds) {
+  const assignments = await upsertAssignments(context.db, task.id, workerIds);
+  const workerCount = task.workerCount + assignments.length;
+  if (workerCount > task.headcount) {
+    throw new ConflictError('gig_headcount_exceeded', { headcount: task.headcount, workerCount });
+  }
+  await recordAssignmentChanges(context, task, assignments, { status: 'assigned' });
   return assignments;
 }

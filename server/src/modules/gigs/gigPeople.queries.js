@@ -56,3 +56,17 @@ export function selectWorkerPhones(db, taskId, statuses) {
     WHERE assignment.task_id = ${taskId} AND assignment.status = ANY (${statuses})
   `);
 }
+
+/** Returns `{ id, phone }` for each of `userIds` who has no employee record, and no payee profile that can be paid. */
+export function selectUnpayableUsers(db, userIds) {
+  return db.queryRows(sql`
+    SELECT id, phone
+    FROM users
+    WHERE id = ANY (${userIds}) AND employee_id IS NULL AND removed_at IS NULL AND NOT EXISTS (
+      SELECT FROM payee_profiles profile
+      LEFT JOIN wechat_links link USING (user_id)
+      WHERE profile.user_id = users.id
+        AND num_nonnulls(alipay_account_encrypted, bank_account_encrypted, open_id_encrypted) > 0
+    )
+  `);
+}

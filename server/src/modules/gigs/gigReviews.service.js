@@ -1,10 +1,12 @@
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { listOtherManagers } from '../notifications/notifications.service.js';
 import { changeAssignments, getAssignment, lockAssignmentTask } from './gigAssignments.service.js';
+import { selectUnpayableUsers } from './gigPeople.queries.js';
 import {
   createTaskFees,
   lockUnsettledTask,
   notifyWorkers,
+  notifyWorkersBySms,
   recordTaskChange,
   refreshTask,
 } from './gigRecords.js';
@@ -13,12 +15,14 @@ import { getGigTask } from './gigTasks.service.js';
 /** Changes the assignments, tells their workers, and creates the fees of accepted crowdsourced work. */
 export async function applyDecision(context, task, filter, decision) {
   const assignments = await changeAssignments(context, task, filter, decision);
+  const workerIds = assignments.map(assignment => assignment.workerId);
+  await notifyWorkers(context, task, workerIds, `gig_work_${decision.status}`, decision.reason);
   if (decision.status === 'accepted' && task.mode === 'crowdsource') {
     const fees = assignments.map(({ id, workerId }) => ({ id, userId: workerId, gross: task.fee }));
     await createTaskFees(context, task, fees);
+    const unpayableWorkers = await selectUnpayableUsers(context.db, workerIds);
+    await notifyWorkersBySms(context, task, unpayableWorkers, 'gig_payee_missing');
   }
-  const workerIds = assignments.map(assignment => assignment.workerId);
-  await notifyWorkers(context, task, workerIds, `gig_work_${decision.status}`, decision.reason);
   return assignments;
 }
 
@@ -32,7 +36,7 @@ async function reviewWork(context, task, filter, decision) {
   }
 }
 
-/** `decision` is `{ status: "accepted" }` or `{ status: "rejected", reason }`. */
+/** `decision` is `{ status: "accepted" }` or `{ status: "rejected", reason }`. Acceptance needs no proof. */
 export async function reviewAssignment(context, assignmentId, decision) {
   const task = await lockAssignmentTask(context, assignmentId, decision.status);
   await reviewWork(context, task, { assignmentId }, decision);
@@ -41,9 +45,12 @@ export async function reviewAssignment(context, assignmentId, decision) {
 }
 
 /** Accepts all submitted work, and closes the task to new workers. Its other workers can submit until settlement. */
-export async function acceptGigTask(context, taskId) {
+export async function acceptGigTask(context, taskId, { submittedCount }) {
   const task = await lockUnsettledTask(context, taskId);
-  const { submitted, accepted } = task.assignmentCounts;
+  const { submitted = 0, accepted } = task.assignmentCounts;
+  if (submittedCount !== undefined && submitted > submittedCount) {
+    throw new ConflictError('gig_submissions_changed');
+  }
   if (!submitted && !accepted) {
     throw new ConflictError('gig_nothing_submitted');
   }
@@ -65,22 +72,4 @@ export async function rejectGigTask(context, taskId, reason) {
   await reviewWork(context, task, {}, { status: 'rejected', reason });
   await refreshTask(context, task);
   return getGigTask(context, taskId);
-}
-
-/** Frees a no-show's share of the headcount for another worker. */
-export async function removeWorker(context, assignmentId) {
-  const task = await lockAssignmentTask(context, assignmentId, 'removed');
-  await applyDecision(context, task, { assignmentId }, { status: 'removed' });
-  await refreshTask(context, task);
-  return getAssignment(context, assignmentId);
-}
-
-export async function restoreWorker(context, assignmentId) {
-  const task = await lockAssignmentTask(context, assignmentId, 'assigned');
-  if (task.workerCount === task.headcount) {
-    throw new ConflictError('gig_task_full', task);
-  }
-  await applyDecision(context, task, { assignmentId }, { status: 'assigned' });
-  await refreshTask(context, task);
-  return getAssignment(context, assignmentId);
 }

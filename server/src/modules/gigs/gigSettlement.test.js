@@ -108,6 +108,20 @@ describe('withholding', () => {
     assert.deepEqual(await listReceivedAmounts(member.session.phone), ['400.00', '960.00']);
   });
 
+  test('a refused transfer that is retried in a later month stays in the month that was filed', async () => {
+    const { admin, member, acceptTask } = await createCompanyWithMember();
+    const accountPath = `/dev/payment-accounts/${member.session.phone}`;
+    await admin.put(accountPath, { behavior: 'refuse' });
+    const task = await payTask(admin, await acceptTask({ fee: 1000 }));
+    await admin.put(accountPath, { behavior: 'succeed' });
+
+    await backend.setTime('2026-04-01T00:01:00+08:00');
+    await payTask(admin, task);
+
+    const [{ month, tax, status }] = (await admin.get('/service-fees')).items;
+    assert.deepEqual([month, tax, status], ['2026-03', '40.00', 'paid']);
+  });
+
   test('two users with one ID number share the monthly total', async () => {
     const { admin, member } = await createCompanyWithMember();
     const users = [member, await createPoolMember(backend, admin)];

@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { gigTaskSchema } from '@lingban/domain/gigs/schemas';
-import { findUnavailableReason, UNFINISHED_STATUSES } from '@lingban/domain/gigs/statuses';
+import { UNFINISHED_STATUSES } from '@lingban/domain/gigs/statuses';
 import { DEFAULT_RADIUS_M } from '@lingban/domain/sites/schemas';
-import { ConflictError, NotFoundError, ValidationError } from '../../http/errors.js';
+import { ConflictError, ValidationError } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { describeChanges } from '../audit/audit.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { deletePartnerFee } from '../service-fees/serviceFees.service.js';
-import { listMemberPhones } from '../talent-pool/talentPool.service.js';
-import {
-  hasInactiveUser,
-  insertInvitations,
-  replaceSupervisors,
-  selectWorkerPhones,
-} from './gigPeople.queries.js';
+import { hasInactiveUser, replaceSupervisors, selectWorkerPhones } from './gigPeople.queries.js';
 import { lockUnsettledTask, notifyWorkersBySms, recordTaskChange, refreshTask } from './gigRecords.js';
 import { deleteTaskRow, hasWorkRecords, upsertTask } from './gigTasks.queries.js';
 import { getGigTask } from './gigTasks.service.js';
@@ -121,29 +115,4 @@ export async function cancelGigTask(context, taskId) {
   await notifyUnfinishedWorkers(context, task, 'gig_cancelled');
   await deleteTaskRow(context.db, taskId);
   await recordTaskChange(context, 'gig_task_cancelled', task);
-}
-
-export function assertTaskAvailable(task, today) {
-  const reason = findUnavailableReason(task, today);
-  if (reason) {
-    throw new ConflictError(`gig_task_${reason}`, task);
-  }
-}
-
-/** An invitation also admits a pool member to a subcontract. */
-export async function inviteToGigTask(context, taskId, userIds) {
-  const task = await lockUnsettledTask(context, taskId);
-  assertTaskAvailable(task, context.today);
-  const members = await listMemberPhones(context, userIds);
-  if (members.length < new Set(userIds).size) {
-    throw new NotFoundError();
-  }
-  await insertInvitations(context.db, taskId, userIds);
-  await notifyWorkersBySms(context, task, members, 'gig_invitation');
-  await recordTaskChange(
-    context,
-    'gig_invitations_sent',
-    task,
-    describeChanges({}, { invitedCount: members.length }),
-  );
 }

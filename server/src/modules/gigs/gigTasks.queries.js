@@ -15,19 +15,25 @@ const INVOICEABLE_AMOUNT = sql`
 
 const HAS_VACANCY = sql`NOT is_closed AND end_date >= business_today() AND worker_count < headcount`;
 
+function buildInvitationCondition(userId) {
+  return sql`EXISTS (SELECT FROM gig_invitations WHERE task_id = task.id AND user_id = ${userId})`;
+}
+
 /** Without an invitation, a task is not offered to its supervisors, nor a partner's task to outsiders. */
 function buildOfferCondition({ userId, partnerId }) {
   return sql`(
-    EXISTS (SELECT FROM gig_invitations WHERE task_id = task.id AND user_id = ${userId}) OR (
+    ${buildInvitationCondition(userId)} OR (
       (task.partner_id IS NULL OR task.partner_id = ${partnerId})
       AND NOT EXISTS (SELECT FROM gig_supervisors WHERE task_id = task.id AND user_id = ${userId})
     )
   )`;
 }
 
+/** A subcontract without a partner is listed only by invitation, because nobody would pay its workers yet. */
 function buildAvailabilityCondition(worker) {
   return sql`
     AND ${HAS_VACANCY} AND ${buildOfferCondition(worker)}
+    AND (mode = 'crowdsource' OR partner_id IS NOT NULL OR ${buildInvitationCondition(worker.userId)})
     AND NOT EXISTS (
       SELECT FROM gig_assignments WHERE task_id = task.id AND worker_id = ${worker.userId} AND status <> 'withdrawn'
     )
@@ -114,7 +120,9 @@ export function markTaskSettled(db, taskId, invoiceId) {
 export function hasWorkRecords(db, taskId) {
   return db.queryValue(sql`
     SELECT EXISTS (SELECT FROM clock_events WHERE gig_task_id = ${taskId})
-      OR EXISTS (SELECT FROM gig_assignments WHERE task_id = ${taskId} AND submitted_at IS NOT NULL)
+      OR EXISTS (
+        SELECT FROM gig_assignments WHERE task_id = ${taskId} AND (submitted_at IS NOT NULL OR status = 'accepted')
+      )
       OR EXISTS (SELECT FROM gig_inspections WHERE task_id = ${taskId})
   `);
 }

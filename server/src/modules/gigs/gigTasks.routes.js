@@ -1,8 +1,9 @@
 import {
-  gigInvitationSchema,
+  acceptanceSchema,
   gigTaskFieldsSchema,
   gigTaskSchema,
   inspectionSchema,
+  memberSelectionSchema,
   rejectionSchema,
 } from '@lingban/domain/gigs/schemas';
 import { TASK_STATUSES } from '@lingban/domain/gigs/statuses';
@@ -15,7 +16,8 @@ import { idParamsSchema } from '../../http/validation.js';
 import { createInspection, listInspections } from './gigInspections.service.js';
 import { acceptGigTask, rejectGigTask } from './gigReviews.service.js';
 import { disburseGigTask, settleGigTask } from './gigSettlement.service.js';
-import { cancelGigTask, createGigTask, inviteToGigTask, updateGigTask } from './gigTaskChanges.service.js';
+import { addWorkers, inviteToGigTask } from './gigStaffing.service.js';
+import { cancelGigTask, createGigTask, updateGigTask } from './gigTaskChanges.service.js';
 import { getGigTask, listGigTasks } from './gigTasks.service.js';
 
 export const routes = [
@@ -74,8 +76,17 @@ export const routes = [
     summary: 'Invite pool members to a gig task',
     roles: MANAGERS,
     params: idParamsSchema,
-    body: gigInvitationSchema,
+    body: memberSelectionSchema,
     handler: (context, { params, body }) => inviteToGigTask(context, params.id, body.userIds),
+  },
+  {
+    method: 'post',
+    path: '/gig-tasks/:id/workers',
+    summary: 'Put pool members on a gig task',
+    roles: MANAGERS,
+    params: idParamsSchema,
+    body: memberSelectionSchema,
+    handler: (context, { params, body }) => addWorkers(context, params.id, body.userIds),
   },
   {
     method: 'get',
@@ -102,7 +113,8 @@ export const routes = [
     summary: 'Accept all submitted work, and close the task to new workers',
     roles: MANAGERS,
     params: idParamsSchema,
-    handler: (context, { params }) => acceptGigTask(context, params.id),
+    body: acceptanceSchema,
+    handler: (context, { params, body }) => acceptGigTask(context, params.id, body),
   },
   {
     method: 'post',

@@ -1,3 +1,5 @@
+import { addDays, toInstant } from '@lingban/domain/dates';
+import { ACTIVE_STATUSES } from '@lingban/domain/gigs/statuses';
 import { NotFoundError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { getFeeTotals } from '../service-fees/serviceFees.service.js';
@@ -6,6 +8,7 @@ import { loadAssignments } from './gigAssignments.service.js';
 import { selectInspectionCounts } from './gigInspections.queries.js';
 import { selectSupervisors } from './gigPeople.queries.js';
 import { canSupervise } from './gigRecords.js';
+import { countFlaggedSubmissions, selectDuplicateWorkers } from './gigReviews.queries.js';
 import { findTask, isTaskOffered, selectTaskPage } from './gigTasks.queries.js';
 
 /** A worker sees the fee that they would earn. They never see a partner's total, and a supervisor sees no fee. */
@@ -34,8 +37,11 @@ export async function getGigTask(context, taskId) {
   if (!actor.isManager) {
     return hideFinancialFields(task, { isWorker: isOffered || assignment !== null });
   }
+  const period = { fromAt: toInstant(task.start), toAt: toInstant(addDays(task.end, 1)) };
   return {
     ...task,
+    flaggedCount: await countFlaggedSubmissions(db, taskId, period),
+    duplicateWorkers: await selectDuplicateWorkers(db, taskId, ACTIVE_STATUSES),
     supervisors: await selectSupervisors(db, taskId),
     feeTotals: await getFeeTotals(context, taskId),
   };

@@ -5,27 +5,17 @@ import { ConflictError, ForbiddenError, NotFoundError, requireRecord } from '../
 import { storeClockEvent } from '../clock-events/clockEvents.service.js';
 import { notifyManagers } from '../notifications/notifications.service.js';
 import { getPoolAccess, requireParticipant } from '../talent-pool/talentPool.service.js';
+import { findAssignment, findWorkerAssignment, updateProof } from './gigAssignments.queries.js';
 import {
-  findAssignment,
-  findWorkerAssignment,
-  updateProof,
-  upsertAssignment,
-} from './gigAssignments.queries.js';
-import {
+  assignWorkers,
   changeAssignments,
   getAssignment,
   loadAssignments,
   lockAssignmentTask,
 } from './gigAssignments.service.js';
-import { hasSupervisedTasks } from './gigPeople.queries.js';
-import {
-  attachPhotos,
-  getTaskSite,
-  lockUnsettledTask,
-  recordAssignmentChanges,
-  refreshTask,
-} from './gigRecords.js';
-import { assertTaskAvailable } from './gigTaskChanges.service.js';
+import { hasSupervisedTasks, selectUnpayableUsers } from './gigPeople.queries.js';
+import { attachPhotos, getTaskSite, lockUnsettledTask, refreshTask } from './gigRecords.js';
+import { assertTaskAvailable } from './gigStaffing.service.js';
 import { findTask, lockTaskRow } from './gigTasks.queries.js';
 import { isOfferedToActor } from './gigTasks.service.js';
 
@@ -47,12 +37,9 @@ export async function takeGigTask(context, taskId) {
   }
   assertTaskAvailable(task, today);
 
-  const assignment = await getAssignment(context, await upsertAssignment(db, taskId, actor.userId));
-  await recordAssignmentChanges(context, task, [{ ...assignment, employeeId: actor.employeeId }], {
-    status: 'assigned',
-  });
+  const [assignment] = await assignWorkers(context, task, [actor.userId]);
   await refreshTask(context, task);
-  return assignment;
+  return getAssignment(context, assignment.id);
 }
 
 /** Returns the task as it was before the change. */
@@ -133,6 +120,7 @@ export async function getGigOverview(context) {
     isParticipant,
     poolStatus,
     skillTags,
+    needsPayeeProfile: (await selectUnpayableUsers(db, [actor.userId])).length > 0,
     isSupervisor: actor.role !== 'former' && (await hasSupervisedTasks(db, actor.userId)),
     assignments: assignments.map(pickCachedFields),
   };

@@ -6,11 +6,13 @@ import {
   findAttendanceDay,
   postClockEvent,
 } from '@lingban/dev/testing/attendanceBuilders';
+import { buildResidentId } from '@lingban/dev/testing/fictionalData';
 import {
   createAcceptedTask,
   createGigTask,
   createPoolMember,
   drawProofPhoto,
+  savePayeeProfile,
   submitWork,
   takeTask,
 } from '@lingban/dev/testing/gigBuilders';
@@ -87,6 +89,57 @@ describe('taking a task', () => {
   });
 });
 
+describe('adding pool members', () => {
+  function requestAddition(admin, task, members) {
+    const userIds = members.map(member => member.session.user.id);
+    return admin.sendRequest('post', `/gig-tasks/${task.id}/workers`, { userIds });
+  }
+
+  test('adds someone after the last day, and leaves accepted work as it is', async () => {
+    const admin = await backend.createCompany();
+    const members = [await createPoolMember(backend, admin), await createPoolMember(backend, admin)];
+    const task = await createAcceptedTask(backend, admin, [members[0]]);
+    await backend.setTime('2026-03-03T00:30:00+08:00');
+
+    const response = await requestAddition(admin, task, members);
+
+    assert.deepEqual(response.body.assignmentCounts, { accepted: 1, assigned: 1 });
+  });
+
+  test('adds nobody if the selection exceeds the headcount', async () => {
+    const { admin, task } = await createTakenTask({ headcount: 2 });
+    const members = [await createPoolMember(backend, admin), await createPoolMember(backend, admin)];
+
+    const response = await requestAddition(admin, task, members);
+
+    assert.equal(response.body.code, 'gig_headcount_exceeded');
+    assert.equal((await admin.get('/gig-assignments', { taskId: task.id })).items.length, 1);
+  });
+});
+
+describe('a worker without a payout account', () => {
+  test("is marked in the task's list until they add one", async () => {
+    const { admin, worker, task } = await createTakenTask();
+    const getAssignment = async () => (await admin.get('/gig-assignments', { taskId: task.id })).items[0];
+
+    await savePayeeProfile(worker, { alipayAccount: '' });
+    assert.equal((await getAssignment()).needsPayeeProfile, true);
+    await savePayeeProfile(worker);
+    assert.equal((await getAssignment()).needsPayeeProfile, false);
+  });
+
+  test('is asked for one by SMS when their work is accepted', async () => {
+    const admin = await backend.createCompany();
+    const worker = await backend.inviteUser(admin, { role: 'employee' });
+
+    await createAcceptedTask(backend, admin, [worker]);
+    await backend.runPendingJobs();
+
+    const messages = backend.dependencies.smsSender.listMessages(worker.session.phone);
+    assert.equal(messages.filter(({ text }) => text.includes('Add your payee details')).length, 1);
+  });
+});
+
 describe('a subcontract', () => {
   async function createSubcontract() {
     const admin = await backend.createCompany();
@@ -108,6 +161,15 @@ describe('a subcontract', () => {
       items.map(({ id, fee }) => ({ id, fee })),
       [{ id: task.id, fee: null }],
     );
+  });
+
+  test('without a partner is not listed, but can be taken by its ID', async () => {
+    const admin = await backend.createCompany();
+    const member = await createPoolMember(backend, admin);
+    const task = await createGigTask(backend, admin, { mode: 'subcontract' });
+
+    assert.deepEqual((await member.get('/gig-tasks')).items, []);
+    assert.equal((await requestTask(member, task)).status, 201);
   });
 
   test('admits another pool member only by invitation', async () => {
@@ -147,6 +209,13 @@ describe('changing a task', () => {
 
     const [message] = backend.dependencies.smsSender.listMessages(worker.session.phone);
     assert.match(message.text, /cancelled a gig: Stocktake, 2 Mar/);
+  });
+
+  test('a task with work that was accepted without proof cannot be cancelled', async () => {
+    const { admin, task, assignment } = await createTakenTask();
+    await admin.post(`/gig-assignments/${assignment.id}/accept`);
+
+    assert.equal(await getRefusalCode(admin, 'delete', `/gig-tasks/${task.id}`), 'gig_task_has_work');
   });
 
   test('a task with a clock-in cannot be cancelled', async () => {
@@ -243,6 +312,52 @@ describe('reviews', () => {
     await submitWork(worker, assignment);
 
     assert.equal((await admin.post(`/gig-tasks/${task.id}/accept`)).feeTotals.gross, '600.00');
+  });
+
+  test('a worker who sent no proof gets their fee when HR accepts them singly', async () => {
+    const { admin, task, assignment } = await createTakenTask();
+
+    await admin.post(`/gig-assignments/${assignment.id}/accept`);
+
+    assert.equal((await admin.get(`/gig-tasks/${task.id}`)).feeTotals.gross, '300.00');
+  });
+
+  test('refuses to accept more submissions than the reviewer saw', async () => {
+    const { admin, worker, task, assignment } = await createTakenTask();
+    await submitWork(worker, assignment);
+
+    const code = await getRefusalCode(admin, 'post', `/gig-tasks/${task.id}/accept`, { submittedCount: 0 });
+
+    assert.equal(code, 'gig_submissions_changed');
+  });
+
+  for (const [description, expectedCount, { fields, result = 'pass' }] of [
+    ['a clock-in at the site', 0, {}],
+    ['a clock-in outside the radius', 1, { fields: DISTANT_SITE }],
+    ["no clock-in on the task's dates", 1, { fields: { start: '2026-03-03', end: '2026-03-03' } }],
+    ['a failed inspection', 1, { result: 'fail' }],
+  ]) {
+    test(`flaggedCount is ${expectedCount} for a submission with ${description}`, async () => {
+      const { admin, worker, task, assignment } = await createTakenTask(fields);
+      await postClockEvent(backend, worker, 'in', CLOCK_TIME, { gigTaskId: task.id });
+      const { workerId } = await submitWork(worker, assignment);
+      await admin.post(`/gig-tasks/${task.id}/inspections`, { workerId, result, notes: 'Aisle 3' });
+
+      assert.equal((await admin.get(`/gig-tasks/${task.id}`)).flaggedCount, expectedCount);
+    });
+  }
+
+  test('names two workers who have the same ID number', async () => {
+    const { admin, worker, task } = await createTakenTask();
+    const secondWorker = await createPoolMember(backend, admin, { name: 'Leo Liu' });
+    await takeTask(secondWorker, task);
+
+    for (const client of [worker, secondWorker]) {
+      await savePayeeProfile(client, { idNumber: buildResidentId(7) });
+    }
+
+    const { duplicateWorkers } = await admin.get(`/gig-tasks/${task.id}`);
+    assert.deepEqual(duplicateWorkers, [{ names: ['Liu Yang', 'Leo Liu'] }]);
   });
 
   test('refuses to accept a task without submitted work', async () => {

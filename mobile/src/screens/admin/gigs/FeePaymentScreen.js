@@ -33,7 +33,8 @@ function FeeBatch({ totals, navigation }) {
   const { data: payments } = usePaymentBatch(batchId);
   const disburseFees = useDisburseFees(batchId);
   const retryFee = useRetryFee();
-  const isPayable = ['unpaid', 'failed'].includes(payments?.status);
+  // Work that is accepted later must not wait for transfers that a bank or a payee has yet to confirm.
+  const isPayable = payments?.payableCount > 0;
 
   function openFee({ id, method, employeeId }) {
     if (method === 'payroll') {

@@ -11,7 +11,7 @@ import { RejectionSheet } from './RejectionSheet';
 
 function ReviewActions({ assignment, task }) {
   const { t } = useTranslation();
-  const { id, workerName: name } = assignment;
+  const { id, workerName: name, submittedAt } = assignment;
   const [isRejecting, setRejecting] = useState(false);
   const rejectWork = useAssignmentAction(id, 'reject');
   const restoreWorker = useAssignmentAction(id, 'restore');
@@ -32,7 +32,11 @@ function ReviewActions({ assignment, task }) {
   return (
     <>
       {canChangeStatus(assignment, 'accepted') && (
-        <ActionButton label={t('gigs.review.accept')} {...acceptance} />
+        <ActionButton
+          label={submittedAt ? t('gigs.review.accept') : t('gigs.review.acceptWithoutProof')}
+          variant={submittedAt ? 'primary' : 'secondary'}
+          {...acceptance}
+        />
       )}
       {canChangeStatus(assignment, 'rejected') && (
         <ActionButton

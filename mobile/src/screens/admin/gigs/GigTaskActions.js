@@ -30,14 +30,20 @@ export function GigTaskActions({ task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const taskId = task.id;
-  const acceptance = useConfirmedAction(useAcceptGigTask(taskId), {
+  const submittedCount = task.assignmentCounts.submitted ?? 0;
+  const effects = [
+    task.flaggedCount > 0 && t('gigs.review.flagged', { count: task.flaggedCount }),
+    describeAcceptance(t, task),
+    t('gigs.review.closingEffect'),
+  ];
+  const acceptance = useConfirmedAction(useAcceptGigTask(taskId, submittedCount), {
     title: t('gigs.review.acceptTaskTitle', { title: task.title }),
-    message: [describeAcceptance(t, task), t('gigs.review.closingEffect')].filter(Boolean).join('\n\n'),
+    message: effects.filter(Boolean).join('\n\n'),
     confirmLabel: t('gigs.review.confirmAcceptance'),
   });
   const actionsByStep = {
     acceptAll: {
-      label: t('gigs.review.acceptAll', { submittedCount: task.assignmentCounts.submitted }),
+      label: t('gigs.review.acceptAll', { submittedCount }),
       ...acceptance,
     },
     acceptTask: { label: t('gigs.review.acceptTask'), ...acceptance },

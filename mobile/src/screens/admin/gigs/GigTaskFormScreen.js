@@ -1,7 +1,8 @@
-import { gigTaskSchema } from '@lingban/domain/gigs/schemas';
+import { gigTaskFormSchema } from '@lingban/domain/gigs/schemas';
 import { GIG_MODES } from '@lingban/domain/gigs/statuses';
 import { DEFAULT_RADIUS_M } from '@lingban/domain/sites/schemas';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +15,7 @@ import {
   useSchemaForm,
 } from '../../../components/form';
 import { QueryScreen } from '../../../components/QueryScreen';
+import { ActionButton } from '../../../components/ui';
 import { useGigTask, useSaveGigTask } from '../../../services/gigTasks.service';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { useToday } from '../../../utils/useToday';
@@ -23,9 +25,19 @@ import { SupervisorsField } from './SupervisorsField';
 function GigTaskForm({ title, task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useSchemaForm(gigTaskSchema, { ...task, supervisorIds: task.supervisors.map(({ id }) => id) });
-  const mode = useWatch({ control: form.control, name: 'mode' });
+  const form = useSchemaForm(gigTaskFormSchema, {
+    ...task,
+    supervisorIds: task.supervisors.map(({ id }) => id),
+  });
+  const { control, getValues, setValue } = form;
+  const [mode, start] = useWatch({ control, name: ['mode', 'start'] });
   const saveTask = useSaveGigTask(task.id);
+
+  useEffect(() => {
+    if (getValues('end') < start) {
+      setValue('end', start, { shouldValidate: true });
+    }
+  }, [getValues, setValue, start]);
 
   async function submitTask(values) {
     const { id: taskId } = await saveTask.mutateAsync(values);
@@ -46,7 +58,17 @@ function GigTaskForm({ title, task }) {
         hint={t(`gigs.form.modeHints.${mode}`)}
         options={buildTranslatedOptions(t, 'gigs.modes', GIG_MODES)}
       />
-      {mode === 'subcontract' && <PartnerSelect hint={t('gigs.form.partnerHint')} />}
+      {mode === 'subcontract' && (
+        <>
+          <PartnerSelect hint={t('gigs.form.partnerHint')} />
+          <ActionButton
+            icon="plus"
+            variant="secondary"
+            label={t('gigs.form.addPartner')}
+            onPress={() => navigation.navigate('PartnerForm')}
+          />
+        </>
+      )}
       <FormTextInput name="fee" label={t(`gigs.form.fees.${mode}`)} inputMode="decimal" />
       <FormNumberInput name="headcount" label={t('gigs.form.headcount')} />
       <FormDateInput name="start" label={t('gigs.form.start')} />

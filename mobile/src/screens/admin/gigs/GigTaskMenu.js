@@ -6,8 +6,7 @@ import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useCancelGigTask, useRejectGigTask } from '../../../services/gigTasks.service';
 import { RejectionSheet } from './RejectionSheet';
 
-/** `inviteAction` is false while the task takes no more workers. */
-export function GigTaskMenu({ task, inviteAction }) {
+export function GigTaskMenu({ task, selectionAction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -31,7 +30,7 @@ export function GigTaskMenu({ task, inviteAction }) {
       label: t('gigs.form.edit'),
       onPress: () => navigation.navigate('GigTaskForm', { taskId: task.id }),
     },
-    inviteAction && { icon: 'user-plus', ...inviteAction },
+    { icon: 'user-plus', ...selectionAction },
     submitted && {
       icon: 'corner-up-left',
       label: rejectLabel,

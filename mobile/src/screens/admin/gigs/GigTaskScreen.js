@@ -1,16 +1,15 @@
-import { findUnavailableReason } from '@lingban/domain/gigs/statuses';
 import { formatYuan } from '@lingban/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InspectionsItem, TaskWorkerList } from '../../../components/gigs';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { ListSection, ScreenLayout } from '../../../components/ui';
+import { InlineAlert, ListSection, ScreenLayout } from '../../../components/ui';
 import { useGigTask } from '../../../services/gigTasks.service';
-import { useToday } from '../../../utils/useToday';
-import { GigInvitationSheet } from './GigInvitationSheet';
+import { joinDetails } from '../../../utils/joinDetails';
 import { GigTaskActions, listNextSteps } from './GigTaskActions';
 import { GigTaskMenu } from './GigTaskMenu';
+import { PoolSelectionSheet } from './PoolSelectionSheet';
 
 function TaskRecords({ task }) {
   const { t } = useTranslation();
@@ -46,31 +45,34 @@ function TaskRecords({ task }) {
 export function GigTaskScreen({ navigation, route }) {
   const { taskId } = route.params;
   const { t } = useTranslation();
-  const today = useToday();
   const taskQuery = useGigTask(taskId);
-  const [isInviting, setInviting] = useState(false);
+  const [isSelecting, setSelecting] = useState(false);
+  const selectionAction = { label: t('gigs.task.chooseMembers'), onPress: () => setSelecting(true) };
 
   function renderTask(task) {
-    const inviteAction = !findUnavailableReason(task, today) && {
-      label: t('gigs.task.invite'),
-      onPress: () => setInviting(true),
-    };
     return (
       <ScreenLayout
         title={t('gigs.task.title')}
-        actions={task.status !== 'settled' && <GigTaskMenu task={task} inviteAction={inviteAction} />}
+        actions={task.status !== 'settled' && <GigTaskMenu task={task} selectionAction={selectionAction} />}
         footer={listNextSteps(task).length > 0 && <GigTaskActions task={task} />}
         isScrollable={false}
       >
         <TaskWorkerList
           taskQuery={taskQuery}
           showsPhotos
-          emptyAction={inviteAction}
+          emptyAction={selectionAction}
           onSelect={assignment => navigation.navigate('GigReview', { assignmentId: assignment.id })}
         >
+          {task.duplicateWorkers.length > 0 && (
+            <InlineAlert
+              color="warning"
+              title={task.duplicateWorkers.map(({ names }) => joinDetails(...names)).join('\n')}
+              message={t('gigs.review.sameIdNumber')}
+            />
+          )}
           <TaskRecords task={task} />
         </TaskWorkerList>
-        {isInviting && <GigInvitationSheet taskId={taskId} onClose={() => setInviting(false)} />}
+        {isSelecting && <PoolSelectionSheet task={task} onClose={() => setSelecting(false)} />}
       </ScreenLayout>
     );
   }

@@ -7,6 +7,7 @@ import { GigProofScreen } from '../../employee/gigs/GigProofScreen';
 import { InspectionFormScreen } from '../../employee/gigs/InspectionFormScreen';
 import { MyHomeScreen } from '../../employee/home/MyHomeScreen';
 import { MyReferralsScreen } from '../../employee/referrals/MyReferralsScreen';
+import { FeePaymentScreen } from './FeePaymentScreen';
 import { GigSettlementScreen } from './GigSettlementScreen';
 import { GigTaskScreen } from './GigTaskScreen';
 
@@ -37,6 +38,8 @@ const TASK = {
   end: '2026-03-02',
   assignment: ASSIGNMENT,
   assignmentCounts: { submitted: 12, in_progress: 1 },
+  flaggedCount: 2,
+  duplicateWorkers: [],
   inspectionCounts: { pass: 0, fail: 0 },
   feeTotals: { feeCount: 0, unpaidCount: 0, invoiceableAmount: '3126.00', payrollAmount: '0.00' },
 };
@@ -68,6 +71,43 @@ test('accepting all work first names the total and the number of people', async 
 
   expect(screen.getByText(/owe ¥3,126\.00 before tax to 12 people/)).toBeOnTheScreen();
   expect(api.listRequests('POST /gig-tasks/task-1/accept')).toEqual([]);
+});
+
+test('accepting all work warns of flagged workers, and covers only the submissions shown', async () => {
+  const acceptKey = 'POST /gig-tasks/task-1/accept';
+  const { api } = await renderTaskScreen(GigTaskScreen, {
+    'GET /gig-assignments': buildList([]),
+    [acceptKey]: TASK,
+  });
+
+  await pressButton('Accept all (12)');
+  await screen.findByText(/2 people have a missing or flagged clock-in/);
+  await pressButton('Accept');
+
+  expect(await waitForRequestBody(api, acceptKey)).toEqual({ submittedCount: 12 });
+});
+
+test('a later fee can be disbursed while earlier transfers are unconfirmed', async () => {
+  const amounts = { gross: '600.00', payrollAmount: '0.00', tax: '0.00', transferAmount: '600.00' };
+  await renderScreen(FeePaymentScreen, {
+    params: { batchId: 'task-1' },
+    responses: {
+      'POST /fee-batches/task-1/recalculate': { batchId: 'task-1', ...amounts },
+      'GET /service-fees': buildList([]),
+      'GET /bank-files': buildList([]),
+      'GET /payment-batches/task-1': {
+        batchId: 'task-1',
+        status: 'disbursing',
+        paymentCount: 2,
+        payableCount: 1,
+        sentCount: 0,
+        sentAmount: '0.00',
+        totalAmount: '600.00',
+      },
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Disburse the rest' })).toBeOnTheScreen();
 });
 
 describe('settlement', () => {

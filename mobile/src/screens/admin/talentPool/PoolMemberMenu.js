@@ -21,7 +21,7 @@ function PoolMemberSheet({ member: { id, name, skillTags, partnerId }, onClose }
         hint={t('referrals.pool.skillsHint')}
         isOptional
       />
-      <PartnerSelect hint={t('referrals.pool.partnerHint')} />
+      <PartnerSelect hint={t('referrals.pool.partnerHint')} isOptional />
     </FormSheet>
   );
 }

@@ -1,18 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
-import {
-  FilterChip,
-  IconAction,
-  NameBadge,
-  PagedList,
-  ScreenLayout,
-  SearchInput,
-} from '../../../components/ui';
-import { usePoolFilters, usePoolMembers } from '../../../services/talentPool.service';
+import { IconAction, NameBadge, PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
+import { usePoolMembers } from '../../../services/talentPool.service';
 import { joinDetails } from '../../../utils/joinDetails';
+import { PoolFilters } from './PoolFilters';
 
 function PoolMemberItem({ member: { id, name, skillTags, referrerName, completedTaskCount } }) {
   const { t } = useTranslation();
@@ -35,10 +28,8 @@ function PoolMemberItem({ member: { id, name, skillTags, referrerName, completed
 export function TalentPoolScreen({ navigation }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [skillTag, setSkillTag] = useState();
-  const [referrerUserId, setReferrerUserId] = useState();
-  const membersQuery = usePoolMembers({ search, skillTag, referrerUserId });
-  const { skillTags = [], referrers = [] } = usePoolFilters().data ?? {};
+  const [filters, setFilters] = useState({});
+  const membersQuery = usePoolMembers({ search, ...filters });
   const inviteAction = {
     label: t('referrals.pool.invite'),
     onPress: () => navigation.navigate('PoolInvitation'),
@@ -46,20 +37,7 @@ export function TalentPoolScreen({ navigation }) {
   const toolbar = (
     <>
       <SearchInput placeholder={t('referrals.pool.searchPlaceholder')} onSearch={setSearch} />
-      <View className="flex-row gap-2">
-        <FilterChip
-          label={t('referrals.pool.skills')}
-          options={skillTags.map(({ tag }) => ({ value: tag, label: tag }))}
-          value={skillTag}
-          onChange={setSkillTag}
-        />
-        <FilterChip
-          label={t('referrals.pool.leader')}
-          options={referrers.map(({ id, name }) => ({ value: id, label: name }))}
-          value={referrerUserId}
-          onChange={setReferrerUserId}
-        />
-      </View>
+      <PoolFilters filters={filters} onChange={setFilters} />
     </>
   );
   return (
@@ -73,7 +51,7 @@ export function TalentPoolScreen({ navigation }) {
         query={membersQuery}
         empty={
           <SearchPlaceholder
-            isFiltered={Boolean(search || skillTag || referrerUserId)}
+            isFiltered={Boolean(search || filters.skillTag || filters.referrerUserId)}
             icon="users"
             title={t('referrals.pool.emptyTitle')}
             message={t('referrals.pool.emptyMessage')}

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../../components/ui';
-import { useSession } from '../../../context/SessionContext';
-import { usePayeeProfile } from '../../../services/payees.service';
+import { useGigOverview } from '../../../services/gigAssignments.service';
 
 /** Shown to a user who has neither an employee record nor a payout account. */
 export function PayeeProfileAlert() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useSession();
-  const { data: profile } = usePayeeProfile();
-  if (user.employeeId || !profile || profile.alipayAccount || profile.bankAccount) {
+  const { data: overview } = useGigOverview();
+  if (!overview?.needsPayeeProfile) {
     return null;
   }
   return (

@@ -5,6 +5,8 @@ import { NotificationsAction } from '../../../components/NotificationsAction';
 import { AppText, InlineAlert, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useConsents } from '../../../services/consents.service';
+import { useGigOverview } from '../../../services/gigAssignments.service';
+import { PayeeProfileAlert } from '../gigs/PayeeProfileAlert';
 import { CurrentGigsSection } from './CurrentGigsSection';
 import { SelfServiceMenu } from './SelfServiceMenu';
 import { TodaySection } from './TodaySection';
@@ -14,6 +16,7 @@ export function MyHomeScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { company, user } = useSession();
+  const isPoolMember = useGigOverview().data?.poolStatus === 'active';
   // Caches the consents, so that an offline clock-in does not ask for one again.
   useConsents();
   return (
@@ -29,6 +32,7 @@ export function MyHomeScreen() {
       {user.hasLeft && <InlineAlert message={t('attendance.home.hasLeft')} />}
       {user.employeeId && !user.hasLeft && <TodaySection />}
       <CurrentGigsSection />
+      {isPoolMember && <PayeeProfileAlert />}
       <UnsentEventsSection />
       <SelfServiceMenu />
     </ScreenLayout>
