@@ -7,6 +7,7 @@ import { ActionButton, ListSection, QueryBoundary, ScreenLayout } from '../../..
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useAssignment, useAssignmentAction } from '../../../services/gigAssignments.service';
 import { useGigTask } from '../../../services/gigTasks.service';
+import { EvidenceExportSection } from '../evidence/EvidenceExportSection';
 import { RejectionSheet } from './RejectionSheet';
 
 function ReviewActions({ assignment, task }) {
@@ -86,6 +87,13 @@ export function GigReviewScreen({ route }) {
               <AssignmentItem assignment={assignment} />
             </ListSection>
             <AssignmentEvidence assignment={assignment} />
+            {task && (
+              <EvidenceExportSection
+                userId={assignment.workerId}
+                name={assignment.workerName}
+                startDate={task.start}
+              />
+            )}
           </>
         )}
       </QueryBoundary>

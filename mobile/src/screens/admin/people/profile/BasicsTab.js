@@ -3,6 +3,7 @@ import { EmployeeBasics } from '../../../../components/employees/EmployeeBasics'
 import { EmployeeItem } from '../../../../components/employees/EmployeeItem';
 import { NavigationItem } from '../../../../components/NavigationItem';
 import { ListSection } from '../../../../components/ui';
+import { EvidenceExportSection } from '../../evidence/EvidenceExportSection';
 
 export function BasicsTab({ employee }) {
   const { t } = useTranslation();
@@ -23,15 +24,7 @@ export function BasicsTab({ employee }) {
         )}
       </ListSection>
       <EmployeeBasics employee={employee} />
-      <ListSection>
-        <NavigationItem
-          icon="archive"
-          title={t('privacy.evidence.title')}
-          subtitle={t('privacy.evidence.hint')}
-          screen="EvidenceExport"
-          params={{ employeeId, name, startDate: hireDate }}
-        />
-      </ListSection>
+      <EvidenceExportSection employeeId={employeeId} name={name} startDate={hireDate} />
     </>
   );
 }
