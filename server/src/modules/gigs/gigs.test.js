@@ -39,16 +39,17 @@ function requestTask(worker, task) {
 }
 
 describe('taking a task', () => {
-  test('concurrent requests never exceed the headcount', async () => {
+  test('30 concurrent requests for a headcount of 5 create 5 assignments', async () => {
     const admin = await backend.createCompany();
-    const task = await createGigTask(backend, admin, { headcount: 2 });
+    const task = await createGigTask(backend, admin, { headcount: 5 });
     const workers = await Promise.all(
-      Array.from({ length: 6 }, () => backend.inviteUser(admin, { role: 'employee' })),
+      Array.from({ length: 30 }, () => backend.inviteUser(admin, { role: 'employee' })),
     );
 
     const responses = await Promise.all(workers.map(worker => requestTask(worker, task)));
 
-    assert.deepEqual(responses.map(response => response.status).sort(), [201, 201, 409, 409, 409, 409]);
+    const expectedStatuses = [...Array(5).fill(201), ...Array(25).fill(409)];
+    assert.deepEqual(responses.map(response => response.status).sort(), expectedStatuses);
   });
 
   test('a worker takes a task once', async () => {
