@@ -1,6 +1,5 @@
 import { decryptField } from '@lingban/server/db/encryption';
-import { runInTransaction } from '@lingban/server/db/transaction';
-import { authorizeRequest } from '@lingban/server/http/authentication';
+import { runAuthorized } from '@lingban/server/http/authentication';
 import { handleError } from '@lingban/server/http/refusals';
 import { ALL_USERS, ANY_ACCOUNT } from '@lingban/server/http/roles';
 import {
@@ -53,11 +52,7 @@ export function createPaymentRouter(dependencies, { ledger }) {
     async function handleRequest(request, response) {
       // handleError reads both properties, which the production app's middleware sets.
       Object.assign(request, { language: 'en', log: dependencies.logger });
-      response.json(
-        await runInTransaction({ ...dependencies, language: 'en' }, async context =>
-          handler(await authorizeRequest(context, request, roles)),
-        ),
-      );
+      response.json(await runAuthorized(dependencies, request, roles, handler));
     }
     return [handleRequest, handleError];
   }

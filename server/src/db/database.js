@@ -14,7 +14,7 @@ function toCamelCase(columnName) {
   return camelCaseNames.get(columnName);
 }
 
-function buildRecords({ fields, rows }) {
+export function buildRecords({ fields, rows }) {
   const keys = fields.map(field => toCamelCase(field.name));
   return rows.map(row => {
     const record = {};

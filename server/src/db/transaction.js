@@ -2,14 +2,15 @@ import { toBusinessDate } from '@lingban/domain/dates';
 import pg from 'pg';
 import sql from 'sql-template-tag';
 import { UnavailableError } from '../http/errors.js';
-import { createDatabase } from './database.js';
+import { buildRecords, createDatabase } from './database.js';
 
 /**
  * Calls `callback(context)` in one transaction. The context holds the dependencies, `db`, `now`, `today`
  * and `runAfterCommit(action)`, whose action runs once the connection is back in the pool.
  * An error rolls the transaction back, unless its `shouldCommit` is true.
+ * `firstStatement` is SQL text that shares the round trip of BEGIN. Its first row is the callback's second argument.
  */
-export async function runInTransaction(dependencies, callback) {
+export async function runInTransaction(dependencies, callback, firstStatement = '') {
   const client = await dependencies.pool.connect().catch(cause => {
     throw new UnavailableError('service_unavailable', cause);
   });
@@ -20,17 +21,20 @@ export async function runInTransaction(dependencies, callback) {
   let connectionError;
 
   try {
-    // Literals, because two statements share a round trip only without parameters.
-    await client.query(
-      `BEGIN; SELECT begin_application_scope(${pg.escapeLiteral(now.toISOString())}, ${pg.escapeLiteral(today)})`,
-    );
-    result = await callback({
-      ...dependencies,
+    // Literals, because several statements share a round trip only without parameters.
+    const scopeArguments = [now.toISOString(), today].map(pg.escapeLiteral).join();
+    const results = await client.query({
+      text: `BEGIN; SELECT begin_application_scope(${scopeArguments}); ${firstStatement}`,
+      rowMode: 'array',
+    });
+    // V8 is several times slower to add properties after a spread, and every request passes here.
+    const context = Object.assign({}, dependencies, {
       db: createDatabase(client),
       now,
       today,
       runAfterCommit: action => afterCommitActions.push(action),
     });
+    result = await callback(context, firstStatement ? buildRecords(results.at(-1))[0] : undefined);
     const { command } = await client.query('COMMIT');
     if (command !== 'COMMIT') {
       throw new Error('COMMIT rolled back: the callback ignored a failed statement');

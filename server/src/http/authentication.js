@@ -1,26 +1,38 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
-import sql from 'sql-template-tag';
+import pg from 'pg';
 import { hashField } from '../db/encryption.js';
+import { runInTransaction } from '../db/transaction.js';
 import { ForbiddenError, NotFoundError, RefusalError } from './errors.js';
 import { hasAnyRole } from './roles.js';
 
-/** Returns `context` with `companyId` and `actor`: `{ userId, role, employeeId, isManager, phone, tokenHash }`. */
-export async function authorizeRequest(context, request, roles) {
-  if (roles.includes('public')) {
-    return context;
-  }
-  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const tokenHash = hashField(context.config, token);
-  const session = await context.db.prepared.queryRow(sql`SELECT * FROM authenticate_session(${tokenHash})`);
+function authorizeSession(session, tokenHash, roles) {
   if (!session) {
     throw new RefusalError(401, 'unauthenticated');
   }
   const { companyId, ...user } = session;
-  const actor = { ...user, tokenHash, isManager: isManagerRole(user.role) };
+  const actor = { tokenHash, isManager: isManagerRole(user.role), ...user };
   if (!hasAnyRole(actor, roles)) {
     throw new ForbiddenError();
   }
-  return { ...context, companyId, actor };
+  return { companyId, actor };
+}
+
+/**
+ * Calls `callback(context)` in one transaction if the request's user has one of `roles`. Unless the route is
+ * public, the context has `companyId` and `actor`: `{ userId, role, employeeId, isManager, phone, tokenHash }`.
+ */
+export function runAuthorized(dependencies, request, roles, callback) {
+  const requestDependencies = { language: request.language, clientAddress: request.ip, ...dependencies };
+  if (roles.includes('public')) {
+    return runInTransaction(requestDependencies, callback);
+  }
+  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const tokenHash = hashField(dependencies.config, token) ?? '';
+  return runInTransaction(
+    requestDependencies,
+    (context, session) => callback(Object.assign(context, authorizeSession(session, tokenHash, roles))),
+    `SELECT * FROM authenticate_session(${pg.escapeLiteral(tokenHash)})`,
+  );
 }
 
 /** Admin and HR users may access any employee's records, other users only their own. */

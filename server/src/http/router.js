@@ -1,7 +1,6 @@
 import { parse as parseCookieHeader } from 'cookie';
 import { Router } from 'express';
-import { runInTransaction } from '../db/transaction.js';
-import { authorizeRequest } from './authentication.js';
+import { runAuthorized } from './authentication.js';
 import { RefusalError, requireRecord } from './errors.js';
 import { renderRefusalPage } from './pages/renderPage.js';
 import { createRateLimiter } from './rateLimit.js';
@@ -38,17 +37,10 @@ function parseRequest(route, request) {
   };
 }
 
-function runAuthorized(dependencies, route, request, callback) {
-  return runInTransaction(
-    { ...dependencies, language: request.language, clientAddress: request.ip },
-    async context => callback(await authorizeRequest(context, request, route.roles)),
-  );
-}
-
 async function renderRouteRefusal(dependencies, route, request, error) {
   const refusal = buildRefusal(error, request);
   try {
-    return await runAuthorized(dependencies, route, request, context =>
+    return await runAuthorized(dependencies, request, route.roles, context =>
       route.renderRefusal(context, {
         params: parseParams(route, request),
         body: request.body ?? {},
@@ -80,10 +72,10 @@ function createRouteHandler(dependencies, route) {
     }
     if (route.uploadField) {
       // Authorize before reading 20 MB, and hold no connection during a slow upload.
-      await runAuthorized(dependencies, route, request, () => {});
+      await runAuthorized(dependencies, request, route.roles, () => {});
       await readUpload(request, response, route.uploadField);
     }
-    return runAuthorized(dependencies, route, request, context =>
+    return runAuthorized(dependencies, request, route.roles, context =>
       route.handler(context, parseRequest(route, request)),
     );
   }
