@@ -4,20 +4,50 @@ import { ValidationError } from '../../http/errors.js';
 import { MAX_ROW_COUNT, PARSER_HEAP_MB, PARSER_TIMEOUT_MS } from './limits.js';
 
 const LIMIT_ERROR_CODES = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
+const IDLE_TIMEOUT_MS = 30_000;
+const MAX_IDLE_HEAP_LIMIT_MB = 128;
+
+// An import follows a dry run of the same file, and a new thread would take longer to start than to parse it.
+let idleThread;
 
 function getHeapLimitMb(content) {
   const { min, perFileMb, max } = PARSER_HEAP_MB;
   return Math.min(max, min + Math.ceil((content.length / 2 ** 20) * perFileMb));
 }
 
+function takeThread(heapLimitMb) {
+  if (idleThread?.heapLimitMb === heapLimitMb) {
+    const { worker, timeout } = idleThread;
+    clearTimeout(timeout);
+    idleThread = undefined;
+    worker.ref();
+    return worker;
+  }
+  return new Worker(new URL('./parserThread.js', import.meta.url), {
+    resourceLimits: { maxOldGenerationSizeMb: heapLimitMb, maxYoungGenerationSizeMb: 16 },
+  });
+}
+
+function stopIdleThread() {
+  clearTimeout(idleThread?.timeout);
+  idleThread?.worker.terminate();
+  idleThread = undefined;
+}
+
+function keepIdleThread(worker, heapLimitMb) {
+  stopIdleThread();
+  worker.unref();
+  idleThread = { worker, heapLimitMb, timeout: setTimeout(stopIdleThread, IDLE_TIMEOUT_MS).unref() };
+}
+
 // A thread keeps clock-ins responsive during parsing, and bounds the memory and time that one file can take.
 async function runParserThread(content) {
-  const worker = new Worker(new URL('./parserThread.js', import.meta.url), {
-    workerData: content,
-    resourceLimits: { maxOldGenerationSizeMb: getHeapLimitMb(content), maxYoungGenerationSizeMb: 16 },
-  });
+  const heapLimitMb = getHeapLimitMb(content);
+  const worker = takeThread(heapLimitMb);
+  let result;
   try {
-    const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(PARSER_TIMEOUT_MS) });
+    worker.postMessage(content);
+    [result] = await once(worker, 'message', { signal: AbortSignal.timeout(PARSER_TIMEOUT_MS) });
     return result;
   } catch (error) {
     if (LIMIT_ERROR_CODES.includes(error.code)) {
@@ -25,7 +55,11 @@ async function runParserThread(content) {
     }
     throw error;
   } finally {
-    await worker.terminate();
+    if (result?.sheets && heapLimitMb <= MAX_IDLE_HEAP_LIMIT_MB) {
+      keepIdleThread(worker, heapLimitMb);
+    } else {
+      await worker.terminate();
+    }
   }
 }
 

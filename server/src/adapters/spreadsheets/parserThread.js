@@ -1,4 +1,4 @@
-// The worker thread of parseWorkbook. It posts `{ sheets }` or `{ refusalCode }`.
+// The worker thread of parseWorkbook. For each file, it posts `{ sheets }` or `{ refusalCode }`.
 import { createRequire } from 'node:module';
 import { parentPort, workerData } from 'node:worker_threads';
 import { MAX_DECLARED_CELL_COUNT, MAX_VISITED_CELL_COUNT, SizeLimitError } from './limits.js';
@@ -108,10 +108,13 @@ function listVisibleSheets({ SheetNames, Sheets, Workbook }) {
   }));
 }
 
-try {
-  parentPort.postMessage({ sheets: listVisibleSheets(readWorkbook(Buffer.from(workerData))) });
-} catch (error) {
-  parentPort.postMessage({
-    refusalCode: error instanceof SizeLimitError ? 'spreadsheet_too_large' : 'spreadsheet_unreadable',
-  });
-}
+parentPort.on('message', content => {
+  visitedCellCount = 0;
+  try {
+    parentPort.postMessage({ sheets: listVisibleSheets(readWorkbook(Buffer.from(content))) });
+  } catch (error) {
+    parentPort.postMessage({
+      refusalCode: error instanceof SizeLimitError ? 'spreadsheet_too_large' : 'spreadsheet_unreadable',
+    });
+  }
+});

@@ -42,7 +42,7 @@ export function buildRosterEntries(rows, { language, partners, resolvePath }) {
         issues.partnerName = translateMessage(language, 'roster_partner_unknown');
       }
     }
-    return { ...row, fields, status, issues };
+    return { fields, status, issues, ...row };
   });
 }
 

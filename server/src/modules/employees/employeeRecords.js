@@ -24,11 +24,14 @@ export function maskEmployee(employee) {
   };
 }
 
-export function buildEmployeeRow(config, { idNumber, bankAccount, alipayAccount, ...employee }) {
+export function buildEmployeeRow(
+  config,
+  { idNumber, bankAccount, alipayAccount, payrollTreatment, ...employee },
+) {
   return {
+    payrollTreatment: payrollTreatment ?? DEFAULT_PAYROLL_TREATMENTS[employee.workerType],
     ...employee,
     ...buildNameSearchKeys(employee.name),
-    payrollTreatment: employee.payrollTreatment ?? DEFAULT_PAYROLL_TREATMENTS[employee.workerType],
     idNumberEncrypted: encryptField(config, idNumber),
     idNumberHash: hashField(config, idNumber),
     bankAccountEncrypted: encryptField(config, bankAccount),

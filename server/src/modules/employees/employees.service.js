@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { splitIntoBatches } from '@lingban/domain/collections';
 import { hashField } from '../../db/encryption.js';
+import { waitForAll } from '../../db/waitForAll.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
@@ -15,6 +17,9 @@ import {
   selectTaxCities,
 } from './employees.queries.js';
 import { normalizeSearch } from './nameSearchKeys.js';
+
+// PostgreSQL stores one batch while the next one is encrypted.
+const INSERT_BATCH_SIZE = 200;
 
 const REVEAL_ACTIONS = {
   idNumber: 'id_number_revealed',
@@ -74,17 +79,16 @@ export function listTaxCities({ db }) {
 
 /** Returns the new IDs. The caller holds the "employees" lock and has checked phones and ID numbers. */
 export async function createEmployees(context, employees, { isArrivalConfirmed = true } = {}) {
-  const rows = employees.map(employee => ({
-    ...buildEmployeeRow(context.config, employee),
-    id: randomUUID(),
-    isArrivalConfirmed,
-  }));
-  await insertEmployees(context.db, rows);
-  await recordAuditEntries(
-    context,
-    rows.map(({ id }) => buildEmployeeAuditEntry('employee_created', id)),
-  );
-  return rows.map(row => row.id);
+  async function createBatch(batch) {
+    const rows = batch.map(employee =>
+      Object.assign(buildEmployeeRow(context.config, employee), { id: randomUUID(), isArrivalConfirmed }),
+    );
+    const auditEntries = rows.map(({ id }) => buildEmployeeAuditEntry('employee_created', id));
+    await waitForAll([insertEmployees(context.db, rows), recordAuditEntries(context, auditEntries)]);
+    return rows.map(row => row.id);
+  }
+
+  return (await waitForAll(splitIntoBatches(employees, INSERT_BATCH_SIZE).map(createBatch))).flat();
 }
 
 /** An ID number is unique in the company, and a phone among the employees who have not left. */
