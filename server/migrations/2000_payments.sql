@@ -82,7 +82,7 @@ CREATE TABLE payments (
   CHECK (num_nonnulls(employee_id, user_id, partner_id) = 1),
   CHECK ((status = 'sent') = (paid_at IS NOT NULL))
 );
-CREATE INDEX ON payments (company_id, batch_id);
+CREATE INDEX ON payments (company_id, batch_id, id);
 CREATE INDEX ON payments (company_id, batch_id) WHERE status <> 'sent';
 CREATE INDEX ON payments (company_id, employee_id);
 CREATE TRIGGER payments_terms_immutable BEFORE UPDATE OF batch_id, employee_id, user_id, partner_id, amount ON payments

@@ -1,22 +1,21 @@
 import { addMonths, getMonthStart } from '@lingban/domain/dates';
 import sql, { empty } from 'sql-template-tag';
 
-/** Selects the IDs of the people in the run's scope whom a partner pays. */
-function buildExcludedIdsQuery({ month, throughDate, employeeIds }) {
+/** Matches the rows of `employees` in the run's scope whom a partner pays. */
+function buildExcludedCondition({ month, throughDate, employeeIds }) {
   return sql`
-    SELECT employee_id
-    FROM (
-      SELECT DISTINCT ON (employee_id) employee_id, payroll_treatment
+    (
+      SELECT payroll_treatment = 'excluded' AND EXISTS (
+        SELECT FROM employment_periods
+        WHERE employee_id = employees.id AND is_arrival_confirmed AND hire_date <= ${throughDate}
+          AND (exit_date IS NULL OR exit_date >= ${getMonthStart(month)})
+      )
       FROM employment_terms
-      WHERE from_month <= ${month} ${employeeIds ? sql`AND employee_id = ANY (${employeeIds})` : empty}
-      ORDER BY employee_id, from_month DESC
-    ) terms
-    WHERE payroll_treatment = 'excluded'
-    INTERSECT
-    SELECT employee_id
-    FROM employment_periods
-    WHERE is_arrival_confirmed AND hire_date <= ${throughDate}
-      AND (exit_date IS NULL OR exit_date >= ${getMonthStart(month)})
+      WHERE employee_id = employees.id AND from_month <= ${month}
+      ORDER BY from_month DESC
+      LIMIT 1
+    )
+    ${employeeIds ? sql`AND employees.id = ANY (${employeeIds})` : empty}
   `;
 }
 
@@ -25,7 +24,7 @@ export function selectExcludedEmployeePage(db, run, { cursor, limit }) {
     SELECT id, name, name_pinyin, worker_type,
       (SELECT name FROM partners WHERE id = employees.partner_id) AS partner_name
     FROM employees
-    WHERE id = ANY (ARRAY(${buildExcludedIdsQuery(run)}))
+    WHERE ${buildExcludedCondition(run)}
       ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY name_pinyin, id
     LIMIT ${limit + 1}
@@ -65,7 +64,7 @@ export function selectRunSummary(db, run) {
       array_remove(array_agg(DISTINCT city_without_rates), NULL) AS cities_without_rates,
       (${buildCodeCountsQuery(run.id, sql`blockers`)}) AS blocker_counts,
       (${buildCodeCountsQuery(run.id, sql`flags`)}) AS flag_counts,
-      (SELECT count(*)::integer FROM (${buildExcludedIdsQuery(run)}) excluded) AS excluded_count,
+      (SELECT count(*)::integer FROM employees WHERE ${buildExcludedCondition(run)}) AS excluded_count,
       (
         SELECT sum((summary ->> 'grossTotal')::numeric)
         FROM payroll_runs

@@ -6,6 +6,7 @@ import { listLeavesOn } from '@lingban/domain/leave/leaveTime';
 import { buildDayPlans, isScheduledToWork } from '@lingban/domain/scheduling/dayPlans';
 import { buildAssignedDays } from '@lingban/domain/scheduling/scheduleEdits';
 import { getCheckMarginDays } from '@lingban/domain/scheduling/scheduleRules';
+import { waitForAll } from '../../db/waitForAll.js';
 import { buildPage } from '../../http/pagination.js';
 import { getCompanyCalendar } from '../calendar/calendar.service.js';
 import {
@@ -33,9 +34,12 @@ function buildDefaultDays(plans) {
  */
 export async function listScheduleRows(context, query) {
   const { from, to, limit } = query;
-  const rows = await selectScheduleRowPage(context.db, await resolveScope(context, query));
+  const [rows, scheduleRule, templateVersions] = await waitForAll([
+    selectScheduleRowPage(context.db, await resolveScope(context, query)),
+    getScheduleRule(context),
+    listTemplateVersions(context),
+  ]);
   const { items, nextCursor } = buildPage(rows, limit, row => [row.namePinyin, row.id]);
-  const scheduleRule = await getScheduleRule(context);
   const marginDays = getCheckMarginDays(scheduleRule);
   const employeeIds = items.map(row => row.id);
   const leavesByEmployeeId = await listApprovedLeaves(context, { employeeIds, from, to });
@@ -66,7 +70,7 @@ export async function listScheduleRows(context, query) {
     items: items.map(buildRow),
     nextCursor,
     scheduleRule,
-    templateVersions: await listTemplateVersions(context),
+    templateVersions,
   };
 }
 
