@@ -2,7 +2,6 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { ConfirmationProvider } from './components/ui/ConfirmationProvider';
 import { ToastHost } from './components/ui/ToastHost';
 import { ClockQueueProvider } from './context/ClockQueueContext';
 import { ConnectionProvider } from './context/ConnectionContext';
@@ -22,9 +21,7 @@ export function AppProviders({ device, windowMetrics = initialWindowMetrics, chi
               <QueryProvider>
                 <ConnectionProvider>
                   <SessionProvider>
-                    <ClockQueueProvider>
-                      <ConfirmationProvider>{children}</ConfirmationProvider>
-                    </ClockQueueProvider>
+                    <ClockQueueProvider>{children}</ClockQueueProvider>
                   </SessionProvider>
                 </ConnectionProvider>
               </QueryProvider>

@@ -1,13 +1,12 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
-import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { ClosureReceiptContext } from '../context/ClosureReceiptContext';
 import { useSession } from '../context/SessionContext';
 import { ClosureReceiptScreen } from '../screens/account/ClosureReceiptScreen';
 import { NotificationListener } from '../screens/notifications/NotificationListener';
+import { AppNavigationContainer } from './AppNavigationContainer';
 import { InvitationRedirect, useInvitationLink } from './invitationLink';
 import { ManagementNavigator } from './ManagementNavigator';
-import { NAVIGATION_THEME } from './navigatorOptions';
 import { SignInNavigator } from './SignInNavigator';
 import { SingleScreenNavigation } from './SingleScreenNavigation';
 import { WorkerNavigator } from './WorkerNavigator';
@@ -24,10 +23,10 @@ function SessionNavigation({ user, children }) {
   const [isReady, setReady] = useState(false);
   const Navigator = selectNavigator(user);
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} onReady={() => setReady(true)}>
+    <AppNavigationContainer onReady={() => setReady(true)}>
       <Navigator />
       {isReady && children}
-    </NavigationContainer>
+    </AppNavigationContainer>
   );
 }
 

@@ -1,10 +1,11 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, renderAsync, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import { AppProviders } from '../AppProviders';
 import { SESSION_STORAGE_KEY } from '../context/SessionContext';
+import { AppNavigationContainer } from '../navigation/AppNavigationContainer';
 import { startApiStub } from './apiStub';
 import { createFakeDevice } from './fakeDevice';
 
@@ -78,11 +79,11 @@ export async function renderScreen(Screen, { params, ...options } = {}) {
   const onNavigate = jest.fn();
   const navigationRef = createNavigationContainerRef();
   const { api, device } = await renderWithProviders(
-    <NavigationContainer ref={navigationRef} onUnhandledAction={onNavigate}>
+    <AppNavigationContainer ref={navigationRef} onUnhandledAction={onNavigate}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
       </Stack.Navigator>
-    </NavigationContainer>,
+    </AppNavigationContainer>,
     options,
   );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
-import { ToastHost } from './ToastHost';
+import { SheetPortal } from './SheetPortal';
 
-/**
- * Mount it only while it is open. iOS presents a second sheet only if it is a child of the first, or if the
- * first has closed. Pass `isScrollable={false}` when the content is a PagedList.
- */
+/** Mount it only while it is open. Pass `isScrollable={false}` when the content is a PagedList. */
 export function BottomSheet({ title, footer, onClose, isScrollable = true, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <SheetPortal onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-backdrop">
         <Pressable accessible={false} focusable={false} onPress={onClose} className="min-h-[12%] flex-1" />
         <View
@@ -36,7 +33,6 @@ export function BottomSheet({ title, footer, onClose, isScrollable = true, child
           {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    </SheetPortal>
   );
 }

@@ -1,5 +1,6 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
@@ -8,6 +9,9 @@ const ConfirmationContext = createContext(null);
 
 export function ConfirmationSheet({ title, message, confirmLabel, isDestructive, onResult }) {
   const { t } = useTranslation();
+  // The keyboard of the form below would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   const footer = (
     <>
       <ActionButton
@@ -47,10 +51,7 @@ export function ConfirmationProvider({ children }) {
   );
 }
 
-/**
- * Returns `requestConfirmation({ title, message, confirmLabel, isDestructive? })`, which resolves to a boolean.
- * Call it while no sheet is open; inside a sheet, render ConfirmationSheet as its child.
- */
+/** Returns `requestConfirmation({ title, message, confirmLabel, isDestructive? })`, which resolves to a boolean. */
 export function useConfirmation() {
   return useContext(ConfirmationContext);
 }

@@ -94,7 +94,7 @@ function dragColumns(startIndex, endIndex) {
 }
 
 function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
 async function waitForRequestBody(api, key) {
