@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../context/DeviceContext';
 import { FormTextInput } from './form';
 import { ActionButton, AppText } from './ui';
 
@@ -8,14 +9,22 @@ const RESEND_DELAY_SECONDS = 60;
 /** The `code` input of a form, shown once a code has been sent. */
 export function OneTimeCodeFields({ onResend }) {
   const { t } = useTranslation();
+  const { clock } = useDevice();
+  const [sentAt, setSentAt] = useState(() => clock.getTime());
   const [seconds, setSeconds] = useState(RESEND_DELAY_SECONDS);
 
+  // Timers pause while the user reads the SMS in another app, so each tick reads the clock.
   useEffect(() => {
-    const interval = setInterval(() => setSeconds(current => Math.max(current - 1, 0)), 1000);
+    function updateSeconds() {
+      const elapsedSeconds = Math.round((clock.getTime() - sentAt) / 1000);
+      setSeconds(Math.max(RESEND_DELAY_SECONDS - elapsedSeconds, 0));
+    }
+    const interval = setInterval(updateSeconds, 1000);
     return () => clearInterval(interval);
-  }, []);
+  }, [clock, sentAt]);
 
   function resendCode() {
+    setSentAt(clock.getTime());
     setSeconds(RESEND_DELAY_SECONDS);
     onResend();
   }

@@ -1,5 +1,8 @@
 import { fileUrlSchema } from '@lingban/domain/validation/fields';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { useState } from 'react';
+import { Modal } from 'react-native';
 import { z } from 'zod';
 import { useApiQuery } from '../services/apiHooks';
 import { createHttpClient } from '../services/httpClient';
@@ -7,7 +10,8 @@ import { buildRefusal, startApiStub } from '../testing/apiStub';
 import { createFakeDevice } from '../testing/fakeDevice';
 import { renderScreen, renderWithProviders } from '../testing/renderScreen';
 import { FormFileInput, FormScreen, FormSheet, FormTextInput, useSchemaForm } from './form';
-import { AppText, QueryBoundary } from './ui';
+import { OneTimeCodeFields } from './OneTimeCodeFields';
+import { ActionButton, AppText, BottomSheet, MenuSheet, QueryBoundary, useConfirmation } from './ui';
 
 const COMPANY = { name: 'Green Field' };
 
@@ -82,6 +86,84 @@ describe('httpClient', () => {
 
   test('rejects with the code timeout after 15 s', async () => {
     await expect(sendDelayedRequest(15_000)).rejects.toMatchObject({ code: 'timeout' });
+  });
+
+  test.each([
+    [14_999, 'offline'],
+    [15_000, 'timeout'],
+  ])('reports a network error after %i ms as %s', async (delayMs, code) => {
+    async function failRequest(config) {
+      jest.advanceTimersByTime(delayMs);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+
+    const request = createHttpClient({}).get('/company', { adapter: failRequest });
+
+    await expect(request).rejects.toMatchObject({ code });
+  });
+});
+
+describe('BottomSheet', () => {
+  function SheetsScreen() {
+    const requestConfirmation = useConfirmation();
+    const [isMenuOpen, setMenuOpen] = useState(false);
+    const deleteAction = {
+      label: 'Delete',
+      onPress: () => requestConfirmation({ title: 'Delete it?', confirmLabel: 'Confirm' }),
+    };
+    return (
+      <BottomSheet title="Details">
+        <ActionButton label="More" onPress={() => setMenuOpen(true)} />
+        {isMenuOpen && <MenuSheet title="Menu" actions={[deleteAction]} onClose={() => setMenuOpen(false)} />}
+      </BottomSheet>
+    );
+  }
+
+  async function openNestedSheet() {
+    await renderScreen(SheetsScreen);
+    fireEvent.press(screen.getByRole('button', { name: 'More' }));
+  }
+
+  test('renders a nested sheet in the Modal of its parent', async () => {
+    await openNestedSheet();
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Menu');
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('renders a confirmation above the open sheet, in the same Modal', async () => {
+    await openNestedSheet();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Delete it?');
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('closes only the top sheet on Android back', async () => {
+    await openNestedSheet();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Details');
+  });
+});
+
+describe('OneTimeCodeFields', () => {
+  function CodeScreen() {
+    return (
+      <FormScreen title="Code" form={useSchemaForm(z.object({ code: z.string() }), { code: '' })}>
+        <OneTimeCodeFields />
+      </FormScreen>
+    );
+  }
+
+  test('counts time during which timers were paused toward the resend delay', async () => {
+    const { device } = await renderScreen(CodeScreen);
+
+    device.clock.getTime.mockReturnValue(new Date(device.clock.getTime().getTime() + 60_000));
+
+    expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
   });
 });
 

@@ -17,7 +17,9 @@ function convertAxiosError(error) {
   if (error.response) {
     return new ApiError({ ...error.response.data, status: error.response.status });
   }
-  return new ApiError({ code: error.code === 'ETIMEDOUT' ? 'timeout' : 'offline' });
+  // Android reports an expired timeout as a network error, so the elapsed time identifies it.
+  const isTimeout = error.code === 'ETIMEDOUT' || Date.now() >= error.config?.deadline;
+  return new ApiError({ code: isTimeout ? 'timeout' : 'offline' });
 }
 
 export function buildRequestHeaders({ token, language }) {
@@ -35,6 +37,7 @@ export function createHttpClient({ baseUrl, token, language, onReachabilityChang
     headers: buildRequestHeaders({ token, language }),
     transitional: { clarifyTimeoutError: true },
   });
+  httpClient.interceptors.request.use(config => ({ ...config, deadline: Date.now() + TIMEOUT_MS }));
   httpClient.interceptors.response.use(
     response => {
       onReachabilityChange?.(true);

@@ -8,9 +8,11 @@ export function LabeledTextInput({ label, isOptional, hint, error, multiline = f
       <TextInput
         aria-label={label}
         multiline={multiline}
+        // iOS moves a multiline input above the keyboard only if the input does not scroll by itself.
+        scrollEnabled={!multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         placeholderTextColor={colors.tertiary}
-        className={`px-3 py-2 text-[15px] text-primary ${getInputClasses(error)} ${multiline ? 'h-28' : ''}`}
+        className={`px-3 py-2 text-[15px] text-primary ${getInputClasses(error)} ${multiline ? 'min-h-28' : ''}`}
         {...inputProps}
       />
     </FieldLayout>

@@ -7,7 +7,7 @@ import { ActionButton, OptionSheet } from '../../../components/ui';
 import { useSaveDocumentTemplate } from '../../../services/documentTemplates.service';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 
-const BODY_STYLE = { height: 280 };
+const BODY_STYLE = { minHeight: 280 };
 
 export function DocumentTemplateFormScreen({ navigation, route }) {
   const { id, name, isBuiltIn, kind = 'other', title = '', body = '' } = route.params?.template ?? {};
