@@ -57,6 +57,7 @@ test('failed pay line: a retry sends it, and the run becomes paid', async ({ pag
 
   await openPayrollRuns(page);
   await findButton(page, /Jan 2026/).click();
+  await page.getByRole('tab', { name: 'Employees' }).click();
   await findButton(page, 'Disburse').click();
   await findButton(page, /^Alipay/).click();
   await findButton(page, 'Confirm payment').click();

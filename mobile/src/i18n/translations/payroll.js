@@ -24,7 +24,7 @@ export const payroll = {
       approved: '待发放',
       disbursing: '发放中',
       paid: '已发放',
-      failed: '部分失败',
+      failed: '有失败款项',
       voided: '已作废',
     },
     fields: {

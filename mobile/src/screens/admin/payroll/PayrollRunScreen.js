@@ -58,13 +58,19 @@ function RunContent({ run, runQuery }) {
   const isDraft = run.status === 'draft';
   const { refreshDraft, isRefreshing } = useDraftRefresh(isDraft && run.id, { includesFirstFocus: true });
 
+  // Only the overview polls the transfers.
+  async function startDisbursement(channel) {
+    await disburseRun.mutateAsync({ channel });
+    setTab('overview');
+  }
+
   function renderFooter() {
     if (isDraft) {
       return <ApproveAction run={run} isRefreshing={isRefreshing || runQuery.isFetching} />;
     }
     return (
       ['approved', 'failed'].includes(run.status) && (
-        <DisburseAction batchId={run.id} onDisburse={channel => disburseRun.mutateAsync({ channel })} />
+        <DisburseAction batchId={run.id} onDisburse={startDisbursement} />
       )
     );
   }
