@@ -27,16 +27,16 @@ export function PreviewPage() {
         <div className="sections">
           <div>
             <LoginsSection onRestart={restartApp} />
-            <SmsSection />
             <NotificationsSection />
             <SharedTextSection />
+            <ScannerSection />
+            <JobsSection />
           </div>
           <div>
+            <SmsSection />
             <DeviceSection onRestart={restartApp} />
             <PositionSection />
             <TimeSection />
-            <ScannerSection />
-            <JobsSection />
             <PaymentsSection />
           </div>
         </div>

@@ -27,6 +27,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores a Switch's thumbColor while it is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 .device-view {
   flex: 1;
   width: 100%;
