@@ -45,6 +45,20 @@ test('a department with one employee cannot be deleted', async ({ page, backend,
   await expect(page.getByRole('button', { name: 'Operations 1 person' })).toBeVisible();
 });
 
+test('a long form scrolls to a picker that was left empty', async ({ page, backend, openApp }) => {
+  const admin = await backend.createCompany();
+  await admin.post('/departments', { name: 'Kitchen' });
+  await openApp(page, { session: admin.session });
+  await page.getByRole('tab', { name: 'People' }).click();
+  await pressButton(page, 'Add the first employee');
+  await page.getByLabel('Name', { exact: true }).fill('Nina Li');
+  await page.getByLabel('Bank name').fill('ICBC');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Department: Select' })).toBeInViewport();
+});
+
 test('an empty company adds its first employee and department in one form', async ({
   page,
   backend,

@@ -31,6 +31,7 @@ function DevicePickerField({ name, label, mode, initialValue, formatValue, ...fi
 
   return (
     <PickerField
+      ref={field.ref}
       label={label}
       valueText={field.value && formatValue(field.value)}
       error={fieldState.error}

@@ -7,11 +7,12 @@ import { useSelectionField } from './useSelectionField';
 /** Holds an employee ID, or an array of them if `isMultiple`. */
 export function FormEmployeeSelect({ name, label, isMultiple = false, filters, ...fieldProps }) {
   const { t } = useTranslation();
-  const { selectedValues, error, selectValue, clearSelection } = useSelectionField(name, isMultiple);
+  const { ref, selectedValues, error, selectValue, clearSelection } = useSelectionField(name, isMultiple);
   const { data: firstEmployee } = useEmployee(selectedValues[0]);
   const selectedCount = selectedValues.length;
   return (
     <PickerField
+      ref={ref}
       label={label}
       valueText={selectedCount > 1 ? t('common.selectedCount', { selectedCount }) : firstEmployee?.name}
       error={error}

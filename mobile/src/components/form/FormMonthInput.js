@@ -41,6 +41,7 @@ export function FormMonthInput({ name, label, ...fieldProps }) {
   const { field, fieldState } = useController({ name });
   return (
     <PickerField
+      ref={field.ref}
       label={label}
       icon="calendar"
       valueText={field.value && formatMonth(field.value)}

@@ -6,6 +6,7 @@ export function useSelectionField(name, isMultiple) {
   const { field, fieldState } = useController({ name });
   const selectedValues = [field.value ?? []].flat();
   return {
+    ref: field.ref,
     selectedValues,
     error: fieldState.error,
     selectValue: value => field.onChange(isMultiple ? toggleValue(selectedValues, value) : value),

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
-import { useRefreshControl } from './useRefreshControl';
+import { ScreenScrollView } from './ScreenScrollView';
 
 /**
  * The frame of every screen. `actions` holds up to two IconActions, `toolbar` stays under the header, and
@@ -13,7 +13,6 @@ import { useRefreshControl } from './useRefreshControl';
 export function ScreenLayout({ title, actions, toolbar, footer, onRefresh, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const refreshControl = useRefreshControl(onRefresh);
   const safeAreaStyle = { paddingBottom: hasTabBar ? 0 : insets.bottom };
   return (
     <View className={`flex-1 ${footer ? 'bg-surface' : 'bg-page'}`} style={safeAreaStyle}>
@@ -24,9 +23,7 @@ export function ScreenLayout({ title, actions, toolbar, footer, onRefresh, isScr
           <View className="gap-2 border-b-hairline border-line bg-surface px-4 py-2">{toolbar}</View>
         )}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
-            <View className="gap-4 p-4 pb-8">{children}</View>
-          </ScrollView>
+          <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

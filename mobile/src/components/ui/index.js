@@ -20,6 +20,7 @@ export { PeriodSelector } from './PeriodSelector';
 export { ProgressIndicator } from './ProgressIndicator';
 export { QueryBoundary } from './QueryBoundary';
 export { ScreenLayout } from './ScreenLayout';
+export { useScrollIntoView } from './ScreenScrollView';
 export { SearchInput } from './SearchInput';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectableItem } from './SelectableItem';

@@ -153,6 +153,7 @@ export const attendance = {
       fileName: '考勤汇总 {{month}}.xlsx',
     },
     partners: {
+      noHours: '本月没有打卡工时',
       title: '合作方工时',
       people_other: '{{count}} 人',
       export: '导出对账表',
@@ -339,6 +340,7 @@ export const attendance = {
       fileName: 'Attendance {{month}}.xlsx',
     },
     partners: {
+      noHours: 'No clocked hours this month',
       title: 'Hours per partner',
       people_one: '{{count}} person',
       people_other: '{{count}} people',

@@ -33,7 +33,6 @@ export const dashboard = {
     staffChanges: { joiners: '入职', leavers: '离职', firstDay: '{{date}}入职', lastDay: '{{date}}离职' },
     tasks: {
       empty: '没有待办事项',
-      nameSeparator: '、',
       namesAndOthers: '{{names}}等',
       viewAll: '查看全部 {{taskCount}} 项',
     },
@@ -92,7 +91,6 @@ export const dashboard = {
     },
     tasks: {
       empty: 'Nothing is waiting for you',
-      nameSeparator: ', ',
       namesAndOthers: '{{names}} and others',
       viewAll: 'View all {{taskCount}}',
     },

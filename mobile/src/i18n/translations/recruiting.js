@@ -1,6 +1,5 @@
 export const recruiting = {
   zh: {
-    listSeparator: '、',
     stages: { applied: '已申请', interview: '面试中', offer: '待录用', hired: '已录用', rejected: '不合适' },
     stageActions: {
       applied: '移回已申请',
@@ -89,7 +88,6 @@ export const recruiting = {
     },
   },
   en: {
-    listSeparator: ', ',
     stages: {
       applied: 'Applied',
       interview: 'Interview',

@@ -38,6 +38,7 @@ export function PartnerHoursScreen({ navigation, route }) {
         record={totals}
         fields={['workedMin', ...PAID_TIME_FIELDS]}
       >
+        {totals.workedMin === 0 && <ListItem title={t('attendance.partners.noHours')} color="secondary" />}
         <ListItem
           icon="share"
           color="accent"

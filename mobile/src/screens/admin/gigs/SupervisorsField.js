@@ -39,7 +39,7 @@ export function SupervisorsField({ supervisors }) {
     <PickerField
       label={label}
       hint={t('gigs.form.supervisorsHint')}
-      valueText={selectedValues.map(id => namesById[id]).join(', ')}
+      valueText={selectedValues.map(id => namesById[id]).join(t('common.listSeparator'))}
       error={error}
       isOptional
       onClear={clearSelection}

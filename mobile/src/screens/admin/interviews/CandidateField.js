@@ -10,6 +10,7 @@ export function CandidateField() {
   const { data: candidate } = useCandidate(field.value);
   return (
     <PickerField
+      ref={field.ref}
       label={t('recruiting.candidate.title')}
       valueText={candidate && `${candidate.name} · ${candidate.positionTitle}`}
       error={fieldState.error}

@@ -27,7 +27,7 @@ export function InterviewStatusIndicator({ interview }) {
 export function InterviewItem({ interview, title, detail }) {
   const { t } = useTranslation();
   const { id: interviewId, interviewers, averageScore } = interview;
-  const names = interviewers.map(interviewer => interviewer.name).join(t('recruiting.listSeparator'));
+  const names = interviewers.map(interviewer => interviewer.name).join(t('common.listSeparator'));
   return (
     <NavigationItem
       title={title}

@@ -28,7 +28,7 @@ function describeDetails(t, { employeeId, missingFields }) {
   const labels = missingFields.map(field => t(`onboarding.fields.${field}`));
   const needsAccountOnly = missingFields.every(field => field === 'payoutAccount');
   return {
-    subtitle: t('onboarding.missingFields', { fields: labels.join(t('recruiting.listSeparator')) }),
+    subtitle: t('onboarding.missingFields', { fields: labels.join(t('common.listSeparator')) }),
     target: [needsAccountOnly ? 'PayoutAccounts' : 'EmployeeForm', { employeeId }],
   };
 }

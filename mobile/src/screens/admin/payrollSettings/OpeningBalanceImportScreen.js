@@ -10,7 +10,7 @@ import { showSuccessToast } from '../../../utils/toast';
 function ImportReport({ report }) {
   const { t } = useTranslation();
   const { createdCount, updatedCount, errorCount, errors, unrecognizedColumns, ignoredSheets } = report;
-  const unreadNames = [...unrecognizedColumns, ...ignoredSheets].join(t('roster.listSeparator'));
+  const unreadNames = [...unrecognizedColumns, ...ignoredSheets].join(t('common.listSeparator'));
   const metrics = [
     { label: t('roster.new'), value: createdCount },
     { label: t('roster.updated'), value: updatedCount },

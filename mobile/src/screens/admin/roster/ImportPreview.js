@@ -20,7 +20,7 @@ const MAX_LISTED_NAMES = 12;
 
 function joinNames(t, names) {
   const suffix = names.length > MAX_LISTED_NAMES ? '…' : '';
-  return names.slice(0, MAX_LISTED_NAMES).join(t('roster.listSeparator')) + suffix;
+  return names.slice(0, MAX_LISTED_NAMES).join(t('common.listSeparator')) + suffix;
 }
 
 function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptions }) {

@@ -13,7 +13,7 @@ export function SheetSelector({ report: { sheetName, ignoredSheets }, onSelect }
     <>
       <InlineAlert
         color="warning"
-        message={t('roster.otherSheets', { sheetName, names: ignoredSheets.join(t('roster.listSeparator')) })}
+        message={t('roster.otherSheets', { sheetName, names: ignoredSheets.join(t('common.listSeparator')) })}
         action={{ label: t('roster.chooseSheet'), onPress: () => setOpen(true) }}
       />
       {isOpen && (

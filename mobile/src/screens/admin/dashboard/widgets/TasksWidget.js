@@ -10,7 +10,7 @@ function summarizeGroup(t, { count, records }) {
     return `${records[0].name} · ${records[0].detail}`;
   }
   const allNames = [...new Set(records.map(record => record.name))];
-  const names = allNames.slice(0, MAX_SUMMARY_NAMES).join(t('dashboard.tasks.nameSeparator'));
+  const names = allNames.slice(0, MAX_SUMMARY_NAMES).join(t('common.listSeparator'));
   return allNames.length > MAX_SUMMARY_NAMES ? t('dashboard.tasks.namesAndOthers', { names }) : names;
 }
 
