@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { splitIntoBatches } from '@lingban/domain/collections';
 import { hashField } from '../../db/encryption.js';
 import { waitForAll } from '../../db/waitForAll.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
@@ -17,9 +16,6 @@ import {
   selectTaxCities,
 } from './employees.queries.js';
 import { normalizeSearch } from './nameSearchKeys.js';
-
-// PostgreSQL stores one batch while the next one is encrypted.
-const INSERT_BATCH_SIZE = 200;
 
 const REVEAL_ACTIONS = {
   idNumber: 'id_number_revealed',
@@ -79,16 +75,22 @@ export function listTaxCities({ db }) {
 
 /** Returns the new IDs. The caller holds the "employees" lock and has checked phones and ID numbers. */
 export async function createEmployees(context, employees, { isArrivalConfirmed = true } = {}) {
-  async function createBatch(batch) {
-    const rows = batch.map(employee =>
-      Object.assign(buildEmployeeRow(context.config, employee), { id: randomUUID(), isArrivalConfirmed }),
+  const employeeIds = employees.map(() => randomUUID());
+  const auditEntries = employeeIds.map(id => buildEmployeeAuditEntry('employee_created', id));
+
+  async function insertRows() {
+    const rows = employees.map((employee, index) =>
+      Object.assign(buildEmployeeRow(context.config, employee), {
+        id: employeeIds[index],
+        isArrivalConfirmed,
+      }),
     );
-    const auditEntries = rows.map(({ id }) => buildEmployeeAuditEntry('employee_created', id));
-    await waitForAll([insertEmployees(context.db, rows), recordAuditEntries(context, auditEntries)]);
-    return rows.map(row => row.id);
+    await insertEmployees(context.db, rows);
   }
 
-  return (await waitForAll(splitIntoBatches(employees, INSERT_BATCH_SIZE).map(createBatch))).flat();
+  // PostgreSQL stores the audit entries while the rows are encrypted.
+  await waitForAll([recordAuditEntries(context, auditEntries), insertRows()]);
+  return employeeIds;
 }
 
 /** An ID number is unique in the company, and a phone among the employees who have not left. */
