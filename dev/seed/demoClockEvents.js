@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@lingban/domain/dates';
 const DEGREES_PER_METRE = 1 / 111_320;
 
 // Most days are punctual. `variant` is any integer, and spreads lateness and overtime over people and dates.
-function getHabit(variant) {
+function getDefaultOffsets(variant) {
   return {
     inOffsetMin: variant % 17 === 0 ? 6 + (variant % 13) : -2 - (variant % 11),
     outOffsetMin: variant % 29 === 0 ? 60 + (variant % 4) * 15 : 1 + (variant % 9),
@@ -25,10 +25,10 @@ function buildEvent({ kind, plannedAt, offsetMin, site, distanceM }) {
   };
 }
 
-/** Returns the events of `shifts`. `incident` overrides the day's habit, and its `kinds` omit events. */
+/** Returns the events of `shifts`. `incident` overrides the default offsets, and its `kinds` omit events. */
 export function buildDemoClockEvents({ shifts, site, variant, incident }) {
-  const habit = getHabit(variant);
-  const { inOffsetMin, outOffsetMin, distanceM, kinds = ['in', 'out'] } = { ...habit, ...incident };
+  const defaultOffsets = getDefaultOffsets(variant);
+  const { inOffsetMin, outOffsetMin, distanceM, kinds = ['in', 'out'] } = { ...defaultOffsets, ...incident };
   return shifts
     .flatMap(({ startAt, endAt }) => [
       buildEvent({ kind: 'in', plannedAt: startAt, offsetMin: inOffsetMin, site, distanceM }),
@@ -37,7 +37,7 @@ export function buildDemoClockEvents({ shifts, site, variant, incident }) {
         plannedAt: endAt,
         offsetMin: outOffsetMin,
         site,
-        distanceM: habit.distanceM,
+        distanceM: defaultOffsets.distanceM,
       }),
     ])
     .filter(event => kinds.includes(event.kind));

@@ -39,7 +39,7 @@ function parseTransfer(body) {
   );
 }
 
-function sendTransfer(response, transfer, { hasBadSignature }) {
+function sendTransfer(response, transfer, { hasInvalidSignature }) {
   const body = JSON.stringify({
     out_biz_no: transfer.number,
     order_id: transfer.sequence,
@@ -52,7 +52,7 @@ function sendTransfer(response, transfer, { hasBadSignature }) {
     .set({
       'alipay-timestamp': timestamp,
       'alipay-nonce': nonce,
-      'alipay-signature': signAsProvider([timestamp, nonce, hasBadSignature ? '' : body]),
+      'alipay-signature': signAsProvider([timestamp, nonce, hasInvalidSignature ? '' : body]),
     })
     .type('json')
     .send(body);

@@ -41,7 +41,7 @@ function parseTransfer(body) {
   return isValid && { number: body.out_bill_no, account: body.openid, amount, state: 'processing' };
 }
 
-function sendTransfer(response, transfer, { isQuery, hasBadSignature }) {
+function sendTransfer(response, transfer, { isQuery, hasInvalidSignature }) {
   const body = JSON.stringify({
     out_bill_no: transfer.number,
     transfer_bill_no: transfer.sequence,
@@ -56,7 +56,7 @@ function sendTransfer(response, transfer, { isQuery, hasBadSignature }) {
       'Wechatpay-Timestamp': timestamp,
       'Wechatpay-Nonce': nonce,
       'Wechatpay-Serial': WECHAT_MERCHANT.publicKeyId,
-      'Wechatpay-Signature': signAsProvider([timestamp, nonce, hasBadSignature ? '' : body]),
+      'Wechatpay-Signature': signAsProvider([timestamp, nonce, hasInvalidSignature ? '' : body]),
     })
     .type('json')
     .send(body);

@@ -45,7 +45,7 @@ export function createTransferHandlers({ ledger, clock, faults, delayedTransfers
     } else if (fault === 'server_error') {
       sendError(response, 'system');
     } else if (transfer) {
-      protocol.sendTransfer(response, transfer, { isQuery, hasBadSignature: fault === 'bad_signature' });
+      protocol.sendTransfer(response, transfer, { isQuery, hasInvalidSignature: fault === 'bad_signature' });
     } else {
       sendError(response, isQuery ? 'notFound' : 'payee');
     }

@@ -3,10 +3,10 @@ import { addMonths, getMonth, getYear, listMonths, toInstant } from '@lingban/do
 import { toAmount } from '@lingban/domain/money';
 import { getMonthlyWage } from '@lingban/domain/payroll/payRates';
 import { ANNUAL_TAX_TABLE, applyTaxTable } from '@lingban/domain/tax/taxTables';
+import { MONTHLY_BASIC_DEDUCTION } from '@lingban/domain/tax/wageTax';
 import { approveRun } from '../../testing/payrollBuilders.js';
 
 const EMPLOYEE_CONTRIBUTION_RATE = 0.175;
-const MONTHLY_BASIC_DEDUCTION = 5000;
 
 /** Enters what each person was paid in the year of `firstTaxMonth`, before the company used the app. */
 async function createOpeningBalances({ admin, employees }, firstTaxMonth) {

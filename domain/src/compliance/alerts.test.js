@@ -158,6 +158,22 @@ describe('contribution_rates_outdated', () => {
   });
 });
 
+describe('findMinimumWage', () => {
+  const companyRates = [{ city: '上海', effectiveFrom: '2026-01-01', monthlyMinimumWage: '2800.00' }];
+
+  test("prefers the company's figure", () => {
+    assert.equal(findMinimumWage(companyRates, '上海', '2026-03-01').monthly, '2800.00');
+  });
+
+  test('uses the preset of a city without company rates', () => {
+    assert.equal(findMinimumWage(companyRates, '北京', '2026-03-01').monthly, '2540.00');
+  });
+
+  test('returns null for an unknown city', () => {
+    assert.equal(findMinimumWage(companyRates, '拉萨', '2026-03-01'), null);
+  });
+});
+
 describe('below_minimum_wage', () => {
   function findShortfall(fields) {
     const employee = buildEmployee(fields);

@@ -6,7 +6,7 @@ function toMinuteOfDay(time) {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
-export function isOvernight({ start, end }) {
+function isOvernight({ start, end }) {
   return end <= start;
 }
 

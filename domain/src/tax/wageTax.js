@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { sumAmounts, toAmount } from '../money.js';
 import { ANNUAL_TAX_TABLE, applyTaxTable, findTaxBracket } from './taxTables.js';
 
-const MONTHLY_BASIC_DEDUCTION = 5000;
+export const MONTHLY_BASIC_DEDUCTION = 5000;
 const NO_OPENING_BALANCE = {
   monthCount: 0,
   gross: '0',

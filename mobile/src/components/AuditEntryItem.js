@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
+import { joinDetails } from '../utils/joinDetails';
 import { AppText } from './ui';
 
 function describeChange(t, { label, from, to }) {
@@ -16,7 +17,7 @@ function describeChange(t, { label, from, to }) {
 export function AuditEntryItem({ entry, subjects }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const subjectText = [...new Set(subjects.filter(Boolean))].join(' · ');
+  const subjectText = joinDetails(...new Set(subjects));
   return (
     <View accessible className="gap-0.5 px-4 py-3">
       <AppText variant="strong">{entry.title}</AppText>

@@ -1,3 +1,4 @@
+import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -78,9 +79,12 @@ export function SessionProvider({ children }) {
       httpClient.delete('/auth/session').catch(() => {});
       setSession(null);
     }
+    const user = session?.user;
     return {
       session,
-      user: session?.user,
+      user,
+      isManager: isManagerRole(user?.role) && !user.hasLeft,
+      isStaff: Boolean(user?.employeeId) && !user.hasLeft,
       company: session?.company,
       httpClient,
       startSession: setSession,
@@ -91,7 +95,10 @@ export function SessionProvider({ children }) {
   return session === undefined ? null : <SessionContext value={value}>{children}</SessionContext>;
 }
 
-/** `user` is `{ id, companyId, phone, name, role, employeeId, hasLeft }`. */
+/**
+ * `user` is `{ id, companyId, phone, name, role, employeeId, hasLeft }`. `isManager` (Admin or HR) and `isStaff`
+ * (linked to an employee) are false once the user has left.
+ */
 export function useSession() {
   return useContext(SessionContext);
 }

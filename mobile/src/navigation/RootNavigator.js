@@ -1,4 +1,3 @@
-import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { useState } from 'react';
 import { ClosureReceiptContext } from '../context/ClosureReceiptContext';
 import { useSession } from '../context/SessionContext';
@@ -11,17 +10,17 @@ import { SignInNavigator } from './SignInNavigator';
 import { SingleScreenNavigation } from './SingleScreenNavigation';
 import { WorkerNavigator } from './WorkerNavigator';
 
-function selectNavigator(user) {
+function selectNavigator({ user, isManager }) {
   if (!user) {
     return SignInNavigator;
   }
-  return isManagerRole(user.role) && !user.hasLeft ? ManagementNavigator : WorkerNavigator;
+  return isManager ? ManagementNavigator : WorkerNavigator;
 }
 
 /** Mounts `children` once they can navigate. */
-function SessionNavigation({ user, children }) {
+function SessionNavigation({ children }) {
   const [isReady, setReady] = useState(false);
-  const Navigator = selectNavigator(user);
+  const Navigator = selectNavigator(useSession());
   return (
     <AppNavigationContainer onReady={() => setReady(true)}>
       <Navigator />
@@ -45,7 +44,7 @@ export function RootNavigator() {
   // The key discards the open screens when the user signs in, or creates, joins or switches company.
   return (
     <ClosureReceiptContext value={setClosureReceipt}>
-      <SessionNavigation key={session?.token} user={user}>
+      <SessionNavigation key={session?.token}>
         {session && invitationCode && (
           <InvitationRedirect code={invitationCode} onRedirect={clearInvitationCode} />
         )}

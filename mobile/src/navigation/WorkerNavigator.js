@@ -14,9 +14,8 @@ const Tab = createBottomTabNavigator();
 
 function WorkerTabs() {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const { user, isStaff } = useSession();
   const isInterviewer = user.role === 'interviewer' && !user.hasLeft;
-  const isStaff = Boolean(user.employeeId) && !user.hasLeft;
   return (
     <Tab.Navigator screenOptions={useTabBarOptions()}>
       {isInterviewer && (

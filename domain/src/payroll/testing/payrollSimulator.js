@@ -19,7 +19,7 @@ const SIMPLE_RATES = contributionRatesSchema.parse({
   baseMax: '100000',
 });
 
-function sumField(lines, field) {
+function sumLineAmounts(lines, field) {
   return toAmount(sumItems(lines, field));
 }
 
@@ -32,16 +32,19 @@ function buildHistory(lines, { month, taxMonth }) {
     carriedBalance: lines.at(-1)?.carriedForward ?? '0.00',
     wages: {
       taxMonths: yearLines.map(line => line.taxMonth),
-      income: sumField(yearLines, 'wageIncome'),
+      income: sumLineAmounts(yearLines, 'wageIncome'),
       contributions: sumItems(yearLines, 'siEmployee').plus(sumItems(yearLines, 'hfEmployee')),
-      tax: sumField(yearLines, 'wageTax'),
+      tax: sumLineAmounts(yearLines, 'wageTax'),
       previousMonth: previousLine && {
         income: previousLine.wageIncome,
         tax: previousLine.wageTax,
         taxable: previousLine.ytdTaxable,
       },
     },
-    annualBonus: { income: sumField(yearLines, 'annualBonus'), tax: sumField(yearLines, 'annualBonusTax') },
+    annualBonus: {
+      income: sumLineAmounts(yearLines, 'annualBonus'),
+      tax: sumLineAmounts(yearLines, 'annualBonusTax'),
+    },
     annualBonusTaxMonth: yearLines.find(line => Number(line.annualBonus) > 0)?.taxMonth,
     previousMonthPay: lines.find(line => line.month === addMonths(month, -1)),
   };

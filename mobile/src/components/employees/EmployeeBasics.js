@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails';
 import { NavigationItem } from '../NavigationItem';
 import { ListItem, ListSection } from '../ui';
 import { MaskedNumberItem } from './MaskedNumberItem';
@@ -30,7 +31,7 @@ export function EmployeeBasics({ employee }) {
         />
         <NavigationItem
           title={t('people.payout.title')}
-          subtitle={accounts.filter(Boolean).join(' · ') || notSet}
+          subtitle={joinDetails(...accounts) || notSet}
           screen="PayoutAccounts"
           params={{ employeeId: employee.id }}
         />

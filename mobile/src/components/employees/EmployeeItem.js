@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListItem, NameBadge, StatusIndicator } from '../ui';
 
 const STATUS_COLORS = { onboarding: 'accent', active: 'success', leaving: 'warning', left: 'secondary' };
@@ -21,7 +22,7 @@ export function EmployeeItem({ employee, showsDepartment = true, onPress }) {
     <ListItem
       leading={<NameBadge name={name} />}
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       status={status !== 'active' && <EmployeeStatus status={status} />}
       onPress={onPress}
     />

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useCreateWechatLinkRequest, useUnlinkWechat, useWechatLink } from '../../services/payees.service';
-import { BottomSheet, InlineAlert, ListItem, QueryBoundary, StatusIndicator, useConfirmation } from '../ui';
+import { BottomSheet, InlineAlert, ListItem, QueryBoundary, StatusIndicator } from '../ui';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useConsentRequest } from '../useConsentRequest';
 import { WechatUrlPanel } from './WechatUrlPanel';
 
 /** A row for the signed-in user's own WeChat link. */
 export function WechatLinkItem() {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const { requestConsent } = useConsentRequest('payout_account');
   const linkRequest = useCreateWechatLinkRequest();
   const unlinkWechat = useUnlinkWechat();
@@ -19,17 +19,12 @@ export function WechatLinkItem() {
     }
   }
 
-  async function confirmUnlinking() {
-    const isConfirmed = await requestConfirmation({
-      title: t('payments.wechat.unlinkTitle'),
-      message: t('payments.wechat.unlinkMessage'),
-      confirmLabel: t('payments.wechat.unlink'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      unlinkWechat.mutate();
-    }
-  }
+  const unlinkAction = useConfirmedAction(unlinkWechat, {
+    title: t('payments.wechat.unlinkTitle'),
+    message: t('payments.wechat.unlinkMessage'),
+    confirmLabel: t('payments.wechat.unlink'),
+    isDestructive: true,
+  });
 
   function renderItem({ isAvailable, isLinked }) {
     const title = t('payments.wechat.title');
@@ -38,7 +33,7 @@ export function WechatLinkItem() {
     }
     if (isLinked) {
       const status = <StatusIndicator color="success" label={t('payments.wechat.linked')} />;
-      return <ListItem title={title} status={status} onPress={confirmUnlinking} />;
+      return <ListItem title={title} status={status} onPress={unlinkAction.onPress} />;
     }
     return <ListItem title={title} value={t('payments.wechat.notLinked')} onPress={startLinking} />;
   }

@@ -59,6 +59,7 @@ export const common = {
       uploadFailed: '“{{name}}”上传失败。',
       noPreview: '无法预览这种文件',
       openElsewhere: '用其他应用打开',
+      cell: '第 {{rowNumber}} 行 · {{columnName}}',
     },
     scanner: {
       denied: '未获得相机权限。请手动输入，或在设置中开启相机。',
@@ -172,6 +173,7 @@ export const common = {
       uploadFailed: '"{{name}}" was not uploaded.',
       noPreview: 'This file has no preview',
       openElsewhere: 'Open in another app',
+      cell: 'Row {{rowNumber}} · {{columnName}}',
     },
     scanner: {
       denied: 'The camera is off for Lingban. Type the code instead, or allow the camera in settings.',

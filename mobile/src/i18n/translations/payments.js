@@ -103,7 +103,6 @@ export const payments = {
       willFail: '银行未付',
       willWait: '仍无结果',
       importErrors: '文件中有 {{count}} 处问题，请修改后重新选择。',
-      errorPosition: '第 {{rowNumber}} 行 · {{columnName}}',
     },
     merchant: {
       statuses: {
@@ -326,7 +325,6 @@ export const payments = {
       willWait: 'Still without a result',
       importErrors_one: 'The file has {{count}} problem. Fix it and choose the file again.',
       importErrors_other: 'The file has {{count}} problems. Fix them and choose the file again.',
-      errorPosition: 'Row {{rowNumber}} · {{columnName}}',
     },
     merchant: {
       statuses: {

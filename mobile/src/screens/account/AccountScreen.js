@@ -4,6 +4,7 @@ import { LanguageSheet } from '../../components/LanguageSheet';
 import { NavigationItem } from '../../components/NavigationItem';
 import { NotificationsAction } from '../../components/NotificationsAction';
 import { ListItem, ListSection, NameBadge, ScreenLayout, useConfirmation } from '../../components/ui';
+import { useConfirmedAction } from '../../components/useConfirmedAction';
 import { useClockQueue } from '../../context/ClockQueueContext';
 import { useSession } from '../../context/SessionContext';
 import { useSignOutEverywhere } from '../../services/auth.service';
@@ -32,17 +33,12 @@ export function AccountScreen() {
     }
   }
 
-  async function confirmSignOutEverywhere() {
-    const isConfirmed = await requestConfirmation({
-      title: t('members.account.signOutEverywhere'),
-      message: t('members.account.signOutEverywhereMessage'),
-      confirmLabel: t('common.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      signOutEverywhere.mutate();
-    }
-  }
+  const signOutEverywhereAction = useConfirmedAction(signOutEverywhere, {
+    title: t('members.account.signOutEverywhere'),
+    message: t('members.account.signOutEverywhereMessage'),
+    confirmLabel: t('common.confirm'),
+    isDestructive: true,
+  });
 
   return (
     <ScreenLayout title={t('menu.account')} actions={<NotificationsAction />}>
@@ -88,7 +84,7 @@ export function AccountScreen() {
           icon="shield-off"
           color="danger"
           title={t('members.account.signOutEverywhere')}
-          onPress={confirmSignOutEverywhere}
+          onPress={signOutEverywhereAction.onPress}
         />
       </ListSection>
       {openSheet === 'name' && <DisplayNameSheet onClose={() => setOpenSheet(null)} />}

@@ -1,4 +1,4 @@
-import { groupBy } from '@lingban/domain/collections';
+import { groupBy, sumField } from '@lingban/domain/collections';
 import { getMonthEnd, getMonthStart } from '@lingban/domain/dates';
 import { buildPage } from '../../http/pagination.js';
 import { listAttendanceDays } from '../attendance-days/attendanceDays.service.js';
@@ -16,10 +16,6 @@ export const WORK_TIME_FIELDS = [
   'restDayOvertimeMin',
   'holidayOvertimeMin',
 ];
-
-function sumField(rows, field) {
-  return rows.reduce((total, row) => total + row[field], 0);
-}
 
 export async function resolveSummaryFilter(context, { month, departmentId, ...filter }) {
   const departmentIds = departmentId && (await listSubtreeIds(context, departmentId));

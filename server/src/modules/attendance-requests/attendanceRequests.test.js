@@ -58,8 +58,8 @@ test('an HR user cannot review their own event while an Admin exists', async () 
 });
 
 test("a company's only Admin reviews their own event", async () => {
-  const { admin: founder, worker: admin } = await createCompany({ role: 'admin' });
-  await admin.delete(`/users/${founder.session.user.id}`);
+  const { admin: firstAdmin, worker: admin } = await createCompany({ role: 'admin' });
+  await admin.delete(`/users/${firstAdmin.session.user.id}`);
   await postClockEvent(backend, admin, 'in', '2026-03-02T09:00', NO_POSITION);
 
   const { items } = await approvePendingRequests(admin);

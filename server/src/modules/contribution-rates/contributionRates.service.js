@@ -1,8 +1,8 @@
-import { findCityRates, findMinimumWage } from '@lingban/domain/contributions/cityRates';
+import { findCityRates } from '@lingban/domain/contributions/cityRates';
 import { isHousingFund } from '@lingban/domain/contributions/contributions';
 import { toPercent } from '@lingban/domain/contributions/schemas';
 import { getMonth, getMonthStart } from '@lingban/domain/dates';
-import { formatCity, normalizeCity } from '@lingban/domain/employees/cities';
+import { formatCity } from '@lingban/domain/employees/cities';
 import { formatYuan, sumAmounts } from '@lingban/domain/money';
 import { requireRecord } from '../../http/errors.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
@@ -28,12 +28,6 @@ function addRateTotals(rates) {
 /** Returns every dated rate set, by city and then by `effectiveFrom`. */
 export async function listContributionRates({ db }) {
   return (await selectContributionRates(db)).map(addRateTotals);
-}
-
-/** Returns a function of `(city, date)` that gives `{ monthly, hourly, isNet }`, or null for an unknown city. */
-export async function loadMinimumWageLookup(context) {
-  const companyRates = await listContributionRates(context);
-  return (city, date) => findMinimumWage(companyRates, normalizeCity(city), date);
 }
 
 function buildAuditValues({ effectiveFrom, monthlyMinimumWage, hourlyMinimumWage, schemes }) {

@@ -108,7 +108,7 @@ function planUpdate(context, entry, findFieldErrors) {
   return changes;
 }
 
-function isPayBasisDoubtful({ employee, changes, isPayBasisStated }) {
+function isPayBasisAmbiguous({ employee, changes, isPayBasisStated }) {
   if (isPayBasisStated || !hasAnyField(changes, PAY_RATE_FIELDS)) {
     return false;
   }
@@ -125,7 +125,7 @@ function checkChanges(context, entry, phoneOwners) {
   if (phoneOwner) {
     addIssue(context, entry, 'phone', 'employee_phone_taken', { name: phoneOwner.name });
   }
-  if (isPayBasisDoubtful(entry)) {
+  if (isPayBasisAmbiguous(entry)) {
     addIssue(context, entry, 'baseSalary', 'roster_pay_basis_unclear', {
       amount: Number(entry.fields.baseSalary ?? employee.baseSalary),
     });

@@ -37,7 +37,7 @@ function auditPartner(context, action, { id, name }, changes) {
   });
 }
 
-export async function getUnmaskedPartner({ db, config }, partnerId) {
+async function getUnmaskedPartner({ db, config }, partnerId) {
   return decryptPartner(config, requireRecord(await findPartner(db, partnerId)));
 }
 

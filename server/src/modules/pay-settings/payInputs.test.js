@@ -4,7 +4,6 @@ import { buildResidentId } from '@lingban/dev/testing/fictionalData';
 import { approveMonth, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { CITY_PRESETS } from '@lingban/domain/contributions/presets';
-import { loadMinimumWageLookup } from '../contribution-rates/contributionRates.service.js';
 import {
   createSourcedPayItems,
   deleteSourcedPayItems,
@@ -44,18 +43,6 @@ describe('contribution rates', () => {
     await assert.rejects(
       createSimpleRates(await backend.createCompany(), { siRate: '10.5' }),
       /422.*"siRate"/,
-    );
-  });
-
-  test("the minimum wage is the company's figure, else the preset's", async () => {
-    const admin = await backend.createCompany();
-    await createSimpleRates(admin, { monthlyMinimumWage: '2800' });
-
-    const findMinimumWage = await backend.runAsUser(admin, loadMinimumWageLookup);
-
-    assert.deepEqual(
-      ['Shanghai', '北京市', '拉萨'].map(city => findMinimumWage(city, '2026-03-01')?.monthly),
-      ['2800.00', '2540.00', undefined],
     );
   });
 

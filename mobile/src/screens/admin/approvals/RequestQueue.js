@@ -2,7 +2,8 @@ import { REQUEST_KINDS } from '@lingban/domain/attendance/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyPlaceholder, FilterChip, SearchInput } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { FilterChip, SearchInput } from '../../../components/ui';
 import { useAttendanceRequests } from '../../../services/attendanceRequests.service';
 import { RequestStatus } from '../../employee/requests/RequestItem';
 import { useRequestText } from '../../employee/requests/useRequestText';
@@ -46,16 +47,14 @@ export function RequestQueue({ status, range, tabs, createAction, ...layoutProps
       </View>
     </>
   );
-  const empty =
-    search || kind ? (
-      <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-    ) : (
-      <EmptyPlaceholder
-        title={t(`approvals.queue.emptyTitles.${status}`)}
-        message={t('approvals.queue.emptyMessage')}
-        action={createAction}
-      />
-    );
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search || kind)}
+      title={t(`approvals.queue.emptyTitles.${status}`)}
+      message={t('approvals.queue.emptyMessage')}
+      action={createAction}
+    />
+  );
   return (
     <SelectionList
       {...layoutProps}

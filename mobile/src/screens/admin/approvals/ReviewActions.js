@@ -40,7 +40,7 @@ export function ReviewActions({ requestIds, onReviewed }) {
   const [isRejecting, setRejecting] = useState(false);
   const count = requestIds.length;
 
-  function finishReview(decision) {
+  function handleReviewSuccess(decision) {
     showSuccessToast(t(`approvals.statuses.${decision}`));
     onReviewed();
   }
@@ -56,14 +56,14 @@ export function ReviewActions({ requestIds, onReviewed }) {
     if (isConfirmed) {
       reviewRequests.mutate(
         { ids: requestIds, decision: 'approved' },
-        { onSuccess: () => finishReview('approved') },
+        { onSuccess: () => handleReviewSuccess('approved') },
       );
     }
   }
 
   async function rejectRequests({ note }) {
     await reviewRequests.mutateAsync({ ids: requestIds, decision: 'rejected', note });
-    finishReview('rejected');
+    handleReviewSuccess('rejected');
   }
 
   return (

@@ -1,19 +1,18 @@
-import { addMonths, getMonth } from '@lingban/domain/dates';
+import { getMonth } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MonthSelector } from '../../../components/MonthSelector';
 import { NavigationItem } from '../../../components/NavigationItem';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import {
-  EmptyPlaceholder,
   FilterChip,
   IconAction,
   ListSection,
   PagedList,
-  PeriodSelector,
   ScreenLayout,
   SearchInput,
 } from '../../../components/ui';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceSummaries } from '../../../services/attendance.service';
 import { useDepartments } from '../../../services/departments.service';
 import { buildDepartmentOptions } from '../../../utils/departmentOptions';
@@ -49,7 +48,6 @@ function SummaryItem({ summary, month }) {
 
 export function AttendanceSummaryScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(route.params?.month ?? currentMonth);
   const [search, setSearch] = useState('');
@@ -60,11 +58,7 @@ export function AttendanceSummaryScreen({ navigation, route }) {
 
   const toolbar = (
     <>
-      <PeriodSelector
-        label={formatMonth(month)}
-        hasNext={month < currentMonth}
-        onStep={step => setMonth(addMonths(month, step))}
-      />
+      <MonthSelector month={month} maxMonth={currentMonth} onChange={setMonth} />
       <View className="flex-row items-center gap-2">
         <View className="min-w-[50%] flex-1">
           <SearchInput placeholder={t('attendance.searchName')} onSearch={setSearch} />
@@ -78,19 +72,17 @@ export function AttendanceSummaryScreen({ navigation, route }) {
       </View>
     </>
   );
-  const empty =
-    search || departmentId ? (
-      <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-    ) : (
-      <EmptyPlaceholder
-        icon="users"
-        title={t('attendance.summary.emptyTitle')}
-        action={{
-          label: t('attendance.summary.addEmployee'),
-          onPress: () => navigation.navigate('EmployeeForm'),
-        }}
-      />
-    );
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search || departmentId)}
+      icon="users"
+      title={t('attendance.summary.emptyTitle')}
+      action={{
+        label: t('attendance.summary.addEmployee'),
+        onPress: () => navigation.navigate('EmployeeForm'),
+      }}
+    />
+  );
   return (
     <ScreenLayout
       title={t('menu.attendanceSummary')}

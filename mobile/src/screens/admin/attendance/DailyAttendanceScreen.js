@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NavigationItem } from '../../../components/NavigationItem';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import {
-  EmptyPlaceholder,
   FilterChip,
   MetricPanel,
   NameBadge,
@@ -69,17 +69,15 @@ export function DailyAttendanceScreen({ navigation, route }) {
       </View>
     </>
   );
-  const empty =
-    search || status ? (
-      <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-    ) : (
-      <EmptyPlaceholder
-        icon="coffee"
-        title={t('attendance.daily.emptyTitle')}
-        message={t('attendance.daily.emptyMessage')}
-        action={{ label: t('menu.attendanceRules'), onPress: () => navigation.navigate('AttendanceRules') }}
-      />
-    );
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search || status)}
+      icon="coffee"
+      title={t('attendance.daily.emptyTitle')}
+      message={t('attendance.daily.emptyMessage')}
+      action={{ label: t('menu.attendanceRules'), onPress: () => navigation.navigate('AttendanceRules') }}
+    />
+  );
   return (
     <ScreenLayout
       title={date === today ? t('menu.dailyAttendance') : t('menu.attendance')}

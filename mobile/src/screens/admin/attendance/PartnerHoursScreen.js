@@ -1,21 +1,13 @@
-import { addMonths } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyPlaceholder,
-  ListItem,
-  PeriodSelector,
-  QueryBoundary,
-  ScreenLayout,
-} from '../../../components/ui';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { MonthSelector } from '../../../components/MonthSelector';
+import { EmptyPlaceholder, ListItem, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { usePartnerHours } from '../../../services/attendance.service';
 import { MinutesSection, PAID_TIME_FIELDS } from '../../employee/attendance/MinutesSection';
 import { useAttendanceExport } from './useAttendanceExport';
 
 export function PartnerHoursScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const [month, setMonth] = useState(route.params.month);
   const query = usePartnerHours(month);
   const { exportAttendance, isExporting } = useAttendanceExport();
@@ -53,9 +45,7 @@ export function PartnerHoursScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={t('attendance.partners.title')}
-      toolbar={
-        <PeriodSelector label={formatMonth(month)} onStep={step => setMonth(addMonths(month, step))} />
-      }
+      toolbar={<MonthSelector month={month} onChange={setMonth} />}
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query}>{renderPartners}</QueryBoundary>

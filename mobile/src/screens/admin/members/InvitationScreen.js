@@ -10,8 +10,8 @@ import {
   ListSection,
   QueryBoundary,
   ScreenLayout,
-  useConfirmation,
 } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useDevice } from '../../../context/DeviceContext';
 import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -25,7 +25,6 @@ import { buildInvitationUrl } from '../../../utils/invitationLinks';
 function InvitationActions({ invitation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const createInvitation = useCreateInvitation();
   const revokeInvitation = useRevokeInvitation(invitation.id);
   const { phone, name, role, employeeId } = invitation;
@@ -37,17 +36,16 @@ function InvitationActions({ invitation }) {
     );
   }
 
-  async function confirmRevocation() {
-    const isConfirmed = await requestConfirmation({
+  const revokeAction = useConfirmedAction(
+    revokeInvitation,
+    {
       title: t('members.invitation.revoke'),
       message: t('members.invitation.revokeMessage', { phone }),
       confirmLabel: t('members.invitation.revokeConfirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      revokeInvitation.mutate(undefined, { onSuccess: () => navigation.goBack() });
-    }
-  }
+    },
+    () => navigation.goBack(),
+  );
 
   return (
     <ListSection>
@@ -62,7 +60,7 @@ function InvitationActions({ invitation }) {
         icon="x-circle"
         color="danger"
         title={t('members.invitation.revoke')}
-        onPress={confirmRevocation}
+        onPress={revokeAction.onPress}
       />
     </ListSection>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmployeePickerSheet } from '../../../components/EmployeePickerSheet';
 import { ListItem, ListSection, OptionSheet, useConfirmation } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useChangeMemberAccess, useRemoveMember } from '../../../services/members.service';
 import { showSuccessToast } from '../../../utils/toast';
 import { useRoleOptions } from './useRoleOptions';
@@ -40,17 +41,16 @@ export function MemberActions({ member }) {
     confirmAccessChange({ employeeId: null }, { title: t('members.member.unlink'), message });
   }
 
-  async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({
+  const removeAction = useConfirmedAction(
+    removeMember,
+    {
       title: t('members.member.removeTitle', { name }),
       message: t('members.member.removeMessage'),
       confirmLabel: t('members.member.removeConfirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      removeMember.mutate(undefined, { onSuccess: () => navigation.goBack() });
-    }
-  }
+    },
+    () => navigation.goBack(),
+  );
 
   return (
     <>
@@ -73,7 +73,12 @@ export function MemberActions({ member }) {
         )}
       </ListSection>
       <ListSection>
-        <ListItem icon="user-x" color="danger" title={t('members.member.remove')} onPress={confirmRemoval} />
+        <ListItem
+          icon="user-x"
+          color="danger"
+          title={t('members.member.remove')}
+          onPress={removeAction.onPress}
+        />
       </ListSection>
       {openSheet === 'role' && (
         <OptionSheet

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import {
   EmptyPlaceholder,
   IconAction,
@@ -53,10 +54,9 @@ function MemberList({ search }) {
 function InvitationList({ search, onInvite }) {
   const { t } = useTranslation();
   const invitationsQuery = useInvitations({ search });
-  const empty = search ? (
-    <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-  ) : (
-    <EmptyPlaceholder
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search)}
       icon="mail"
       title={t('members.noInvitations')}
       message={t('members.noInvitationsMessage')}

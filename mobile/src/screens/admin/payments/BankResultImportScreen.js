@@ -3,6 +3,7 @@ import { bankResultImportSchema } from '@lingban/domain/payments/schemas';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormFileInput, FormScreen, useSchemaForm } from '../../../components/form';
+import { ImportErrorItem } from '../../../components/ImportErrorItem';
 import { InlineAlert, ListItem, ListSection } from '../../../components/ui';
 import { useImportBankResults } from '../../../services/bankFiles.service';
 
@@ -14,12 +15,8 @@ function ResultErrors({ errors }) {
     <>
       <InlineAlert color="danger" message={t('payments.bank.importErrors', { count: errors.length })} />
       <ListSection>
-        {errors.slice(0, MAX_LISTED_ROW_COUNT).map(({ rowNumber, columnName, message }) => (
-          <ListItem
-            key={`${rowNumber} ${columnName}`}
-            title={t('payments.bank.errorPosition', { rowNumber, columnName })}
-            subtitle={message}
-          />
+        {errors.slice(0, MAX_LISTED_ROW_COUNT).map((error, index) => (
+          <ImportErrorItem key={index} error={error} />
         ))}
       </ListSection>
     </>

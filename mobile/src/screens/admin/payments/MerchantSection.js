@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
-import { ListItem, ListSection, StatusIndicator, useConfirmation } from '../../../components/ui';
+import { ListItem, ListSection, StatusIndicator } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useRemoveMerchantAccount, useTestMerchantAccount } from '../../../services/merchantAccounts.service';
 import { showSuccessToast } from '../../../utils/toast';
 
@@ -14,7 +15,6 @@ const STATUS_COLORS = {
 
 export function MerchantSection({ account: { provider, settings, connectionStatus, connectionReason } }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const testAccount = useTestMerchantAccount(provider);
   const removeAccount = useRemoveMerchantAccount(provider);
   const name = t(`payments.channels.${provider}`);
@@ -23,17 +23,12 @@ export function MerchantSection({ account: { provider, settings, connectionStatu
     testAccount.mutate(undefined, { onSuccess: () => showSuccessToast(t('payments.merchant.testStarted')) });
   }
 
-  async function confirmRemoval() {
-    const isConfirmed = await requestConfirmation({
-      title: t('payments.merchant.removeTitle', { name }),
-      message: t('payments.merchant.removeMessage', { name }),
-      confirmLabel: t('payments.merchant.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      removeAccount.mutate();
-    }
-  }
+  const removeAction = useConfirmedAction(removeAccount, {
+    title: t('payments.merchant.removeTitle', { name }),
+    message: t('payments.merchant.removeMessage', { name }),
+    confirmLabel: t('payments.merchant.remove'),
+    isDestructive: true,
+  });
 
   return (
     <ListSection>
@@ -67,7 +62,7 @@ export function MerchantSection({ account: { provider, settings, connectionStatu
           icon="trash-2"
           color="danger"
           title={t('payments.merchant.remove')}
-          onPress={confirmRemoval}
+          onPress={removeAction.onPress}
         />
       )}
     </ListSection>

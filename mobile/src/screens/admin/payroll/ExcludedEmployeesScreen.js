@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { EmptyPlaceholder, InlineAlert, NameBadge, PagedList, ScreenLayout } from '../../../components/ui';
 import { useExcludedEmployees } from '../../../services/payrollRuns.service';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function ExcludedEmployeesScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function ExcludedEmployeesScreen({ navigation, route }) {
           <NavigationItem
             leading={<NameBadge name={name} />}
             title={name}
-            subtitle={[t(`common.workerTypes.${workerType}`), partnerName].filter(Boolean).join(' · ')}
+            subtitle={joinDetails(t(`common.workerTypes.${workerType}`), partnerName)}
             screen="EmployeeProfile"
             params={{ employeeId: id, tab: 'job' }}
           />

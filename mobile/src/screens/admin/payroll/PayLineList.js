@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { PaymentStatusIndicator } from '../../../components/payments';
-import { AppText, EmptyPlaceholder, OutlineIcon, PagedList } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { AppText, OutlineIcon, PagedList } from '../../../components/ui';
 import { usePayLines } from '../../../services/payrollRuns.service';
 
 const AMOUNT_FIELDS = ['gross', 'siEmployee', 'hfEmployee', 'tax'];
@@ -79,12 +80,7 @@ export function PayLineList({ runId, filters }) {
     <PagedList
       query={linesQuery}
       renderItem={line => <PayLineItem line={line} onPress={() => openLine(line)} />}
-      empty={
-        <EmptyPlaceholder
-          icon="users"
-          title={isFiltered ? t('common.noResults') : t('payroll.lines.empty')}
-        />
-      }
+      empty={<SearchPlaceholder isFiltered={isFiltered} icon="users" title={t('payroll.lines.empty')} />}
     />
   );
 }

@@ -2,6 +2,7 @@ import { formatYuan } from '@lingban/domain/money';
 import { useTranslation } from 'react-i18next';
 import { ListItem, StatusIndicator } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const STATUS_COLORS = {
   draft: 'warning',
@@ -22,7 +23,7 @@ export function RunItem({ run, onPress }) {
   return (
     <ListItem
       title={formatMonth(run.month)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={formatYuan(run.transferTotal)}
       status={
         <StatusIndicator label={t(`payroll.statuses.${run.status}`)} color={STATUS_COLORS[run.status]} />

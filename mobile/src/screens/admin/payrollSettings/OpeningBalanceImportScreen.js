@@ -2,7 +2,8 @@ import { openingBalanceImportSchema } from '@lingban/domain/tax/schemas';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormFileInput, FormScreen, useSchemaForm } from '../../../components/form';
-import { ActionButton, InlineAlert, ListItem, ListSection, MetricPanel } from '../../../components/ui';
+import { ImportErrorItem } from '../../../components/ImportErrorItem';
+import { ActionButton, InlineAlert, ListSection, MetricPanel } from '../../../components/ui';
 import { useShareDownload } from '../../../services/files.service';
 import { useImportOpeningBalances } from '../../../services/paySettings.service';
 import { showSuccessToast } from '../../../utils/toast';
@@ -24,8 +25,8 @@ function ImportReport({ report }) {
       )}
       {errorCount > 0 && <InlineAlert color="danger" message={t('roster.fixErrors')} />}
       <ListSection>
-        {errors.map(({ rowNumber, columnName, message }, index) => (
-          <ListItem key={index} title={t('roster.errorCell', { rowNumber, columnName })} subtitle={message} />
+        {errors.map((error, index) => (
+          <ImportErrorItem key={index} error={error} />
         ))}
       </ListSection>
     </>

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NavigationItem } from '../../../components/NavigationItem';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import {
-  EmptyPlaceholder,
   FilterChip,
   IconAction,
   PagedList,
@@ -83,9 +83,10 @@ export function PayItemsScreen({ navigation, route }) {
         query={payItemsQuery}
         renderItem={payItem => <PayItemRow payItem={payItem} />}
         empty={
-          <EmptyPlaceholder
+          <SearchPlaceholder
+            isFiltered={Boolean(search || status)}
             icon="plus-circle"
-            title={search || status ? t('common.noResults') : t('payrollSettings.items.emptyTitle')}
+            title={t('payrollSettings.items.emptyTitle')}
             message={t('payrollSettings.items.emptyMessage')}
             action={createAction}
           />

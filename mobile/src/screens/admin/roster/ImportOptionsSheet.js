@@ -6,10 +6,10 @@ import {
   FormMonthInput,
   FormSelect,
   FormSheet,
-  FormTextInput,
   useSchemaForm,
 } from '../../../components/form';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
+import { CityField } from '../people/form/recordFields';
 
 export function ImportOptionsSheet({ report: { blankFields, hasDatedChanges }, options, onSubmit, onClose }) {
   const { t } = useTranslation();
@@ -39,9 +39,7 @@ export function ImportOptionsSheet({ report: { blankFields, hasDatedChanges }, o
           {...defaultFieldProps}
         />
       )}
-      {blankFields.includes('taxCity') && (
-        <FormTextInput name="defaults.taxCity" label={t('people.fields.taxCity')} {...defaultFieldProps} />
-      )}
+      {blankFields.includes('taxCity') && <CityField name="defaults.taxCity" {...defaultFieldProps} />}
       {hasDatedChanges && (
         <FormMonthInput
           name="effectiveMonth"

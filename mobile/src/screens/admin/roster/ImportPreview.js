@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPayRate } from '../../../components/employees/formatPayRate';
+import { ImportErrorItem } from '../../../components/ImportErrorItem';
 import {
   InlineAlert,
   ListItem,
@@ -26,7 +27,7 @@ function joinNames(t, names) {
 function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptions }) {
   const { t } = useTranslation();
   const { errorCount, newDepartments, unrecognizedColumns, leaverCount, blankFields } = report;
-  const lacksDefaults = blankFields.some(field => !report.defaults[field]);
+  const hasMissingDefaults = blankFields.some(field => !report.defaults[field]);
   const metrics = [
     { label: t('roster.new'), value: report.createdCount },
     { label: t('roster.updated'), value: report.updatedCount },
@@ -36,7 +37,7 @@ function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptio
   return (
     <>
       <MetricPanel metrics={metrics} />
-      {lacksDefaults && (
+      {hasMissingDefaults && (
         <InlineAlert
           color="warning"
           message={t('roster.lacksDefaults')}
@@ -81,17 +82,14 @@ function ReportSummary({ fileName, report, options, onChangeOptions, onEditOptio
         report={report}
         onSelect={sheetName => onChangeOptions({ ...options, sheetName, skipsLeavers: false })}
       />
-      {errorCount > 0 && !lacksDefaults && <InlineAlert color="danger" message={t('roster.fixErrors')} />}
+      {errorCount > 0 && !hasMissingDefaults && (
+        <InlineAlert color="danger" message={t('roster.fixErrors')} />
+      )}
       {errorCount === 0 && report.rows.length === 0 && report.unchangedCount > 0 && (
         <InlineAlert color="success" message={t('roster.noChanges')} />
       )}
     </>
   );
-}
-
-function ErrorItem({ error: { rowNumber, columnName, message } }) {
-  const { t } = useTranslation();
-  return <ListItem title={t('roster.errorCell', { rowNumber, columnName })} subtitle={message} />;
 }
 
 function PersonItem({ row }) {
@@ -135,7 +133,7 @@ export function ImportPreview({ fileName, report, options, onChangeOptions }) {
             onEditOptions={() => setEditingOptions(true)}
           />
         }
-        renderItem={item => (hasErrors ? <ErrorItem error={item} /> : <PersonItem row={item} />)}
+        renderItem={item => (hasErrors ? <ImportErrorItem error={item} /> : <PersonItem row={item} />)}
       />
       {isEditingOptions && (
         <ImportOptionsSheet

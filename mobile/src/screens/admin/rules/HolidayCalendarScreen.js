@@ -1,16 +1,16 @@
 import { getOrdinaryDayType } from '@lingban/domain/calendar/calendar';
-import { addMonths, getMonth, getYear } from '@lingban/domain/dates';
+import { getMonth, getYear } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CalendarDay } from '../../../components/CalendarDay';
+import { MonthSelector } from '../../../components/MonthSelector';
 import {
   InlineAlert,
   ListItem,
   ListSection,
   MetricPanel,
   MonthGrid,
-  PeriodSelector,
   QueryBoundary,
   ScreenLayout,
   StatusIndicator,
@@ -107,7 +107,6 @@ function CalendarMonth({ month, days, onSelectDay }) {
 
 export function HolidayCalendarScreen() {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const isAdmin = useSession().user.role === 'admin';
   const [month, setMonth] = useState(getMonth(useToday()));
   const [editedDay, setEditedDay] = useState(null);
@@ -115,9 +114,7 @@ export function HolidayCalendarScreen() {
   return (
     <ScreenLayout
       title={t('menu.holidayCalendar')}
-      toolbar={
-        <PeriodSelector label={formatMonth(month)} onStep={step => setMonth(addMonths(month, step))} />
-      }
+      toolbar={<MonthSelector month={month} onChange={setMonth} />}
       onRefresh={yearQuery.refetch}
     >
       <QueryBoundary query={yearQuery}>

@@ -1,4 +1,3 @@
-import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { needsDecision } from '@lingban/domain/attendance/attendanceDay';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
@@ -89,9 +88,9 @@ function DayContent({ detail, onOpenRequest }) {
 export function AttendanceDayScreen({ navigation, route }) {
   const { employeeId, date } = route.params;
   const { formatWeekdayDate } = useFormatters();
-  const { user } = useSession();
+  const { isManager } = useSession();
   const query = useAttendanceDay(employeeId, date);
-  const canDecide = isManagerRole(user.role) && needsDecision(query.data?.day?.status);
+  const canDecide = isManager && needsDecision(query.data?.day?.status);
   return (
     <ScreenLayout
       title={formatWeekdayDate(date)}

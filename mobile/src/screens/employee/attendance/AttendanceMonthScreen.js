@@ -1,14 +1,14 @@
 import { indexBy } from '@lingban/domain/collections';
-import { addMonths, getMonth, getYear } from '@lingban/domain/dates';
+import { getMonth, getYear } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MonthSelector } from '../../../components/MonthSelector';
 import {
   ListItem,
   ListSection,
   MetricPanel,
   MonthGrid,
-  PeriodSelector,
   QueryBoundary,
   ScreenLayout,
 } from '../../../components/ui';
@@ -19,7 +19,7 @@ import { useToday } from '../../../utils/useToday';
 import { AnnualLeaveSection } from '../requests/AnnualLeaveSection';
 import { AttendanceStatus } from './AttendanceStatus';
 import { describeDay, sumOvertimeMin, toHours } from './attendanceText';
-import { CalendarDay } from './CalendarDay';
+import { AttendanceDayCell } from './AttendanceDayCell';
 import { MinutesSection, PAID_TIME_FIELDS } from './MinutesSection';
 
 function MonthContent({ attendance, today, onOpenDay }) {
@@ -43,7 +43,7 @@ function MonthContent({ attendance, today, onOpenDay }) {
         <MonthGrid
           month={month}
           renderDay={date => (
-            <CalendarDay
+            <AttendanceDayCell
               date={date}
               status={daysByDate.get(date)?.status}
               isToday={date === today}
@@ -92,7 +92,6 @@ function MonthContent({ attendance, today, onOpenDay }) {
 
 export function AttendanceMonthScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const { user } = useSession();
   const today = useToday();
   const employeeId = route.params?.employeeId ?? user.employeeId;
@@ -104,9 +103,7 @@ export function AttendanceMonthScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={title}
-      toolbar={
-        <PeriodSelector label={formatMonth(month)} onStep={step => setMonth(addMonths(month, step))} />
-      }
+      toolbar={<MonthSelector month={month} onChange={setMonth} />}
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query}>

@@ -47,8 +47,7 @@ function RecordsSection({ user, isStaff }) {
 
 export function SelfServiceMenu() {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const isStaff = Boolean(user.employeeId) && !user.hasLeft;
+  const { user, isStaff } = useSession();
   return (
     <>
       {isStaff && (

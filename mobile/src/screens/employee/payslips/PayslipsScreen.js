@@ -5,6 +5,7 @@ import { PaymentStatusIndicator } from '../../../components/payments';
 import { EmptyPlaceholder, PagedList, ScreenLayout } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePayslips } from '../../../services/payslips.service';
+import { joinDetails } from '../../../utils/joinDetails';
 
 /** The user's own payslips. With `employeeId`, HR's list of that employee's. */
 export function PayslipsScreen({ route }) {
@@ -25,7 +26,7 @@ export function PayslipsScreen({ route }) {
     return (
       <NavigationItem
         title={formatMonth(payslip.month)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(...details)}
         value={formatYuan(payslip.transferAmount)}
         status={<PaymentStatusIndicator status={payslip.payStatus} isStarted={payslip.isPaymentStarted} />}
         {...target}

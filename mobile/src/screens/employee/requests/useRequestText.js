@@ -1,6 +1,7 @@
 import { toBusinessDate } from '@lingban/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function useRequestText() {
   const { t } = useTranslation();
@@ -36,9 +37,11 @@ export function useRequestText() {
   }
 
   function getSummary(request) {
-    return [getTimeText(request), getLengthText(request), request.reviewReason && getReasonText(request)]
-      .filter(Boolean)
-      .join(' · ');
+    return joinDetails(
+      getTimeText(request),
+      getLengthText(request),
+      request.reviewReason && getReasonText(request),
+    );
   }
 
   return { getTitle, getTimeText, getLengthText, getReasonText, getSummary };

@@ -1,14 +1,14 @@
-import { addDays, addMonths, getMonth, getMonthEnd, getMonthStart } from '@lingban/domain/dates';
+import { addDays, getMonth, getMonthEnd, getMonthStart } from '@lingban/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CalendarDay } from '../../../components/CalendarDay';
+import { MonthSelector } from '../../../components/MonthSelector';
 import {
   InlineAlert,
   ListItem,
   ListSection,
   MetricPanel,
   MonthGrid,
-  PeriodSelector,
   QueryBoundary,
   ScreenLayout,
   StatusIndicator,
@@ -106,7 +106,6 @@ function ShiftMonth({ days, selectedDate, today, onSelectDate }) {
 /** `route.params.date` is the selected day, so that a notification can open its own. */
 export function MyShiftsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
   const month = getMonth(selectedDate);
@@ -116,15 +115,14 @@ export function MyShiftsScreen({ navigation, route }) {
   });
   const selectDate = date => navigation.setParams({ date });
 
-  function stepMonth(step) {
-    const nextMonth = addMonths(month, step);
+  function selectMonth(nextMonth) {
     selectDate(nextMonth === getMonth(today) ? today : getMonthStart(nextMonth));
   }
 
   return (
     <ScreenLayout
       title={t('menu.myShifts')}
-      toolbar={<PeriodSelector label={formatMonth(month)} onStep={stepMonth} />}
+      toolbar={<MonthSelector month={month} onChange={selectMonth} />}
       onRefresh={shiftsQuery.refetch}
     >
       <QueryBoundary query={shiftsQuery}>

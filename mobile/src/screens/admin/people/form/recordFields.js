@@ -102,21 +102,22 @@ export function PartnerField() {
   );
 }
 
-export function CityField() {
+export function CityField({ name = 'taxCity', ...inputProps }) {
   const { t, i18n } = useTranslation();
   const { setValue } = useFormContext();
   const { data: cities = [] } = useTaxCities();
-  const isFilled = Boolean(useWatch({ name: 'taxCity' }));
+  const isFilled = Boolean(useWatch({ name }));
   const links = cities.slice(0, MAX_SUGGESTED_CITIES).map(({ city }) => {
     const label = formatCity(city, i18n.language);
-    return { label, onPress: () => setValue('taxCity', label, AS_USER_INPUT) };
+    return { label, onPress: () => setValue(name, label, AS_USER_INPUT) };
   });
   return (
     <FieldLinks links={isFilled ? [] : links}>
       <FormTextInput
-        name="taxCity"
+        name={name}
         label={t('people.fields.taxCity')}
         placeholder={t('people.form.cityPlaceholder')}
+        {...inputProps}
       />
     </FieldLinks>
   );

@@ -5,7 +5,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { colors } from '../../../theme/colors';
 import { STATUS_COLORS } from './AttendanceStatus';
 
-export function CalendarDay({ date, status, isToday, onPress }) {
+export function AttendanceDayCell({ date, status, isToday, onPress }) {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormatters();
   const dateLabel = formatMonthDay(date);
