@@ -15,6 +15,7 @@ CREATE TABLE audit_entries (
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, actor_user_id) REFERENCES users
 );
+CREATE INDEX ON audit_entries (company_id, created_at, id);
 CREATE INDEX ON audit_entries (company_id, employee_id, id) WHERE employee_id IS NOT NULL;
 CREATE TRIGGER audit_entries_immutable BEFORE UPDATE OR DELETE ON audit_entries
   FOR EACH ROW EXECUTE FUNCTION reject_change();
@@ -53,5 +54,5 @@ CREATE TABLE notifications (
   PRIMARY KEY (company_id, user_id, id),
   FOREIGN KEY (company_id, user_id) REFERENCES users
 );
-CREATE INDEX ON notifications (company_id, user_id, id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (company_id, user_id, created_at, id) WHERE read_at IS NULL;
 CALL enable_tenant_isolation('notifications');

@@ -6,7 +6,7 @@ import { OutlineIcon } from './OutlineIcon';
 /** `action` is `{ label, onPress }`. */
 export function EmptyPlaceholder({ icon = 'inbox', title, message, action }) {
   return (
-    <View className="items-center gap-2 px-6 py-10">
+    <View className="items-center gap-2 px-2 py-10">
       <OutlineIcon name={icon} size={32} color="tertiary" />
       <AppText variant="strong" className="text-center">
         {title}

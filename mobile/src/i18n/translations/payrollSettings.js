@@ -244,7 +244,7 @@ export const payrollSettings = {
       hfBase: 'Housing fund base',
       sameBase: 'Same as social insurance',
       fromMonthHint:
-        'A new month saves another base. The next run settles any difference for approved months.',
+        'Choosing another month adds a base and keeps the earlier one. The next run settles any difference for approved months.',
       deleteMessage: 'These months are recalculated with the previous base, or the base salary.',
     },
     deductions: {

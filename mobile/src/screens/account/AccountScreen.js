@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LanguageSheet } from '../../components/LanguageSheet';
+import { LANGUAGE_OPTIONS, LanguageSheet } from '../../components/LanguageSheet';
 import { NavigationItem } from '../../components/NavigationItem';
 import { NotificationsAction } from '../../components/NotificationsAction';
 import { ListItem, ListSection, NameBadge, ScreenLayout, useConfirmation } from '../../components/ui';
@@ -11,7 +11,7 @@ import { useSignOutEverywhere } from '../../services/auth.service';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function AccountScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { user, company, signOut } = useSession();
   const requestConfirmation = useConfirmation();
   const signOutEverywhere = useSignOutEverywhere();
@@ -70,7 +70,12 @@ export function AccountScreen() {
           subtitle={user.phone}
           screen="PhoneChange"
         />
-        <ListItem icon="globe" title={t('auth.language')} onPress={() => setOpenSheet('language')} />
+        <ListItem
+          icon="globe"
+          title={t('auth.language')}
+          subtitle={LANGUAGE_OPTIONS.find(option => option.value === i18n.language).label}
+          onPress={() => setOpenSheet('language')}
+        />
       </ListSection>
       <ListSection title={t('privacy.title')}>
         <NavigationItem icon="shield" title={t('privacy.notice.title')} screen="PrivacyNotice" />

@@ -29,7 +29,7 @@ export function ManagementMenuScreen() {
         <NavigationItem icon="zap" title={t('menu.gigTasks')} screen="GigTasks" />
         <NavigationItem icon="users" title={t('menu.talentPool')} screen="TalentPool" />
         <NavigationItem icon="gift" title={t('menu.referralRewards')} screen="ReferralRewards" />
-        <NavigationItem icon="send" title={t('gigs.fees.listTitle')} screen="ServiceFees" />
+        <NavigationItem icon="pocket" title={t('gigs.fees.listTitle')} screen="ServiceFees" />
         <NavigationItem icon="file-text" title={t('gigs.invoice.listTitle')} screen="Invoices" />
         <NavigationItem icon="link" title={t('menu.partners')} screen="Partners" />
       </ListSection>

@@ -45,12 +45,13 @@ function buildSearchCondition(search, matchingActions) {
 }
 
 export function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
+  const cursorRow = sql`SELECT created_at, id FROM audit_entries WHERE id = ${cursor?.[0]}`;
   return db.queryRows(sql`
     ${SELECT_AUDIT_ENTRIES}
     WHERE true
       ${search ? buildSearchCondition(search, matchingActions) : empty}
-      ${cursor ? sql`AND id < ${cursor[0]}` : empty}
-    ORDER BY id DESC
+      ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
+    ORDER BY created_at DESC, id DESC
     LIMIT ${limit + 1}
   `);
 }

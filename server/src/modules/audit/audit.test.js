@@ -4,6 +4,7 @@ import { beforeEach, test } from 'node:test';
 import { clockShift, createAttendanceCompany, postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
 import { draftContract } from '@lingban/dev/testing/documentBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import { MINUTE_MS } from '@lingban/domain/dates';
 import { describeChanges, recordAuditEntry } from './audit.service.js';
 
 const backend = await startTestBackend({ now: '2026-03-02T08:00:00+08:00' });
@@ -51,6 +52,17 @@ for (const [description, value, expectedText] of [
   });
 }
 
+test('lists the changed fields in the order of their labels', async () => {
+  const changes = describeChanges({}, { end: '2026-03-03', title: 'Stocktake', start: '2026-03-02' });
+  await backend.runAsUser(admin, context =>
+    recordAuditEntry(context, { action: 'gig_task_created', recordType: 'gig_task', changes }),
+  );
+
+  const fields = (await getLatestEntry()).changes.map(change => change.field);
+
+  assert.deepEqual(fields, ['title', 'start', 'end']);
+});
+
 test('masks a phone number', async () => {
   await admin.post('/invitations', { phone: '13700137000', role: 'employee' });
 
@@ -63,6 +75,19 @@ test('finds entries by the label of the action', async () => {
   await admin.post('/departments', { name: 'Kitchen' });
 
   assert.deepEqual(await searchActions('created the COMPANY'), ['company_created']);
+});
+
+test('pages entries by their time, not by the order of their insertion', async () => {
+  const nowMs = backend.dependencies.clock.getTime().getTime();
+  await backend.setTime(new Date(nowMs + 2 * MINUTE_MS));
+  await admin.post('/departments', { name: 'Later' });
+  await backend.setTime(new Date(nowMs + MINUTE_MS));
+  await admin.post('/departments', { name: 'Earlier' });
+
+  const firstPage = await admin.get('/audit-entries', { limit: 1 });
+  const secondPage = await admin.get('/audit-entries', { limit: 1, cursor: firstPage.nextCursor });
+
+  assert.deepEqual([firstPage.items[0].recordName, secondPage.items[0].recordName], ['Later', 'Earlier']);
 });
 
 test('finds entries by record name', async () => {

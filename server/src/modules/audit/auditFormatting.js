@@ -9,6 +9,7 @@ const INSTANT_PATTERN = z.regexes.datetime({ offset: true });
 const AMOUNT_PATTERN = /^-?([1-9]\d*\.\d\d|0\.00)$/;
 const RECORD_ID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ACTION_KEY_PREFIX = /^audit_(?!field_|value_)/;
+const MESSAGE_INDEXES = new Map([...messages.keys()].map((key, index) => [key, index]));
 
 /** Returns the key of the message that labels `field`, or undefined if there is none. */
 export function findFieldLabelKey(recordType, field) {
@@ -44,19 +45,18 @@ function formatValue(language, field, value) {
   return messages.has(valueKey) ? translateMessage(language, valueKey) : formatText(language, String(value));
 }
 
+// jsonb sorts its keys by length, so the fields follow the order in which their labels are defined.
 function formatChanges(language, { recordType, changes }) {
-  return Object.entries(changes).flatMap(([field, { from, to }]) => {
-    const labelKey = findFieldLabelKey(recordType, field);
-    if (!labelKey) {
-      return [];
-    }
-    return {
+  return Object.keys(changes)
+    .map(field => ({ field, labelKey: findFieldLabelKey(recordType, field) }))
+    .filter(({ labelKey }) => labelKey)
+    .sort((first, second) => MESSAGE_INDEXES.get(first.labelKey) - MESSAGE_INDEXES.get(second.labelKey))
+    .map(({ field, labelKey }) => ({
       field,
       label: translateMessage(language, labelKey),
-      from: formatValue(language, field, from),
-      to: formatValue(language, field, to),
-    };
-  });
+      from: formatValue(language, field, changes[field].from),
+      to: formatValue(language, field, changes[field].to),
+    }));
 }
 
 /** Adds `title`, and converts `changes` to `[{ field, label, from, to }]` with display text as values. */

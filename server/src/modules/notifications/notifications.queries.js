@@ -22,13 +22,14 @@ export function selectManagers(db) {
 }
 
 export function selectNotifications(db, userId, { isUnreadOnly, cursor, limit }) {
+  const cursorRow = sql`SELECT created_at, id FROM notifications WHERE user_id = ${userId} AND id = ${cursor?.[0]}`;
   return db.queryRows(sql`
     SELECT id, kind, parameters, target, created_at, read_at
     FROM notifications
     WHERE user_id = ${userId}
       ${isUnreadOnly ? sql`AND read_at IS NULL` : empty}
-      ${cursor ? sql`AND id < ${cursor[0]}` : empty}
-    ORDER BY id DESC
+      ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
+    ORDER BY created_at DESC, id DESC
     LIMIT ${limit}
   `);
 }

@@ -26,7 +26,10 @@ function buildMonthCondition(month) {
 
 function buildSearchCondition(search) {
   const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (employees.name ILIKE ${pattern} OR employees.name_pinyin LIKE ${pattern} OR item.name ILIKE ${pattern})`;
+  return sql`AND (
+    item.name ILIKE ${pattern} OR employees.name ILIKE ${pattern}
+    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
+  )`;
 }
 
 export function selectPayItemPage(db, { employeeId, month, status, search, cursor, limit }) {

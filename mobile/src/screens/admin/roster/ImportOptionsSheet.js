@@ -14,7 +14,6 @@ import { CityField } from '../people/form/recordFields';
 export function ImportOptionsSheet({ report: { blankFields, hasDatedChanges }, options, onSubmit, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(importOptionsSchema, options);
-  const defaultFieldProps = { hint: t('roster.defaultHint'), isOptional: true };
   return (
     <FormSheet
       title={t('roster.options')}
@@ -28,7 +27,7 @@ export function ImportOptionsSheet({ report: { blankFields, hasDatedChanges }, o
           name="defaults.departmentId"
           label={t('people.fields.department')}
           emptyMessage={t('roster.noDepartments')}
-          {...defaultFieldProps}
+          hint={t('roster.defaultHint')}
         />
       )}
       {blankFields.includes('workerType') && (
@@ -36,10 +35,12 @@ export function ImportOptionsSheet({ report: { blankFields, hasDatedChanges }, o
           name="defaults.workerType"
           label={t('people.fields.workerType')}
           options={buildTranslatedOptions(t, 'common.workerTypes', WORKER_TYPES)}
-          {...defaultFieldProps}
+          hint={t('roster.defaultHint')}
         />
       )}
-      {blankFields.includes('taxCity') && <CityField name="defaults.taxCity" {...defaultFieldProps} />}
+      {blankFields.includes('taxCity') && (
+        <CityField name="defaults.taxCity" hint={t('roster.defaultHint')} />
+      )}
       {hasDatedChanges && (
         <FormMonthInput
           name="effectiveMonth"

@@ -29,7 +29,12 @@ function RehireForm({ employee }) {
   }
 
   return (
-    <FormScreen title={t('people.rehire')} form={form} onSubmit={submitRehire}>
+    <FormScreen
+      title={t('people.rehire')}
+      form={form}
+      submitLabel={t('people.rehire')}
+      onSubmit={submitRehire}
+    >
       <InlineAlert message={t('people.rehireNotice', { name })} />
       {employee.exitReason && <OpenExitAlert employeeId={employee.id} />}
       <PositionFields />
