@@ -101,7 +101,7 @@ export async function scheduleInterview(context, schedule) {
   return getInterview(context, interview.id);
 }
 
-function assertFeedbackKept({ interviewers }, interviewerIds) {
+function assertFeedbackPreserved({ interviewers }, interviewerIds) {
   const removedAuthor = interviewers.find(({ userId, score }) => score && !interviewerIds.includes(userId));
   if (removedAuthor) {
     throw new ConflictError('interviewer_has_feedback', removedAuthor, { field: 'interviewerIds' });
@@ -110,10 +110,10 @@ function assertFeedbackKept({ interviewers }, interviewerIds) {
 
 async function notifyOfReschedule(context, before, after, isMoved) {
   const addedIds = after.interviewerIds.filter(userId => !before.interviewerIds.includes(userId));
-  const keptIds = after.interviewerIds.filter(userId => !addedIds.includes(userId));
-  const removedIds = before.interviewerIds.filter(userId => !keptIds.includes(userId));
+  const unchangedIds = after.interviewerIds.filter(userId => !addedIds.includes(userId));
+  const removedIds = before.interviewerIds.filter(userId => !unchangedIds.includes(userId));
   await notifyInterviewers(context, 'interview_assigned', after, addedIds);
-  await notifyInterviewers(context, 'interview_rescheduled', after, isMoved ? keptIds : []);
+  await notifyInterviewers(context, 'interview_rescheduled', after, isMoved ? unchangedIds : []);
   await notifyInterviewers(context, 'interview_cancelled', before, removedIds);
 }
 
@@ -122,7 +122,7 @@ export async function rescheduleInterview(context, interviewId, schedule) {
   const before = await lockScheduledInterview(context, interviewId);
   assertCandidateActive(await getCandidate(context, before.candidateId));
   assertNotEnded(context, schedule);
-  assertFeedbackKept(before, schedule.interviewerIds);
+  assertFeedbackPreserved(before, schedule.interviewerIds);
   const interview = await storeSchedule(context, {
     ...schedule,
     id: interviewId,

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DocumentItem } from '../../../components/DocumentItem';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import {
   ActionButton,
-  EmptyPlaceholder,
   FilterChip,
   IconAction,
   MenuSheet,
@@ -54,17 +54,15 @@ export function DocumentsScreen({ navigation, route }) {
       </View>
     </>
   );
-  const empty =
-    search || status || kind ? (
-      <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-    ) : (
-      <EmptyPlaceholder
-        icon="file-text"
-        title={t('documents.emptyTitle')}
-        message={t('documents.emptyMessage')}
-        action={newDocumentAction}
-      />
-    );
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search || status || kind)}
+      icon="file-text"
+      title={t('documents.emptyTitle')}
+      message={t('documents.emptyMessage')}
+      action={newDocumentAction}
+    />
+  );
 
   return (
     <ScreenLayout title={t('documents.title')} actions={actions} toolbar={toolbar} isScrollable={false}>

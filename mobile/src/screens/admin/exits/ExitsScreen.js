@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmployeePickerSheet } from '../../../components/EmployeePickerSheet';
-import { EmptyPlaceholder, IconAction, PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { IconAction, PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
 import { useExits } from '../../../services/exits.service';
 import { ExitSheet } from '../people/profile/ExitSheet';
 import { ExitItem } from './ExitItem';
@@ -13,10 +14,9 @@ export function ExitsScreen() {
   const [selectedEmployee, setSelectedEmployee] = useState(null);
   const exitsQuery = useExits({ search });
   const startAction = { label: t('people.exit.start'), onPress: () => setPickingEmployee(true) };
-  const empty = search ? (
-    <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-  ) : (
-    <EmptyPlaceholder
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search)}
       icon="log-out"
       title={t('exits.emptyTitle')}
       message={t('exits.emptyMessage')}

@@ -1,4 +1,3 @@
-import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { formatInterviewTime, isMeetingLink } from '@lingban/domain/recruiting/interviews';
 import { ACTIVE_STAGES } from '@lingban/domain/recruiting/stages';
 import { useNavigation } from '@react-navigation/native';
@@ -70,7 +69,7 @@ function InterviewDetails({ interview, isManager }) {
 export function InterviewScreen({ route }) {
   const { interviewId } = route.params;
   const { t } = useTranslation();
-  const { user } = useSession();
+  const { user, isManager } = useSession();
   const interviewQuery = useInterview(interviewId);
   const { data: interview } = interviewQuery;
   const ownFeedback = interview?.interviewers.find(interviewer => interviewer.userId === user.id);
@@ -82,7 +81,7 @@ export function InterviewScreen({ route }) {
       onRefresh={interviewQuery.refetch}
     >
       <QueryBoundary query={interviewQuery}>
-        {() => <InterviewDetails interview={interview} isManager={isManagerRole(user.role)} />}
+        {() => <InterviewDetails interview={interview} isManager={isManager} />}
       </QueryBoundary>
     </ScreenLayout>
   );

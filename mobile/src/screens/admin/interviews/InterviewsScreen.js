@@ -1,4 +1,3 @@
-import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { addDays, getLaterDate, getWeekStart } from '@lingban/domain/dates';
 import { formatInterviewHours, formatInterviewTime } from '@lingban/domain/recruiting/interviews';
 import { useState } from 'react';
@@ -21,7 +20,7 @@ import { InterviewItem } from './InterviewItem';
 export function InterviewsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const { formatDateRange, formatWeekdayDate } = useFormatters();
-  const { user } = useSession();
+  const { isManager } = useSession();
   const today = useToday();
   const [period, setPeriod] = useState('day');
   const [date, setDate] = useState(today);
@@ -31,7 +30,7 @@ export function InterviewsScreen({ navigation }) {
   const to = addDays(from, dayCount - 1);
   const interviewsQuery = useInterviews({ from, to });
 
-  const addAction = isManagerRole(user.role) && {
+  const addAction = isManager && {
     label: t('interviews.add'),
     onPress: () => navigation.navigate('InterviewForm', { date: getLaterDate(from, today) }),
   };

@@ -15,7 +15,7 @@ import { UnsentEventsSection } from './UnsentEventsSection';
 export function MyHomeScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { company, user } = useSession();
+  const { company, user, isStaff } = useSession();
   const isPoolMember = useGigOverview().data?.poolStatus === 'active';
   // Caches the consents, so that an offline clock-in does not ask for one again.
   useConsents();
@@ -30,7 +30,7 @@ export function MyHomeScreen() {
         <AppText color="secondary">{company.name}</AppText>
       </View>
       {user.hasLeft && <InlineAlert message={t('attendance.home.hasLeft')} />}
-      {user.employeeId && !user.hasLeft && <TodaySection />}
+      {isStaff && <TodaySection />}
       <CurrentGigsSection />
       {isPoolMember && <PayeeProfileAlert />}
       <UnsentEventsSection />

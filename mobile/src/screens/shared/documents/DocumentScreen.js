@@ -1,4 +1,3 @@
-import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
@@ -11,9 +10,8 @@ import { SendAction } from './SendAction';
 export function DocumentScreen({ navigation, route }) {
   const { documentId } = route.params;
   const { t } = useTranslation();
-  const { user } = useSession();
+  const { user, isManager } = useSession();
   const documentQuery = useDocument(documentId);
-  const isManager = isManagerRole(user.role) && !user.hasLeft;
 
   function renderFooter(document) {
     if (document.status === 'draft') {
