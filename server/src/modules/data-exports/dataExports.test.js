@@ -181,6 +181,7 @@ test('holds the gigs of an employee who has closed their account', async () => {
 });
 
 test("audits the request, and the download with the zip's SHA-256", async () => {
+  await backend.setTime('2026-02-02T09:00:00+08:00');
   const dataExport = await requestEvidence();
   await readArchive(admin, dataExport);
 
