@@ -44,11 +44,6 @@ export function buildPositionNearSite(distanceM) {
   return buildPosition(DEMO_SITE, { distanceM });
 }
 
-/** Moves the phone while the app runs. A `position` of null means no fix. */
-export function setPosition(page, position) {
-  return updateSettings(page, { position });
-}
-
 /** Sets the clocks of the server and the phone while the app runs. */
 export async function setTime(backend, page, now) {
   await backend.setTime(now);

@@ -83,8 +83,8 @@ export const payments = {
       recordResults: '登记银行结果',
       import: '导入结果文件',
       markRemaining: {
-        sent: '未登记的全部成功',
-        failed: '未登记的全部未付',
+        sent: '其余全部登记为已付',
+        failed: '其余全部登记为未付',
       },
       markLine: {
         sent: '登记为成功',

@@ -68,7 +68,7 @@ export async function createGigTask(context, fields) {
 }
 
 /** Workers keep the terms on which they took the task, except that the fee may rise until work is accepted. */
-function assertTermsKept({ workerCount, assignmentCounts, ...before }, task) {
+function assertTermsUnchanged({ workerCount, assignmentCounts, ...before }, task) {
   if (task.headcount < workerCount) {
     throw new ConflictError('gig_headcount_too_low', { workerCount }, { field: 'headcount' });
   }
@@ -91,7 +91,7 @@ export async function updateGigTask(context, taskId, fields) {
   const before = await getGigTask(context, taskId);
   const changedTask = applyFields(before, fields);
   parseInput(gigTaskSchema, changedTask, context.language);
-  assertTermsKept(before, changedTask);
+  assertTermsUnchanged(before, changedTask);
   if (before.partnerId && (changedTask.partnerId !== before.partnerId || changedTask.fee !== before.fee)) {
     await deletePartnerFee(context, taskId);
   }

@@ -17,7 +17,7 @@ import { useAttendanceSummaries } from '../../../services/attendance.service';
 import { useDepartments } from '../../../services/departments.service';
 import { buildDepartmentOptions } from '../../../utils/departmentOptions';
 import { useToday } from '../../../utils/useToday';
-import { sumOvertimeMin, toHours } from '../../employee/attendance/attendanceText';
+import { sumOvertimeMin, toHours } from '../../../utils/workHours';
 import { useAttendanceExport } from './useAttendanceExport';
 
 function SummaryItem({ summary, month }) {

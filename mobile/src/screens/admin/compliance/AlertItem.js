@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText, OutlineIcon, StatusIndicator } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function AlertDeadline({ alert: { kind, dueDate, isOverdue } }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function AlertDeadline({ alert: { kind, dueDate, isOverdue } }) {
 
 export function AlertItem({ alert, onPress }) {
   const { t } = useTranslation();
-  const title = [alert.employeeName, t(`compliance.kinds.${alert.kind}`)].filter(Boolean).join(' · ');
+  const title = joinDetails(alert.employeeName, t(`compliance.kinds.${alert.kind}`));
   return (
     <Pressable
       role="button"

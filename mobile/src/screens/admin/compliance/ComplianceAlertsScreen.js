@@ -2,7 +2,8 @@ import { ALERT_KINDS } from '@lingban/domain/compliance/alerts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyPlaceholder, FilterChip, PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { FilterChip, PagedList, ScreenLayout, SearchInput } from '../../../components/ui';
 import { useComplianceAlerts } from '../../../services/compliance.service';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { AlertItem } from './AlertItem';
@@ -27,16 +28,14 @@ export function ComplianceAlertsScreen() {
       />
     </View>
   );
-  const empty =
-    search || kind ? (
-      <EmptyPlaceholder icon="search" title={t('common.noResults')} />
-    ) : (
-      <EmptyPlaceholder
-        icon="shield"
-        title={t('compliance.emptyTitle')}
-        message={t('compliance.emptyMessage')}
-      />
-    );
+  const empty = (
+    <SearchPlaceholder
+      isFiltered={Boolean(search || kind)}
+      icon="shield"
+      title={t('compliance.emptyTitle')}
+      message={t('compliance.emptyMessage')}
+    />
+  );
 
   return (
     <ScreenLayout title={t('menu.complianceAlerts')} toolbar={toolbar} isScrollable={false}>

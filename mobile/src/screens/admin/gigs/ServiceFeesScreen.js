@@ -1,13 +1,13 @@
-import { addMonths, getMonth } from '@lingban/domain/dates';
+import { getMonth } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeeItem } from '../../../components/gigs';
+import { MonthSelector } from '../../../components/MonthSelector';
 import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import {
   IconAction,
   MenuSheet,
   PagedList,
-  PeriodSelector,
   ScreenLayout,
   SearchInput,
   SegmentedControl,
@@ -51,7 +51,6 @@ function ExportAction({ month }) {
 
 export function ServiceFeesScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const currentMonth = getMonth(useToday());
   const [tab, setTab] = useState(route.params?.tab ?? 'month');
   const [month, setMonth] = useState(currentMonth);
@@ -65,13 +64,7 @@ export function ServiceFeesScreen({ navigation, route }) {
         onChange={setTab}
       />
       <SearchInput onSearch={setSearch} />
-      {tab === 'month' && (
-        <PeriodSelector
-          label={formatMonth(month)}
-          hasNext={month < currentMonth}
-          onStep={step => setMonth(addMonths(month, step))}
-        />
-      )}
+      {tab === 'month' && <MonthSelector month={month} maxMonth={currentMonth} onChange={setMonth} />}
     </>
   );
   return (

@@ -1,7 +1,7 @@
 import { formatYuan } from '@lingban/domain/money';
 import { useTranslation } from 'react-i18next';
 import { useOvertimeReport } from '../../../services/reports.service';
-import { toHours } from './formatFigures';
+import { toHours } from '../../../utils/workHours';
 import { MonthTable } from './MonthTable';
 import { OvertimeSection } from './OvertimeSection';
 import { ReportLayout } from './ReportLayout';

@@ -1,13 +1,9 @@
 import { formatYuan } from '@lingban/domain/money';
 import { OVERTIME_FIELDS } from '@lingban/domain/reports/fields';
 import { useTranslation } from 'react-i18next';
-import { toHours } from './formatFigures';
+import { sumOvertimeMin, toHours } from '../../../utils/workHours';
 import { MonthlyChart } from './ReportChart';
 import { ReportSection } from './ReportSection';
-
-function sumOvertimeMin(row) {
-  return OVERTIME_FIELDS.reduce((total, field) => total + row[field], 0);
-}
 
 export function OvertimeSection({ title, data: { months, totals }, tableScreen = 'OvertimeReport' }) {
   const { t } = useTranslation();

@@ -23,7 +23,3 @@ export function formatCompactNumber(value, language) {
 export function formatPercent(fraction) {
   return `${roundToTenth(fraction * 100)}%`;
 }
-
-export function toHours(minutes) {
-  return roundToTenth(minutes / 60);
-}

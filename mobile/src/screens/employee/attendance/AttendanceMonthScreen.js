@@ -16,9 +16,10 @@ import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceMonth } from '../../../services/attendance.service';
 import { useToday } from '../../../utils/useToday';
+import { sumOvertimeMin, toHours } from '../../../utils/workHours';
 import { AnnualLeaveSection } from '../requests/AnnualLeaveSection';
 import { AttendanceStatus } from './AttendanceStatus';
-import { describeDay, sumOvertimeMin, toHours } from './attendanceText';
+import { describeDay } from './attendanceText';
 import { AttendanceDayCell } from './AttendanceDayCell';
 import { MinutesSection, PAID_TIME_FIELDS } from './MinutesSection';
 

@@ -1,15 +1,6 @@
 import { toBusinessTime } from '@lingban/domain/dates';
 import { joinDetails } from '../../../utils/joinDetails';
 
-/** Returns hours with at most one decimal. */
-export function toHours(minutes) {
-  return Math.round(minutes / 6) / 10;
-}
-
-export function sumOvertimeMin({ workdayOvertimeMin, restDayOvertimeMin, holidayOvertimeMin }) {
-  return workdayOvertimeMin + restDayOvertimeMin + holidayOvertimeMin;
-}
-
 /** Returns a day's clock times, lateness and decision as one line. */
 export function describeDay(t, { firstInAt, lastOutAt, lateMin, earlyMin, decision }) {
   return joinDetails(
