@@ -3,8 +3,8 @@ import { idSchema, instantSchema } from '@lingban/domain/validation/fields';
 import { buildPageQuerySchema, searchSchema } from '../../http/pagination.js';
 import { ANY_ACCOUNT, MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
+import { acceptInvitation } from './acceptance.service.js';
 import {
-  acceptInvitation,
   createInvitations,
   getInvitation,
   inviteDepartment,

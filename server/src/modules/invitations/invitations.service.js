@@ -3,18 +3,15 @@ import { canManageRole } from '@lingban/domain/accounts/roles';
 import { indexBy } from '@lingban/domain/collections';
 import { DAY_MS } from '@lingban/domain/dates';
 import { decryptField, encryptField } from '../../db/encryption.js';
-import { ConflictError, requireRecord, ValidationError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
-import { createSession } from '../auth/auth.service.js';
 import { getCompany } from '../companies/companies.service.js';
 import { listSubtreeIds } from '../departments/departments.service.js';
-import { copyOnboardingConsents } from '../consents/consents.service.js';
-import { createLinkCodes, resolveLinkCode } from '../link-codes/linkCodes.service.js';
+import { createLinkCodes } from '../link-codes/linkCodes.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
-import { assertCanManageRoles, createUser, findUsers, setUserAccess } from '../users/users.service.js';
+import { assertCanManageRoles, findUsers } from '../users/users.service.js';
 import {
-  consumeInvitation,
   deleteEmployeeInvitations,
   deleteInvitation,
   deleteInvitationsByInvitee,
@@ -24,7 +21,7 @@ import {
   selectInvitationPage,
 } from './invitations.queries.js';
 
-const LINK_KIND = 'invitation';
+export const LINK_KIND = 'invitation';
 const CODE_LENGTH = 8;
 const LIFETIME_MS = 7 * DAY_MS;
 
@@ -33,7 +30,10 @@ function buildAuditEntry(action, { id, name, phone, role, employeeId }) {
   return { action, recordType: 'invitation', recordId: id, recordName: name, employeeId, changes };
 }
 
-function assertInvitationAllowed({ phone, role, employeeId }, { inviterRole, phoneUser, employeeUser }) {
+export function assertInvitationAllowed(
+  { phone, role, employeeId },
+  { inviterRole, phoneUser, employeeUser },
+) {
   assertCanManageRoles(inviterRole, [role, phoneUser?.role]);
   if (employeeId && employeeUser) {
     throw new ConflictError('employee_already_linked', {}, { field: 'employeeId' });
@@ -164,43 +164,4 @@ export async function revokeInvitationsToReplacedPhones(context, updates) {
     context,
     invitations.map(invitation => buildAuditEntry('invitation_revoked', invitation)),
   );
-}
-
-async function applyInvitation(context, invitation) {
-  const { phone, role, employeeId, inviterRole } = invitation;
-  const users = await findUsers(context, { phones: [phone], employeeIds: [employeeId] });
-  const phoneUser = users.find(user => user.phone === phone);
-  const employeeUser = users.find(user => user.employeeId === employeeId);
-  assertInvitationAllowed(invitation, { inviterRole, phoneUser, employeeUser });
-  if (!phoneUser) {
-    return createUser(context, invitation);
-  }
-  // The default role never replaces one that the user already has.
-  await setUserAccess(context, phoneUser.id, {
-    role: role === 'employee' ? phoneUser.role : role,
-    employeeId,
-  });
-  return phoneUser.id;
-}
-
-/** Returns a session in the inviting company. */
-export async function acceptInvitation(context, code) {
-  const { phone } = context.actor;
-  const link = await resolveLinkCode(context, LINK_KIND, code);
-  const invitation = link && (await consumeInvitation(context.db, link.recordId, phone));
-  if (!invitation) {
-    throw new ValidationError('invitation_invalid', {}, { field: 'code' });
-  }
-  const userId = await applyInvitation(link.companyContext, invitation);
-  await copyOnboardingConsents(link.companyContext, { userId, employeeId: invitation.employeeId });
-  await recordAuditEntry(
-    { ...link.companyContext, actor: { userId } },
-    {
-      action: 'invitation_accepted',
-      recordType: 'user',
-      recordId: userId,
-      employeeId: invitation.employeeId,
-    },
-  );
-  return createSession(link.companyContext, { phone, userId });
 }

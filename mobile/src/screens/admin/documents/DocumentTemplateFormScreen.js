@@ -14,7 +14,7 @@ export function DocumentTemplateFormScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
   const form = useSchemaForm(templateSchema, { kind, title, body });
   const saveTemplate = useSaveDocumentTemplate(id);
-  const cursorIndexRef = useRef(body.length);
+  const cursorIndexRef = useRef(null);
   const [isPickingField, setPickingField] = useState(false);
 
   function trackCursor({ nativeEvent }) {
@@ -23,8 +23,9 @@ export function DocumentTemplateFormScreen({ navigation, route }) {
 
   function insertField(fieldName) {
     const text = form.getValues('body');
-    const textToCursor = `${text.slice(0, cursorIndexRef.current)}{{${fieldName}}}`;
-    form.setValue('body', textToCursor + text.slice(cursorIndexRef.current), { shouldDirty: true });
+    const cursorIndex = cursorIndexRef.current ?? text.length;
+    const textToCursor = `${text.slice(0, cursorIndex)}{{${fieldName}}}`;
+    form.setValue('body', textToCursor + text.slice(cursorIndex), { shouldDirty: true });
     cursorIndexRef.current = textToCursor.length;
   }
 

@@ -28,7 +28,7 @@ export function JobTab({ employee }) {
         />
         <NavigationItem
           icon="percent"
-          title={t('people.paySettings')}
+          title={t('payrollSettings.employee.title')}
           subtitle={t(`people.payrollTreatments.${payrollTreatment}`)}
           screen="EmployeePaySettings"
           params={{ employeeId }}
