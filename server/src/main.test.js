@@ -174,9 +174,10 @@ describe('a start that fails', () => {
   test('names every variable that a copy of .env.example leaves empty', async () => {
     const directory = await mkdtemp(join(workingDirectory, 'example-'));
     await copyFile(EXAMPLE_FILE_URL, join(directory, '.env'));
-    const exampleVariables = parseEnv(await readFile(EXAMPLE_FILE_URL, 'utf8'));
+    const exampleText = await readFile(EXAMPLE_FILE_URL, 'utf8');
+    const exampleVariables = parseEnv(exampleText);
     const expectedLines = Object.keys(serverEnvironmentSchema.shape)
-      .filter(name => !exampleVariables[name])
+      .filter(name => !exampleVariables[name] && !exampleText.includes(`# ${name}=`))
       .map(name => `  ${name}: is required\n`);
 
     const exit = await startEntryPoint('main', {
