@@ -68,6 +68,7 @@ CREATE TABLE employees (
 CREATE INDEX ON employees (company_id, name_pinyin, id) INCLUDE (search_text);
 CREATE INDEX ON employees (company_id, department_id);
 CREATE INDEX ON employees (company_id, phone);
+CREATE INDEX ON employees (company_id, partner_id) WHERE partner_id IS NOT NULL;
 CALL enable_tenant_isolation('employees');
 
 CREATE TABLE employment_periods (
@@ -92,7 +93,7 @@ CREATE TABLE employment_periods (
   EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)
 );
 CREATE UNIQUE INDEX ON employment_periods (company_id, employee_id) WHERE is_latest;
-CREATE INDEX ON employment_periods (company_id, hire_date);
+CREATE INDEX ON employment_periods (company_id, hire_date) WHERE is_latest;
 CREATE INDEX ON employment_periods (company_id) WHERE NOT is_arrival_confirmed;
 CALL enable_tenant_isolation('employment_periods');
 

@@ -21,6 +21,7 @@ CREATE TABLE users (
 CREATE UNIQUE INDEX ON users (company_id, phone) WHERE removed_at IS NULL;
 CREATE UNIQUE INDEX ON users (company_id, employee_id) WHERE removed_at IS NULL;
 CREATE INDEX ON users (company_id, role_rank, phone) WHERE removed_at IS NULL;
+CREATE INDEX ON users (company_id, role) WHERE role <> 'employee';
 CALL enable_tenant_isolation('users');
 
 CREATE VIEW user_names WITH (security_invoker = true) AS

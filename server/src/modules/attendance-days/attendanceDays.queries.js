@@ -60,15 +60,17 @@ export function selectRangesToLastPlannedDate(db, ranges) {
 export function selectPeriodTotals(db, { from, to, employeeIds }) {
   return db.queryRows(sql`
     WITH totals AS (
-      SELECT days.employee_id, min(date) AS first_date, max(date) AS last_date,
-        greatest(period_start, hire_date) AS start_date, least(period_end, exit_date) AS end_date,
-        round(sum(regular_min) + sum(paid_leave_min) + sum(sick_leave_min))::integer AS credited_min
-      FROM attendance_days days
-      JOIN employment_periods employment
-        ON employment.employee_id = days.employee_id AND date BETWEEN hire_date AND coalesce(exit_date, date)
-      WHERE period_end >= ${from} AND period_start <= ${to}
-        ${employeeIds ? sql`AND days.employee_id = ANY (${employeeIds})` : empty}
-      GROUP BY days.employee_id, period_start, period_end, hire_date, exit_date
+      SELECT employee_id, first_date, last_date, credited_min,
+        greatest(period_start, hire_date) AS start_date, least(period_end, exit_date) AS end_date
+      FROM employment_periods employment, LATERAL (
+        SELECT period_start, period_end, min(date) AS first_date, max(date) AS last_date,
+          round(sum(regular_min) + sum(paid_leave_min) + sum(sick_leave_min))::integer AS credited_min
+        FROM attendance_days
+        WHERE employee_id = employment.employee_id AND period_end >= ${from} AND period_start <= ${to}
+          AND date >= hire_date AND (exit_date IS NULL OR date <= exit_date)
+        GROUP BY period_start, period_end
+      ) period
+      ${employeeIds ? sql`WHERE employee_id = ANY (${employeeIds})` : empty}
     )
     SELECT employee_id, credited_min,
       (SELECT period_daily_min FROM attendance_days WHERE employee_id = totals.employee_id AND date = last_date)

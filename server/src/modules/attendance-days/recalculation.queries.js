@@ -140,7 +140,10 @@ export function claimUnfinalizedRanges(db, employeeIds) {
         least(exit_date, business_today() - 1) AS "to"
       FROM employment_periods periods
       JOIN (
-        SELECT employee_id, min(effective_from) AS date FROM attendance_rule_assignments GROUP BY employee_id
+        SELECT employee_id, min(effective_from) AS date
+        FROM attendance_rule_assignments
+        WHERE true ${employeeCondition}
+        GROUP BY employee_id
       ) first_assignment USING (employee_id)
       LEFT JOIN attendance_checkpoints ON employment_period_id = periods.id
       WHERE is_arrival_confirmed ${employeeCondition}

@@ -37,12 +37,17 @@ export function findCandidateBySession(db, positionId, tokenHash) {
   `);
 }
 
+// Only an equality reads the index of positions and stages in page order.
+function buildStageCondition(stages) {
+  return stages.length === 1 ? sql`AND stage = ${stages[0]}` : sql`AND stage = ANY (${stages})`;
+}
+
 export function selectCandidatePage(db, { positionId, stages, search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_CANDIDATES}
     WHERE true
       ${positionId ? sql`AND position_id = ${positionId}` : empty}
-      ${stages ? sql`AND stage = ANY (${stages})` : empty}
+      ${stages ? buildStageCondition(stages) : empty}
       ${search ? sql`AND search_text LIKE ${buildContainsPattern(search)}` : empty}
       ${cursor ? sql`AND candidates.sequence_id < ${cursor[0]}` : empty}
     ORDER BY candidates.sequence_id DESC

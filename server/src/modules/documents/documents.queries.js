@@ -1,12 +1,16 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildContainsPattern } from '../../db/search.js';
 
-/** Joins the recipient of `documents` as `employees`, their current user as `signers`, and `payee_profiles`. */
+/**
+ * Joins the recipient of `documents` as `employees`, their current user as `signers`, and `payee_profiles`.
+ * Under row-level security, a join on CASE can use an index and a join on coalesce cannot.
+ */
 export const JOIN_RECIPIENT = sql`
   LEFT JOIN employees ON employees.id = documents.employee_id
   LEFT JOIN users employee_users
     ON employee_users.employee_id = documents.employee_id AND employee_users.removed_at IS NULL
-  LEFT JOIN users signers ON signers.id = coalesce(documents.user_id, employee_users.id)
+  LEFT JOIN users signers
+    ON signers.id = CASE WHEN documents.user_id IS NULL THEN employee_users.id ELSE documents.user_id END
   LEFT JOIN payee_profiles ON payee_profiles.user_id = documents.user_id
 `;
 
@@ -21,7 +25,7 @@ const SELECT_DOCUMENTS = sql`
     files.id AS file_id, files.name AS file_name, files.sha256
   FROM documents
   ${JOIN_RECIPIENT}
-  LEFT JOIN files ON files.id = coalesce(documents.signed_file_id, documents.original_file_id)
+  LEFT JOIN files ON files.id = CASE WHEN signed_file_id IS NULL THEN original_file_id ELSE signed_file_id END
 `;
 
 export function findDocument(db, documentId) {
