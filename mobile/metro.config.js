@@ -2,8 +2,9 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-// The repository root holds the domain workspace and the hoisted node_modules.
-const config = mergeConfig(getDefaultConfig(__dirname), { watchFolders: [path.resolve(__dirname, '..')] });
+// Not the repository root: Metro's watcher crashes when a test deletes a new directory under .data/.
+const watchFolders = ['../domain', '../node_modules'].map(directory => path.resolve(__dirname, directory));
+const config = mergeConfig(getDefaultConfig(__dirname), { watchFolders });
 
 module.exports = withNativeWind(config, {
   input: path.join(__dirname, 'global.css'),
