@@ -93,6 +93,7 @@ CREATE TABLE employment_periods (
   EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)
 );
 CREATE UNIQUE INDEX ON employment_periods (company_id, employee_id) WHERE is_latest;
+CREATE INDEX ON employment_periods (company_id, employee_id, hire_date);
 CREATE INDEX ON employment_periods (company_id, hire_date) WHERE is_latest;
 CREATE INDEX ON employment_periods (company_id) WHERE NOT is_arrival_confirmed;
 CALL enable_tenant_isolation('employment_periods');
