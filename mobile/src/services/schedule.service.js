@@ -7,8 +7,8 @@ const ROW_PAGE_SIZE = 30;
 
 // The last page is the newest, so it has every template that a row refers to.
 function mergeSchedulePages({ pages }) {
-  const { scheduleRule, templateVersions } = pages.at(-1);
-  return { rows: pages.flatMap(page => page.items), scheduleRule, templateVersions };
+  const { scheduleRule, templateVersions, days } = pages.at(-1);
+  return { rows: pages.flatMap(page => page.items), scheduleRule, templateVersions, days };
 }
 
 export function useSchedule(scope, search) {
@@ -19,8 +19,9 @@ export function useSchedule(scope, search) {
   );
 }
 
-export function useScheduleSummary(scope) {
-  return useApiQuery('/schedule/summary', scope);
+/** A large company's totals take longer than its first rows. Until they load, `data` has the `days` without them. */
+export function useScheduleSummary(scope, days) {
+  return useApiQuery('/schedule/summary', scope, { placeholderData: days && { days } });
 }
 
 export function useDraftReview(scope) {

@@ -27,6 +27,11 @@ function buildDefaultDays(plans) {
   );
 }
 
+async function listCalendarDays(context, { from, to }) {
+  const calendar = await getCompanyCalendar(context);
+  return listDates(from, to).map(date => ({ date, dayType: getDayType(calendar, date) }));
+}
+
 /**
  * Returns one row per employee. `assignedDays` extends beyond the period as far as the schedule rule
  * looks, so that the app can check an edit. `defaultDays` maps the dates on which the attendance rule
@@ -34,10 +39,11 @@ function buildDefaultDays(plans) {
  */
 export async function listScheduleRows(context, query) {
   const { from, to, limit } = query;
-  const [rows, scheduleRule, templateVersions] = await waitForAll([
+  const [rows, scheduleRule, templateVersions, days] = await waitForAll([
     selectScheduleRowPage(context.db, await resolveScope(context, query)),
     getScheduleRule(context),
     listTemplateVersions(context),
+    listCalendarDays(context, query),
   ]);
   const { items, nextCursor } = buildPage(rows, limit, row => [row.namePinyin, row.id]);
   const marginDays = getCheckMarginDays(scheduleRule);
@@ -71,6 +77,7 @@ export async function listScheduleRows(context, query) {
     nextCursor,
     scheduleRule,
     templateVersions,
+    days,
   };
 }
 
@@ -82,12 +89,7 @@ function isOnDuty(plan, leaves = []) {
 
 async function listDailyTotals(context, scope) {
   const { from, to } = scope;
-  const calendar = await getCompanyCalendar(context);
-  const days = listDates(from, to).map(date => ({
-    date,
-    dayType: getDayType(calendar, date),
-    employeeCount: 0,
-  }));
+  const days = (await listCalendarDays(context, scope)).map(day => ({ ...day, employeeCount: 0 }));
   const employedIds = await listEmployedIds(context, await resolveScope(context, scope));
   for (const employeeIds of splitIntoBatches(employedIds, PLAN_BATCH_SIZE)) {
     const plansByEmployeeId = await listDayPlans(context, { employeeIds, from, to, includesDrafts: true });

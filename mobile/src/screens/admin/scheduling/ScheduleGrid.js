@@ -133,7 +133,7 @@ export function ScheduleGrid({ rows, days, minCellWidth, onEndReached, onRefresh
           refreshControl={refreshControl}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
         />
-        <DailyTotals days={days} layout={layout} />
+        {days[0].employeeCount !== undefined && <DailyTotals days={days} layout={layout} />}
       </View>
     </Animated.ScrollView>
   );

@@ -30,7 +30,7 @@ export function ScheduleScreen({ navigation, route }) {
   const [isPublishing, setPublishing] = useState(false);
   const scope = getScheduleScope(filters);
   const scheduleQuery = useSchedule(scope, filters.search);
-  const summaryQuery = useScheduleSummary(scope);
+  const summaryQuery = useScheduleSummary(scope, scheduleQuery.data?.days);
   const draftDayCount = summaryQuery.data?.draftDayCount ?? 0;
 
   function loadNextPage() {

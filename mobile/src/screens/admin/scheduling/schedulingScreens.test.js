@@ -54,6 +54,7 @@ async function renderSchedule(rows, responses) {
         ...buildList(rows),
         scheduleRule: { id: 'rule-1', maxConsecutiveDays: 6, minRestHours: 11 },
         templateVersions: [EARLY, LATE],
+        days: buildDays('2026-03-01', '2026-03-07'),
       },
       'GET /schedule/summary': () => {
         const draftDayCount = rows.flatMap(row => row.draftDates).length;
@@ -106,6 +107,12 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('schedule grid', () => {
   const buildRows = rowCount => Array.from({ length: rowCount }, (_, index) => buildRow(index));
+
+  test('shows the rows before the daily totals have loaded', async () => {
+    await renderSchedule([buildRow(0)], { 'GET /schedule/summary': () => new Promise(() => {}) });
+
+    expect(screen.getByLabelText(/Person 0, 1 Mar/)).toBeOnTheScreen();
+  });
 
   test('mounts only the visible rows of 500', async () => {
     await renderSchedule(buildRows(500));
