@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { SheetHost, SheetProvider } from '../components/ui/SheetPortal';
 import { DateTimePicker as AndroidDateTimePicker } from './DateTimePicker.android';
 import { DateTimePicker as IosDateTimePicker } from './DateTimePicker.ios';
 import { PdfViewer } from './PdfViewer';
@@ -92,7 +93,12 @@ describe('DateTimePicker on Android', () => {
 
 describe('DateTimePicker on iOS', () => {
   function selectDate(props, timestamp) {
-    render(<IosDateTimePicker {...props} />);
+    render(
+      <SheetProvider>
+        <IosDateTimePicker {...props} />
+        <SheetHost />
+      </SheetProvider>,
+    );
     fireEvent(screen.getByLabelText(props.title), 'valueChange', {}, new Date(timestamp));
   }
 
