@@ -187,6 +187,7 @@ export const payments = {
       title: '收款信息',
       emptyTitle: '填写收款信息后才能收到报酬',
       add: '填写收款信息',
+      wagesNotice: '这里的信息只用于零工服务费和奖励。工资仍发到员工档案中的账户，如需更换请联系人事。',
       identityNote: '实名信息用于核对收款账户和代扣个人所得税。',
       accounts: '收款账户',
       accountsNote: '至少填写一个，须为本人实名的账户。',
@@ -413,6 +414,8 @@ export const payments = {
       title: 'Payee details',
       emptyTitle: 'Add your details to get paid',
       add: 'Add details',
+      wagesNotice:
+        'These details are for gig fees and rewards. Wages go to the account in your employee record; ask HR to change it.',
       identityNote: 'Your name and ID number are used to verify your accounts and to withhold income tax.',
       accounts: 'Payout accounts',
       accountsNote: 'Add at least one. It must be in your own name.',

@@ -119,6 +119,16 @@ describe('documents', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Dear {{Name}}, welcome');
   });
 
+  test('a field is appended to a template while the cursor is unknown', async () => {
+    await renderScreen(DocumentTemplateFormScreen);
+    fireEvent.changeText(await screen.findByLabelText('Text'), 'Dear ');
+
+    await pressButton('Insert a field');
+    fireEvent.press(await screen.findByText('Name'));
+
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Dear {{Name}}');
+  });
+
   test('a batch shows its progress, then offers to send the drafts that remain', async () => {
     const batch = {
       title: '劳动合同',

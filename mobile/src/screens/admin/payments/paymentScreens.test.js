@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DisburseAction, DisbursementPanel } from '../../../components/payments';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
-import { renderScreen } from '../../../testing/renderScreen';
+import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { PayeeProfileScreen } from '../../employee/payments/PayeeProfileScreen';
 import { PaymentDetailScreen } from '../../employee/payments/PaymentDetailScreen';
 import { AlipayMerchantScreen } from './AlipayMerchantScreen';
@@ -248,4 +248,13 @@ test('the payee profile asks for consent before the ID number', async () => {
   await pressButton('I agree');
 
   expect(await screen.findByLabelText('ID number')).toBeOnTheScreen();
+});
+
+test('the payee profile tells a former employee that wages use another account', async () => {
+  await renderScreen(PayeeProfileScreen, {
+    session: buildSession({ role: 'employee', employeeId: 'employee-1', hasLeft: true }),
+    responses: { 'GET /payee-profile': { legalName: null }, 'GET /consents': buildList([]) },
+  });
+
+  expect(await screen.findByText(/Wages go to the account in your employee record/)).toBeOnTheScreen();
 });

@@ -1,13 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WechatLinkItem } from '../../../components/payments';
-import { EmptyPlaceholder, ListItem, ListSection, QueryBoundary, ScreenLayout } from '../../../components/ui';
+import {
+  EmptyPlaceholder,
+  InlineAlert,
+  ListItem,
+  ListSection,
+  QueryBoundary,
+  ScreenLayout,
+} from '../../../components/ui';
 import { useConsentRequest } from '../../../components/useConsentRequest';
+import { useSession } from '../../../context/SessionContext';
 import { usePayeeProfile } from '../../../services/payees.service';
 import { PayeeProfileSheet } from './PayeeProfileSheet';
 
 export function PayeeProfileScreen() {
   const { t } = useTranslation();
+  const { user } = useSession();
   const profileQuery = usePayeeProfile();
   const identityConsent = useConsentRequest('id_number');
   const accountConsent = useConsentRequest('payout_account');
@@ -61,6 +70,7 @@ export function PayeeProfileScreen() {
 
   return (
     <ScreenLayout title={t('payments.payee.title')} onRefresh={profileQuery.refetch}>
+      {user.hasLeft && <InlineAlert message={t('payments.payee.wagesNotice')} />}
       <QueryBoundary query={profileQuery}>{renderProfile}</QueryBoundary>
       {editedSection && (
         <PayeeProfileSheet
