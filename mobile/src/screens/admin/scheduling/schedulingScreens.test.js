@@ -200,7 +200,7 @@ describe('schedule grid', () => {
       'GET /schedule/draft-review': review,
     });
 
-    pressButton('Publish 1 change');
+    fireEvent.press(await screen.findByRole('button', { name: 'Publish 1 change' }));
 
     expect(await screen.findByText('No rest day.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Publish anyway' })).toBeEnabled();
