@@ -137,7 +137,7 @@ CREATE UNIQUE INDEX payment_attempts_one_queued ON payment_attempts (company_id,
 CREATE INDEX ON payment_attempts (company_id, payment_id);
 CREATE INDEX ON payment_attempts (company_id, last_checked_at NULLS FIRST) WHERE is_due;
 CREATE INDEX ON payment_attempts (company_id, method, state, last_sent_at);
-CREATE INDEX ON payment_attempts (company_id, bank_file_id) WHERE bank_file_id IS NOT NULL;
+CREATE INDEX ON payment_attempts (company_id, bank_file_id, payee_name, id) WHERE bank_file_id IS NOT NULL;
 CREATE TRIGGER payment_attempts_terms_immutable
   BEFORE UPDATE OF id, payment_id, method, payee_name, amount ON payment_attempts
   FOR EACH ROW EXECUTE FUNCTION reject_change();

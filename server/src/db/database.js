@@ -16,8 +16,10 @@ function toCamelCase(columnName) {
 
 export function buildRecords({ fields, rows }) {
   const keys = fields.map(field => toCamelCase(field.name));
+  // Adding many computed keys to an empty object would make V8 store it as a slow dictionary.
+  const emptyRecord = Object.fromEntries(keys.map(key => [key, null]));
   return rows.map(row => {
-    const record = {};
+    const record = { ...emptyRecord };
     keys.forEach((key, index) => {
       record[key] = row[index];
     });

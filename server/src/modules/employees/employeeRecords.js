@@ -7,12 +7,11 @@ export function decryptEmployee(
   config,
   { idNumberEncrypted, bankAccountEncrypted, alipayAccountEncrypted, ...employee },
 ) {
-  return {
-    ...employee,
+  return Object.assign(employee, {
     idNumber: decryptField(config, idNumberEncrypted),
     bankAccount: decryptField(config, bankAccountEncrypted),
     alipayAccount: decryptField(config, alipayAccountEncrypted),
-  };
+  });
 }
 
 export function maskEmployee(employee) {

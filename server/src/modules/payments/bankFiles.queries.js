@@ -1,4 +1,5 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
+import { buildContainsPattern } from '../../db/search.js';
 
 // A subquery per row, because a join of rows that have no statistics yet is planned as a quadratic loop.
 function buildUnexportedFilter(batchId) {
@@ -50,14 +51,17 @@ export function findBankFile(db, bankFileId) {
   return db.queryRow(buildBankFileQuery(sql`file.id = ${bankFileId}`));
 }
 
-export function selectBankFileLines(db, bankFileId) {
+/** Without `limit`, returns every line. */
+export function selectBankFileLines(db, bankFileId, { search, cursor, limit } = {}) {
   return db.queryRows(sql`
     SELECT attempt.id, attempt.payment_id, attempt.payee_name, attempt.account_encrypted, attempt.bank_name,
-      attempt.amount, payment.title,
+      attempt.amount, (SELECT title FROM payments WHERE id = attempt.payment_id) AS title,
       CASE attempt.state WHEN 'open' THEN 'pending' WHEN 'succeeded' THEN 'sent' ELSE 'failed' END AS status
     FROM payment_attempts attempt
-    JOIN payments payment ON payment.id = attempt.payment_id
     WHERE attempt.bank_file_id = ${bankFileId}
+      ${search ? sql`AND attempt.payee_name ILIKE ${buildContainsPattern(search)}` : empty}
+      ${cursor ? sql`AND (attempt.payee_name, attempt.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY attempt.payee_name, attempt.id
+    ${limit ? sql`LIMIT ${limit + 1}` : empty}
   `);
 }

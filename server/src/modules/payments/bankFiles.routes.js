@@ -1,7 +1,12 @@
 import { bankFileSchema, bankResultImportSchema, bankResultSchema } from '@lingban/domain/payments/schemas';
-import { idSchema } from '@lingban/domain/validation/fields';
+import { buildTextSchema, idSchema } from '@lingban/domain/validation/fields';
 import { z } from 'zod';
-import { offsetPageQuerySchema, searchSchema, slicePage } from '../../http/pagination.js';
+import {
+  buildPageQuerySchema,
+  offsetPageQuerySchema,
+  searchSchema,
+  slicePage,
+} from '../../http/pagination.js';
 import { respondWithFile } from '../../http/responses.js';
 import { MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
@@ -55,9 +60,8 @@ export const routes = [
     summary: "List a bank file's lines, with accounts masked",
     roles: MANAGERS,
     params: idParamsSchema,
-    query: offsetPageQuerySchema.extend({ search: searchSchema }),
-    handler: async (context, { params, query }) =>
-      slicePage(await listBankFileLines(context, params.id, query.search), query),
+    query: buildPageQuerySchema(buildTextSchema(400), idSchema).extend({ search: searchSchema }),
+    handler: (context, { params, query }) => listBankFileLines(context, params.id, query),
   },
   {
     method: 'get',

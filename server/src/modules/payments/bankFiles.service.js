@@ -3,6 +3,7 @@ import { buildFileReference } from '@lingban/domain/payments/bankResults';
 import { writeSpreadsheet } from '../../adapters/spreadsheets/writeSpreadsheet.js';
 import { decryptField } from '../../db/encryption.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
+import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { buildBankSheet } from './bankFileLayouts.js';
 import {
@@ -39,20 +40,21 @@ export async function listBankFiles({ db }, batchId) {
   return (await selectBankFiles(db, batchId)).map(addReference);
 }
 
-export async function listUnmaskedLines({ db, config }, bankFileId) {
-  const lines = await selectBankFileLines(db, bankFileId);
+export async function listUnmaskedLines({ db, config }, bankFileId, query) {
+  const lines = await selectBankFileLines(db, bankFileId, query);
   return lines.map(({ accountEncrypted, ...line }) => ({
     ...line,
     account: decryptField(config, accountEncrypted),
   }));
 }
 
-export async function listBankFileLines(context, bankFileId, search) {
-  await getBankFile(context, bankFileId);
-  const lines = await listUnmaskedLines(context, bankFileId);
-  return lines
-    .filter(line => !search || line.payeeName.toLowerCase().includes(search.toLowerCase()))
-    .map(line => ({ ...line, account: maskAccount(line.account) }));
+export async function listBankFileLines(context, bankFileId, query) {
+  const lines = await listUnmaskedLines(context, bankFileId, query);
+  if (lines.length === 0) {
+    await getBankFile(context, bankFileId);
+  }
+  const maskedLines = lines.map(line => ({ ...line, account: maskAccount(line.account) }));
+  return buildPage(maskedLines, query.limit, line => [line.payeeName, line.id]);
 }
 
 function requirePaymentIds(attempts) {
