@@ -8,8 +8,8 @@ export function roundToFen(value) {
 }
 
 export function toAmount(value) {
-  const rounded = roundToFen(value);
-  return rounded.eq(ZERO) ? '0.00' : rounded.toFixed(2);
+  const amount = new Big(value).toFixed(2, Big.roundHalfUp);
+  return amount === '-0.00' ? '0.00' : amount;
 }
 
 export function sumAmounts(values) {

@@ -1,6 +1,6 @@
 // The worker thread of parseWorkbook. For each file, it posts `{ sheets }` or `{ refusalCode }`.
 import { createRequire } from 'node:module';
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { MAX_DECLARED_CELL_COUNT, MAX_VISITED_CELL_COUNT, SizeLimitError } from './limits.js';
 import { sanitizeArchive, sanitizeCompoundFile } from './sanitizeWorkbook.js';
 

@@ -1,4 +1,5 @@
 import { sortAlerts } from '@lingban/domain/compliance/alerts';
+import { waitForAll } from '../../db/waitForAll.js';
 import { slicePage } from '../../http/pagination.js';
 import { listMissingCalendarYears } from '../calendar/calendar.service.js';
 import { listContributionRates } from '../contribution-rates/contributionRates.service.js';
@@ -15,12 +16,14 @@ async function listCalendarAlerts(context) {
 
 async function listAllAlerts(context, companyRates) {
   const employeesById = await loadCurrentEmployees(context);
-  return [
-    ...(await listEmploymentAlerts(context, [...employeesById.values()], companyRates)),
-    ...(await listWorkingHourAlerts(context, employeesById)),
-    ...(await listOverduePayAlerts(context, employeesById)),
-    ...(await listCalendarAlerts(context)),
-  ];
+  // The first two queue their statements before the third starts to calculate.
+  const [workingHourAlerts, overduePayAlerts, employmentAlerts, calendarAlerts] = await waitForAll([
+    listWorkingHourAlerts(context, employeesById),
+    listOverduePayAlerts(context, employeesById),
+    listEmploymentAlerts(context, [...employeesById.values()], companyRates),
+    listCalendarAlerts(context),
+  ]);
+  return [...employmentAlerts, ...workingHourAlerts, ...overduePayAlerts, ...calendarAlerts];
 }
 
 /** Calculates the alerts from the current records, and returns a page of them with their `totalCount`. */

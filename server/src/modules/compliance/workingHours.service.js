@@ -7,6 +7,7 @@ import {
   findWeeksWithoutRest,
 } from '@lingban/domain/compliance/workingHours';
 import { addDays, getMonth, getMonthStart, getWeekStart } from '@lingban/domain/dates';
+import { waitForAll } from '../../db/waitForAll.js';
 import { listPeriodBalances } from '../attendance-days/periodBalances.service.js';
 import {
   selectFullWeeks,
@@ -56,10 +57,16 @@ export async function listWorkingHourAlerts(context, employeesById) {
       .filter(Boolean);
   }
 
+  const [longDays, overtimeMonths, fullWeeks, parttimeWeeks] = await waitForAll([
+    selectLongDays(db, { ...weekRange, from: firstDate }),
+    listOvertimeMonths(context, monthRange),
+    selectFullWeeks(db, weekRange),
+    selectLongParttimeWeeks(db, parttimerIds, weekRange),
+  ]);
   return [
-    ...buildAlerts(findDailyOvertimeExcesses, await selectLongDays(db, { ...weekRange, from: firstDate })),
-    ...buildAlerts(findMonthlyOvertimeExcesses, await listOvertimeMonths(context, monthRange)),
-    ...buildAlerts(findWeeksWithoutRest, await selectFullWeeks(db, weekRange)),
-    ...buildAlerts(findParttimeExcesses, await selectLongParttimeWeeks(db, parttimerIds, weekRange)),
+    ...buildAlerts(findDailyOvertimeExcesses, longDays),
+    ...buildAlerts(findMonthlyOvertimeExcesses, overtimeMonths),
+    ...buildAlerts(findWeeksWithoutRest, fullWeeks),
+    ...buildAlerts(findParttimeExcesses, parttimeWeeks),
   ];
 }
