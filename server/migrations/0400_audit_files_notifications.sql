@@ -54,5 +54,6 @@ CREATE TABLE notifications (
   PRIMARY KEY (company_id, user_id, id),
   FOREIGN KEY (company_id, user_id) REFERENCES users
 );
+CREATE INDEX ON notifications (company_id, user_id, created_at, id);
 CREATE INDEX ON notifications (company_id, user_id, created_at, id) WHERE read_at IS NULL;
 CALL enable_tenant_isolation('notifications');

@@ -28,6 +28,7 @@ CREATE TABLE service_fees (
   CHECK (method <> 'payroll' OR employee_id IS NOT NULL),
   CHECK (method = 'individual' OR tax = 0)
 );
+CREATE INDEX ON service_fees (company_id, sequence_id);
 CREATE INDEX ON service_fees (company_id, batch_id, sequence_id);
 CREATE INDEX ON service_fees (company_id, month, sequence_id);
 CREATE INDEX ON service_fees (company_id, user_id, sequence_id);

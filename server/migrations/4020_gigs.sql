@@ -103,6 +103,7 @@ CREATE TABLE gig_assignments (
   FOREIGN KEY (company_id, task_id) REFERENCES gig_tasks ON DELETE CASCADE,
   FOREIGN KEY (company_id, worker_id) REFERENCES users
 );
+CREATE INDEX ON gig_assignments (company_id, sequence_id);
 CREATE INDEX ON gig_assignments (company_id, task_id, sequence_id);
 CREATE INDEX ON gig_assignments (company_id, worker_id, sequence_id);
 CREATE TRIGGER gig_assignments_accepted_immutable BEFORE UPDATE OF status OR DELETE ON gig_assignments
