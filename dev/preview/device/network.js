@@ -1,23 +1,30 @@
 import { getSettings, watchSettings } from '../settings.js';
 
 function watchConnection(listener) {
+  // Not navigator.onLine, which is false on a computer without a network although the loopback API answers.
+  let hasNetwork = true;
   let wasOnline;
   function reportChange() {
-    const isOnline = navigator.onLine && !getSettings().isOffline;
+    const isOnline = hasNetwork && !getSettings().isOffline;
     if (isOnline !== wasOnline) {
       wasOnline = isOnline;
       listener(isOnline);
     }
   }
 
+  function handleNetworkEvent(event) {
+    hasNetwork = event.type === 'online';
+    reportChange();
+  }
+
   const unwatchSettings = watchSettings(reportChange);
-  window.addEventListener('online', reportChange);
-  window.addEventListener('offline', reportChange);
+  window.addEventListener('online', handleNetworkEvent);
+  window.addEventListener('offline', handleNetworkEvent);
   reportChange();
   return () => {
     unwatchSettings();
-    window.removeEventListener('online', reportChange);
-    window.removeEventListener('offline', reportChange);
+    window.removeEventListener('online', handleNetworkEvent);
+    window.removeEventListener('offline', handleNetworkEvent);
   };
 }
 

@@ -27,17 +27,17 @@ export function PreviewPage() {
         <div className="sections">
           <div>
             <LoginsSection onRestart={restartApp} />
-            <NotificationsSection />
-            <SharedTextSection />
-            <ScannerSection />
-            <JobsSection />
+            <SmsSection />
+            <PositionSection />
+            <DeviceSection onRestart={restartApp} />
           </div>
           <div>
-            <SmsSection />
-            <DeviceSection onRestart={restartApp} />
-            <PositionSection />
             <TimeSection />
             <PaymentsSection />
+            <JobsSection />
+            <NotificationsSection />
+            <ScannerSection />
+            <SharedTextSection />
           </div>
         </div>
       </aside>
