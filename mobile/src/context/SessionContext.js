@@ -2,6 +2,7 @@ import { isManagerRole } from '@lingban/domain/accounts/roles';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { markRecordDeleted } from '../services/deletedRecords';
 import { createHttpClient } from '../services/httpClient';
 import { useConnection } from './ConnectionContext';
 import { useDevice } from './DeviceContext';
@@ -40,6 +41,7 @@ export function SessionProvider({ children }) {
   const { config } = useDevice();
   const { setServerReachable } = useConnection();
   const { language } = useTranslation().i18n;
+  const queryClient = useQueryClient();
   const [session, setSession] = useStoredSession();
   const token = session?.token;
 
@@ -57,8 +59,9 @@ export function SessionProvider({ children }) {
         language,
         onReachabilityChange: setServerReachable,
         onUnauthenticated: () => replaceOwnSession(null),
+        onRecordDeleted: recordPath => markRecordDeleted(queryClient, recordPath),
       }),
-    [config, language, replaceOwnSession, setServerReachable, token],
+    [config, language, queryClient, replaceOwnSession, setServerReachable, token],
   );
 
   // The role or the employee link can change while the app is signed in.

@@ -5,16 +5,25 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../context/DeviceContext';
+import { DeletedRecordError } from './deletedRecords';
 
 // A refusal is final, and after a 15 s timeout the user decides whether to retry.
 function shouldRetryQuery(failureCount, error) {
   return failureCount < 1 && (error.code === 'offline' || error.status >= 500);
 }
 
+function shouldRefetchQuery(query) {
+  return !(query.state.error instanceof DeletedRecordError);
+}
+
 function createQueryClient() {
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { retry: shouldRetryQuery },
+      queries: {
+        retry: shouldRetryQuery,
+        refetchOnWindowFocus: shouldRefetchQuery,
+        refetchOnReconnect: shouldRefetchQuery,
+      },
       // A write fails at once without a connection, instead of running later unobserved.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -22,7 +31,8 @@ function createQueryClient() {
     mutationCache: new MutationCache({
       onSettled: (data, error, variables, onMutateResult, mutation) => {
         // A new session remounts every screen, and the mounted queries still hold the previous token.
-        queryClient.invalidateQueries({ refetchType: mutation.meta?.replacesSession ? 'none' : 'active' });
+        const refetchType = mutation.meta?.replacesSession ? 'none' : 'active';
+        queryClient.invalidateQueries({ predicate: shouldRefetchQuery, refetchType });
       },
     }),
   });

@@ -1,4 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { markExitDeleted } from './employment.service';
 
 export function useCandidates(filters) {
   return usePagedQuery('/candidates', filters);
@@ -28,5 +30,8 @@ export function useSendOffer(candidateId) {
 }
 
 export function useHireCandidate(candidateId) {
-  return useApiMutation(httpClient => httpClient.post(`/candidates/${candidateId}/hire`));
+  const queryClient = useQueryClient();
+  return useApiMutation(httpClient => httpClient.post(`/candidates/${candidateId}/hire`), {
+    onSuccess: ({ employeeId }) => markExitDeleted(queryClient, employeeId),
+  });
 }

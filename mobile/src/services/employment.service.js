@@ -1,4 +1,15 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, useListQuery } from './apiHooks';
+import { markRecordDeleted, markRecordRestored } from './deletedRecords';
+
+/** The exit belongs to the latest employment period, so a rehire also removes it. */
+export function markExitDeleted(queryClient, employeeId) {
+  markRecordDeleted(queryClient, `/employees/${employeeId}/exit`, 'exit_not_found');
+}
+
+export function markExitRestored(queryClient, employeeId) {
+  markRecordRestored(queryClient, `/employees/${employeeId}/exit`);
+}
 
 export function useEmploymentHistory(employeeId) {
   return useApiQuery(`/employees/${employeeId}/employment-history`);
@@ -27,13 +38,22 @@ export function useConfirmArrival(employeeId) {
 }
 
 export function useStartExit(employeeId) {
-  return useApiMutation((httpClient, exit) => httpClient.post(`/employees/${employeeId}/exit`, exit));
+  const queryClient = useQueryClient();
+  return useApiMutation((httpClient, exit) => httpClient.post(`/employees/${employeeId}/exit`, exit), {
+    onSuccess: () => markExitRestored(queryClient, employeeId),
+  });
 }
 
 export function useCancelExit(employeeId) {
-  return useApiMutation(httpClient => httpClient.delete(`/employees/${employeeId}/exit`));
+  const queryClient = useQueryClient();
+  return useApiMutation(httpClient => httpClient.delete(`/employees/${employeeId}/exit`), {
+    onSuccess: () => markExitDeleted(queryClient, employeeId),
+  });
 }
 
 export function useRehireEmployee(employeeId) {
-  return useApiMutation((httpClient, rehire) => httpClient.post(`/employees/${employeeId}/rehire`, rehire));
+  const queryClient = useQueryClient();
+  return useApiMutation((httpClient, rehire) => httpClient.post(`/employees/${employeeId}/rehire`, rehire), {
+    onSuccess: () => markExitDeleted(queryClient, employeeId),
+  });
 }

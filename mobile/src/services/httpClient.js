@@ -1,6 +1,8 @@
 import axios from 'axios';
 
 const TIMEOUT_MS = 15_000;
+// A path without a final UUID, such as /wechat-link, names a setting that can be read or set again.
+const RECORD_PATH_PATTERN = /\/[0-9a-f-]{36}$/;
 
 /** `status` is undefined when no response arrived; `code` is then "timeout" or "offline". */
 export class ApiError extends Error {
@@ -30,7 +32,14 @@ export function buildRequestHeaders({ token, language }) {
 }
 
 /** Returns an axios instance whose requests resolve to the response body and reject with an ApiError. */
-export function createHttpClient({ baseUrl, token, language, onReachabilityChange, onUnauthenticated }) {
+export function createHttpClient({
+  baseUrl,
+  token,
+  language,
+  onReachabilityChange,
+  onUnauthenticated,
+  onRecordDeleted,
+}) {
   const httpClient = axios.create({
     baseURL: baseUrl,
     timeout: TIMEOUT_MS,
@@ -41,6 +50,10 @@ export function createHttpClient({ baseUrl, token, language, onReachabilityChang
   httpClient.interceptors.response.use(
     response => {
       onReachabilityChange?.(true);
+      const { method, url } = response.config;
+      if (method === 'delete' && RECORD_PATH_PATTERN.test(url)) {
+        onRecordDeleted?.(url);
+      }
       return response.data;
     },
     axiosError => {

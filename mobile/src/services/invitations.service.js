@@ -1,4 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { markRecordDeleted } from './deletedRecords';
 
 export function useInvitations(filters) {
   return usePagedQuery('/invitations', filters);
@@ -10,6 +12,14 @@ export function useInvitation(invitationId) {
 
 export function useCreateInvitation() {
   return useApiMutation((httpClient, invitation) => httpClient.post('/invitations', invitation));
+}
+
+/** The server deletes the invitation with `id`, and responds with its replacement. */
+export function useResendInvitation({ id, phone, name, role, employeeId }) {
+  const queryClient = useQueryClient();
+  return useApiMutation(httpClient => httpClient.post('/invitations', { phone, name, role, employeeId }), {
+    onSuccess: () => markRecordDeleted(queryClient, `/invitations/${id}`),
+  });
 }
 
 export function useRevokeInvitation(invitationId) {

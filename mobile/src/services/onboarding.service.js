@@ -1,4 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { markRecordDeleted } from './deletedRecords';
+import { markExitRestored } from './employment.service';
 
 export function usePendingChecklists(filters) {
   return usePagedQuery('/onboarding-checklists', filters);
@@ -9,5 +12,11 @@ export function useChecklist(employeeId) {
 }
 
 export function useWithdrawHire(employeeId) {
-  return useApiMutation(httpClient => httpClient.post(`/employees/${employeeId}/withdraw-hire`));
+  const queryClient = useQueryClient();
+  return useApiMutation(httpClient => httpClient.post(`/employees/${employeeId}/withdraw-hire`), {
+    onSuccess: () => {
+      markRecordDeleted(queryClient, `/employees/${employeeId}/onboarding-checklist`);
+      markExitRestored(queryClient, employeeId);
+    },
+  });
 }

@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeletedRecordError } from '../../services/deletedRecords';
 import { describeError } from '../../utils/describeError';
 import { EmptyPlaceholder } from './EmptyPlaceholder';
 import { InlineAlert } from './InlineAlert';
 import { LoadingIndicator } from './LoadingIndicator';
 
-/** Shows a query's loading, offline or error state, else `children(data)`. Refetches when its screen regains focus. */
+/** Shows a query's loading, offline, deleted or error state, else `children(data)`. Refetches when its screen regains focus. */
 export function QueryBoundary({ query, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data, error, isPaused, refetch } = query;
+  const isDeleted = error instanceof DeletedRecordError;
   const retryAction = { label: t('common.retry'), onPress: refetch };
 
-  useEffect(
-    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
+  useEffect(() => {
+    if (!isDeleted) {
+      return navigation.addListener('focus', () => refetch({ cancelRefetch: false }));
+    }
+  }, [isDeleted, navigation, refetch]);
 
+  if (isDeleted) {
+    return <EmptyPlaceholder icon="trash-2" title={t('common.recordDeleted')} />;
+  }
   if (data !== undefined) {
     return (
       <>

@@ -34,6 +34,7 @@ export const common = {
     offlineTitle: '没有网络',
     offlineMessage: '网络恢复后会自动加载。',
     loadFailed: '加载失败',
+    recordDeleted: '这条记录已删除',
     refreshFailed: '刷新失败，以下内容可能不是最新的。',
     errors: {
       offline: '无法连接，请检查网络后重试',
@@ -148,6 +149,7 @@ export const common = {
     offlineTitle: 'No connection',
     offlineMessage: 'This loads by itself when you are back online.',
     loadFailed: 'Could not load this',
+    recordDeleted: 'This record has been deleted',
     refreshFailed: 'Could not refresh. This may be out of date.',
     errors: {
       offline: 'Cannot connect. Check your connection and try again.',

@@ -16,8 +16,8 @@ import { useDevice } from '../../../context/DeviceContext';
 import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
-  useCreateInvitation,
   useInvitation,
+  useResendInvitation,
   useRevokeInvitation,
 } from '../../../services/invitations.service';
 import { buildInvitationUrl } from '../../../utils/invitationLinks';
@@ -25,22 +25,18 @@ import { buildInvitationUrl } from '../../../utils/invitationLinks';
 function InvitationActions({ invitation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const createInvitation = useCreateInvitation();
+  const resendInvitation = useResendInvitation(invitation);
   const revokeInvitation = useRevokeInvitation(invitation.id);
-  const { phone, name, role, employeeId } = invitation;
 
-  function resendInvitation() {
-    createInvitation.mutate(
-      { phone, name, role, employeeId },
-      { onSuccess: ({ id }) => navigation.setParams({ invitationId: id }) },
-    );
+  function sendNewInvitation() {
+    resendInvitation.mutate(undefined, { onSuccess: ({ id }) => navigation.setParams({ invitationId: id }) });
   }
 
   const revokeAction = useConfirmedAction(
     revokeInvitation,
     {
       title: t('members.invitation.revoke'),
-      message: t('members.invitation.revokeMessage', { phone }),
+      message: t('members.invitation.revokeMessage', { phone: invitation.phone }),
       confirmLabel: t('members.invitation.revokeConfirm'),
       isDestructive: true,
     },
@@ -53,8 +49,8 @@ function InvitationActions({ invitation }) {
         icon="refresh-cw"
         color="accent"
         title={t('members.invitation.resend')}
-        disabled={createInvitation.isPending}
-        onPress={resendInvitation}
+        disabled={resendInvitation.isPending}
+        onPress={sendNewInvitation}
       />
       <ListItem
         icon="x-circle"
