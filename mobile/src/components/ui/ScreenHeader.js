@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,11 +15,11 @@ export function ScreenHeader({ title, actions }) {
     state => state.type === 'stack' && state.routes[0].key !== route.key,
   );
   // Both sides have the same width, which keeps the title centred.
-  const sideWidthClass = actions ? 'w-[88px]' : 'w-11';
+  const [actionsWidth, setActionsWidth] = useState();
   return (
     <View className="border-b-hairline border-line bg-surface" style={{ paddingTop: insets.top }}>
       <View className="min-h-12 flex-row items-center px-1">
-        <View className={`flex-row ${sideWidthClass}`}>
+        <View className="min-w-11 flex-row" style={{ width: actionsWidth }}>
           {hasPreviousScreen && (
             <IconAction icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
           )}
@@ -26,7 +27,12 @@ export function ScreenHeader({ title, actions }) {
         <AppText role="heading" variant="title" numberOfLines={2} className="flex-1 py-1 text-center">
           {title}
         </AppText>
-        <View className={`flex-row justify-end ${sideWidthClass}`}>{actions}</View>
+        <View
+          className="min-w-11 flex-row"
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
       </View>
     </View>
   );

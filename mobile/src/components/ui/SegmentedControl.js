@@ -13,7 +13,7 @@ export function SegmentedControl({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-auto items-center justify-center rounded-[10px] border-2 border-fill px-2 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
+            className={`min-h-11 min-w-11 flex-auto items-center justify-center rounded-[10px] border-2 border-fill active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
           >
             <AppText
               variant={isSelected ? 'label' : 'footnote'}

@@ -246,7 +246,7 @@ export const people = {
       },
       newPhoneHint: 'Needed to invite this person.',
       editPhoneHint: 'This does not change the sign-in number, which only its owner can change.',
-      cityPlaceholder: 'Where contributions and tax are paid',
+      cityPlaceholder: 'For tax and contributions',
       treatmentHint: 'Follows the worker type unless you choose one.',
       ruleHint: 'Sets the site and hours. You can also assign it to a department later.',
       careerHint: 'The start of the first job anywhere. It sets annual leave.',

@@ -136,7 +136,7 @@ export const recruiting = {
       title: 'Candidate',
       add: 'Add candidate',
       edit: 'Edit details',
-      searchPlaceholder: 'Name, pinyin or mobile number',
+      searchPlaceholder: 'Name, pinyin or phone',
       emptyTitle: 'Nobody at this stage',
       emptyMessages: {
         applied: 'Show the QR code, or tap the plus to add someone yourself.',

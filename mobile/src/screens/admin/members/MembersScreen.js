@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { useInvitations } from '../../../services/invitations.service';
 import { useMembers } from '../../../services/members.service';
+import { joinDetails } from '../../../utils/joinDetails';
 
 function PersonItem({ person, ...itemProps }) {
   const { t } = useTranslation();
@@ -23,8 +24,7 @@ function PersonItem({ person, ...itemProps }) {
     <NavigationItem
       leading={<NameBadge name={person.name ?? roleName} />}
       title={person.name ?? person.phone}
-      subtitle={person.name && person.phone}
-      value={roleName}
+      subtitle={joinDetails(roleName, person.name && person.phone)}
       {...itemProps}
     />
   );

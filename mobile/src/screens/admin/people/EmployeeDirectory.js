@@ -55,7 +55,7 @@ export function EmployeeDirectory({ filters, onChangeFilters }) {
     <>
       <View className="border-b-hairline border-line bg-surface px-4 pt-2">
         <SearchInput placeholder={t('people.searchPlaceholder')} onSearch={setSearch} />
-        <View className="flex-row gap-2 py-0.5">
+        <View className="flex-row flex-wrap gap-x-2 py-0.5">
           <FilterChip
             label={t('people.fields.department')}
             options={buildDepartmentOptions(departments)}
