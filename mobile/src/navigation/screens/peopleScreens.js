@@ -4,6 +4,7 @@ import { PartnerFormScreen } from '../../screens/admin/people/partners/PartnerFo
 import { PartnersScreen } from '../../screens/admin/people/partners/PartnersScreen';
 import { EmployeeProfileScreen } from '../../screens/admin/people/profile/EmployeeProfileScreen';
 import { RuleAssignmentScreen } from '../../screens/admin/people/RuleAssignmentScreen';
+import { MyActivityScreen } from '../../screens/employee/profile/MyActivityScreen';
 import { MyProfileScreen } from '../../screens/employee/profile/MyProfileScreen';
 import { PayoutAccountsScreen } from '../../screens/employee/profile/PayoutAccountsScreen';
 
@@ -16,5 +17,5 @@ export const peopleScreens = {
     Partners: PartnersScreen,
     Rehire: RehireScreen,
   },
-  shared: { MyProfile: MyProfileScreen, PayoutAccounts: PayoutAccountsScreen },
+  shared: { MyActivity: MyActivityScreen, MyProfile: MyProfileScreen, PayoutAccounts: PayoutAccountsScreen },
 };

@@ -1,12 +1,12 @@
 import { PRIVACY_NOTICE_DATE } from '@lingban/domain/privacy/notice';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PRIVACY_NOTICE_STORAGE_KEY, PrivacyNoticeBoundary } from '../../navigation/PrivacyNoticeBoundary';
-import { CandidateErasureSection } from '../../components/CandidateErasureSection';
 import { AppText } from '../../components/ui';
 import { buildList, buildRefusal, DROP_CONNECTION } from '../../testing/apiStub';
 import { createFakeDevice } from '../../testing/fakeDevice';
 import { renderScreen, renderWithProviders } from '../../testing/renderScreen';
 import { EvidenceExportScreen } from '../admin/evidence/EvidenceExportScreen';
+import { CandidateErasureSection } from '../admin/recruiting/CandidateErasureSection';
 import { useLivePosition } from '../employee/clock/useLivePosition';
 import { AccountClosureScreen } from './AccountClosureScreen';
 import { ConsentsScreen } from './ConsentsScreen';

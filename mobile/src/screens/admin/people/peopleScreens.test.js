@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
 import { createFakeDevice } from '../../../testing/fakeDevice';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
+import { MyActivityScreen } from '../../employee/profile/MyActivityScreen';
 import { MyProfileScreen } from '../../employee/profile/MyProfileScreen';
 import { PayoutAccountsScreen } from '../../employee/profile/PayoutAccountsScreen';
 import { RosterImportScreen } from '../roster/RosterImportScreen';
@@ -225,4 +226,14 @@ describe('the roster import', () => {
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
+});
+
+test("lists the signed-in employee's own activity", async () => {
+  const auditEntry = { title: 'Evidence exported', changes: [], createdAt: '2026-03-02T01:00:00Z' };
+  await renderScreen(MyActivityScreen, {
+    session: buildSession({ role: 'employee', employeeId: EMPLOYEE.id }),
+    responses: { 'GET /employees/employee-1/activity': buildList([{ id: '1', auditEntry }]) },
+  });
+
+  expect(await screen.findByText('Evidence exported')).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CandidateErasureSection } from '../../../components/CandidateErasureSection';
 import {
   ActionButton,
   IconAction,
@@ -16,6 +15,7 @@ import {
 import { useDevice } from '../../../context/DeviceContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useCandidate } from '../../../services/candidates.service';
+import { CandidateErasureSection } from './CandidateErasureSection';
 import { CandidateInterviews } from './CandidateInterviews';
 import { OfferSection } from './OfferSection';
 import { OnboardingDetailsSection } from './OnboardingDetailsSection';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmployeeBasics } from '../../../components/employees/EmployeeBasics';
 import { EmployeeItem } from '../../../components/employees/EmployeeItem';
 import { JobSection } from '../../../components/employees/JobSection';
+import { NavigationItem } from '../../../components/NavigationItem';
 import { ListSection, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useEmployee } from '../../../services/employees.service';
@@ -19,6 +20,14 @@ export function MyProfileScreen() {
             </ListSection>
             <EmployeeBasics employee={employee} />
             <JobSection employee={employee} />
+            <ListSection>
+              <NavigationItem
+                icon="activity"
+                title={t('people.myActivity')}
+                subtitle={t('people.myActivityHint')}
+                screen="MyActivity"
+              />
+            </ListSection>
           </>
         )}
       </QueryBoundary>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { EmployeeActivityList } from '../../../../components/EmployeeActivityList';
-import { EmployeeDocumentList } from '../../../../components/EmployeeDocumentList';
+import { EmployeeActivityList } from '../../../../components/employees/EmployeeActivityList';
 import { IconAction, QueryBoundary, ScreenLayout, SegmentedControl } from '../../../../components/ui';
 import { useEmployee } from '../../../../services/employees.service';
 import { buildTranslatedOptions } from '../../../../utils/translatedOptions';
 import { BasicsTab } from './BasicsTab';
+import { DocumentsTab } from './DocumentsTab';
 import { JobTab } from './JobTab';
 
 const TABS = ['basics', 'job', 'activity', 'documents'];
@@ -40,7 +40,7 @@ export function EmployeeProfileScreen({ navigation, route }) {
             {tab === 'basics' && <BasicsTab employee={employee} />}
             {tab === 'job' && <JobTab employee={employee} />}
             {tab === 'activity' && <EmployeeActivityList employeeId={employeeId} />}
-            {tab === 'documents' && <EmployeeDocumentList employeeId={employeeId} />}
+            {tab === 'documents' && <DocumentsTab employeeId={employeeId} />}
           </>
         )}
       </QueryBoundary>

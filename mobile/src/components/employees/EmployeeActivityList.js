@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../i18n/useFormatters';
-import { useEmployeeActivity } from '../services/audit.service';
-import { AuditEntryItem } from './AuditEntryItem';
-import { NavigationItem } from './NavigationItem';
-import { EmptyPlaceholder, PagedList, StatusIndicator } from './ui';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useEmployeeActivity } from '../../services/audit.service';
+import { AuditEntryItem } from '../AuditEntryItem';
+import { NavigationItem } from '../NavigationItem';
+import { EmptyPlaceholder, PagedList, StatusIndicator } from '../ui';
 
 const REVIEW_COLORS = { pending: 'warning', approved: 'success', rejected: 'danger' };
 
@@ -30,7 +30,7 @@ function ClockEventItem({ employeeId, at, workDate, clockEvent }) {
 }
 
 /** A PagedList, so its screen passes `isScrollable={false}`. */
-export function EmployeeActivityList({ employeeId, header }) {
+export function EmployeeActivityList({ employeeId }) {
   const { t } = useTranslation();
   const activityQuery = useEmployeeActivity(employeeId);
 
@@ -45,7 +45,6 @@ export function EmployeeActivityList({ employeeId, header }) {
   return (
     <PagedList
       query={activityQuery}
-      header={header}
       renderItem={renderActivity}
       empty={
         <EmptyPlaceholder

@@ -1,9 +1,9 @@
 import { REJECTED_CANDIDATE_RETENTION_DAYS } from '@lingban/domain/privacy/retention';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useEraseCandidate } from '../services/erasure.service';
-import { ListItem, ListSection } from './ui';
-import { useConfirmedAction } from './useConfirmedAction';
+import { ListItem, ListSection } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { useEraseCandidate } from '../../../services/erasure.service';
 
 /** Deletes a rejected candidate's data before its retention period ends. */
 export function CandidateErasureSection({ candidate }) {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useDocuments } from '../services/documents.service';
-import { DocumentItem } from './DocumentItem';
-import { NavigationItem } from './NavigationItem';
-import { EmptyPlaceholder, ListSection, PagedList } from './ui';
+import { DocumentItem } from '../../../../components/DocumentItem';
+import { NavigationItem } from '../../../../components/NavigationItem';
+import { EmptyPlaceholder, ListSection, PagedList } from '../../../../components/ui';
+import { useDocuments } from '../../../../services/documents.service';
 
-/** The Documents tab of a profile. It is a PagedList, for Admin and HR users. */
-export function EmployeeDocumentList({ employeeId }) {
+export function DocumentsTab({ employeeId }) {
   const { t } = useTranslation();
   const documentsQuery = useDocuments({ employeeId });
   const actions = (
