@@ -9,21 +9,25 @@ export function EmployeeStatus({ status }) {
   return <StatusIndicator label={t(`common.employeeStatuses.${status}`)} color={STATUS_COLORS[status]} />;
 }
 
-/** Names the worker type and the status only where they differ from full-time and active. */
-export function EmployeeItem({ employee, showsDepartment = true, onPress }) {
+/**
+ * Names the worker type and the status only where they differ from full-time and active. A row that
+ * `isNested` under its department is narrower, so its status is part of the subtitle.
+ */
+export function EmployeeItem({ employee, isNested = false, onPress }) {
   const { t } = useTranslation();
   const { name, departmentName, jobTitle, workerType, status } = employee;
   const details = [
-    showsDepartment && departmentName,
+    !isNested && departmentName,
     jobTitle,
     workerType !== 'fulltime' && t(`common.workerTypes.${workerType}`),
+    isNested && status !== 'active' && t(`common.employeeStatuses.${status}`),
   ];
   return (
     <ListItem
       leading={<NameBadge name={name} />}
       title={name}
       subtitle={joinDetails(...details)}
-      status={status !== 'active' && <EmployeeStatus status={status} />}
+      status={!isNested && status !== 'active' && <EmployeeStatus status={status} />}
       onPress={onPress}
     />
   );

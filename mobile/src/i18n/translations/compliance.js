@@ -20,7 +20,7 @@ export const compliance = {
     viewAll: '查看全部 {{alertCount}} 项',
     deadline: '期限',
     due: '{{date}}截止',
-    wasDue: '已逾期（{{date}}）',
+    wasDue: '{{date}}已到期',
     exceeded: '{{date}}已超限',
     dueNow: '请立即处理',
     atRisk: '涉及 {{amount}}',

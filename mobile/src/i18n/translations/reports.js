@@ -2,6 +2,7 @@ export const reports = {
   zh: {
     viewTable: '查看明细',
     month: '月份',
+    monthNames: ['1月', '2月', '3月', '4月', '5月', '6月', '7月', '8月', '9月', '10月', '11月', '12月'],
     total: '合计',
     twelveMonths: '近 12 个月',
     period: '{{from}}至{{to}}',
@@ -51,6 +52,7 @@ export const reports = {
   en: {
     viewTable: 'View table',
     month: 'Month',
+    monthNames: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
     total: 'Total',
     twelveMonths: 'Last 12 months',
     period: '{{from}} – {{to}}',
@@ -64,7 +66,7 @@ export const reports = {
       byMonth: 'Month',
       byDepartment: 'Department',
       byWorkerType: 'Worker type',
-      incomplete: 'No monthly run',
+      incomplete: 'Payroll pending',
       noDepartment: 'No department',
       empty: 'Costs appear once you approve payroll or pay a gig fee',
       note: "Each month holds its approved payroll with the employer's contributions, and the gig fees paid in it, before tax. Gig fees of your own staff are part of their wages. People whom a partner pays are left out.",

@@ -1,4 +1,5 @@
-import { formatInterviewTime, isMeetingLink } from '@lingban/domain/recruiting/interviews';
+import { toBusinessDate } from '@lingban/domain/dates';
+import { formatInterviewHours, isMeetingLink } from '@lingban/domain/recruiting/interviews';
 import { ACTIVE_STAGES } from '@lingban/domain/recruiting/stages';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +27,8 @@ function InvitationItem({ interview: { inviteAt, invitedAt } }) {
 }
 
 function InterviewDetails({ interview, isManager }) {
-  const { t, i18n } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { t } = useTranslation();
+  const { formatTime, formatWeekdayDate } = useFormatters();
   const { links } = useDevice();
   const navigation = useNavigation();
   const { candidateId, candidateName, candidateStage, place, signedInAt, candidateNote, cancelledAt } =
@@ -44,7 +45,8 @@ function InterviewDetails({ interview, isManager }) {
             isManager ? () => navigation.navigate('Candidate', { candidateId }, { pop: true }) : undefined
           }
         />
-        <ListItem title={t('interviews.time')} value={formatInterviewTime(interview, i18n.language)} />
+        <ListItem title={t('interviews.date')} value={formatWeekdayDate(toBusinessDate(interview.startAt))} />
+        <ListItem title={t('interviews.time')} value={formatInterviewHours(interview)} />
         <ListItem
           title={t('interviews.place')}
           value={place}

@@ -5,13 +5,18 @@ import { useFormatters } from '../../../i18n/useFormatters';
 
 // Columns share the width in proportion to the length of their longest text.
 const MIN_COLUMN_LENGTH = 5;
-// minWidth fits "2026年12月" on one line.
-const MONTH_COLUMN_STYLE = { flex: 8, minWidth: 74 };
+const MONTH_COLUMN_STYLE = { flex: MIN_COLUMN_LENGTH, minWidth: 48 };
 
 function TableRow({ label, cells, columnLengths, variant, color, ...rowProps }) {
   return (
     <View className="min-h-10 flex-row items-center gap-1 px-3 py-2" {...rowProps}>
-      <AppText variant={variant} color={color} style={MONTH_COLUMN_STYLE}>
+      <AppText
+        variant={variant}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={MONTH_COLUMN_STYLE}
+      >
         {label}
       </AppText>
       {cells.map((cell, index) => (
@@ -39,6 +44,11 @@ export function MonthTable({ report: { months, totals }, columns, note }) {
     Math.max(MIN_COLUMN_LENGTH, label.length, String(getValue(totals)).length + 1),
   );
 
+  // The year is omitted, to leave the width to the figures. The heading above the chart names the period.
+  function formatMonthName(month) {
+    return t(`reports.monthNames.${Number(month.slice(5)) - 1}`);
+  }
+
   function renderRow(label, row, variant) {
     const cells = columns.map(column => column.getValue(row));
     const labelledCells = columns.map((column, index) => `${column.label} ${cells[index]}`);
@@ -47,7 +57,7 @@ export function MonthTable({ report: { months, totals }, columns, note }) {
         key={label}
         accessible
         role="group"
-        aria-label={`${label}: ${labelledCells.join(', ')}`}
+        aria-label={`${row.month ? formatMonth(row.month) : label}: ${labelledCells.join(', ')}`}
         label={label}
         cells={cells}
         columnLengths={columnLengths}
@@ -67,7 +77,7 @@ export function MonthTable({ report: { months, totals }, columns, note }) {
         color="secondary"
       />
       {renderRow(t('reports.total'), totals, 'label')}
-      {months.toReversed().map(row => renderRow(formatMonth(row.month), row, 'footnote'))}
+      {months.toReversed().map(row => renderRow(formatMonthName(row.month), row, 'footnote'))}
     </ListSection>
   );
 }

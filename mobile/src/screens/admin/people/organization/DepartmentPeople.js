@@ -21,7 +21,7 @@ export function DepartmentPeople({ departmentId }) {
             <EmployeeItem
               key={employee.id}
               employee={employee}
-              showsDepartment={false}
+              isNested
               onPress={() => navigation.navigate('EmployeeProfile', { employeeId: employee.id })}
             />
           ))}

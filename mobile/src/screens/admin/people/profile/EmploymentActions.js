@@ -1,32 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../../components/NavigationItem';
-import { ListItem, ListSection, useConfirmation } from '../../../../components/ui';
+import { ListItem, ListSection } from '../../../../components/ui';
+import { useConfirmedAction } from '../../../../components/useConfirmedAction';
 import { useCancelExit } from '../../../../services/employment.service';
 import { ExitSheet } from './ExitSheet';
 
 export function EmploymentActions({ employee }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const { id: employeeId, name, exitDate, exitReason } = employee;
-  const cancelExit = useCancelExit(employeeId);
+  const cancellation = useConfirmedAction(useCancelExit(employeeId), {
+    title: t('people.exit.cancel'),
+    message: t('people.exit.cancelMessage', { name }),
+    confirmLabel: t('people.exit.keepEmployed'),
+  });
   const [isEditingExit, setEditingExit] = useState(false);
   const hasLeft = employee.status === 'left';
   // An imported last day has no reason, and nothing is prepared for the exit until HR gives one.
   const recordedExitLabel = exitReason ? t('people.exit.correct') : t('people.exit.complete');
-
-  async function requestCancellation() {
-    const message = t('people.exit.cancelMessage', { name });
-    if (
-      await requestConfirmation({
-        title: t('people.exit.cancel'),
-        message,
-        confirmLabel: t('people.exit.keepEmployed'),
-      })
-    ) {
-      cancelExit.mutate();
-    }
-  }
 
   return (
     <>
@@ -54,7 +45,7 @@ export function EmploymentActions({ employee }) {
             icon="rotate-ccw"
             color="accent"
             title={t('people.exit.cancel')}
-            onPress={requestCancellation}
+            onPress={cancellation.onPress}
           />
         )}
         {employee.isArrivalConfirmed && (

@@ -34,12 +34,13 @@ export function EmploymentHistory({ employeeId }) {
   const [isEditingTerms, setEditingTerms] = useState(false);
 
   function renderTerms({ fromMonth, workerType, payrollTreatment, taxCity }, index) {
+    const treatmentText = t(`people.payrollTreatments.${payrollTreatment}`);
+    const startText = t('people.fromDate', { date: formatMonth(fromMonth) });
     return (
       <ListItem
         key={fromMonth}
         title={`${t(`common.workerTypes.${workerType}`)} · ${formatCity(taxCity, i18n.language)}`}
-        subtitle={t(`people.payrollTreatments.${payrollTreatment}`)}
-        value={t('people.fromDate', { date: formatMonth(fromMonth) })}
+        subtitle={`${treatmentText}\n${startText}`}
         onPress={index === 0 ? () => setEditingTerms(true) : undefined}
       />
     );
