@@ -194,7 +194,7 @@ export const gigs = {
       transferAmount: '转账金额',
       taxNote: '个税按每人当月劳务报酬合计计算，以发放时为准。',
       methods: {
-        individual: '税前 {{gross}} · 个税 {{tax}}',
+        individual: '税前 {{gross}}\n个税 {{tax}}',
         payroll: '并入工资计税',
         partner: '全额付给合作方',
       },

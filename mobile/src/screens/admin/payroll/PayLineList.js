@@ -2,13 +2,16 @@ import { getYear } from '@lingban/domain/dates';
 import { formatYuan } from '@lingban/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { PaymentStatusIndicator } from '../../../components/payments';
 import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import { AppText, OutlineIcon, PagedList } from '../../../components/ui';
 import { usePayLines } from '../../../services/payrollRuns.service';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const AMOUNT_FIELDS = ['gross', 'siEmployee', 'hfEmployee', 'tax'];
+// The window width, at font scale 1, from which the four amounts fit in one row.
+const MIN_FOUR_COLUMN_WIDTH = 320;
 
 function listLineNotes(t, { blockers, flags, previousGross }) {
   const notes = [...blockers, ...flags].map(code => t(`payroll.flags.${code}`));
@@ -16,6 +19,24 @@ function listLineNotes(t, { blockers, flags, previousGross }) {
     notes.push(t('payroll.lines.previousGross', { amount: formatYuan(previousGross) }));
   }
   return notes;
+}
+
+function AmountGrid({ line }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const columnClass = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 'min-w-[24%]' : 'min-w-[49%]';
+  return (
+    <View className="flex-row flex-wrap gap-y-1">
+      {AMOUNT_FIELDS.map(field => (
+        <View key={field} className={`grow pr-1 ${columnClass}`}>
+          <AppText variant="caption" color="secondary">
+            {t(`payroll.shortFields.${field}`)}
+          </AppText>
+          <AppText variant="caption">{formatYuan(line[field])}</AppText>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 function PayLineItem({ line, onPress }) {
@@ -38,19 +59,10 @@ function PayLineItem({ line, onPress }) {
         </AppText>
         <OutlineIcon name="chevron-right" size={18} color="tertiary" />
       </View>
-      <View className="flex-row flex-wrap gap-y-1">
-        {AMOUNT_FIELDS.map(field => (
-          <View key={field} className="min-w-[24%] grow pr-1">
-            <AppText variant="caption" color="secondary">
-              {t(`payroll.shortFields.${field}`)}
-            </AppText>
-            <AppText variant="caption">{formatYuan(line[field])}</AppText>
-          </View>
-        ))}
-      </View>
+      <AmountGrid line={line} />
       {notes.length > 0 && (
         <AppText variant="footnote" color="warning">
-          {notes.join(' · ')}
+          {joinDetails(...notes)}
         </AppText>
       )}
       {line.failureReason && (

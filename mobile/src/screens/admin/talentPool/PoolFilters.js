@@ -16,7 +16,7 @@ export function PoolFilters({ filters, onChange, children }) {
         onChange={skillTag => onChange({ ...filters, skillTag })}
       />
       <FilterChip
-        label={t('referrals.pool.leader')}
+        label={t('referrals.referrer')}
         options={referrers.map(({ id, name }) => ({ value: id, label: name }))}
         value={filters.referrerUserId}
         onChange={referrerUserId => onChange({ ...filters, referrerUserId })}
