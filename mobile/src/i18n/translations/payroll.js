@@ -109,6 +109,7 @@ export const payroll = {
     lines: {
       empty: '这段时间没有应发的工资',
       previousGross: '上月应发 {{amount}}',
+      nothingDue: '无需发放',
       employerShare: '公司承担',
       adjust: '调整',
     },
@@ -265,6 +266,7 @@ export const payroll = {
     lines: {
       empty: 'No pay is due for this period',
       previousGross: 'Gross last month {{amount}}',
+      nothingDue: 'Nothing due',
       employerShare: 'Paid by the company',
       adjust: 'Adjust',
     },

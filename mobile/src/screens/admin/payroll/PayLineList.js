@@ -3,7 +3,7 @@ import { formatYuan } from '@lingban/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { PaymentStatusIndicator } from '../../../components/payments';
+import { PayLineStatus } from '../../../components/payslips/PayLineStatus';
 import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import { AppText, OutlineIcon, PagedList } from '../../../components/ui';
 import { usePayLines } from '../../../services/payrollRuns.service';
@@ -47,9 +47,7 @@ function PayLineItem({ line, onPress }) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <AppText variant="strong">{line.employeeName}</AppText>
-          {line.runState === 'approved' && (
-            <PaymentStatusIndicator status={line.payStatus} isStarted={line.isPaymentStarted} />
-          )}
+          {line.runState === 'approved' && <PayLineStatus line={line} />}
         </View>
         <AppText variant="caption" color="secondary">
           {t('payroll.shortFields.net')}

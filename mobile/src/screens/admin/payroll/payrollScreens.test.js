@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { PayslipScreen } from '../../employee/payslips/PayslipScreen';
+import { PayslipsScreen } from '../../employee/payslips/PayslipsScreen';
 import { ContributionRatesScreen } from '../payrollSettings/ContributionRatesScreen';
 import { PayItemFormScreen } from '../payrollSettings/PayItemFormScreen';
 import { SchemeRatesFormScreen } from '../payrollSettings/SchemeRatesFormScreen';
@@ -150,6 +151,14 @@ describe('payslip', () => {
 
     expect(await screen.findAllByText('Still waiting.')).not.toHaveLength(0);
     expect(screen.getByDisplayValue('I worked 6 days')).toBeOnTheScreen();
+  });
+
+  test('a payslip without a payment is not listed as sent', async () => {
+    const payslip = { ...PAYSLIP, transferAmount: '0.00', payStatus: 'sent', hasPayment: false };
+
+    await renderScreen(PayslipsScreen, { responses: { 'GET /payslips': buildList([payslip]) } });
+
+    expect(await screen.findByText('Nothing due')).toBeOnTheScreen();
   });
 
   test('a confirmed payslip has no confirm button', async () => {

@@ -1,7 +1,7 @@
 import { formatYuan } from '@lingban/domain/money';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../components/NavigationItem';
-import { PaymentStatusIndicator } from '../../../components/payments';
+import { PayLineStatus } from '../../../components/payslips/PayLineStatus';
 import { EmptyPlaceholder, PagedList, ScreenLayout } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePayslips } from '../../../services/payslips.service';
@@ -28,7 +28,7 @@ export function PayslipsScreen({ route }) {
         title={formatMonth(payslip.month)}
         subtitle={joinDetails(...details)}
         value={formatYuan(payslip.transferAmount)}
-        status={<PaymentStatusIndicator status={payslip.payStatus} isStarted={payslip.isPaymentStarted} />}
+        status={<PayLineStatus line={payslip} />}
         {...target}
       />
     );
