@@ -129,6 +129,8 @@ export const payroll = {
       sections: { earnings: '应发项目', contributions: '社保和公积金', tax: '个税', adjustments: '税后增减' },
       openPdf: '查看 PDF',
       confirm: '确认无误',
+      confirmTitle: '确认{{month}}的工资条？',
+      confirmMessage: '公司会记录你已核对实发金额 {{amount}}。确认后不能撤销，但仍可以向人事提问。',
       confirmed: '已确认',
       unconfirmed: '尚未确认',
       raiseQuestion: '我有疑问',
@@ -292,6 +294,9 @@ export const payroll = {
       },
       openPdf: 'View the PDF',
       confirm: 'Confirm this payslip',
+      confirmTitle: 'Confirm your payslip for {{month}}?',
+      confirmMessage:
+        'This records that you have checked your take-home pay of {{amount}}. It cannot be undone, but you can still ask HR a question.',
       confirmed: 'Confirmed',
       unconfirmed: 'Not confirmed yet',
       raiseQuestion: 'Ask HR a question',

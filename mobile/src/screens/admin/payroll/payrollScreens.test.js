@@ -161,6 +161,15 @@ describe('payslip', () => {
     expect(await screen.findByText('Nothing due')).toBeOnTheScreen();
   });
 
+  test('confirming a payslip first names its amount', async () => {
+    const { api } = await renderPayslip();
+
+    await pressButton('Confirm this payslip');
+
+    expect(await screen.findByText(/take-home pay of ¥1,000\.00/)).toBeOnTheScreen();
+    expect(api.listRequests('POST /payslips/line-1/confirm')).toEqual([]);
+  });
+
   test('a confirmed payslip has no confirm button', async () => {
     await renderPayslip({ 'GET /payslips/line-1': { ...PAYSLIP, confirmedAt: '2026-04-01T02:00:00Z' } });
 

@@ -1,3 +1,4 @@
+import { formatYuan } from '@lingban/domain/money';
 import { payslipQuestionSchema } from '@lingban/domain/payroll/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,8 @@ import { PayslipBreakdown } from '../../../components/payslips/PayslipBreakdown'
 import { PayslipPdfAction } from '../../../components/payslips/PayslipPdfAction';
 import { PayslipQuestionList } from '../../../components/payslips/PayslipQuestionList';
 import { ActionButton, ListItem, QueryBoundary, ScreenLayout } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useConfirmPayslip, useCreatePayslipQuestion, usePayslip } from '../../../services/payslips.service';
 import { showSuccessToast } from '../../../utils/toast';
 
@@ -27,31 +30,34 @@ function QuestionSheet({ payslipId, onClose }) {
   );
 }
 
+function ConfirmAction({ payslip: { id, month, transferAmount } }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const confirmation = useConfirmedAction(
+    useConfirmPayslip(id),
+    {
+      title: t('payroll.payslip.confirmTitle', { month: formatMonth(month) }),
+      message: t('payroll.payslip.confirmMessage', { amount: formatYuan(transferAmount) }),
+      confirmLabel: t('common.confirm'),
+    },
+    () => showSuccessToast(t('payroll.payslip.confirmed')),
+  );
+  return <ActionButton label={t('payroll.payslip.confirm')} {...confirmation} />;
+}
+
 export function PayslipScreen({ route }) {
   const { payslipId } = route.params;
   const { t } = useTranslation();
   const payslipQuery = usePayslip(payslipId);
-  const confirmPayslip = useConfirmPayslip(payslipId);
   const [isQuestionOpen, setQuestionOpen] = useState(false);
   const payslip = payslipQuery.data;
   const payment = payslip?.hasPayment && <PaymentSection paymentId={payslipId} />;
 
-  const footer = payslip && !payslip.confirmedAt && (
-    <ActionButton
-      label={t('payroll.payslip.confirm')}
-      isLoading={confirmPayslip.isPending}
-      onPress={() =>
-        confirmPayslip.mutate(undefined, {
-          onSuccess: () => showSuccessToast(t('payroll.payslip.confirmed')),
-        })
-      }
-    />
-  );
   return (
     <ScreenLayout
       title={t('payroll.payslip.title')}
       actions={payslip && <PayslipPdfAction payslip={payslip} />}
-      footer={footer}
+      footer={payslip && !payslip.confirmedAt && <ConfirmAction payslip={payslip} />}
       onRefresh={payslipQuery.refetch}
     >
       <QueryBoundary query={payslipQuery}>
