@@ -5,11 +5,12 @@ import { useExcludedEmployees } from '../../../services/payrollRuns.service';
 import { joinDetails } from '../../../utils/joinDetails';
 
 export function ExcludedEmployeesScreen({ navigation, route }) {
+  const { runId, month } = route.params;
   const { t } = useTranslation();
-  const employeesQuery = useExcludedEmployees(route.params.runId);
+  const employeesQuery = useExcludedEmployees(runId);
   const summaryAction = {
     label: t('menu.attendanceSummary'),
-    onPress: () => navigation.navigate('AttendanceSummary'),
+    onPress: () => navigation.navigate('AttendanceSummary', { month }),
   };
   return (
     <ScreenLayout title={t('payroll.excluded.title')} isScrollable={false}>

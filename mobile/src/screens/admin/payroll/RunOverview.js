@@ -78,7 +78,7 @@ export function RunOverview({ run }) {
             title={t('payroll.excluded.title')}
             value={run.excludedCount}
             screen="ExcludedEmployees"
-            params={{ runId: run.id }}
+            params={{ runId: run.id, month: run.month }}
           />
         )}
       </ListSection>

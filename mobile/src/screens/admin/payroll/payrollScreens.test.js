@@ -8,6 +8,7 @@ import { ContributionRatesScreen } from '../payrollSettings/ContributionRatesScr
 import { PayItemFormScreen } from '../payrollSettings/PayItemFormScreen';
 import { SchemeRatesFormScreen } from '../payrollSettings/SchemeRatesFormScreen';
 import { SimpleRatesFormScreen } from '../payrollSettings/SimpleRatesFormScreen';
+import { ExcludedEmployeesScreen } from './ExcludedEmployeesScreen';
 import { PayrollRunFormScreen } from './PayrollRunFormScreen';
 import { PayrollRunScreen } from './PayrollRunScreen';
 import { PayrollRunsScreen } from './PayrollRunsScreen';
@@ -116,6 +117,17 @@ describe('runs', () => {
     await renderDraft({ previousRunMonth: '2026-01' });
 
     expect(await screen.findByText(/Feb 2026 has no monthly run/)).toBeOnTheScreen();
+  });
+
+  test("the excluded employees link to the attendance summary of the run's month", async () => {
+    const { onNavigate } = await renderScreen(ExcludedEmployeesScreen, {
+      params: { runId: 'run-1', month: '2026-03' },
+      responses: { 'GET /payroll-runs/run-1/excluded-employees': buildList([]) },
+    });
+
+    await pressButton('Monthly summary');
+
+    expect(onNavigate.mock.calls[0][0].payload.params).toEqual({ month: '2026-03' });
   });
 
   test('approval names the total, and sends the revision that was shown', async () => {
