@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLivePaymentBatch } from '../../services/payments.service';
-import { AppText, BottomSheet, ProgressIndicator, QueryBoundary } from '../ui';
+import { AppText, ProgressIndicator, QueryBoundary } from '../ui';
 import { BankFileSection } from './BankFileSection';
-import { PaymentSection } from './PaymentSection';
+import { PaymentSheet } from './PaymentSheet';
 import { PaymentStatusList } from './PaymentStatusList';
 
 function DisbursementProgress({ batch }) {
@@ -38,7 +38,6 @@ export function DisbursementPanel({ batchId, onRetry }) {
   const { t } = useTranslation();
   const batchQuery = useLivePaymentBatch(batchId);
   const [selectedPayment, setSelectedPayment] = useState(null);
-  const closeSheet = () => setSelectedPayment(null);
 
   function renderBatch(batch) {
     const { status, sentCount, failedCount, waitingCount } = batch;
@@ -71,9 +70,7 @@ export function DisbursementPanel({ batchId, onRetry }) {
     <>
       <QueryBoundary query={batchQuery}>{renderBatch}</QueryBoundary>
       {selectedPayment && (
-        <BottomSheet title={selectedPayment.payeeName} onClose={closeSheet}>
-          <PaymentSection paymentId={selectedPayment.id} onRetry={onRetry} onActionDone={closeSheet} />
-        </BottomSheet>
+        <PaymentSheet payment={selectedPayment} onRetry={onRetry} onClose={() => setSelectedPayment(null)} />
       )}
     </>
   );

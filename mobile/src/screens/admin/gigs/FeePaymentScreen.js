@@ -1,7 +1,8 @@
 import { formatYuan } from '@lingban/domain/money';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeeItem } from '../../../components/gigs';
-import { DisburseAction, DisbursementPanel } from '../../../components/payments';
+import { DisburseAction, DisbursementPanel, PaymentSheet } from '../../../components/payments';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { ListItem, ListSection, PagedList, ScreenLayout } from '../../../components/ui';
 import { usePaymentBatch } from '../../../services/payments.service';
@@ -33,14 +34,16 @@ function FeeBatch({ totals, navigation }) {
   const { data: payments } = usePaymentBatch(batchId);
   const disburseFees = useDisburseFees(batchId);
   const retryFee = useRetryFee();
+  const [selectedFee, setSelectedFee] = useState(null);
+  const retryPayment = (feeId, channel) => retryFee.mutateAsync({ feeId, channel });
   // Work that is accepted later must not wait for transfers that a bank or a payee has yet to confirm.
   const isPayable = payments?.payableCount > 0;
 
-  function openFee({ id, method, employeeId }) {
-    if (method === 'payroll') {
-      navigation.navigate('PayItems', { employeeId });
+  function openFee(fee) {
+    if (fee.method === 'payroll') {
+      navigation.navigate('PayItems', { employeeId: fee.employeeId });
     } else {
-      navigation.navigate('PaymentDetail', { paymentId: id });
+      setSelectedFee(fee);
     }
   }
 
@@ -55,14 +58,14 @@ function FeeBatch({ totals, navigation }) {
         header={
           <>
             <BatchTotals totals={totals} />
-            <DisbursementPanel
-              batchId={batchId}
-              onRetry={(feeId, channel) => retryFee.mutateAsync({ feeId, channel })}
-            />
+            <DisbursementPanel batchId={batchId} onRetry={retryPayment} />
           </>
         }
         renderItem={fee => <FeeItem fee={fee} title={fee.payeeName} onPress={() => openFee(fee)} />}
       />
+      {selectedFee && (
+        <PaymentSheet payment={selectedFee} onRetry={retryPayment} onClose={() => setSelectedFee(null)} />
+      )}
     </ScreenLayout>
   );
 }

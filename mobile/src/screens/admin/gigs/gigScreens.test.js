@@ -87,27 +87,40 @@ test('accepting all work warns of flagged workers, and covers only the submissio
   expect(await waitForRequestBody(api, acceptKey)).toEqual({ submittedCount: 12 });
 });
 
-test('a later fee can be disbursed while earlier transfers are unconfirmed', async () => {
-  const amounts = { gross: '600.00', payrollAmount: '0.00', tax: '0.00', transferAmount: '600.00' };
-  await renderScreen(FeePaymentScreen, {
-    params: { batchId: 'task-1' },
-    responses: {
-      'POST /fee-batches/task-1/recalculate': { batchId: 'task-1', ...amounts },
-      'GET /service-fees': buildList([]),
-      'GET /bank-files': buildList([]),
-      'GET /payment-batches/task-1': {
-        batchId: 'task-1',
-        status: 'disbursing',
-        paymentCount: 2,
-        payableCount: 1,
-        sentCount: 0,
-        sentAmount: '0.00',
-        totalAmount: '600.00',
+describe('fee payment', () => {
+  function renderFeeBatch(batch, responses) {
+    const amounts = { gross: '600.00', payrollAmount: '0.00', tax: '0.00', transferAmount: '600.00' };
+    const progress = { paymentCount: 2, sentCount: 0, sentAmount: '0.00', totalAmount: '600.00' };
+    return renderScreen(FeePaymentScreen, {
+      params: { batchId: 'task-1' },
+      responses: {
+        'POST /fee-batches/task-1/recalculate': { batchId: 'task-1', ...amounts },
+        'GET /service-fees': buildList([]),
+        'GET /bank-files': buildList([]),
+        'GET /payment-batches/task-1': { batchId: 'task-1', ...progress, ...batch },
+        ...responses,
       },
-    },
+    });
+  }
+
+  test('a later fee can be disbursed while earlier transfers are unconfirmed', async () => {
+    await renderFeeBatch({ status: 'disbursing', payableCount: 1 });
+
+    expect(await screen.findByRole('button', { name: 'Disburse the rest' })).toBeOnTheScreen();
   });
 
-  expect(await screen.findByRole('button', { name: 'Disburse the rest' })).toBeOnTheScreen();
+  test("a failed fee's row offers a retry", async () => {
+    const payment = { id: 'fee-1', payeeName: 'Leon Liu', amount: '300.00', status: 'failed' };
+    const fee = { ...payment, method: 'individual', gross: '300.00', tax: '0.00', net: '300.00' };
+    await renderFeeBatch(
+      { status: 'failed' },
+      { 'GET /service-fees': buildList([fee]), 'GET /payments/fee-1': payment },
+    );
+
+    await pressButton(/Leon Liu/);
+
+    expect(await screen.findByRole('button', { name: /Retry payment/ })).toBeOnTheScreen();
+  });
 });
 
 describe('settlement', () => {
