@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useTaskAssignments } from '../../services/gigAssignments.service';
 import { SearchPlaceholder } from '../SearchPlaceholder';
 import { ListItem, PagedList, SearchInput } from '../ui';
@@ -9,6 +9,29 @@ import { GigStatus } from './GigStatus';
 import { GigSummary } from './GigSummary';
 
 const MIN_SEARCHABLE_WORKER_COUNT = 6;
+
+function WorkerItem({ assignment, showsPhotos, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <ListItem
+        title={assignment.workerName}
+        subtitle={assignment.needsPayeeProfile && t('gigs.task.noPayeeProfile')}
+        status={<GigStatus kind="assignment" status={assignment.status} />}
+        onPress={onPress}
+      />
+      <Pressable
+        accessible={false}
+        focusable={false}
+        disabled={!onPress}
+        onPress={onPress}
+        className="active:bg-fill"
+      >
+        <EvidenceColumns assignment={assignment} showsPhotos={showsPhotos} />
+      </Pressable>
+    </View>
+  );
+}
 
 /** The summary of the loaded `taskQuery`, then `children`, then the task's workers. */
 export function TaskWorkerList({ taskQuery, showsPhotos = false, emptyAction, onSelect, children }) {
@@ -38,15 +61,11 @@ export function TaskWorkerList({ taskQuery, showsPhotos = false, emptyAction, on
         />
       }
       renderItem={assignment => (
-        <View>
-          <ListItem
-            title={assignment.workerName}
-            subtitle={assignment.needsPayeeProfile && t('gigs.task.noPayeeProfile')}
-            status={<GigStatus kind="assignment" status={assignment.status} />}
-            onPress={onSelect && (() => onSelect(assignment))}
-          />
-          <EvidenceColumns assignment={assignment} showsPhotos={showsPhotos} />
-        </View>
+        <WorkerItem
+          assignment={assignment}
+          showsPhotos={showsPhotos}
+          onPress={onSelect && (() => onSelect(assignment))}
+        />
       )}
     />
   );

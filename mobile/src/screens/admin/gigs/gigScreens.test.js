@@ -87,6 +87,17 @@ test('accepting all work warns of flagged workers, and covers only the submissio
   expect(await waitForRequestBody(api, acceptKey)).toEqual({ submittedCount: 12 });
 });
 
+test("a tap on a worker's evidence opens their review", async () => {
+  const assignment = { ...ASSIGNMENT, workerName: 'Leon Liu', inspections: [] };
+  const { onNavigate } = await renderTaskScreen(GigTaskScreen, {
+    'GET /gig-assignments': buildList([assignment]),
+  });
+
+  fireEvent.press(await screen.findByText('Photos'));
+
+  expect(onNavigate.mock.calls[0][0].payload.name).toBe('GigReview');
+});
+
 describe('fee payment', () => {
   function renderFeeBatch(batch, responses) {
     const amounts = { gross: '600.00', payrollAmount: '0.00', tax: '0.00', transferAmount: '600.00' };
