@@ -6,8 +6,11 @@ export function usePayeeProfile() {
   return useApiQuery('/payee-profile');
 }
 
-export function useSavePayeeProfile() {
-  return useApiMutation((httpClient, profile) => httpClient.put('/payee-profile', profile));
+/** The server keeps each omitted field, except that it requires `legalName` and gives `idType` a default. */
+export function useSavePayeeProfile({ legalName, idType }) {
+  return useApiMutation((httpClient, fields) =>
+    httpClient.put('/payee-profile', { legalName, idType, ...fields }),
+  );
 }
 
 export function useWechatLink({ isLinking }) {

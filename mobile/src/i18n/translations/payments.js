@@ -202,7 +202,7 @@ export const payments = {
       alipayAccount: '支付宝手机号或邮箱',
       bankAccount: '银行卡号',
       bankName: '开户行',
-      storedAccount: '当前为 {{account}}，留空保存将删除该账户。',
+      removeAccount: '移除当前账户 {{account}}',
     },
   },
   en: {
@@ -430,7 +430,7 @@ export const payments = {
       alipayAccount: 'Alipay phone number or email',
       bankAccount: 'Account number',
       bankName: 'Bank',
-      storedAccount: 'Now {{account}}. Saving it blank removes the account.',
+      removeAccount: 'Remove {{account}}',
     },
   },
 };

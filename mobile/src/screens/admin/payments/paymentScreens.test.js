@@ -258,3 +258,50 @@ test('the payee profile tells a former employee that wages use another account',
 
   expect(await screen.findByText(/Wages go to the account in your employee record/)).toBeOnTheScreen();
 });
+
+describe("a payee's accounts", () => {
+  const SAVE_KEY = 'PUT /payee-profile';
+  const identity = { legalName: 'Leon Liu', idType: 'passport' };
+
+  async function openAlipaySheet() {
+    const { api } = await renderScreen(PayeeProfileScreen, {
+      responses: {
+        'GET /payee-profile': { ...identity, alipayAccount: '****2301' },
+        'GET /consents': buildList([]),
+        'POST /consents': {},
+        [SAVE_KEY]: {},
+      },
+    });
+    await pressButton(/Alipay/);
+    await pressButton('I agree');
+    return api;
+  }
+
+  test('a blank account is refused', async () => {
+    await openAlipaySheet();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('This is required')).toBeOnTheScreen();
+  });
+
+  test('a new account keeps the stored idType', async () => {
+    const api = await openAlipaySheet();
+    fireEvent.changeText(await screen.findByLabelText('Alipay phone number or email'), '13800138000');
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(api.listRequests(SAVE_KEY)).toHaveLength(1));
+    expect(api.listRequests(SAVE_KEY)[0].body).toEqual({ ...identity, alipayAccount: '13800138000' });
+  });
+
+  test('an account is removed after a confirmation', async () => {
+    const api = await openAlipaySheet();
+
+    await pressButton(/Remove \*+2301/);
+    await pressButton('Remove');
+
+    await waitFor(() => expect(api.listRequests(SAVE_KEY)).toHaveLength(1));
+    expect(api.listRequests(SAVE_KEY)[0].body.alipayAccount).toBeNull();
+  });
+});

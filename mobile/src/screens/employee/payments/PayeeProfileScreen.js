@@ -12,7 +12,7 @@ import {
 import { useConsentRequest } from '../../../components/useConsentRequest';
 import { useSession } from '../../../context/SessionContext';
 import { usePayeeProfile } from '../../../services/payees.service';
-import { PayeeProfileSheet } from './PayeeProfileSheet';
+import { AlipaySheet, BankSheet, IdentitySheet } from './PayeeProfileSheets';
 
 export function PayeeProfileScreen() {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function PayeeProfileScreen() {
   const identityConsent = useConsentRequest('id_number');
   const accountConsent = useConsentRequest('payout_account');
   const [editedSection, setEditedSection] = useState(null);
+  const sheetProps = { profile: profileQuery.data, onClose: () => setEditedSection(null) };
 
   async function editSection(section) {
     const { requestConsent } = section === 'identity' ? identityConsent : accountConsent;
@@ -72,13 +73,9 @@ export function PayeeProfileScreen() {
     <ScreenLayout title={t('payments.payee.title')} onRefresh={profileQuery.refetch}>
       {user.hasLeft && <InlineAlert message={t('payments.payee.wagesNotice')} />}
       <QueryBoundary query={profileQuery}>{renderProfile}</QueryBoundary>
-      {editedSection && (
-        <PayeeProfileSheet
-          section={editedSection}
-          profile={profileQuery.data}
-          onClose={() => setEditedSection(null)}
-        />
-      )}
+      {editedSection === 'identity' && <IdentitySheet {...sheetProps} />}
+      {editedSection === 'alipay' && <AlipaySheet {...sheetProps} />}
+      {editedSection === 'bank' && <BankSheet {...sheetProps} />}
     </ScreenLayout>
   );
 }
