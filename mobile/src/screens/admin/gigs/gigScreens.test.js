@@ -7,6 +7,7 @@ import { GigProofScreen } from '../../employee/gigs/GigProofScreen';
 import { InspectionFormScreen } from '../../employee/gigs/InspectionFormScreen';
 import { MyHomeScreen } from '../../employee/home/MyHomeScreen';
 import { MyReferralsScreen } from '../../employee/referrals/MyReferralsScreen';
+import { PoolMembershipScreen } from '../../employee/talentPool/PoolMembershipScreen';
 import { FeePaymentScreen } from './FeePaymentScreen';
 import { GigSettlementScreen } from './GigSettlementScreen';
 import { GigTaskScreen } from './GigTaskScreen';
@@ -256,4 +257,20 @@ test('a leader shares their personal link', async () => {
   await pressButton('Share the link');
 
   expect(device.sharing.shareText).toHaveBeenCalledWith(`Find gigs and jobs with Test Company: ${url}`);
+});
+
+test('leaving the pool discards edited skills', async () => {
+  await renderScreen(PoolMembershipScreen, {
+    session: MEMBER_SESSION,
+    responses: {
+      'GET /gig-overview': { poolStatus: 'active', skillTags: ['Serving'] },
+      'DELETE /pool-membership': {},
+    },
+  });
+  fireEvent.changeText(await screen.findByDisplayValue('Serving'), 'Cashier');
+
+  await pressButton(/Leave the talent pool/);
+  await pressButton('Confirm');
+
+  expect(await screen.findByDisplayValue('Serving')).toBeOnTheScreen();
 });

@@ -27,6 +27,12 @@ function OverrideForm({ line, onDone }) {
     onDone();
   }
 
+  function restoreCalculation() {
+    // A dirty form would block onDone.
+    form.reset();
+    deleteOverride.mutate(undefined, { onSuccess: onDone });
+  }
+
   return (
     <FormScreen title={t('payroll.override.title')} form={form} onSubmit={submitOverride}>
       <InlineAlert
@@ -41,7 +47,7 @@ function OverrideForm({ line, onDone }) {
           variant="text"
           label={t('payroll.override.restore')}
           isLoading={deleteOverride.isPending}
-          onPress={() => deleteOverride.mutate(undefined, { onSuccess: onDone })}
+          onPress={restoreCalculation}
         />
       )}
     </FormScreen>

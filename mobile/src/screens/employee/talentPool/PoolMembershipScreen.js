@@ -3,12 +3,39 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormTextInput, useSchemaForm } from '../../../components/form';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { InlineAlert, ListItem, ListSection } from '../../../components/ui';
-import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { InlineAlert, ListItem, ListSection, useConfirmation } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useGigOverview } from '../../../services/gigAssignments.service';
 import { useLeavePool, useSavePoolMembership } from '../../../services/talentPool.service';
 import { showSuccessToast } from '../../../utils/toast';
+
+function LeavingSection({ form }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const leavePool = useLeavePool();
+  const title = t('referrals.membership.leave');
+
+  async function confirmLeaving() {
+    const isConfirmed = await requestConfirmation({
+      title,
+      message: t('referrals.membership.leaveMessage'),
+      confirmLabel: t('common.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      // A dirty form would block goBack.
+      form.reset();
+      leavePool.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    }
+  }
+
+  return (
+    <ListSection>
+      <ListItem icon="log-out" color="danger" title={title} onPress={confirmLeaving} />
+    </ListSection>
+  );
+}
 
 function MembershipForm({ overview: { poolStatus, skillTags } }) {
   const { t } = useTranslation();
@@ -17,16 +44,6 @@ function MembershipForm({ overview: { poolStatus, skillTags } }) {
   const isMember = poolStatus === 'active';
   const form = useSchemaForm(poolMembershipSchema, { skillTags: skillTags?.join(', ') ?? '' });
   const saveMembership = useSavePoolMembership(isMember);
-  const leaving = useConfirmedAction(
-    useLeavePool(),
-    {
-      title: t('referrals.membership.leave'),
-      message: t('referrals.membership.leaveMessage'),
-      confirmLabel: t('common.confirm'),
-      isDestructive: true,
-    },
-    () => navigation.goBack(),
-  );
 
   async function submitMembership(values) {
     await saveMembership.mutateAsync(values);
@@ -52,16 +69,7 @@ function MembershipForm({ overview: { poolStatus, skillTags } }) {
         hint={t('referrals.pool.skillsHint')}
         isOptional
       />
-      {isMember && (
-        <ListSection>
-          <ListItem
-            icon="log-out"
-            color="danger"
-            title={t('referrals.membership.leave')}
-            onPress={leaving.onPress}
-          />
-        </ListSection>
-      )}
+      {isMember && <LeavingSection form={form} />}
     </FormScreen>
   );
 }
