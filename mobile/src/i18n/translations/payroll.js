@@ -103,8 +103,8 @@ export const payroll = {
       departments: '部门用工成本',
     },
     excluded: {
-      title: '由合作单位发薪',
-      message: '这些人不在本公司的工资表中。他们的工时可以在月度汇总中按合作单位导出。',
+      title: '由合作方发薪',
+      message: '这些人不在本公司的工资表中。他们的工时可以在月度汇总中按合作方导出。',
     },
     lines: {
       empty: '这段时间没有应发的工资',

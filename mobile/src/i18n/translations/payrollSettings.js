@@ -147,7 +147,7 @@ export const payrollSettings = {
   },
   en: {
     fromMonth: 'First month',
-    toMonth: 'Last month',
+    toMonth: 'Final month',
     noEnd: 'No end',
     monthRange: '{{from}} – {{to}}',
     startingFrom: 'From {{from}}',
@@ -174,7 +174,7 @@ export const payrollSettings = {
       statuses: { pending: 'Pending', approved: 'Approved', paid: 'Paid' },
       approvedNote: 'This item is in an approved run. To correct it, add another item for the difference.',
       recurringNote:
-        'This item is in an approved run. To change the amount, set its last month and add a new item.',
+        'This item is in an approved run. To change the amount, set its final month and add a new item.',
       sourceNote: 'This item comes from a gig, a referral or an exit, so only its month can be changed here.',
       deleteMessage: "This {{amount}} will no longer be part of {{name}}'s pay.",
       kinds: {
@@ -254,7 +254,7 @@ export const payrollSettings = {
       amountHint: 'The usual amount is {{amount}} a month. Enter what the employee has declared.',
       fromMonthHint: 'Months already paid this year catch up in the next run.',
       deleteMessage:
-        'The next run withholds the tax that it has saved this year. To stop it from now on, set a last month instead.',
+        'The next run withholds the tax that it has saved this year. To stop it from now on, set a final month instead.',
       categories: {
         child_education: "Child's education",
         continuing_education: 'Continuing education',

@@ -9,7 +9,7 @@ export const referrals = {
     emptyTitle: '还没有推荐记录',
     managerEmptyMessage: '每位员工和团长都有自己的邀请码。给职位设置推荐奖励，鼓励大家推荐。',
     setReward: '去设置职位奖励',
-    rewardRule: '职位设有奖励时，被推荐人入职满 30 天即可获得。',
+    rewardRule: '职位设有奖励时，被推荐人入职满 30 天，推荐人即可获得。',
     rewardTotals: '奖励合计',
     referrer: '推荐人',
     referredBy: '{{name}}推荐',

@@ -17,7 +17,7 @@ export const messages = {
   ),
 
   pay_item_employee_excluded: {
-    zh: ({ name }) => `${name}的工资由合作单位发放，不在本公司的工资表中`,
+    zh: ({ name }) => `${name}的工资由合作方发放，不在本公司的工资表中`,
     en: ({ name }) => `${name} is paid by a partner and is not on this company's payroll.`,
   },
   pay_item_approved: {
@@ -67,9 +67,9 @@ export const messages = {
   audit_field_contribution_rates_hourlyMinimumWage: { zh: '小时最低工资', en: 'Hourly minimum wage' },
   audit_field_pay_item_amount: { zh: '金额', en: 'Amount' },
   audit_field_pay_item_month: { zh: '月份', en: 'Month' },
-  audit_field_pay_item_toMonth: { zh: '结束月份', en: 'Last month' },
+  audit_field_pay_item_toMonth: { zh: '结束月份', en: 'Final month' },
   audit_field_pay_setting_fromMonth: { zh: '开始月份', en: 'First month' },
-  audit_field_pay_setting_toMonth: { zh: '结束月份', en: 'Last month' },
+  audit_field_pay_setting_toMonth: { zh: '结束月份', en: 'Final month' },
   audit_field_pay_setting_siBase: { zh: '社保基数', en: 'Social insurance base' },
   audit_field_pay_setting_hfBase: { zh: '公积金基数', en: 'Housing fund base' },
   audit_field_pay_setting_category: { zh: '扣除项目', en: 'Deduction' },

@@ -34,7 +34,7 @@ export const messages = {
   payment_reason_bank_account_missing: { zh: '未填写银行卡号', en: 'No bank account is on file.' },
   payment_reason_wechat_not_linked: {
     zh: '收款人尚未在灵班绑定微信',
-    en: 'WeChat has not been linked in Lingban.',
+    en: 'The payee has not linked WeChat in Lingban.',
   },
   payment_reason_wechat_transfer_limit: {
     zh: ({ detail }) => `超过微信单笔 ${formatYuan(detail)} 的限额`,
