@@ -1,64 +1,14 @@
 import { getYear } from '@lingban/domain/dates';
 import { formatYuan } from '@lingban/domain/money';
-import { payslipAnswerSchema } from '@lingban/domain/payroll/schemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, FormTextInput, useSchemaForm } from '../../../components/form';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { PaymentSection } from '../../../components/payments';
 import { PayslipBreakdown } from '../../../components/payslips/PayslipBreakdown';
 import { PayslipPdfAction } from '../../../components/payslips/PayslipPdfAction';
-import { PayslipQuestionList } from '../../../components/payslips/PayslipQuestionList';
 import { InlineAlert, ListItem, ListSection, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { usePayLine, useRetryPayLine } from '../../../services/payrollRuns.service';
-import { useAnswerPayslipQuestion, usePayslip } from '../../../services/payslips.service';
 import { useDraftRefresh } from './useDraftRefresh';
-
-function AnswerSheet({ question, onClose }) {
-  const { t } = useTranslation();
-  const form = useSchemaForm(payslipAnswerSchema, { answer: '' });
-  const answerQuestion = useAnswerPayslipQuestion(question.id);
-  return (
-    <FormSheet
-      title={t('payroll.payslip.answerQuestion')}
-      submitLabel={t('payroll.payslip.send')}
-      form={form}
-      onSubmit={answerQuestion.mutateAsync}
-      onClose={onClose}
-    >
-      <InlineAlert message={question.question} />
-      <FormTextInput name="answer" label={t('payroll.payslip.answer')} multiline maxLength={500} />
-    </FormSheet>
-  );
-}
-
-function WorkerResponse({ payLineId }) {
-  const { t } = useTranslation();
-  const payslipQuery = usePayslip(payLineId);
-  const [selectedQuestion, setSelectedQuestion] = useState(null);
-  const openQuestion = payslipQuery.data?.questions.find(question => !question.answer);
-  return (
-    <>
-      <QueryBoundary query={payslipQuery}>
-        {payslip => (
-          <PayslipQuestionList payslip={payslip}>
-            {openQuestion && (
-              <ListItem
-                icon="message-circle"
-                color="accent"
-                title={t('payroll.payslip.answerQuestion')}
-                onPress={() => setSelectedQuestion(openQuestion)}
-              />
-            )}
-          </PayslipQuestionList>
-        )}
-      </QueryBoundary>
-      {selectedQuestion && (
-        <AnswerSheet question={selectedQuestion} onClose={() => setSelectedQuestion(null)} />
-      )}
-    </>
-  );
-}
+import { WorkerResponse } from './WorkerResponse';
 
 function DraftLineActions({ line: { id, employeeId, month, payDate } }) {
   const { t } = useTranslation();

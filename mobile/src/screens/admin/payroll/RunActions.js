@@ -2,7 +2,8 @@ import { PAYROLL_EXPORT_KINDS } from '@lingban/domain/payroll/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconAction, MenuSheet, useConfirmation } from '../../../components/ui';
+import { IconAction, MenuSheet } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useSession } from '../../../context/SessionContext';
 import { useShareDownload } from '../../../services/files.service';
 import { useDeletePayrollRun } from '../../../services/payrollRuns.service';
@@ -14,25 +15,22 @@ export function RunActions({ run }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
-  const requestConfirmation = useConfirmation();
   const shareDownload = useShareDownload();
-  const deleteRun = useDeletePayrollRun(run.id);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isDraft = run.status === 'draft';
   const canVoid = user.role === 'admin' && run.isVoidable;
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    useDeletePayrollRun(run.id),
+    {
       title: t('payroll.deleteDraft'),
       message: t('payroll.deleteDraftMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteRun.mutate(undefined, { onSuccess: () => navigation.goBack() });
-    }
-  }
+    },
+    () => navigation.goBack(),
+  );
 
   const exportActions = PAYROLL_EXPORT_KINDS.map(kind => {
     const label = t(`payroll.exports.${kind}`);
@@ -54,7 +52,7 @@ export function RunActions({ run }) {
       label: t('payroll.deleteDraft'),
       icon: 'trash-2',
       isDestructive: true,
-      onPress: confirmDeletion,
+      onPress: deletion.onPress,
     },
     canVoid && {
       label: t('payroll.void.action'),

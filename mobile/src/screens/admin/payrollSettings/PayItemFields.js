@@ -8,18 +8,7 @@ import {
   FormSwitch,
   FormTextInput,
 } from '../../../components/form';
-
-export function LastMonthField() {
-  const { t } = useTranslation();
-  return (
-    <FormMonthInput
-      name="toMonth"
-      label={t('payrollSettings.toMonth')}
-      placeholder={t('payrollSettings.noEnd')}
-      isOptional
-    />
-  );
-}
+import { FinalMonthField } from './FinalMonthField';
 
 export function PayItemFields() {
   const { t } = useTranslation();
@@ -58,7 +47,7 @@ export function PayItemFields() {
       {(PAY_ITEM_KINDS[kind].canRecur || isRecurring) && (
         <FormSwitch name="isRecurring" label={t('payrollSettings.items.isRecurring')} />
       )}
-      {isRecurring && <LastMonthField />}
+      {isRecurring && <FinalMonthField />}
     </>
   );
 }

@@ -8,7 +8,8 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useDeletePayItem, useSavePayItem } from '../../../services/payItems.service';
 import { useToday } from '../../../utils/useToday';
 import { DeleteRecordAction } from './DeleteRecordAction';
-import { LastMonthField, PayItemFields } from './PayItemFields';
+import { FinalMonthField } from './FinalMonthField';
+import { PayItemFields } from './PayItemFields';
 import { useSaveAndClose } from './useSaveAndClose';
 
 function PayItemSummary({ payItem, note }) {
@@ -54,7 +55,7 @@ export function PayItemFormScreen({ route }) {
     return payItem.isRecurring ? (
       <FormScreen {...formProps}>
         <PayItemSummary payItem={payItem} note={t('payrollSettings.items.recurringNote')} />
-        <LastMonthField />
+        <FinalMonthField />
       </FormScreen>
     ) : (
       <ScreenLayout title={title}>

@@ -18,6 +18,7 @@ import { useDeleteTaxDeduction, useSaveTaxDeduction } from '../../../services/pa
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { useToday } from '../../../utils/useToday';
 import { DeleteRecordAction } from './DeleteRecordAction';
+import { FinalMonthField } from './FinalMonthField';
 import { useSaveAndClose } from './useSaveAndClose';
 
 export function TaxDeductionFormScreen({ route }) {
@@ -63,12 +64,7 @@ export function TaxDeductionFormScreen({ route }) {
         label={t('payrollSettings.fromMonth')}
         hint={t('payrollSettings.deductions.fromMonthHint')}
       />
-      <FormMonthInput
-        name="toMonth"
-        label={t('payrollSettings.toMonth')}
-        placeholder={t('payrollSettings.noEnd')}
-        isOptional
-      />
+      <FinalMonthField />
     </FormScreen>
   );
 }
