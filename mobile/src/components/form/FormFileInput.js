@@ -34,7 +34,11 @@ export function FormFileInput({ name, allowsPhotos = true, ...fieldProps }) {
   }
 
   return (
-    <FieldLayout error={upload.isPending || upload.isError ? undefined : fieldState.error} {...fieldProps}>
+    <FieldLayout
+      ref={field.ref}
+      error={upload.isPending || upload.isError ? undefined : fieldState.error}
+      {...fieldProps}
+    >
       {field.value ? (
         <ListSection>
           <ListItem

@@ -103,7 +103,7 @@ export function FormPhotoInput({ name, maxCount, ...fieldProps }) {
   }
 
   return (
-    <FieldLayout error={fieldState.error && { message: errorMessage }} {...fieldProps}>
+    <FieldLayout ref={field.ref} error={fieldState.error && { message: errorMessage }} {...fieldProps}>
       <View className="flex-row flex-wrap gap-2">
         {field.value.map(value => (
           <PhotoTile

@@ -5,7 +5,7 @@ import { FieldLayout } from './FieldLayout';
 export function FormSegmentedControl({ name, options, ...fieldProps }) {
   const { field, fieldState } = useController({ name });
   return (
-    <FieldLayout error={fieldState.error} {...fieldProps}>
+    <FieldLayout ref={field.ref} error={fieldState.error} {...fieldProps}>
       <SegmentedControl options={options} value={field.value} onChange={field.onChange} />
     </FieldLayout>
   );

@@ -50,7 +50,11 @@ export function FormSiteInput({ latName, lngName, ...fieldProps }) {
   }
 
   return (
-    <FieldLayout error={isInvalid ? { message: t('scheduling.site.required') } : undefined} {...fieldProps}>
+    <FieldLayout
+      ref={latitude.field.ref}
+      error={isInvalid ? { message: t('scheduling.site.required') } : undefined}
+      {...fieldProps}
+    >
       <ListSection>
         {Number.isFinite(position.lat) && Number.isFinite(position.lng) && (
           <ListItem

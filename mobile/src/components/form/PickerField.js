@@ -1,7 +1,7 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
-import { AppText, IconAction, OutlineIcon, useScrollIntoView } from '../ui';
+import { AppText, IconAction, OutlineIcon } from '../ui';
 import { FieldLayout, getInputClasses } from './FieldLayout';
 
 /** A field that shows `valueText` and, once tapped, `renderPicker(closePicker)`. An optional one can be cleared. */
@@ -19,12 +19,7 @@ export function PickerField({
 }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const scrollIntoView = useScrollIntoView();
-  const inputRef = useRef(null);
   const displayText = valueText || placeholder || t('common.select');
-
-  // react-hook-form calls focus() on the first invalid field, which may be scrolled out of view.
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current && scrollIntoView?.(inputRef.current) }));
 
   function openPicker() {
     Keyboard.dismiss();
@@ -32,8 +27,8 @@ export function PickerField({
   }
 
   return (
-    <FieldLayout label={label} isOptional={isOptional} hint={hint} error={error}>
-      <View ref={inputRef} className={`flex-row items-center ${getInputClasses(error)}`}>
+    <FieldLayout ref={ref} label={label} isOptional={isOptional} hint={hint} error={error}>
+      <View className={`flex-row items-center ${getInputClasses(error)}`}>
         <Pressable
           role="button"
           aria-label={`${label}: ${displayText}`}

@@ -22,9 +22,9 @@ export function useFormSubmit(form, onSubmit) {
       if (!(error instanceof ApiError)) {
         throw error;
       }
-      for (const [name, message] of Object.entries(error.fields ?? {})) {
-        form.setError(name, { message });
-      }
+      Object.entries(error.fields ?? {}).forEach(([name, message], index) =>
+        form.setError(name, { message }, { shouldFocus: index === 0 }),
+      );
     } finally {
       isSubmittingRef.current = false;
     }
