@@ -10,8 +10,8 @@ import { showErrorToast } from '../../../utils/toast';
 import { DayAssignmentSheet } from './DayAssignmentSheet';
 import { getMinCellWidth } from './gridLayout';
 import { getRepeatedTemplateIds } from './rowCells';
+import { CELL_STYLES } from './ScheduleCell';
 import { ScheduleGrid } from './ScheduleGrid';
-import { CELL_STYLES } from './ScheduleRow';
 import { ScheduleRuleSheet } from './ScheduleRuleSheet';
 
 function GridLegend() {

@@ -1,24 +1,13 @@
-import { memo } from 'react';
+import { memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { AppText } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { PinnedCell } from './PinnedCell';
-import { buildRowCells } from './rowCells';
-import { LONG_PRESS_MS, useDragSelection } from './useDragSelection';
-
-export const CELL_STYLES = {
-  assigned: { className: 'bg-accent-soft', color: 'accent' },
-  draft: { className: 'border border-dashed border-warning bg-warning-soft', color: 'warning' },
-  rest: { className: 'bg-page', color: 'secondary' },
-  default: { className: '', color: 'tertiary' },
-  empty: { className: 'border-hairline border-line' },
-  unemployed: { className: 'bg-fill' },
-};
-
-// Pressable skips onPress after a long press, so the touch that starts a drag is never also a tap.
-const LONG_PRESS_PROPS = { delayLongPress: LONG_PRESS_MS - 50, onLongPress: () => {} };
+import { buildRowCells, listMountedCells } from './rowCells';
+import { ScheduleCell } from './ScheduleCell';
+import { useDragSelection } from './useDragSelection';
+import { ColumnRangeContext } from './useGridScroll';
 
 function getSelectedRange({ startIndex, endIndex }) {
   return { firstIndex: Math.min(startIndex, endIndex), columnCount: Math.abs(endIndex - startIndex) + 1 };
@@ -52,56 +41,47 @@ function DragArea({ row, dates, layout, onRepeatDay, children }) {
   );
 }
 
+function RowCells({ row, dates, cellWidth, getShift, onPressDay }) {
+  const { t } = useTranslation();
+  const { formatMonthDay } = useFormatters();
+  const [emptyLabel, draftLabel] = [t('scheduling.grid.noShift'), t('scheduling.grid.draft')];
+  const cells = useMemo(() => buildRowCells(row, dates, getShift, t), [row, dates, getShift, t]);
+  const mountedCells = listMountedCells(cells, useContext(ColumnRangeContext));
+
+  function renderCell(cell, index) {
+    const { columnIndex, date, lines, leaveLabel, isDraft } = cell;
+    const description = [lines.join(' + ') || emptyLabel, leaveLabel, isDraft && draftLabel]
+      .filter(Boolean)
+      .join(', ');
+    const previousColumnIndex = mountedCells[index - 1]?.columnIndex ?? -1;
+    return (
+      <ScheduleCell
+        key={date}
+        row={row}
+        cell={cell}
+        label={`${row.name}, ${formatMonthDay(date)}: ${description}`}
+        width={cellWidth}
+        marginLeft={(columnIndex - previousColumnIndex - 1) * cellWidth}
+        onPressDay={onPressDay}
+      />
+    );
+  }
+
+  return mountedCells.map(renderCell);
+}
+
 export const ScheduleRow = memo(function ScheduleRowContent({
   row,
   dates,
   layout,
-  getShift,
-  onPressDay,
   onRepeatDay,
+  ...cellProps
 }) {
-  const { t } = useTranslation();
-  const { formatMonthDay } = useFormatters();
-  const [emptyLabel, draftLabel] = [t('scheduling.grid.noShift'), t('scheduling.grid.draft')];
-  const cellStyle = { width: layout.cellWidth };
-
-  function renderCell({ date, kind, lines, leaveLabel, isDraft }) {
-    const { className, color } = CELL_STYLES[isDraft ? 'draft' : kind];
-    const description = [lines.join(' + ') || emptyLabel, leaveLabel, isDraft && draftLabel]
-      .filter(Boolean)
-      .join(', ');
-    return (
-      <Pressable
-        key={date}
-        role="button"
-        aria-label={`${row.name}, ${formatMonthDay(date)}: ${description}`}
-        disabled={kind === 'unemployed'}
-        onPress={() => onPressDay(row, date)}
-        className="min-h-[52px] px-px py-1 active:opacity-60"
-        style={cellStyle}
-        {...LONG_PRESS_PROPS}
-      >
-        <View className={`grow justify-center rounded-md ${className}`}>
-          {lines.map((line, index) => (
-            <AppText key={index} variant="caption" color={color} numberOfLines={3} className="text-center">
-              {line}
-            </AppText>
-          ))}
-          {leaveLabel && (
-            <AppText variant="caption" color="danger" className="text-center">
-              {leaveLabel}
-            </AppText>
-          )}
-        </View>
-      </Pressable>
-    );
-  }
-
   return (
     <View className="flex-row border-b-hairline border-line bg-surface">
       <PinnedCell layout={layout}>{row.name}</PinnedCell>
       <DragArea row={row} dates={dates} layout={layout} onRepeatDay={onRepeatDay}>
-        {buildRowCells(row, dates, getShift, t).map(renderCell)}
+        <RowCells row={row} dates={dates} cellWidth={layout.cellWidth} {...cellProps} />
       </DragArea>
     </View>
   );

@@ -30,14 +30,29 @@ function getLeaveLabel({ leaves }, date, t) {
   return dayFraction === 1 ? t('scheduling.grid.leaveMark') : t('scheduling.grid.halfLeaveMark');
 }
 
-/** Returns `{ date, kind, lines, leaveLabel, isDraft }` for each of `dates`, with one line per shift. */
+/** Returns `{ columnIndex, date, kind, lines, leaveLabel, isDraft }` for each of `dates`, with one line per shift. */
 export function buildRowCells(row, dates, getShift, t) {
-  return dates.map(date => ({
+  return dates.map((date, columnIndex) => ({
+    columnIndex,
     date,
     isDraft: row.draftDates.includes(date),
     leaveLabel: getLeaveLabel(row, date, t),
     ...getCellContent(row, date, getShift, t),
   }));
+}
+
+function getTextLength({ lines, leaveLabel }) {
+  return [...lines, leaveLabel].join('\n').length;
+}
+
+/** The cell with the longest text is always mounted, so that the row keeps its height as more columns mount. */
+export function listMountedCells(cells, { firstIndex, lastIndex }) {
+  const textLengths = cells.map(getTextLength);
+  const longestTextIndex = textLengths.indexOf(Math.max(...textLengths));
+  return cells.filter(
+    ({ columnIndex }) =>
+      columnIndex === longestTextIndex || (columnIndex >= firstIndex && columnIndex <= lastIndex),
+  );
 }
 
 /** Returns the entry of `assignedDays` that dragging from `date` repeats. An empty cell clears the others. */

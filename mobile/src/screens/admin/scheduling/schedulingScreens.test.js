@@ -120,6 +120,41 @@ describe('schedule grid', () => {
     expect(screen.getAllByText(/^Person \d+$/).length).toBeLessThan(30);
   });
 
+  describe('with 31 columns', () => {
+    async function renderMonth(row) {
+      const days = buildDays('2026-03-01', '2026-03-31', { employeeCount: 0 });
+      await renderSchedule([row], { 'GET /schedule/summary': { days, draftDayCount: 0 } });
+      await screen.findByText('31');
+    }
+
+    function scrollToColumn(columnIndex) {
+      const { width } = screen.getByLabelText(/Person 0, 1 Mar/).props.style;
+      fireEvent.scroll(screen.getByTestId('schedule-grid'), {
+        nativeEvent: { contentOffset: { x: columnIndex * width } },
+      });
+    }
+
+    test('does not mount the cells far outside the window', async () => {
+      await renderMonth(buildRow(0));
+
+      expect(screen.queryByLabelText(/Person 0, 25 Mar/)).toBeNull();
+    });
+
+    test('mounts a cell when its column is scrolled into the window', async () => {
+      await renderMonth(buildRow(0));
+
+      scrollToColumn(24);
+
+      expect(screen.getByLabelText(/Person 0, 25 Mar/)).toBeOnTheScreen();
+    });
+
+    test("mounts the cell that sets the row's height, even outside the window", async () => {
+      await renderMonth(buildRow(0, { '2026-03-25': [EARLY.id, LATE.id] }));
+
+      expect(screen.getByLabelText('Person 0, 25 Mar: Early + Late')).toBeOnTheScreen();
+    });
+  });
+
   test('renders only the edited row, through the save and the refetch', async () => {
     await renderSchedule(buildRows(8));
     await screen.findByText('Person 7');
