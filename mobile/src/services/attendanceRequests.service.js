@@ -23,8 +23,6 @@ export function useReviewRequests() {
   return useApiMutation((httpClient, review) => httpClient.post('/attendance-requests/reviews', review));
 }
 
-export function useCancelRequest() {
-  return useApiMutation((httpClient, requestId) =>
-    httpClient.post(`/attendance-requests/${requestId}/cancel`),
-  );
+export function useCancelRequest(requestId) {
+  return useApiMutation(httpClient => httpClient.post(`/attendance-requests/${requestId}/cancel`));
 }

@@ -4,6 +4,7 @@ import {
   pastedCoordinatesSchema,
 } from '@lingban/domain/sites/coordinates';
 import { useTranslation } from 'react-i18next';
+import { buildTranslatedOptions } from '../../utils/translatedOptions';
 import { FormSegmentedControl } from './FormSegmentedControl';
 import { FormSheet } from './FormSheet';
 import { FormTextInput } from './FormTextInput';
@@ -25,7 +26,7 @@ export function CoordinatesSheet({ onConvert, onClose }) {
       <FormSegmentedControl
         name="source"
         label={t('scheduling.site.source')}
-        options={COORDINATE_SOURCES.map(value => ({ value, label: t(`scheduling.site.sources.${value}`) }))}
+        options={buildTranslatedOptions(t, 'scheduling.site.sources', COORDINATE_SOURCES)}
       />
       <FormTextInput
         name="text"

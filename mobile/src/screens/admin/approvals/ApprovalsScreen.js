@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction, InlineAlert, SegmentedControl } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { NewRequestSheet } from '../../employee/requests/NewRequestSheet';
 import { RequestQueue } from './RequestQueue';
 import { UndecidedDayQueue } from './UndecidedDayQueue';
@@ -22,7 +23,7 @@ export function ApprovalsScreen({ navigation, route }) {
     range: { from, to },
     tabs: (
       <SegmentedControl
-        options={TABS.map(value => ({ value, label: t(`approvals.queue.tabs.${value}`) }))}
+        options={buildTranslatedOptions(t, 'approvals.queue.tabs', TABS)}
         value={tab}
         onChange={nextTab => navigation.setParams({ tab: nextTab })}
       />

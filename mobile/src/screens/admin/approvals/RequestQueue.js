@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
 import { FilterChip, SearchInput } from '../../../components/ui';
 import { useAttendanceRequests } from '../../../services/attendanceRequests.service';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { RequestStatus } from '../../employee/requests/RequestItem';
 import { useRequestText } from '../../employee/requests/useRequestText';
 import { ReviewActions } from './ReviewActions';
@@ -40,7 +41,7 @@ export function RequestQueue({ status, range, tabs, createAction, ...layoutProps
         </View>
         <FilterChip
           label={t('approvals.queue.kind')}
-          options={REQUEST_KINDS.map(value => ({ value, label: t(`approvals.kinds.${value}`) }))}
+          options={buildTranslatedOptions(t, 'approvals.kinds', REQUEST_KINDS)}
           value={kind}
           onChange={setKind}
         />

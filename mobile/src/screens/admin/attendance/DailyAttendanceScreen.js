@@ -17,6 +17,7 @@ import {
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceCounts, useDailyAttendance } from '../../../services/attendance.service';
 import { joinDetails } from '../../../utils/joinDetails';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { useToday } from '../../../utils/useToday';
 import { AttendanceStatus, STATUS_COLORS } from '../../employee/attendance/AttendanceStatus';
 import { describeDay } from '../../employee/attendance/attendanceText';
@@ -62,7 +63,7 @@ export function DailyAttendanceScreen({ navigation, route }) {
         </View>
         <FilterChip
           label={t('attendance.daily.status')}
-          options={DAILY_FILTERS.map(value => ({ value, label: t(`attendance.statuses.${value}`) }))}
+          options={buildTranslatedOptions(t, 'attendance.statuses', DAILY_FILTERS)}
           value={status}
           onChange={setStatus}
         />

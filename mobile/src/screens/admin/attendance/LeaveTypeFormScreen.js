@@ -10,6 +10,7 @@ import {
   useSchemaForm,
 } from '../../../components/form';
 import { useSaveLeaveType } from '../../../services/leave.service';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 
 const NEW_LEAVE_TYPE = { name: '', category: 'other', payPercent: 100, isEnabled: true };
 
@@ -36,10 +37,7 @@ export function LeaveTypeFormScreen({ navigation, route }) {
         name="category"
         label={t('attendance.leaveTypes.category')}
         hint={t(`attendance.leaveTypes.categoryHints.${category}`)}
-        options={LEAVE_CATEGORIES.map(value => ({
-          value,
-          label: t(`attendance.leaveTypes.categories.${value}`),
-        }))}
+        options={buildTranslatedOptions(t, 'attendance.leaveTypes.categories', LEAVE_CATEGORIES)}
       />
       <FormNumberInput
         name="payPercent"

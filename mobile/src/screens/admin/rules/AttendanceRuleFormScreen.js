@@ -15,6 +15,7 @@ import {
   useSchemaForm,
 } from '../../../components/form';
 import { useSaveAttendanceRule } from '../../../services/attendanceRules.service';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { DefaultShiftField } from './DefaultShiftField';
 import { EMPTY_SITE, SiteFields } from './SiteFields';
 
@@ -59,7 +60,7 @@ export function AttendanceRuleFormScreen({ navigation, route }) {
         name="system"
         label={t('scheduling.rules.system')}
         hint={t(`scheduling.systemHints.${system}`)}
-        options={HOUR_SYSTEMS.map(value => ({ value, label: t(`scheduling.systems.${value}`) }))}
+        options={buildTranslatedOptions(t, 'scheduling.systems', HOUR_SYSTEMS)}
       />
       {system === 'flexible' ? (
         <>

@@ -6,6 +6,7 @@ import { FormDateInput, FormSegmentedControl, FormSheet, useSchemaForm } from '.
 import { InlineAlert } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSaveCalendarDays } from '../../../services/calendar.service';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { useToday } from '../../../utils/useToday';
 
 /** Sets the type of `day`, or of a period that starts on it. */
@@ -28,7 +29,7 @@ export function CalendarDaySheet({ day, onClose }) {
         name="dayType"
         label={t('scheduling.calendar.dayType')}
         hint={t('scheduling.calendar.payHint')}
-        options={DAY_TYPES.map(value => ({ value, label: t(`scheduling.dayTypes.${value}`) }))}
+        options={buildTranslatedOptions(t, 'scheduling.dayTypes', DAY_TYPES)}
       />
       <FormDateInput name="to" label={t('scheduling.calendar.through')} />
       {day.date <= today && <InlineAlert color="warning" message={t('scheduling.calendar.pastWarning')} />}

@@ -49,7 +49,7 @@ function MissingYearAlert({ calendarYear, isAdmin, onOpenYear }) {
 
 function CalendarMonth({ month, days, onSelectDay }) {
   const { t } = useTranslation();
-  const { formatMonthDay, formatWeekday } = useFormatters();
+  const { formatMonthDay, formatWeekdayDate } = useFormatters();
   const exceptions = days.filter(isException);
   const metrics = Object.keys(EXCEPTION_COLORS).map(dayType => ({
     label: t(`scheduling.calendar.counts.${dayType}`),
@@ -84,10 +84,7 @@ function CalendarMonth({ month, days, onSelectDay }) {
         {exceptions.map(day => (
           <ListItem
             key={day.date}
-            title={t('scheduling.dayTitle', {
-              date: formatMonthDay(day.date),
-              weekday: formatWeekday(day.date),
-            })}
+            title={formatWeekdayDate(day.date)}
             status={
               <StatusIndicator
                 color={EXCEPTION_COLORS[day.dayType]}

@@ -19,6 +19,7 @@ import {
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useDepartments } from '../../../services/departments.service';
 import { buildDepartmentOptions } from '../../../utils/departmentOptions';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 
 /** Returns the `{ from, to, departmentId }` of the month or week that contains `date`. */
 export function getScheduleScope({ view, date, departmentId }) {
@@ -56,7 +57,7 @@ export function ScheduleToolbar({ filters, onChange }) {
         </View>
         <View className="min-w-24">
           <SegmentedControl
-            options={['month', 'week'].map(value => ({ value, label: t(`scheduling.grid.${value}`) }))}
+            options={buildTranslatedOptions(t, 'scheduling.grid', ['month', 'week'])}
             value={filters.view}
             onChange={view => onChange({ view })}
           />

@@ -1,41 +1,31 @@
 import { getCancellationKind } from '@lingban/domain/attendance/requests';
 import { useTranslation } from 'react-i18next';
-import { ListItem, ListSection, useConfirmation } from '../../../components/ui';
+import { ListItem, ListSection } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useCancelRequest } from '../../../services/attendanceRequests.service';
 
 /** Lets a worker withdraw a pending request, or a reviewer undo a decision. */
 export function CancelRequestAction({ request }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const cancelRequest = useCancelRequest();
-  const kind = getCancellationKind(request);
-  if (kind !== (request.canReview ? 'reversal' : 'withdrawal')) {
+  const kind = request.canReview ? 'reversal' : 'withdrawal';
+  const label = t(`approvals.cancellation.${kind}.label`);
+  const cancellation = useConfirmedAction(useCancelRequest(request.id), {
+    title: label,
+    message: t(`approvals.cancellation.${kind}.message`),
+    confirmLabel: t('common.confirm'),
+    isDestructive: true,
+  });
+  if (getCancellationKind(request) !== kind) {
     return null;
   }
-  const label = t(`approvals.cancellation.${kind}.label`);
-
-  async function confirmCancellation() {
-    const message = t(`approvals.cancellation.${kind}.message`);
-    if (
-      await requestConfirmation({
-        title: label,
-        message,
-        confirmLabel: t('common.confirm'),
-        isDestructive: true,
-      })
-    ) {
-      cancelRequest.mutate(request.id);
-    }
-  }
-
   return (
     <ListSection>
       <ListItem
         icon="rotate-ccw"
         title={label}
         color="danger"
-        disabled={cancelRequest.isPending}
-        onPress={confirmCancellation}
+        disabled={cancellation.isLoading}
+        onPress={cancellation.onPress}
       />
     </ListSection>
   );

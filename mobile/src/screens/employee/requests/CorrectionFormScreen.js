@@ -2,6 +2,7 @@ import { correctionSchema } from '@lingban/domain/attendance/schemas';
 import { CLOCK_KINDS } from '@lingban/domain/clock/schemas';
 import { useTranslation } from 'react-i18next';
 import { FormDateInput, FormSegmentedControl, FormTimeInput } from '../../../components/form';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { useToday } from '../../../utils/useToday';
 import { RequestForm } from './RequestForm';
 
@@ -18,7 +19,7 @@ export function CorrectionFormScreen() {
       <FormSegmentedControl
         name="clockKind"
         label={t('approvals.form.clockKind')}
-        options={CLOCK_KINDS.map(value => ({ value, label: t(`attendance.clockKinds.${value}`) }))}
+        options={buildTranslatedOptions(t, 'attendance.clockKinds', CLOCK_KINDS)}
       />
       <FormDateInput
         name="date"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormDateInput, FormSegmentedControl, FormSelect } from '../../../components/form';
 import { QueryBoundary } from '../../../components/ui';
 import { useAnnualLeave, useLeaveTypes } from '../../../services/leave.service';
+import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 import { useToday } from '../../../utils/useToday';
 import { describeLeavePay } from './describeLeavePay';
 import { RequestForm } from './RequestForm';
@@ -50,7 +51,7 @@ function LeaveFields({ leaveTypes }) {
       <FormSegmentedControl
         name="portion"
         label={t('approvals.form.portion')}
-        options={LEAVE_PORTIONS.map(value => ({ value, label: t(`approvals.portions.${value}`) }))}
+        options={buildTranslatedOptions(t, 'approvals.portions', LEAVE_PORTIONS)}
       />
     </>
   );
