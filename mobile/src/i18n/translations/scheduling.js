@@ -194,7 +194,7 @@ export const scheduling = {
     },
     myShifts: {
       today: '今天',
-      splitShift: '两头班',
+      splitShift: '两头',
       coreHours: '核心 {{hours}}',
       dayTotal: '本月排班天数',
       hourTotal: '本月排班工时',
@@ -323,7 +323,7 @@ export const scheduling = {
       marks: {
         workday: 'Work',
         rest_day: 'Off',
-        statutory_holiday: 'Holiday',
+        statutory_holiday: 'Hol.',
       },
       missingTitle: 'The holidays of {{year}} are missing',
       missingMessage:

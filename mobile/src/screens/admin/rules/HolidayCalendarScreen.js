@@ -49,7 +49,7 @@ function MissingYearAlert({ calendarYear, isAdmin, onOpenYear }) {
 
 function CalendarMonth({ month, days, onSelectDay }) {
   const { t } = useTranslation();
-  const { formatMonthDay, formatWeekdayDate } = useFormatters();
+  const { formatWeekdayDate } = useFormatters();
   const exceptions = days.filter(isException);
   const metrics = Object.keys(EXCEPTION_COLORS).map(dayType => ({
     label: t(`scheduling.calendar.counts.${dayType}`),

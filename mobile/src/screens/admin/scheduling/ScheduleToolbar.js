@@ -47,29 +47,27 @@ export function ScheduleToolbar({ filters, onChange }) {
   }
 
   return (
-    <View className="-my-1">
-      <View className="-ml-3 flex-row items-center">
-        <View className="flex-1">
-          <PeriodSelector
-            label={isMonthView ? formatMonth(getMonth(from)) : formatDateRange(from, to)}
-            onStep={stepPeriod}
-          />
-        </View>
-        <View className="min-w-24">
+    <View className="-my-1 gap-1">
+      <PeriodSelector
+        label={isMonthView ? formatMonth(getMonth(from)) : formatDateRange(from, to)}
+        onStep={stepPeriod}
+      />
+      <View className="-mr-3 flex-row items-center gap-2">
+        <View className="min-w-[136px]">
           <SegmentedControl
             options={buildTranslatedOptions(t, 'scheduling.grid', ['month', 'week'])}
             value={filters.view}
             onChange={view => onChange({ view })}
           />
         </View>
-      </View>
-      <View className="-mr-3 flex-row items-center justify-between">
-        <FilterChip
-          label={t('scheduling.grid.department')}
-          options={buildDepartmentOptions(departments)}
-          value={filters.departmentId}
-          onChange={departmentId => onChange({ departmentId })}
-        />
+        <View className="flex-1 flex-row">
+          <FilterChip
+            label={t('scheduling.grid.department')}
+            options={buildDepartmentOptions(departments)}
+            value={filters.departmentId}
+            onChange={departmentId => onChange({ departmentId })}
+          />
+        </View>
         <IconAction
           icon="search"
           label={t('common.search')}

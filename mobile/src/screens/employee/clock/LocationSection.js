@@ -9,11 +9,11 @@ function describePosition(t, position, sites) {
     return { title: t('attendance.location.locating') };
   }
   if (position === null) {
-    return { title: t('attendance.location.noFix'), subtitle: t('attendance.location.reviewHint') };
+    return { title: t('attendance.location.noFix'), note: t('attendance.location.reviewHint') };
   }
   const nearest = sites && findNearestSite(sites, position);
   if (!nearest) {
-    return { title: t('attendance.location.found'), subtitle: sites && t('attendance.location.noSite') };
+    return { title: t('attendance.location.found'), note: sites && t('attendance.location.noSite') };
   }
   const { site, distanceM, isWithinRadius } = nearest;
   return {
@@ -21,9 +21,8 @@ function describePosition(t, position, sites) {
       distance: formatDistance(t, distanceM),
       siteName: site.name ?? t('attendance.location.defaultSiteName'),
     }),
-    subtitle: isWithinRadius
-      ? t('attendance.location.radius', { distance: formatDistance(t, site.radiusM) })
-      : t('attendance.location.reviewHint'),
+    subtitle: t('attendance.location.radius', { distance: formatDistance(t, site.radiusM) }),
+    note: !isWithinRadius && t('attendance.location.reviewHint'),
     status: isWithinRadius ? (
       <StatusIndicator color="success" label={t('attendance.location.inside')} />
     ) : (
@@ -56,9 +55,10 @@ export function LocationSection({ livePosition, sites }) {
       />
     );
   }
+  const { note, ...itemProps } = describePosition(t, position, sites);
   return (
-    <ListSection title={t('attendance.location.title')}>
-      <ListItem icon="map-pin" {...describePosition(t, position, sites)} />
+    <ListSection title={t('attendance.location.title')} note={note}>
+      <ListItem icon="map-pin" {...itemProps} />
     </ListSection>
   );
 }
