@@ -1,5 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useDevice } from '../context/DeviceContext';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { markRecordDeleted } from './deletedRecords';
 import { useUploadFile } from './files.service';
 
 const PROGRESS_INTERVAL_MS = 1000;
@@ -78,6 +80,13 @@ export function useSendDocumentBatch(batchId) {
   return useApiMutation(httpClient => httpClient.post(`/document-batches/${batchId}/send`));
 }
 
-export function useDeleteBatchDrafts(batchId) {
-  return useApiMutation(httpClient => httpClient.delete(`/document-batches/${batchId}/drafts`));
+/** A batch that `hasOnlyDrafts` no longer exists afterwards. */
+export function useDeleteBatchDrafts(batchId, hasOnlyDrafts) {
+  const queryClient = useQueryClient();
+  return useApiMutation(async httpClient => {
+    await httpClient.delete(`/document-batches/${batchId}/drafts`);
+    if (hasOnlyDrafts) {
+      markRecordDeleted(queryClient, `/document-batches/${batchId}`);
+    }
+  });
 }

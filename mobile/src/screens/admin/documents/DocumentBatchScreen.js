@@ -11,6 +11,7 @@ import {
   ProgressIndicator,
   QueryBoundary,
   ScreenLayout,
+  SearchInput,
   SegmentedControl,
 } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
@@ -45,9 +46,10 @@ export function DocumentBatchScreen({ navigation, route }) {
   const { batchId } = route.params;
   const { t } = useTranslation();
   const [status, setStatus] = useState('');
+  const [search, setSearch] = useState('');
   const batchQuery = useDocumentBatch(batchId);
-  const documentsQuery = useDocuments({ batchId, status });
-  const { title, draftCount: count, queuedCount } = batchQuery.data ?? {};
+  const documentsQuery = useDocuments({ batchId, status, search });
+  const { title, totalCount, draftCount: count, queuedCount } = batchQuery.data ?? {};
   const hasIdleDrafts = count > 0 && queuedCount === 0;
   const { refetch: refetchDocuments } = documentsQuery;
 
@@ -61,7 +63,7 @@ export function DocumentBatchScreen({ navigation, route }) {
     confirmLabel: t('documents.send'),
   });
   const deletion = useConfirmedAction(
-    useDeleteBatchDrafts(batchId),
+    useDeleteBatchDrafts(batchId, count === totalCount),
     {
       title,
       message: t('documents.batch.deleteMessage', { count }),
@@ -79,21 +81,27 @@ export function DocumentBatchScreen({ navigation, route }) {
         hasIdleDrafts && <IconAction icon="trash-2" label={t('common.delete')} onPress={deletion.onPress} />
       }
       toolbar={
-        <SegmentedControl
-          options={[
-            { value: '', label: t('common.all') },
-            ...buildTranslatedOptions(t, 'documents.statuses', ['draft', 'sent', 'signed']),
-          ]}
-          value={status}
-          onChange={setStatus}
-        />
+        <>
+          <SegmentedControl
+            options={[
+              { value: '', label: t('common.all') },
+              ...buildTranslatedOptions(t, 'documents.statuses', ['draft', 'sent', 'signed']),
+            ]}
+            value={status}
+            onChange={setStatus}
+          />
+          <SearchInput onSearch={setSearch} />
+        </>
       }
       footer={hasIdleDrafts && <ActionButton label={t('documents.batch.send', { count })} {...sending} />}
     >
       <QueryBoundary query={batchQuery}>
         {batch => (
           <PagedList
-            query={documentsQuery}
+            query={{
+              ...documentsQuery,
+              refetch: () => Promise.all([refetchDocuments(), batchQuery.refetch()]),
+            }}
             header={<BatchSummary batch={batch} />}
             empty={<EmptyPlaceholder icon="file-text" title={t('common.noResults')} />}
             renderItem={document => <DocumentItem document={document} showsRecipient />}

@@ -34,8 +34,22 @@ export function DocumentTemplateFormScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  // On a phone the body input grows with its text, so a button below it could be several screens from the cursor.
+  const toolbar = (
+    <ActionButton
+      variant="secondary"
+      icon="plus"
+      label={t('documents.templates.insertField')}
+      onPress={() => setPickingField(true)}
+    />
+  );
   return (
-    <FormScreen title={name ?? t('documents.templates.add')} form={form} onSubmit={submitTemplate}>
+    <FormScreen
+      title={name ?? t('documents.templates.add')}
+      toolbar={toolbar}
+      form={form}
+      onSubmit={submitTemplate}
+    >
       <FormTextInput name="title" label={t('documents.documentTitle')} />
       {!isBuiltIn && (
         <FormSelect
@@ -51,12 +65,6 @@ export function DocumentTemplateFormScreen({ navigation, route }) {
         multiline
         style={BODY_STYLE}
         onSelectionChange={trackCursor}
-      />
-      <ActionButton
-        variant="secondary"
-        icon="plus"
-        label={t('documents.templates.insertField')}
-        onPress={() => setPickingField(true)}
       />
       {isPickingField && (
         <OptionSheet

@@ -1,10 +1,12 @@
 import { calculateSettlement } from '@lingban/domain/exits/settlement';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
 import { createFakeDevice } from '../../../testing/fakeDevice';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { DocumentReadingScreen } from '../../employee/documents/DocumentReadingScreen';
 import { DocumentSigningScreen } from '../../employee/documents/DocumentSigningScreen';
+import { SelfServiceMenu } from '../../employee/home/SelfServiceMenu';
 import { DocumentScreen } from '../../shared/documents/DocumentScreen';
 import { ExitScreen } from '../exits/ExitScreen';
 import { SettlementFormScreen } from '../exits/SettlementFormScreen';
@@ -23,6 +25,8 @@ const DOCUMENT = {
   recipientName: 'Jack Wang',
   recipientPhone: '13900000001',
 };
+
+const SENT_BATCH = { totalCount: 50, draftCount: 0, queuedCount: 0, sentCount: 50, signedCount: 0 };
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -152,6 +156,61 @@ describe('documents', () => {
     };
 
     expect(await screen.findByRole('button', { name: 'Send 2 documents' })).toBeEnabled();
+  });
+
+  async function renderSentBatch() {
+    const rendered = await renderScreen(DocumentBatchScreen, {
+      params: { batchId: 'batch-1' },
+      responses: { 'GET /document-batches/batch-1': SENT_BATCH, 'GET /documents': buildList([]) },
+    });
+    await screen.findByLabelText('Signed: 0');
+    return rendered;
+  }
+
+  test("pull to refresh updates a batch's counts", async () => {
+    const { api } = await renderSentBatch();
+    api.responses['GET /document-batches/batch-1'] = { ...SENT_BATCH, sentCount: 49, signedCount: 1 };
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByLabelText('Signed: 1')).toBeOnTheScreen();
+  });
+
+  test('a search is limited to the open batch', async () => {
+    const { api } = await renderSentBatch();
+
+    fireEvent.changeText(screen.getByLabelText('Search'), 'Jack');
+
+    await waitFor(() =>
+      expect(api.listRequests('GET /documents').at(-1).query).toMatchObject({
+        batchId: 'batch-1',
+        search: 'Jack',
+      }),
+    );
+  });
+
+  test('a batch is not refetched after all its documents are deleted', async () => {
+    const { api, onNavigate } = await renderScreen(DocumentBatchScreen, {
+      params: { batchId: 'batch-1' },
+      responses: {
+        'GET /document-batches/batch-1': { ...SENT_BATCH, draftCount: 50, sentCount: 0 },
+        'GET /documents': buildList([]),
+        'DELETE /document-batches/batch-1/drafts': {},
+      },
+    });
+
+    await pressButton('Delete');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+
+    await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+    await waitFor(() => expect(screen.queryByLabelText('Draft: 50')).not.toBeOnTheScreen());
+    expect(api.listRequests('GET /document-batches/batch-1')).toHaveLength(1);
+  });
+
+  test('the home menu marks a document that waits for a signature', async () => {
+    await renderScreen(SelfServiceMenu, { responses: { 'GET /documents': buildList([DOCUMENT]) } });
+
+    expect(await screen.findByText('To sign')).toBeOnTheScreen();
   });
 });
 

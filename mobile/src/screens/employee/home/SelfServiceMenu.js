@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { DocumentStatusIndicator } from '../../../components/DocumentItem';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { ListSection } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { useDocuments } from '../../../services/documents.service';
 import { useGigOverview } from '../../../services/gigAssignments.service';
 
 function GigsSection({ user }) {
@@ -32,10 +34,16 @@ function GigsSection({ user }) {
 
 function RecordsSection({ user, isStaff }) {
   const { t } = useTranslation();
+  const { data: unsignedDocuments = [] } = useDocuments({ isOwn: true, status: 'sent', limit: 1 });
   return (
     <ListSection title={user.employeeId ? t('menu.myRecords') : t('gigs.worker.recordsTitle')}>
       {user.employeeId && <NavigationItem icon="credit-card" title={t('menu.payslips')} screen="Payslips" />}
-      <NavigationItem icon="file-text" title={t('menu.myDocuments')} screen="MyDocuments" />
+      <NavigationItem
+        icon="file-text"
+        title={t('menu.myDocuments')}
+        status={unsignedDocuments.length > 0 && <DocumentStatusIndicator status="sent" />}
+        screen="MyDocuments"
+      />
       {isStaff ? (
         <NavigationItem icon="user" title={t('menu.myProfile')} screen="MyProfile" />
       ) : (
