@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildList, buildRefusal } from '../../../testing/apiStub';
 import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { AttendanceRequestScreen } from '../../employee/requests/AttendanceRequestScreen';
 import { LeaveFormScreen } from '../../employee/requests/LeaveFormScreen';
+import { MyRequestsScreen } from '../../employee/requests/MyRequestsScreen';
 import { OvertimeFormScreen } from '../../employee/requests/OvertimeFormScreen';
+import { PartnerHoursScreen } from '../attendance/PartnerHoursScreen';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
 const EMPLOYEE_ID = '6f1e0c5a-3b1d-4c58-9a51-0d1f6f0a1b01';
@@ -135,4 +138,33 @@ test('the queue offers a retry when it cannot be loaded', async () => {
   await pressButtons('Try again');
 
   expect(await screen.findByText('Nothing to approve')).toBeOnTheScreen();
+});
+
+test('pull to refresh updates the annual leave balance', async () => {
+  const balanceKey = `GET /employees/${EMPLOYEE_ID}/annual-leave`;
+  const { api } = await renderScreen(MyRequestsScreen, {
+    session: buildSession({ role: 'employee', employeeId: EMPLOYEE_ID }),
+    responses: { 'GET /attendance-requests': buildList([]), [balanceKey]: { remainingDays: 5 } },
+  });
+  await screen.findByLabelText('Left: 5');
+  api.responses[balanceKey] = { remainingDays: 3 };
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByLabelText('Left: 3')).toBeOnTheScreen();
+});
+
+test("a partner's export has the partner's name in its file name", async () => {
+  const partner = { partnerId: 'partner-1', partnerName: 'Yuanfan', employeeCount: 1, workedMin: 60 };
+  const { device } = await renderScreen(PartnerHoursScreen, {
+    params: { month: '2026-02' },
+    responses: { 'GET /partner-hours': buildList([partner]) },
+  });
+  device.files.downloadFile.mockImplementation(async ({ name }) => ({ status: 200, file: { name } }));
+
+  await pressButtons("Export this partner's hours");
+
+  await waitFor(() =>
+    expect(device.sharing.shareFile).toHaveBeenCalledWith({ name: 'Yuanfan hours 2026-02.xlsx' }),
+  );
 });

@@ -16,6 +16,7 @@ import {
 import { useAttendanceSummaries } from '../../../services/attendance.service';
 import { useDepartments } from '../../../services/departments.service';
 import { buildDepartmentOptions } from '../../../utils/departmentOptions';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useToday } from '../../../utils/useToday';
 import { sumOvertimeMin, toHours } from '../../../utils/workHours';
 import { useAttendanceExport } from './useAttendanceExport';
@@ -36,8 +37,9 @@ function SummaryItem({ summary, month }) {
   return (
     <NavigationItem
       title={summary.employeeName}
-      subtitle={[t('attendance.summary.workedDays', { count: summary.workedDayCount }), ...details].join(
-        ' · ',
+      subtitle={joinDetails(
+        t('attendance.summary.workedDays', { count: summary.workedDayCount }),
+        ...details,
       )}
       value={t('attendance.summary.hours', { value: toHours(summary.workedMin) })}
       screen="EmployeeAttendance"
@@ -91,7 +93,9 @@ export function AttendanceSummaryScreen({ navigation, route }) {
           icon="share"
           label={t('common.export')}
           isDisabled={isExporting}
-          onPress={() => exportAttendance({ month, departmentId })}
+          onPress={() =>
+            exportAttendance({ month, departmentId }, t('attendance.summary.fileName', { month }))
+          }
         />
       }
       toolbar={toolbar}

@@ -1,13 +1,16 @@
+import { getMonth } from '@lingban/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthSelector } from '../../../components/MonthSelector';
 import { EmptyPlaceholder, ListItem, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { usePartnerHours } from '../../../services/attendance.service';
+import { useToday } from '../../../utils/useToday';
 import { MinutesSection, PAID_TIME_FIELDS } from '../../employee/attendance/MinutesSection';
 import { useAttendanceExport } from './useAttendanceExport';
 
 export function PartnerHoursScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(route.params.month);
   const query = usePartnerHours(month);
   const { exportAttendance, isExporting } = useAttendanceExport();
@@ -36,7 +39,9 @@ export function PartnerHoursScreen({ navigation, route }) {
           color="accent"
           title={t('attendance.partners.export')}
           disabled={isExporting}
-          onPress={() => exportAttendance({ month, partnerId })}
+          onPress={() =>
+            exportAttendance({ month, partnerId }, t('attendance.partners.fileName', { partnerName, month }))
+          }
         />
       </MinutesSection>
     ));
@@ -45,7 +50,7 @@ export function PartnerHoursScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={t('attendance.partners.title')}
-      toolbar={<MonthSelector month={month} onChange={setMonth} />}
+      toolbar={<MonthSelector month={month} maxMonth={currentMonth} onChange={setMonth} />}
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query}>{renderPartners}</QueryBoundary>

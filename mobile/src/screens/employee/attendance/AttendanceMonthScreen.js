@@ -15,6 +15,7 @@ import {
 import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAttendanceMonth } from '../../../services/attendance.service';
+import { useAnnualLeave } from '../../../services/leave.service';
 import { useToday } from '../../../utils/useToday';
 import { sumOvertimeMin, toHours } from '../../../utils/workHours';
 import { AnnualLeaveSection } from '../requests/AnnualLeaveSection';
@@ -23,10 +24,10 @@ import { describeDay } from './attendanceText';
 import { AttendanceDayCell } from './AttendanceDayCell';
 import { MinutesSection, PAID_TIME_FIELDS } from './MinutesSection';
 
-function MonthContent({ attendance, today, onOpenDay }) {
+function MonthContent({ attendance, leaveBalance, today, onOpenDay }) {
   const { t } = useTranslation();
   const { formatDateRange, formatWeekdayDate } = useFormatters();
-  const { employeeId, month, days, summary, periodBalances } = attendance;
+  const { month, days, summary, periodBalances } = attendance;
   const daysByDate = indexBy(days, day => day.date);
   const exceptions = days.filter(day => day.status !== 'normal');
   return (
@@ -86,7 +87,7 @@ function MonthContent({ attendance, today, onOpenDay }) {
           fields={['requiredMin', 'creditedMin', 'overtimeMin']}
         />
       ))}
-      {summary && <AnnualLeaveSection employeeId={employeeId} year={getYear(month)} />}
+      {summary && <AnnualLeaveSection balance={leaveBalance} year={getYear(month)} />}
     </>
   );
 }
@@ -98,6 +99,7 @@ export function AttendanceMonthScreen({ navigation, route }) {
   const employeeId = route.params?.employeeId ?? user.employeeId;
   const [month, setMonth] = useState(route.params?.month ?? getMonth(today));
   const query = useAttendanceMonth(employeeId, month);
+  const balanceQuery = useAnnualLeave(employeeId, getYear(month));
   const title = route.params?.employeeId
     ? (query.data?.employeeName ?? t('menu.attendance'))
     : t('menu.myAttendance');
@@ -105,12 +107,13 @@ export function AttendanceMonthScreen({ navigation, route }) {
     <ScreenLayout
       title={title}
       toolbar={<MonthSelector month={month} onChange={setMonth} />}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), balanceQuery.refetch()])}
     >
       <QueryBoundary query={query}>
         {attendance => (
           <MonthContent
             attendance={attendance}
+            leaveBalance={balanceQuery.data}
             today={today}
             onOpenDay={date => navigation.navigate('AttendanceDay', { employeeId, date })}
           />

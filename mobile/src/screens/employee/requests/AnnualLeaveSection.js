@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListSection, MetricPanel } from '../../../components/ui';
-import { useAnnualLeave } from '../../../services/leave.service';
 
 const BALANCE_FIELDS = ['entitlementDays', 'takenDays', 'pendingDays', 'remainingDays'];
 
-export function AnnualLeaveSection({ employeeId, year }) {
+export function AnnualLeaveSection({ balance, year }) {
   const { t } = useTranslation();
-  const { data: balance } = useAnnualLeave(employeeId, year);
   const metrics = BALANCE_FIELDS.map(field => ({
     label: t(`approvals.annualLeave.${field}`),
     value: balance?.[field] ?? '–',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyPlaceholder, IconAction, PagedList, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useAttendanceRequests } from '../../../services/attendanceRequests.service';
+import { useAnnualLeave } from '../../../services/leave.service';
 import { useToday } from '../../../utils/useToday';
 import { AnnualLeaveSection } from './AnnualLeaveSection';
 import { NewRequestSheet } from './NewRequestSheet';
@@ -14,6 +15,7 @@ export function MyRequestsScreen() {
   const { employeeId } = useSession().user;
   const query = useAttendanceRequests({ employeeId });
   const year = getYear(useToday());
+  const balanceQuery = useAnnualLeave(employeeId, year);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const createAction = { label: t('approvals.newRequest.title'), onPress: () => setMenuOpen(true) };
   return (
@@ -23,8 +25,8 @@ export function MyRequestsScreen() {
       isScrollable={false}
     >
       <PagedList
-        query={query}
-        header={<AnnualLeaveSection employeeId={employeeId} year={year} />}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), balanceQuery.refetch()]) }}
+        header={<AnnualLeaveSection balance={balanceQuery.data} year={year} />}
         renderItem={request => <RequestItem request={request} />}
         empty={
           <EmptyPlaceholder
