@@ -83,7 +83,7 @@ export const messages = {
     zh: '如需上传简历，请重新选择文件',
     en: 'If you chose a file, choose it again.',
   },
-  application_privacy_notice: { zh: '隐私说明', en: 'Privacy notice' },
+  application_privacy_notice: { zh: '隐私政策', en: 'Privacy notice' },
   application_submit: { zh: '提交申请', en: 'Send application' },
   application_received: {
     zh: '提交成功，感谢你的申请',
