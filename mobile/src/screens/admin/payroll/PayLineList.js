@@ -24,11 +24,11 @@ function listLineNotes(t, { blockers, flags, previousGross }) {
 function AmountGrid({ line }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const columnClass = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 'min-w-[24%]' : 'min-w-[49%]';
+  const columnClass = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 'min-w-[24%] grow' : 'w-1/2';
   return (
     <View className="flex-row flex-wrap gap-y-1">
       {AMOUNT_FIELDS.map(field => (
-        <View key={field} className={`grow pr-1 ${columnClass}`}>
+        <View key={field} className={`pr-1 ${columnClass}`}>
           <AppText variant="caption" color="secondary">
             {t(`payroll.shortFields.${field}`)}
           </AppText>
