@@ -11,7 +11,7 @@ import { useInvoices } from '../../../services/invoices.service';
 import { joinDetails } from '../../../utils/joinDetails';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
 
-function UninvoicedTaskList({ search }) {
+function UninvoicedTaskList({ search, emptyAction }) {
   const { t } = useTranslation();
   return (
     <PagedList
@@ -21,6 +21,8 @@ function UninvoicedTaskList({ search }) {
           isFiltered={search !== ''}
           icon="check-circle"
           title={t('gigs.invoice.noneMissing')}
+          message={t('gigs.invoice.emptyMessage')}
+          action={emptyAction}
         />
       }
       renderItem={task => (
@@ -34,7 +36,7 @@ function UninvoicedTaskList({ search }) {
   );
 }
 
-function InvoiceList({ search }) {
+function InvoiceList({ search, emptyAction }) {
   const { t } = useTranslation();
   return (
     <PagedList
@@ -45,6 +47,7 @@ function InvoiceList({ search }) {
           icon="file-text"
           title={t('gigs.invoice.emptyTitle')}
           message={t('gigs.invoice.emptyMessage')}
+          action={emptyAction}
         />
       }
       renderItem={({ id, invoiceNo, invoiceType, issuer, amount }) => (
@@ -63,12 +66,14 @@ function InvoiceList({ search }) {
   );
 }
 
-export function InvoicesScreen() {
+export function InvoicesScreen({ navigation }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('missing');
   const [search, setSearch] = useState('');
   const shareDownload = useShareDownload();
   const title = t('gigs.invoice.listTitle');
+  const emptyAction = { label: t('gigs.form.create'), onPress: () => navigation.navigate('GigTaskForm') };
+  const listProps = { search, emptyAction };
   return (
     <ScreenLayout
       title={title}
@@ -92,7 +97,7 @@ export function InvoicesScreen() {
       }
       isScrollable={false}
     >
-      {tab === 'missing' ? <UninvoicedTaskList search={search} /> : <InvoiceList search={search} />}
+      {tab === 'missing' ? <UninvoicedTaskList {...listProps} /> : <InvoiceList {...listProps} />}
     </ScreenLayout>
   );
 }

@@ -82,6 +82,7 @@ export function ServiceFeesScreen({ navigation, route }) {
             icon="send"
             title={tab === 'month' ? t('gigs.fees.emptyMonth') : t('gigs.fees.nothingToPay')}
             message={t('gigs.fees.emptyMessage')}
+            action={{ label: t('gigs.form.create'), onPress: () => navigation.navigate('GigTaskForm') }}
           />
         }
         renderItem={fee => (

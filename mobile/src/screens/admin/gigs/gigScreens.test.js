@@ -11,6 +11,8 @@ import { PoolMembershipScreen } from '../../employee/talentPool/PoolMembershipSc
 import { FeePaymentScreen } from './FeePaymentScreen';
 import { GigSettlementScreen } from './GigSettlementScreen';
 import { GigTaskScreen } from './GigTaskScreen';
+import { InvoicesScreen } from './InvoicesScreen';
+import { ServiceFeesScreen } from './ServiceFeesScreen';
 
 const FILE_URL = '/files/0b9f1c3e-5a57-4c0e-9d57-3f3c1a2b4c5d';
 const MEMBER_SESSION = buildSession({ role: 'employee' });
@@ -97,6 +99,17 @@ test("a tap on a worker's evidence opens their review", async () => {
   fireEvent.press(await screen.findByText('Photos'));
 
   expect(onNavigate.mock.calls[0][0].payload.name).toBe('GigReview');
+});
+
+test.each([
+  ['invoice', InvoicesScreen],
+  ['fee', ServiceFeesScreen],
+])('an empty %s list offers a new gig task', async (listName, Screen) => {
+  await renderScreen(Screen, {
+    responses: { 'GET /gig-tasks': buildList([]), 'GET /service-fees': buildList([]) },
+  });
+
+  expect(await screen.findByRole('button', { name: 'New gig task' })).toBeOnTheScreen();
 });
 
 describe('fee payment', () => {
