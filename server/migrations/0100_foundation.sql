@@ -5,8 +5,6 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE FUNCTION begin_application_scope(now_text text, today_text text) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM set_config('app.now', now_text, true), set_config('app.today', today_text, true);
-  -- In a large company, compiling a dashboard query takes longer than running it.
-  PERFORM set_config('jit', 'off', true);
   IF current_setting('is_superuser')::boolean THEN
     PERFORM set_config('role', 'lingban_app', true);
   END IF;
@@ -21,6 +19,10 @@ AS $$ SELECT current_setting('app.now')::timestamptz $$;
 
 CREATE FUNCTION business_today() RETURNS date LANGUAGE sql STABLE PARALLEL SAFE
 AS $$ SELECT current_setting('app.today')::date $$;
+
+-- The stored counterpart of normalizeSearch.
+CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN replace(lower(normalize(value, NFKC)), ' ', '');
 
 CREATE PROCEDURE enable_tenant_isolation(table_name regclass) LANGUAGE plpgsql AS $$
 BEGIN

@@ -56,8 +56,7 @@ CREATE TABLE employees (
   alipay_account_encrypted text,
   payout_account_changed_at timestamptz,
   search_text text COLLATE "C" GENERATED ALWAYS AS (
-    replace(lower(normalize(name, NFKC)), ' ', '')
-      || ' ' || name_pinyin || ' ' || name_initials || ' ' || coalesce(phone, '')
+    normalize_search_text(name) || ' ' || name_pinyin || ' ' || name_initials || ' ' || coalesce(phone, '')
   ) STORED,
   created_at timestamptz NOT NULL DEFAULT business_now(),
   PRIMARY KEY (company_id, id),
@@ -65,7 +64,9 @@ CREATE TABLE employees (
   FOREIGN KEY (company_id, partner_id) REFERENCES partners,
   UNIQUE (company_id, id_number_hash)
 );
-CREATE INDEX ON employees (company_id, name_pinyin, id) INCLUDE (search_text);
+-- The lists in name order filter and search in this index alone.
+CREATE INDEX ON employees (company_id, name_pinyin, id)
+  INCLUDE (search_text, name, worker_type, department_id, partner_id);
 CREATE INDEX ON employees (company_id, department_id);
 CREATE INDEX ON employees (company_id, phone);
 CREATE INDEX ON employees (company_id, partner_id) WHERE partner_id IS NOT NULL;

@@ -84,7 +84,7 @@ CREATE TABLE pay_lines (
   FOREIGN KEY (company_id, run_id) REFERENCES payroll_runs ON DELETE CASCADE,
   FOREIGN KEY (company_id, employee_id) REFERENCES employees
 );
-CREATE INDEX ON pay_lines (company_id, run_id, name_pinyin, id);
+CREATE INDEX ON pay_lines (company_id, run_id, name_pinyin, id) INCLUDE (employee_name);
 CALL enable_tenant_isolation('pay_lines');
 
 CREATE FUNCTION reject_approved_line_change() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -25,8 +25,8 @@ CREATE TABLE candidates (
   position_id uuid NOT NULL,
   name text NOT NULL,
   phone text NOT NULL,
-  -- The name, its pinyin and initials, and the phone.
-  search_text text COLLATE "C" NOT NULL,
+  -- The name, its pinyin and initials, and the phone, one per line.
+  search_keys text NOT NULL,
   introduction text,
   resume_file_id uuid,
   referrer_user_id uuid,
@@ -139,7 +139,7 @@ CREATE VIEW onboarding_checklists WITH (security_invoker = true) AS
 SELECT *, status = 'onboarding' OR (candidate_id IS NOT NULL AND open_steps <> '{}') AS is_pending
 FROM (
   SELECT employees.company_id, employees.id AS employee_id, employees.name, employees.name_pinyin,
-    employees.search_text, employees.phone, employees.job_title,
+    employees.phone, employees.job_title,
     employment.status, employment.hire_date, candidate.id AS candidate_id, details.missing_fields,
     invitations.id AS invitation_id, invitations.expires_at <= business_now() AS is_invitation_expired,
     contract.id AS contract_id, contract.status AS contract_status,
@@ -185,6 +185,6 @@ FROM (
   ) contract ON true
   LEFT JOIN invitations ON invitations.employee_id = employees.id
   LEFT JOIN users ON users.employee_id = employees.id AND users.removed_at IS NULL
-  WHERE (NOT employment.is_arrival_confirmed OR employment.hire_date > (SELECT business_today() - 30))
+  WHERE (NOT employment.is_arrival_confirmed OR employment.hire_date > business_today() - 30)
     AND employment.status <> 'left'
 ) checklists;

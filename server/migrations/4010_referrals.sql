@@ -5,8 +5,8 @@ CREATE TABLE pool_members (
   sequence_id bigint GENERATED ALWAYS AS IDENTITY,
   -- Someone who left may join again. Someone whom HR removed needs a new invitation.
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'left', 'removed')),
-  -- The name, its pinyin and initials, and the skill tags.
-  search_keys text COLLATE "C" NOT NULL,
+  -- The name, its pinyin and initials, and the skill tags, one per line.
+  search_keys text NOT NULL,
   skill_tags text[] NOT NULL,
   referrer_user_id uuid,
   -- The partner whose subcontracts this member may join.

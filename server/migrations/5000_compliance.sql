@@ -8,7 +8,7 @@ CREATE TABLE probation_confirmations (
 );
 CALL enable_tenant_isolation('probation_confirmations');
 
--- Alerts are calculated on each request, from these indexes.
+-- Alerts are calculated from these indexes.
 CREATE INDEX ON documents (company_id, employee_id) INCLUDE (term_start, term_end)
   WHERE kind = 'contract' AND status = 'signed';
 CREATE INDEX ON documents (company_id, probation_end) WHERE probation_end IS NOT NULL;

@@ -1,5 +1,4 @@
 // An alert is `{ kind, employee?, dueDate? }` with the figures of its kind. Without `dueDate`, it is due at once.
-import { groupBy } from '../collections.js';
 import { countDaysBetween } from '../dates.js';
 
 export const WORKING_HOUR_KINDS = [
@@ -34,13 +33,12 @@ export function isAlertOverdue({ dueDate }, today) {
   return !dueDate || dueDate < today;
 }
 
-function buildSortKey(alert, today) {
-  const kindIndex = String(ALERT_KINDS.indexOf(alert.kind)).padStart(2, '0');
-  return [isAlertOverdue(alert, today) ? 0 : 1, kindIndex, alert.dueDate, alert.employee?.id].join();
+export function getAlertId({ kind, employee, period, city, year }) {
+  return [kind, employee?.id, period, city, year].filter(Boolean).join(':');
 }
 
-/** Puts overdue alerts first, then orders by kind and deadline. */
-export function sortAlerts(alerts, today) {
-  const alertsByKey = groupBy(alerts, alert => buildSortKey(alert, today));
-  return [...alertsByKey.keys()].sort().flatMap(sortKey => alertsByKey.get(sortKey));
+/** Returns a unique key that sorts overdue alerts first, then by kind and deadline. */
+export function buildAlertSortKey(alert, today) {
+  const kindIndex = String(ALERT_KINDS.indexOf(alert.kind)).padStart(2, '0');
+  return [isAlertOverdue(alert, today) ? 0 : 1, kindIndex, alert.dueDate, getAlertId(alert)].join();
 }

@@ -25,12 +25,12 @@ export function calculateUnpaidWages({ employee: { payBasis, baseSalary }, payab
 
 /** 工资支付暂行规定 art. 9. `exit` is past its last day, and its settlement or final pay is still open. */
 export function findFinalPayAlert(exit) {
-  const { employeeId, name, exitDate, finalRunId, approvedAmount, settlement } = exit;
+  const { employeeId, exitDate, finalRunId, approvedAmount, settlement } = exit;
   const areWagesSent = Boolean(finalRunId) && !approvedAmount;
   if (areWagesSent && !settlement && getSeveranceMultiplier(exit) === 0) {
     return null;
   }
-  const employee = { id: employeeId, name };
+  const employee = { id: employeeId };
   return { kind: 'final_pay_overdue', employee, dueDate: exitDate, areWagesSent, approvedAmount, settlement };
 }
 

@@ -34,6 +34,10 @@ function getStatementName(text) {
   return statementNames.get(text);
 }
 
+function buildLockKey(lockName) {
+  return sql`hashtextextended(current_company_id() || ${lockName}::text, 0)`;
+}
+
 function createQueryFunctions(client, { shouldPrepare }) {
   function runStatement({ text, values }) {
     const name = shouldPrepare ? getStatementName(text) : undefined;
@@ -64,12 +68,15 @@ function createQueryFunctions(client, { shouldPrepare }) {
 
   /** Serializes the company's transactions that lock the same `lockName`. */
   async function acquireLock(lockName) {
-    await runStatement(
-      sql`SELECT pg_advisory_xact_lock(hashtextextended(current_company_id() || ${lockName}::text, 0))`,
-    );
+    await runStatement(sql`SELECT pg_advisory_xact_lock(${buildLockKey(lockName)})`);
   }
 
-  return { queryRows, queryRow, queryValue, executeStatement, acquireLock };
+  /** Returns false instead of waiting if another transaction holds the lock. */
+  function tryAcquireLock(lockName) {
+    return queryValue(sql`SELECT pg_try_advisory_xact_lock(${buildLockKey(lockName)})`);
+  }
+
+  return { queryRows, queryRow, queryValue, executeStatement, acquireLock, tryAcquireLock };
 }
 
 /**

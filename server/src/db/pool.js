@@ -16,6 +16,8 @@ export function createPool({ databaseUrl, logger, maxConnections = 12 }) {
     max: maxConnections,
     // Lets a transaction send a statement before the previous one has finished: see waitForAll.
     pipeline: true,
+    // Compiling a dashboard query takes longer than running it, and the default page cost is that of a hard disk.
+    options: '-c jit=off -c random_page_cost=1.1',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,

@@ -1,15 +1,63 @@
+// Each search function returns the operand of `= ANY (…)`: the IDs of the matching records or, if there are many,
+// their query. PostgreSQL can count a list of IDs, so it chooses well between look-ups and a scan in page order.
+import { normalizePhone } from '@lingban/domain/identifiers/phone';
 import sql from 'sql-template-tag';
+
+const MAX_LISTED_ID_COUNT = 1000;
+const LAST_CODE_POINT = '\u{10FFFF}';
+
+/** Returns the text to find: "Wang Zhe" gives "wangzhe", and a full phone number its stored form. */
+export function normalizeSearch(search) {
+  return normalizePhone(search) ?? search.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+}
 
 /** Returns a LIKE pattern that matches `text` literally, anywhere in a value. */
 export function buildContainsPattern(text) {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Matches name, pinyin, initials or phone. `table` has `name` and `phone`, and is left-joined to `employees`. */
-export function buildPersonSearchCondition(table, search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`(
-    coalesce(employees.name, ${table}.name) ILIKE ${pattern} OR ${table}.phone LIKE ${pattern}
-    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
-  )`;
+export async function resolveMatches(db, idQuery) {
+  const ids = await db.queryValue(sql`SELECT to_json(ARRAY(${idQuery} LIMIT ${MAX_LISTED_ID_COUNT + 1}))`);
+  return ids.length > MAX_LISTED_ID_COUNT ? idQuery : ids;
+}
+
+/** Selects the matching IDs of a table that the migrations have passed to enable_search. */
+export function buildSuffixQuery(tableName, search, idType = sql`uuid`) {
+  const text = normalizeSearch(search);
+  return sql`
+    SELECT record_id::${idType}
+    FROM search_suffixes
+    WHERE table_name = ${tableName} AND suffix BETWEEN ${text} AND ${text + LAST_CODE_POINT}
+  `;
+}
+
+export function searchTable(db, tableName, search, idType) {
+  return resolveMatches(db, buildSuffixQuery(tableName, search, idType));
+}
+
+/** Matches name, pinyin, initials or phone. It scans the name index, because suffixes would slow the roster import. */
+export function buildEmployeeSearchCondition(search) {
+  return sql`employees.search_text LIKE ${buildContainsPattern(normalizeSearch(search))}`;
+}
+
+export function searchEmployees(db, search) {
+  return resolveMatches(db, sql`SELECT id FROM employees WHERE ${buildEmployeeSearchCondition(search)}`);
+}
+
+export function searchPartners(db, search) {
+  return resolveMatches(db, sql`SELECT id FROM partners WHERE name ILIKE ${buildContainsPattern(search)}`);
+}
+
+/** Returns `{ employeeIds, userIds }`. A user matches by account name, phone, legal name or employee record. */
+export async function searchPeople(db, search) {
+  const employeeIds = await searchEmployees(db, search);
+  const userIds = await resolveMatches(
+    db,
+    sql`
+      SELECT id FROM users WHERE employee_id = ANY (${employeeIds})
+      UNION ALL ${buildSuffixQuery('users', search)}
+      UNION ALL ${buildSuffixQuery('payee_profiles', search)}
+    `,
+  );
+  return { employeeIds, userIds };
 }

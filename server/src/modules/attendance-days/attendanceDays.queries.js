@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildEmployeeFilter } from '../../db/conditions.js';
 
 const IS_UNDECIDED = sql`status IN ('absent', 'missing') AND decision IS NULL`;
 
@@ -23,8 +24,7 @@ export function selectUndecidedDays(db, { from, to, employeeIds }) {
   return db.queryRows(sql`
     SELECT employee_id, date
     FROM attendance_days
-    WHERE ${IS_UNDECIDED} AND date BETWEEN ${from} AND ${to}
-      ${employeeIds ? sql`AND employee_id = ANY (${employeeIds})` : empty}
+    WHERE ${IS_UNDECIDED} AND date BETWEEN ${from} AND ${to} AND ${buildEmployeeFilter(employeeIds)}
   `);
 }
 
@@ -70,7 +70,7 @@ export function selectPeriodTotals(db, { from, to, employeeIds }) {
           AND date >= hire_date AND (exit_date IS NULL OR date <= exit_date)
         GROUP BY period_start, period_end
       ) period
-      ${employeeIds ? sql`WHERE employee_id = ANY (${employeeIds})` : empty}
+      WHERE ${buildEmployeeFilter(employeeIds)}
     )
     SELECT employee_id, credited_min,
       (SELECT period_daily_min FROM attendance_days WHERE employee_id = totals.employee_id AND date = last_date)

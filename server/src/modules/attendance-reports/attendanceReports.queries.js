@@ -1,6 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
-import { normalizeSearch } from '../employees/nameSearchKeys.js';
+import { buildEmployeeSearchCondition } from '../../db/search.js';
 
 /** Matches the employees of the filter who were employed at some time from `from` to `to`. */
 function buildEmployeeCondition({
@@ -22,7 +21,7 @@ function buildEmployeeCondition({
     ${departmentIds ? sql`AND employees.department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND employees.partner_id = ${partnerId}` : empty}
     ${hasPartner ? sql`AND employees.partner_id IS NOT NULL` : empty}
-    ${search ? sql`AND employees.search_text LIKE ${buildContainsPattern(normalizeSearch(search))}` : empty}
+    ${search ? sql`AND ${buildEmployeeSearchCondition(search)}` : empty}
     ${cursor ? sql`AND (employees.name_pinyin, employees.id) > (${cursor[0]}, ${cursor[1]})` : empty}
   `;
 }

@@ -1,6 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
-import { normalizeSearch } from '../employees/nameSearchKeys.js';
+import { searchEmployees } from '../../db/search.js';
 
 const SELECT_REQUESTS = sql`
   SELECT requests.id, sequence_number, requests.employee_id, employees.name AS employee_name,
@@ -28,7 +27,7 @@ function buildStatusCondition(status) {
   return status === 'closed' ? sql`AND status <> 'pending'` : sql`AND status = ${status}`;
 }
 
-export function selectRequestPage(db, { employeeId, kind, status, from, to, search, cursor, limit }) {
+export async function selectRequestPage(db, { employeeId, kind, status, from, to, search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_REQUESTS}
     WHERE true
@@ -37,7 +36,7 @@ export function selectRequestPage(db, { employeeId, kind, status, from, to, sear
       ${status ? buildStatusCondition(status) : empty}
       ${from ? sql`AND to_date >= ${from}` : empty}
       ${to ? sql`AND from_date <= ${to}` : empty}
-      ${search ? sql`AND employees.search_text LIKE ${buildContainsPattern(normalizeSearch(search))}` : empty}
+      ${search ? sql`AND requests.employee_id = ANY (${await searchEmployees(db, search)})` : empty}
       ${cursor ? sql`AND sequence_number < ${cursor[0]}` : empty}
     ORDER BY sequence_number DESC
     LIMIT ${limit + 1}

@@ -5,6 +5,7 @@ import { findVersion, getEffectiveDate } from '@lingban/domain/scheduling/versio
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { getCachedValue } from '../caches/caches.service.js';
 import { getShiftTemplate, listTemplateVersions } from '../shift-templates/shiftTemplates.service.js';
 import {
   archiveRule,
@@ -29,9 +30,11 @@ function recordRuleAudit(context, action, { id, name }, changes) {
 }
 
 /** Returns the latest version of each rule. `lat`, `lng` and `radiusM` repeat its first site. */
-export async function listAttendanceRules({ db }) {
+export async function listAttendanceRules(context) {
+  const { db } = context;
   const latestVersions = indexBy(await selectRuleVersions(db), version => version.id);
-  const countsByRuleId = indexBy(await countEmployeesByRule(db), row => row.ruleId);
+  const countRows = await getCachedValue(context, 'rule_counts', () => countEmployeesByRule(db));
+  const countsByRuleId = indexBy(countRows, row => row.ruleId);
   return [...latestVersions.values()].map(rule => {
     const [{ lat, lng, radiusM }] = rule.sites;
     return { ...rule, lat, lng, radiusM, employeeCount: countsByRuleId.get(rule.id)?.employeeCount ?? 0 };

@@ -1,9 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
-
-const DELETED_EMPLOYEES = sql`
-  (SELECT employee_id AS id, record_name AS name FROM audit_entries WHERE action = 'employee_deleted') deleted_employees
-`;
+import { resolveMatches, searchPeople, searchTable } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 // Subqueries instead of joins, so that names are read only for the rows of one page.
 const SELECT_AUDIT_ENTRIES = sql`
@@ -11,7 +8,10 @@ const SELECT_AUDIT_ENTRIES = sql`
     (SELECT name FROM user_names WHERE user_id = audit_entries.actor_user_id) AS actor_name,
     coalesce(
       (SELECT name FROM employees WHERE employees.id = audit_entries.employee_id),
-      (SELECT name FROM ${DELETED_EMPLOYEES} WHERE deleted_employees.id = audit_entries.employee_id)
+      (
+        SELECT record_name FROM audit_entries deletion
+        WHERE deletion.action = 'employee_deleted' AND deletion.employee_id = audit_entries.employee_id
+      )
     ) AS employee_name
   FROM audit_entries
 `;
@@ -26,30 +26,27 @@ export function insertAuditEntries(db, actorUserId, entries) {
   `);
 }
 
-function buildSearchCondition(search, matchingActions) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  const matchingEmployeeIds = sql`
-    SELECT id FROM employees
-    WHERE name ILIKE ${pattern} OR name_pinyin LIKE ${pattern} OR name_initials LIKE ${pattern}
-  `;
+async function buildSearchCondition(db, search, matchingActions) {
+  const [{ employeeIds, userIds }, entryIds] = await waitForAll([
+    searchPeople(db, search),
+    searchTable(db, 'audit_entries', search, sql`bigint`),
+  ]);
+  const deletedEmployeeIds = await resolveMatches(
+    db,
+    sql`SELECT employee_id FROM audit_entries WHERE action = 'employee_deleted' AND id = ANY (${entryIds})`,
+  );
   return sql`AND (
-    action = ANY (${matchingActions})
-    OR record_name ILIKE ${pattern}
-    OR employee_id IN (${matchingEmployeeIds})
-    OR employee_id IN (SELECT id FROM ${DELETED_EMPLOYEES} WHERE name ILIKE ${pattern})
-    OR actor_user_id IN (
-      SELECT id FROM users
-      WHERE name ILIKE ${pattern} OR phone LIKE ${pattern} OR users.employee_id IN (${matchingEmployeeIds})
-    )
+    id = ANY (${entryIds}) OR action = ANY (${matchingActions}) OR actor_user_id = ANY (${userIds})
+    OR employee_id = ANY (${employeeIds}) OR employee_id = ANY (${deletedEmployeeIds})
   )`;
 }
 
-export function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
+export async function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
   const cursorRow = sql`SELECT created_at, id FROM audit_entries WHERE id = ${cursor?.[0]}`;
   return db.queryRows(sql`
     ${SELECT_AUDIT_ENTRIES}
     WHERE true
-      ${search ? buildSearchCondition(search, matchingActions) : empty}
+      ${search ? await buildSearchCondition(db, search, matchingActions) : empty}
       ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
     ORDER BY created_at DESC, id DESC
     LIMIT ${limit + 1}

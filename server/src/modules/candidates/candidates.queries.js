@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { searchTable } from '../../db/search.js';
 
 const STAGE_TIME_COLUMNS = {
   applied: sql`applied_at`,
@@ -42,13 +42,13 @@ function buildStageCondition(stages) {
   return stages.length === 1 ? sql`AND stage = ${stages[0]}` : sql`AND stage = ANY (${stages})`;
 }
 
-export function selectCandidatePage(db, { positionId, stages, search, cursor, limit }) {
+export async function selectCandidatePage(db, { positionId, stages, search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_CANDIDATES}
     WHERE true
       ${positionId ? sql`AND position_id = ${positionId}` : empty}
       ${stages ? buildStageCondition(stages) : empty}
-      ${search ? sql`AND search_text LIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? sql`AND candidates.id = ANY (${await searchTable(db, 'candidates', search)})` : empty}
       ${cursor ? sql`AND candidates.sequence_id < ${cursor[0]}` : empty}
     ORDER BY candidates.sequence_id DESC
     LIMIT ${limit + 1}
@@ -59,10 +59,10 @@ export function selectCandidatePage(db, { positionId, stages, search, cursor, li
 export function insertCandidates(db, candidates) {
   return db.queryRows(sql`
     INSERT INTO candidates (
-      position_id, name, phone, search_text, introduction, resume_file_id, referrer_user_id, consented_at
+      position_id, name, phone, search_keys, introduction, resume_file_id, referrer_user_id, consented_at
     )
     SELECT * FROM json_to_recordset(${JSON.stringify(candidates)}) AS input (
-      "positionId" uuid, name text, phone text, "searchText" text, introduction text, "resumeFileId" uuid,
+      "positionId" uuid, name text, phone text, "searchKeys" text, introduction text, "resumeFileId" uuid,
       "referrerUserId" uuid, "consentedAt" timestamptz
     )
     ON CONFLICT (company_id, position_id, phone) DO NOTHING
@@ -71,10 +71,10 @@ export function insertCandidates(db, candidates) {
 }
 
 /** A changed phone ends the session that the previous phone opened. */
-export function updateCandidateRow(db, { id, name, phone, searchText, introduction, resumeFileId }) {
+export function updateCandidateRow(db, { id, name, phone, searchKeys, introduction, resumeFileId }) {
   return db.executeStatement(sql`
     UPDATE candidates
-    SET name = ${name}, phone = ${phone}, search_text = ${searchText}, introduction = ${introduction},
+    SET name = ${name}, phone = ${phone}, search_keys = ${searchKeys}, introduction = ${introduction},
       resume_file_id = ${resumeFileId},
       session_token_hash = CASE WHEN phone = ${phone} THEN session_token_hash END
     WHERE id = ${id}

@@ -3,7 +3,7 @@ import { ConflictError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { MANAGERS } from '../../http/roles.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
-import { buildNameSearchKeys, normalizeSearch } from '../employees/nameSearchKeys.js';
+import { buildNameSearchKeys } from '../employees/nameSearchKeys.js';
 import { attachUpload, deleteFiles, storeFiles, toFileUrl } from '../files/files.service.js';
 import {
   findCandidate,
@@ -22,10 +22,10 @@ function addResumeUrl(candidate) {
   return { ...candidate, resumeUrl: toFileUrl(candidate.resumeFileId) };
 }
 
-function addSearchText(candidate) {
+function addSearchKeys(candidate) {
   const { namePinyin, nameInitials } = buildNameSearchKeys(candidate.name);
-  const searchKeys = [normalizeSearch(candidate.name), namePinyin, nameInitials, candidate.phone];
-  return { ...candidate, searchText: searchKeys.join(' ') };
+  const searchKeys = [candidate.name, namePinyin, nameInitials, candidate.phone];
+  return { ...candidate, searchKeys: searchKeys.join('\n') };
 }
 
 /** `recordId` is always the candidate's, by which erasure finds the entry. */
@@ -67,18 +67,17 @@ export function assertCandidateActive({ name, stage }) {
   }
 }
 
-export async function listCandidates({ db }, { stage, search, ...query }) {
+export async function listCandidates({ db }, { stage, ...query }) {
   const rows = await selectCandidatePage(db, {
     ...query,
     stages: stage === 'active' ? ACTIVE_STAGES : stage && [stage],
-    search: search && normalizeSearch(search),
   });
   return buildPage(rows.map(addResumeUrl), query.limit, candidate => [candidate.sequenceId]);
 }
 
 /** Returns the new IDs. A phone that has already applied for the position is skipped. */
 export async function createCandidates({ db }, candidates) {
-  const rows = await insertCandidates(db, candidates.map(addSearchText));
+  const rows = await insertCandidates(db, candidates.map(addSearchKeys));
   return rows.map(row => row.id);
 }
 
@@ -122,7 +121,7 @@ export async function updateCandidate(context, candidateId, fields) {
   if (candidate.resumeUrl !== before.resumeUrl) {
     candidate.resumeFileId = await attachResume(context, candidate.resumeUrl);
   }
-  await updateCandidateRow(context.db, addSearchText(candidate));
+  await updateCandidateRow(context.db, addSearchKeys(candidate));
   if (before.resumeFileId && !(await isResumeInUse(context.db, before.resumeFileId))) {
     await deleteFiles(context, [before.resumeFileId]);
   }

@@ -1,4 +1,4 @@
-import { isAlertOverdue } from '@lingban/domain/compliance/alerts';
+import { getAlertId, isAlertOverdue } from '@lingban/domain/compliance/alerts';
 import { calculateDoubleWages } from '@lingban/domain/compliance/contracts';
 import { calculateMissingContributions } from '@lingban/domain/compliance/contributions';
 import { calculateWageShortfall } from '@lingban/domain/compliance/minimumWage';
@@ -27,15 +27,15 @@ function calculateAmountAtRisk(alert, companyRates, today) {
 }
 
 /** Returns the API's item for an alert of domain/compliance. */
-export function describeAlert({ language, today }, alert, companyRates) {
-  const { kind, employee, dueDate, period, city, year } = alert;
+export function describeAlert({ language, today }, { alert, employeeName }, companyRates) {
+  const { kind, employee, dueDate } = alert;
   const amountAtRisk = calculateAmountAtRisk(alert, companyRates, today);
   const { name: actionName, ...target } = getAlertAction(alert, today);
   return {
-    id: [kind, employee?.id, period, city, year].filter(Boolean).join(':'),
+    id: getAlertId(alert),
     kind,
     employeeId: employee?.id,
-    employeeName: employee?.name,
+    employeeName: employeeName ?? undefined,
     dueDate,
     isOverdue: isAlertOverdue(alert, today),
     detail: translateMessage(language, `alert_${kind}`, alert),

@@ -1,13 +1,12 @@
 import { MINIMUM_WAGE_ITEM_KINDS } from '@lingban/domain/compliance/minimumWage';
 import sql from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
-import { normalizeSearch } from '../employees/nameSearchKeys.js';
+import { buildEmployeeFilter } from '../../db/conditions.js';
 
-/** Returns everyone in the headcount, with their latest terms and today's pay rate. */
-export function selectCurrentEmployees(db) {
+/** Returns those in the headcount, with their latest terms and today's pay rate. */
+export function selectCurrentEmployees(db, employeeIds) {
   return db.queryRows(
     sql`
-      SELECT employees.id, name, worker_type, payroll_treatment, tax_city, hire_date, exit_date, pay_basis, base_salary
+      SELECT employees.id, worker_type, payroll_treatment, tax_city, hire_date, exit_date, pay_basis, base_salary
       FROM employment_statuses employment
       JOIN employees ON employees.id = employment.employee_id
       CROSS JOIN LATERAL (
@@ -18,45 +17,46 @@ export function selectCurrentEmployees(db) {
         LIMIT 1
       ) pay_rate
       -- NOT IN, because the planner then expects most rows to match.
-      WHERE employment.status NOT IN ('onboarding', 'left')
+      WHERE employment.status NOT IN ('onboarding', 'left') AND ${buildEmployeeFilter(employeeIds)}
     `,
   );
 }
 
 /** `contractEnd` is null for an open-ended contract. */
-export function selectContractEnds(db) {
+export function selectContractEnds(db, employeeIds) {
   return db.queryRows(sql`
     SELECT employee_id, nullif(max(coalesce(term_end, 'infinity')), 'infinity') AS contract_end
     FROM current_contracts
+    WHERE ${buildEmployeeFilter(employeeIds)}
     GROUP BY employee_id
   `);
 }
 
-export function selectZeroOverrideMonths(db, fromMonth) {
+export function selectZeroOverrideMonths(db, employeeIds, fromMonth) {
   return db.queryRows(sql`
     SELECT employee_id, max(month) AS month
     FROM contribution_overrides
-    WHERE month >= ${fromMonth} AND si_employee = 0 AND si_employer = 0
+    WHERE month >= ${fromMonth} AND si_employee = 0 AND si_employer = 0 AND ${buildEmployeeFilter(employeeIds)}
     GROUP BY employee_id
   `);
 }
 
 /** Returns the sum of each employee's pay items that count toward the minimum wage of `month`. */
-export function selectPayItemTotals(db, month) {
+export function selectPayItemTotals(db, employeeIds, month) {
   return db.queryRows(sql`
     SELECT employee_id, sum(CASE kind WHEN 'deduction' THEN -amount ELSE amount END) AS total
     FROM pay_items
-    WHERE kind = ANY (${MINIMUM_WAGE_ITEM_KINDS}) AND month <= ${month}
+    WHERE kind = ANY (${MINIMUM_WAGE_ITEM_KINDS}) AND month <= ${month} AND ${buildEmployeeFilter(employeeIds)}
       AND (month = ${month} OR is_recurring AND (to_month IS NULL OR to_month >= ${month}))
     GROUP BY employee_id
   `);
 }
 
-export function selectDeclaredBases(db, month) {
+export function selectDeclaredBases(db, employeeIds, month) {
   return db.queryRows(sql`
     SELECT DISTINCT ON (employee_id) employee_id, si_base, hf_base
     FROM contribution_bases
-    WHERE from_month <= ${month}
+    WHERE from_month <= ${month} AND ${buildEmployeeFilter(employeeIds)}
     ORDER BY employee_id, from_month DESC
   `);
 }
@@ -72,13 +72,5 @@ export function selectScheduledMinutes(db, employeeIds, from) {
       GROUP BY employee_id, to_char(date, 'YYYY-MM')
     ) months
     GROUP BY employee_id
-  `);
-}
-
-export function searchEmployeeIds(db, search) {
-  return db.queryValue(sql`
-    SELECT coalesce(json_agg(id), '[]')
-    FROM employees
-    WHERE search_text LIKE ${buildContainsPattern(normalizeSearch(search))}
   `);
 }

@@ -1,7 +1,7 @@
 import { ALERT_KINDS } from '@lingban/domain/compliance/alerts';
-import { makeOptional } from '@lingban/domain/validation/fields';
+import { buildTextSchema, makeOptional } from '@lingban/domain/validation/fields';
 import { z } from 'zod';
-import { offsetPageQuerySchema, searchSchema } from '../../http/pagination.js';
+import { buildPageQuerySchema, searchSchema } from '../../http/pagination.js';
 import { MANAGERS } from '../../http/roles.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { listComplianceAlerts } from './compliance.service.js';
@@ -13,7 +13,10 @@ export const routes = [
     path: '/compliance-alerts',
     summary: 'List the compliance alerts, the most urgent first',
     roles: MANAGERS,
-    query: offsetPageQuerySchema.extend({ kind: makeOptional(z.enum(ALERT_KINDS)), search: searchSchema }),
+    query: buildPageQuerySchema(buildTextSchema(400)).extend({
+      kind: makeOptional(z.enum(ALERT_KINDS)),
+      search: searchSchema,
+    }),
     handler: (context, { query }) => listComplianceAlerts(context, query),
   },
   {

@@ -1,42 +1,71 @@
-import { sortAlerts } from '@lingban/domain/compliance/alerts';
+import { buildAlertSortKey } from '@lingban/domain/compliance/alerts';
+import { searchEmployees } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
-import { slicePage } from '../../http/pagination.js';
+import { buildPage } from '../../http/pagination.js';
+import { refreshCachedRows } from '../caches/caches.service.js';
 import { listMissingCalendarYears } from '../calendar/calendar.service.js';
 import { listContributionRates } from '../contribution-rates/contributionRates.service.js';
 import { describeAlert } from './alertDescriptions.js';
-import { searchEmployeeIds } from './compliance.queries.js';
-import { listEmploymentAlerts, loadCurrentEmployees } from './employmentAlerts.service.js';
+import { countAlerts, deleteAlerts, insertAlerts, selectAlertPage } from './cachedAlerts.queries.js';
+import {
+  listEmploymentAlerts,
+  listWorkforceAlerts,
+  loadCurrentEmployees,
+} from './employmentAlerts.service.js';
 import { listOverduePayAlerts } from './overduePay.service.js';
+import { findNextDayFinish } from './workingHours.queries.js';
 import { listWorkingHourAlerts } from './workingHours.service.js';
 
-async function listCalendarAlerts(context) {
+async function listCompanyAlerts(context, employees, companyRates) {
   const years = await listMissingCalendarYears(context);
-  return years.map(year => ({ kind: 'calendar_year_missing', dueDate: `${year - 1}-12-31`, year }));
+  return [
+    ...years.map(year => ({ kind: 'calendar_year_missing', dueDate: `${year - 1}-12-31`, year })),
+    ...listWorkforceAlerts(employees, companyRates, context.today),
+  ];
 }
 
-async function listAllAlerts(context, companyRates) {
-  const employeesById = await loadCurrentEmployees(context);
-  // The first two queue their statements before the third starts to calculate.
-  const [workingHourAlerts, overduePayAlerts, employmentAlerts, calendarAlerts] = await waitForAll([
-    listWorkingHourAlerts(context, employeesById),
-    listOverduePayAlerts(context, employeesById),
-    listEmploymentAlerts(context, [...employeesById.values()], companyRates),
-    listCalendarAlerts(context),
+/** Returns the alerts of `employeeIds`. Without `employeeIds`, returns those of everyone and of the company. */
+async function calculateAlerts(context, employeeIds) {
+  const [companyRates, employeesById] = await waitForAll([
+    listContributionRates(context),
+    loadCurrentEmployees(context, employeeIds),
   ]);
-  return [...employmentAlerts, ...workingHourAlerts, ...overduePayAlerts, ...calendarAlerts];
+  const employees = [...employeesById.values()];
+  // The first two queue their statements before the third starts to calculate.
+  const alertLists = await waitForAll([
+    listWorkingHourAlerts(context, employeesById, employeeIds),
+    listOverduePayAlerts(context, employeesById, employeeIds),
+    listEmploymentAlerts(context, employees, companyRates),
+    employeeIds ? [] : listCompanyAlerts(context, employees, companyRates),
+  ]);
+  return alertLists.flat();
 }
 
-/** Calculates the alerts from the current records, and returns a page of them with their `totalCount`. */
+export function refreshComplianceAlerts(context) {
+  const { db, today } = context;
+  return refreshCachedRows(context, 'compliance_alerts', async employeeIds => {
+    const rows = (await calculateAlerts(context, employeeIds)).map(alert => ({
+      sortKey: buildAlertSortKey(alert, today),
+      kind: alert.kind,
+      employeeId: alert.employee?.id,
+      alert,
+    }));
+    await deleteAlerts(db, employeeIds);
+    await insertAlerts(db, rows);
+    return { expiresAt: await findNextDayFinish(db) };
+  });
+}
+
+/** Returns a page of the current alerts, with their `totalCount`. */
 export async function listComplianceAlerts(context, { kind, search, limit, cursor }) {
-  const companyRates = await listContributionRates(context);
-  const matchingIds = search && new Set(await searchEmployeeIds(context.db, search));
-  const alerts = (await listAllAlerts(context, companyRates)).filter(
-    alert => (!kind || alert.kind === kind) && (!search || matchingIds.has(alert.employee?.id)),
-  );
-  const { items, nextCursor } = slicePage(sortAlerts(alerts, context.today), { limit, cursor });
-  return {
-    items: items.map(alert => describeAlert(context, alert, companyRates)),
-    nextCursor,
-    totalCount: alerts.length,
-  };
+  const { db } = context;
+  await refreshComplianceAlerts(context);
+  const filter = { kind, employeeIds: search && (await searchEmployees(db, search)) };
+  const [rows, totalCount, companyRates] = await waitForAll([
+    selectAlertPage(db, { ...filter, cursor, limit }),
+    countAlerts(db, filter),
+    listContributionRates(context),
+  ]);
+  const { items, nextCursor } = buildPage(rows, limit, row => [row.sortKey]);
+  return { items: items.map(row => describeAlert(context, row, companyRates)), nextCursor, totalCount };
 }

@@ -524,3 +524,17 @@ describe('calendar_year_missing', () => {
     assert.deepEqual(await listAlerts(), []);
   });
 });
+
+test("fixing one person's alert keeps those of the others and of the company", async () => {
+  const employee = await backend.createEmployee(admin);
+  await backend.createEmployee(admin);
+  await backend.createEmployee(admin, { workerType: 'dispatched' });
+  const alerts = await listAlerts();
+
+  await uploadPaperContract(admin, employee.id);
+
+  assert.deepEqual(
+    await listAlerts(),
+    alerts.filter(alert => alert.id !== `contract_unsigned:${employee.id}`),
+  );
+});

@@ -5,6 +5,7 @@ import { convertToHourlyRate, findMinimumWageAlert } from '@lingban/domain/compl
 import { findDispatchAlert } from '@lingban/domain/compliance/workforce';
 import { findCityRates, findMinimumWage } from '@lingban/domain/contributions/cityRates';
 import { addMonths, getMonth, getMonthStart } from '@lingban/domain/dates';
+import { waitForAll } from '../../db/waitForAll.js';
 import {
   selectContractEnds,
   selectCurrentEmployees,
@@ -20,13 +21,17 @@ function indexByEmployee(rows) {
 }
 
 /** Returns a Map of ID to the `employee` that the rules in domain/compliance take. */
-export async function loadCurrentEmployees({ db, today }) {
-  const employees = await selectCurrentEmployees(db);
-  const contracts = indexByEmployee(await selectContractEnds(db));
-  const probations = indexByEmployee(await selectUnconfirmedProbations(db));
-  const zeroOverrides = indexByEmployee(await selectZeroOverrideMonths(db, addMonths(getMonth(today), -1)));
-  const payItems = indexByEmployee(await selectPayItemTotals(db, getMonth(today)));
-  const declaredBases = indexByEmployee(await selectDeclaredBases(db, getMonth(today)));
+export async function loadCurrentEmployees({ db, today }, employeeIds) {
+  const month = getMonth(today);
+  const [employees, ...rowLists] = await waitForAll([
+    selectCurrentEmployees(db, employeeIds),
+    selectContractEnds(db, employeeIds),
+    selectUnconfirmedProbations(db, employeeIds),
+    selectZeroOverrideMonths(db, employeeIds, addMonths(month, -1)),
+    selectPayItemTotals(db, employeeIds, month),
+    selectDeclaredBases(db, employeeIds, month),
+  ]);
+  const [contracts, probations, zeroOverrides, payItems, declaredBases] = rowLists.map(indexByEmployee);
   for (const employee of employees) {
     employee.hasContract = contracts.has(employee.id);
     employee.contractEnd = contracts.get(employee.id)?.contractEnd ?? null;
@@ -54,31 +59,36 @@ async function convertParttimeRates({ db, today }, employees) {
   });
 }
 
-/** `employees` are those of `city` who are on the company's payroll. */
-function listCityAlerts(city, employees, companyRates, today) {
-  const minimumWage = findMinimumWage(companyRates, city, today);
-  const schemes = findCityRates(companyRates, city, today)?.schemes ?? [];
-  return [
-    findOutdatedRatesAlert(city, companyRates, today),
-    ...employees.map(employee => findMinimumWageAlert(employee, { minimumWage, schemes })),
-  ];
+function isOnPayroll(employee) {
+  return employee.payrollTreatment !== 'excluded';
 }
 
-/** Returns the alerts on contracts, contributions, wages and the share of dispatched staff. */
+function listMinimumWageAlerts(city, cityEmployees, companyRates, today) {
+  const minimumWage = findMinimumWage(companyRates, city, today);
+  const schemes = findCityRates(companyRates, city, today)?.schemes ?? [];
+  return cityEmployees.map(employee => findMinimumWageAlert(employee, { minimumWage, schemes }));
+}
+
+/** Returns the alerts on the contract, contributions and wage of each of `employees`. */
 export async function listEmploymentAlerts(context, employees, companyRates) {
   const { today } = context;
-  const paidEmployees = await convertParttimeRates(
-    context,
-    employees.filter(employee => employee.payrollTreatment !== 'excluded'),
-  );
+  const paidEmployees = await convertParttimeRates(context, employees.filter(isOnPayroll));
   const cityGroups = [...groupBy(paidEmployees, employee => employee.taxCity)];
   return [
     ...employees.map(employee => findContractAlert(employee, today)),
     ...employees.map(employee => findProbationAlert(employee, today)),
     ...employees.map(employee => findContributionAlert(employee, companyRates, today)),
     ...cityGroups.flatMap(([city, cityEmployees]) =>
-      listCityAlerts(city, cityEmployees, companyRates, today),
+      listMinimumWageAlerts(city, cityEmployees, companyRates, today),
     ),
-    findDispatchAlert(employees),
+  ].filter(Boolean);
+}
+
+/** Returns the alerts on the rates of the cities in use, and on the share of dispatched staff. */
+export function listWorkforceAlerts(allEmployees, companyRates, today) {
+  const cities = new Set(allEmployees.filter(isOnPayroll).map(employee => employee.taxCity));
+  return [
+    ...[...cities].map(city => findOutdatedRatesAlert(city, companyRates, today)),
+    findDispatchAlert(allEmployees),
   ].filter(Boolean);
 }

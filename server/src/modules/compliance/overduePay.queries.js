@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildEmployeeFilter } from '../../db/conditions.js';
 
 // A line with nothing to transfer has no payment.
 const IS_LINE_SENT = sql`coalesce((SELECT status = 'sent' FROM payment_statuses WHERE payment_id = line.id), true)`;
@@ -63,10 +64,10 @@ export function selectUnpaidWork(db, employees) {
 }
 
 /** Returns the people whose last day has passed and whose final pay has not been sent. */
-export function selectUnpaidExits(db) {
+export function selectUnpaidExits(db, employeeIds) {
   return db.queryRows(sql`
     SELECT exit.employee_id, exit.exit_date, exit.exit_reason, exit.settlement, exit.final_run_id,
-      employees.name, employees.worker_type,
+      employees.worker_type,
       (
         SELECT sum(line.transfer_amount)
         FROM approved_pay_lines line
@@ -75,5 +76,6 @@ export function selectUnpaidExits(db) {
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
     WHERE exit.exit_date < business_today() AND NOT exit.is_closed AND exit.stage IN ('settlement', 'final_pay')
+      AND ${buildEmployeeFilter(employeeIds)}
   `);
 }

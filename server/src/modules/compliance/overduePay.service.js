@@ -11,8 +11,8 @@ async function listParttimePayAlerts({ db, today }, employeesById) {
     .filter(Boolean);
 }
 
-export async function listOverduePayAlerts(context, employeesById) {
-  const exits = await selectUnpaidExits(context.db);
+export async function listOverduePayAlerts(context, employeesById, employeeIds) {
+  const exits = await selectUnpaidExits(context.db, employeeIds);
   return [
     ...exits.map(findFinalPayAlert).filter(Boolean),
     ...(await listParttimePayAlerts(context, employeesById)),

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildEmployeeFilter } from '../../db/conditions.js';
 
 const UNCONFIRMED_PROBATIONS = sql`
   SELECT id, employee_id, probation_end
@@ -7,8 +8,8 @@ const UNCONFIRMED_PROBATIONS = sql`
     AND NOT EXISTS (SELECT FROM probation_confirmations WHERE document_id = current_contracts.id)
 `;
 
-export function selectUnconfirmedProbations(db) {
-  return db.queryRows(UNCONFIRMED_PROBATIONS);
+export function selectUnconfirmedProbations(db, employeeIds) {
+  return db.queryRows(sql`${UNCONFIRMED_PROBATIONS} AND ${buildEmployeeFilter(employeeIds)}`);
 }
 
 /** Returns 0 if the employee has no running probation that is unconfirmed. */

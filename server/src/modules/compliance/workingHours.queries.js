@@ -5,23 +5,32 @@ import {
   PARTTIME_WEEKLY_LIMIT_MIN,
 } from '@lingban/domain/compliance/workingHours';
 import sql, { raw } from 'sql-template-tag';
+import { buildEmployeeFilter } from '../../db/conditions.js';
 
 // A day that has not finished counts with its published shift.
 const WORK_MIN = sql`
   CASE WHEN open_until > (SELECT business_now()) THEN greatest(worked_min, scheduled_min - leave_min) ELSE worked_min END
 `;
 
+/** Returns the next time at which WORK_MIN changes without a write, or null. */
+export function findNextDayFinish(db) {
+  return db.queryValue(
+    sql`SELECT min(open_until) FROM attendance_days WHERE open_until > (SELECT business_now())`,
+  );
+}
+
 // The limit is inlined, because a prepared plan cannot match a parameter to the partial index.
-export function selectLongDays(db, { from, to }) {
+export function selectLongDays(db, employeeIds, { from, to }) {
   return db.queryRows(sql`
     SELECT employee_id, date, ${WORK_MIN} AS worked_min
     FROM attendance_days
     WHERE date BETWEEN ${from} AND ${to} AND greatest(worked_min, scheduled_min) > ${raw(String(DAILY_WORK_LIMIT_MIN))}
+      AND ${buildEmployeeFilter(employeeIds)}
   `);
 }
 
 /** Returns the weeks that have a stored day for each date. `from` is a Monday. */
-export function selectFullWeeks(db, { from, to }) {
+export function selectFullWeeks(db, employeeIds, { from, to }) {
   const dayCountQuery = sql`
     SELECT count(*)::integer
     FROM attendance_days
@@ -31,7 +40,7 @@ export function selectFullWeeks(db, { from, to }) {
     SELECT employee_id, date - 6 AS "from", (${dayCountQuery} AND ${WORK_MIN} > 0) AS worked_day_count
     FROM attendance_days sunday
     WHERE date = ANY (ARRAY(SELECT ${from}::date + generate_series(6, ${to}::date - ${from}::date, 7)))
-      AND (${dayCountQuery}) = 7
+      AND ${buildEmployeeFilter(employeeIds)} AND (${dayCountQuery}) = 7
   `);
 }
 
@@ -58,12 +67,13 @@ export function selectLongParttimeWeeks(db, employeeIds, { from, to }) {
 }
 
 /** Returns the months over the limit, and every month with overtime for `includedIds`. */
-export function selectOvertimeMonths(db, { from, to, includedIds }) {
+export function selectOvertimeMonths(db, employeeIds, { from, to, includedIds }) {
   return db.queryRows(sql`
     SELECT employee_id, to_char(min(date), 'YYYY-MM') AS month,
       sum(workday_overtime_min + rest_day_overtime_min + holiday_overtime_min)::integer AS overtime_min
     FROM attendance_days
     WHERE date BETWEEN ${from} AND ${to} AND workday_overtime_min + rest_day_overtime_min + holiday_overtime_min > 0
+      AND ${buildEmployeeFilter(employeeIds)}
     GROUP BY employee_id, date_trunc('month', date::timestamp)
     HAVING sum(workday_overtime_min + rest_day_overtime_min + holiday_overtime_min) > ${MONTHLY_OVERTIME_LIMIT_MIN}
       OR employee_id IN (SELECT unnest(${includedIds}::uuid[]))
@@ -71,10 +81,10 @@ export function selectOvertimeMonths(db, { from, to, includedIds }) {
 }
 
 /** Returns the employees with comprehensive hours that are totalled over one month. */
-export function selectMonthlyPeriodEmployeeIds(db, { from, to }) {
+export function selectMonthlyPeriodEmployeeIds(db, employeeIds, { from, to }) {
   return db.queryValue(sql`
     SELECT coalesce(json_agg(DISTINCT employee_id), '[]')
     FROM attendance_days
-    WHERE date BETWEEN ${from} AND ${to} AND period_end - period_start < 31
+    WHERE date BETWEEN ${from} AND ${to} AND period_end - period_start < 31 AND ${buildEmployeeFilter(employeeIds)}
   `);
 }

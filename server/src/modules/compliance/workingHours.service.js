@@ -21,11 +21,14 @@ import {
 const WINDOW_DAYS = 30;
 
 /** Returns `{ employeeId, month, overtimeMin }`: approved overtime plus the excess of a one-month period. */
-async function listOvertimeMonths(context, range) {
-  const employeeIds = await selectMonthlyPeriodEmployeeIds(context.db, range);
-  const balances = employeeIds.length > 0 ? await listPeriodBalances(context, { ...range, employeeIds }) : [];
+async function listOvertimeMonths(context, employeeIds, range) {
+  const monthlyPeriodIds = await selectMonthlyPeriodEmployeeIds(context.db, employeeIds, range);
+  const balances =
+    monthlyPeriodIds.length > 0
+      ? await listPeriodBalances(context, { ...range, employeeIds: monthlyPeriodIds })
+      : [];
   const parts = [
-    ...(await selectOvertimeMonths(context.db, { ...range, includedIds: employeeIds })),
+    ...(await selectOvertimeMonths(context.db, employeeIds, { ...range, includedIds: monthlyPeriodIds })),
     ...balances
       .filter(({ from, to }) => getMonth(from) === getMonth(to))
       .map(balance => ({ ...balance, month: getMonth(balance.to) })),
@@ -36,7 +39,7 @@ async function listOvertimeMonths(context, range) {
   }));
 }
 
-export async function listWorkingHourAlerts(context, employeesById) {
+export async function listWorkingHourAlerts(context, employeesById, employeeIds) {
   const { db, today } = context;
   const firstDate = addDays(today, -WINDOW_DAYS);
   const weekRange = {
@@ -58,9 +61,9 @@ export async function listWorkingHourAlerts(context, employeesById) {
   }
 
   const [longDays, overtimeMonths, fullWeeks, parttimeWeeks] = await waitForAll([
-    selectLongDays(db, { ...weekRange, from: firstDate }),
-    listOvertimeMonths(context, monthRange),
-    selectFullWeeks(db, weekRange),
+    selectLongDays(db, employeeIds, { ...weekRange, from: firstDate }),
+    listOvertimeMonths(context, employeeIds, monthRange),
+    selectFullWeeks(db, employeeIds, weekRange),
     selectLongParttimeWeeks(db, parttimerIds, weekRange),
   ]);
   return [

@@ -7,6 +7,7 @@ import {
 } from '@lingban/domain/employees/departmentTree';
 import { ConflictError, requireRecord, ValidationError } from '../../http/errors.js';
 import { describeChanges, recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
+import { getCachedValue } from '../caches/caches.service.js';
 import {
   deleteDepartmentRow,
   insertDepartments,
@@ -32,7 +33,10 @@ export async function listDepartmentTree({ db }) {
 
 /** Adds `headcount` (active and leaving, in the whole subtree) and `employeeCount` (not left, directly in it). */
 export async function listDepartments(context) {
-  const countsById = indexBy(await selectDepartmentCounts(context.db), counts => counts.departmentId);
+  const countRows = await getCachedValue(context, 'department_counts', () =>
+    selectDepartmentCounts(context.db),
+  );
+  const countsById = indexBy(countRows, counts => counts.departmentId);
   const departments = (await listDepartmentTree(context)).map(department => {
     const { headcount = 0, employeeCount = 0 } = countsById.get(department.id) ?? {};
     return { ...department, headcount, employeeCount };

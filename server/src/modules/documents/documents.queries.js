@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { searchPeople, searchTable } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 /**
  * Joins the recipient of `documents` as `employees`, their current user as `signers`, and `payee_profiles`.
@@ -45,12 +46,14 @@ export function lockSentContractsAfter(db, employeeId, date) {
   `);
 }
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
+async function buildSearchCondition(db, search) {
+  const [{ employeeIds, userIds }, documentIds] = await waitForAll([
+    searchPeople(db, search),
+    searchTable(db, 'documents', search),
+  ]);
   return sql`AND (
-    documents.title ILIKE ${pattern}
-    OR coalesce(employees.name, payee_profiles.legal_name, signers.name) ILIKE ${pattern}
-    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
+    documents.id = ANY (${documentIds})
+    OR documents.employee_id = ANY (${employeeIds}) OR documents.user_id = ANY (${userIds})
   )`;
 }
 
@@ -60,7 +63,7 @@ function buildRecipientCondition({ employeeId, userId }) {
   `;
 }
 
-export function selectDocumentPage(
+export async function selectDocumentPage(
   db,
   { recipient, employeeId, batchId, kind, status, search, cursor, limit },
 ) {
@@ -72,7 +75,7 @@ export function selectDocumentPage(
       ${batchId ? sql`AND documents.batch_id = ${batchId}` : empty}
       ${kind ? sql`AND documents.kind = ${kind}` : empty}
       ${status ? sql`AND documents.status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
-      ${search ? buildSearchCondition(search) : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND documents.sequence_id < ${cursor[0]}` : empty}
     ORDER BY documents.sequence_id DESC
     LIMIT ${limit + 1}

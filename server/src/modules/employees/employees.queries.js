@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildEmployeeSearchCondition } from '../../db/search.js';
 
 // Before the hire date, the rate that starts on the hire date is the current one.
 const SELECT_EMPLOYEES = sql`
@@ -54,7 +54,7 @@ function buildStatusCondition(status) {
 
 function buildFilterConditions({ search, workerType, status, departmentIds, partnerId }) {
   return sql`true
-    ${search ? sql`AND search_text LIKE ${buildContainsPattern(search)}` : empty}
+    ${search ? sql`AND ${buildEmployeeSearchCondition(search)}` : empty}
     ${workerType ? sql`AND worker_type = ${workerType}` : empty}
     ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND partner_id = ${partnerId}` : empty}

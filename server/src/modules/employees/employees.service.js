@@ -4,6 +4,7 @@ import { waitForAll } from '../../db/waitForAll.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { recordAuditEntries, recordAuditEntry } from '../audit/audit.service.js';
+import { getCachedValue } from '../caches/caches.service.js';
 import { listSubtreeIds } from '../departments/departments.service.js';
 import { buildEmployeeRow, decryptEmployee, maskEmployee } from './employeeRecords.js';
 import {
@@ -15,7 +16,6 @@ import {
   selectEmployeesByIds,
   selectTaxCities,
 } from './employees.queries.js';
-import { normalizeSearch } from './nameSearchKeys.js';
 
 const REVEAL_ACTIONS = {
   idNumber: 'id_number_revealed',
@@ -57,20 +57,16 @@ export async function revealEmployeeField(context, employeeId, field) {
   return { value };
 }
 
-export async function listEmployees(context, { search, departmentId, includesSubdepartments, ...query }) {
+export async function listEmployees(context, { departmentId, includesSubdepartments, ...query }) {
   const departmentIds =
     departmentId && (includesSubdepartments ? await listSubtreeIds(context, departmentId) : [departmentId]);
-  const rows = await selectEmployeePage(context.db, {
-    ...query,
-    departmentIds,
-    search: search && normalizeSearch(search),
-  });
+  const rows = await selectEmployeePage(context.db, { ...query, departmentIds });
   const employees = rows.map(row => maskEmployee(decryptEmployee(context.config, row)));
   return buildPage(employees, query.limit, employee => [employee.namePinyin, employee.id]);
 }
 
-export function listTaxCities({ db }) {
-  return selectTaxCities(db);
+export function listTaxCities(context) {
+  return getCachedValue(context, 'tax_cities', () => selectTaxCities(context.db));
 }
 
 /** Returns the new IDs. The caller holds the "employees" lock and has checked phones and ID numbers. */

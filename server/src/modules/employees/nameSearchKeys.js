@@ -1,4 +1,3 @@
-import { normalizePhone } from '@lingban/domain/identifiers/phone';
 import { pinyin } from 'pinyin-pro';
 
 /** Returns the keys that sort and search a name: "单文静" gives "shanwenjing" and "swj". */
@@ -11,9 +10,4 @@ export function buildNameSearchKeys(name) {
     namePinyin: syllables.join('') || name,
     nameInitials: syllables.map(([initial]) => initial).join(''),
   };
-}
-
-/** Returns the text to find in `search_text`: "Wang Zhe" gives "wangzhe", and a full phone number its stored form. */
-export function normalizeSearch(search) {
-  return normalizePhone(search) ?? search.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 }

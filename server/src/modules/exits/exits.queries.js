@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildPersonSearchCondition } from '../../db/search.js';
+import { searchEmployees } from '../../db/search.js';
 
 export function findExit(db, employeeId) {
   return db.queryRow(sql`
@@ -20,13 +20,13 @@ export function findExit(db, employeeId) {
   `);
 }
 
-export function selectExitPage(db, { search, cursor, limit }) {
+export async function selectExitPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT exit.employee_id, employees.name, exit.exit_date, exit.exit_reason, exit.stage
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
     WHERE true
-      ${search ? sql`AND ${buildPersonSearchCondition(sql`employees`, search)}` : empty}
+      ${search ? sql`AND exit.employee_id = ANY (${await searchEmployees(db, search)})` : empty}
       ${cursor ? sql`AND (exit.exit_date, exit.employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY exit.exit_date DESC, exit.employee_id DESC
     LIMIT ${limit + 1}

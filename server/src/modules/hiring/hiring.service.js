@@ -1,12 +1,12 @@
 import { canManageRole } from '@lingban/domain/accounts/roles';
 import { newEmployeeSchema, rehireSchema } from '@lingban/domain/employees/schemas';
+import { normalizeSearch } from '../../db/search.js';
 import { ConflictError } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { assertStageReachable, lockCandidate, recordStage } from '../candidates/candidates.service.js';
 import { createDraftContract } from '../documents/drafts.service.js';
 import { changeEmployee } from '../employee-changes/employeeChanges.service.js';
 import { createEmployee } from '../employees/employees.service.js';
-import { normalizeSearch } from '../employees/nameSearchKeys.js';
 import { cancelUpcomingInterviews } from '../interviews/interviewScheduling.service.js';
 import { createInvitations } from '../invitations/invitations.service.js';
 import { rehireEmployee } from '../offboarding/offboarding.service.js';

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { searchEmployees } from '../../db/search.js';
 
 const SELECT_CHECKLISTS = sql`
   SELECT employee_id, name, phone, job_title, status, hire_date, candidate_id, missing_fields,
@@ -11,11 +11,11 @@ export function findChecklist(db, employeeId) {
   return db.queryRow(sql`${SELECT_CHECKLISTS} WHERE employee_id = ${employeeId}`);
 }
 
-export function selectChecklistPage(db, { search, cursor, limit }) {
+export async function selectChecklistPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_CHECKLISTS}
     WHERE is_pending
-      ${search ? sql`AND search_text LIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? sql`AND employee_id = ANY (${await searchEmployees(db, search)})` : empty}
       ${cursor ? sql`AND (hire_date, employee_id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY hire_date, employee_id
     LIMIT ${limit + 1}

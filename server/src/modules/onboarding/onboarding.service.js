@@ -5,7 +5,6 @@ import { getCandidate, lockRecruiting, recordStage } from '../candidates/candida
 import { deleteDraft } from '../documents/drafts.service.js';
 import { voidDocument, withdrawDocument } from '../documents/sending.service.js';
 import { getEmployee, lockEmployee } from '../employees/employees.service.js';
-import { normalizeSearch } from '../employees/nameSearchKeys.js';
 import { revokeInvitation } from '../invitations/invitations.service.js';
 import { cancelEmployment } from '../offboarding/offboarding.service.js';
 import { discardOffer } from '../offers/offers.service.js';
@@ -19,8 +18,8 @@ export async function getChecklist({ db }, employeeId) {
   return checklist;
 }
 
-export async function listPendingChecklists({ db }, { search, ...query }) {
-  const rows = await selectChecklistPage(db, { ...query, search: search && normalizeSearch(search) });
+export async function listPendingChecklists({ db }, query) {
+  const rows = await selectChecklistPage(db, query);
   return buildPage(rows, query.limit, checklist => [checklist.hireDate, checklist.employeeId]);
 }
 

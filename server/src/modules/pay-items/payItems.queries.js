@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { searchEmployees, searchTable } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 const SELECT_PAY_ITEMS = sql`
   SELECT item.id, item.sequence_number, item.employee_id, employees.name AS employee_name, item.kind, item.name,
@@ -24,22 +25,22 @@ function buildMonthCondition(month) {
   )`;
 }
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (
-    item.name ILIKE ${pattern} OR employees.name ILIKE ${pattern}
-    OR employees.name_pinyin LIKE ${pattern} OR employees.name_initials LIKE ${pattern}
-  )`;
+async function buildSearchCondition(db, search) {
+  const [employeeIds, itemIds] = await waitForAll([
+    searchEmployees(db, search),
+    searchTable(db, 'pay_items', search),
+  ]);
+  return sql`AND (item.id = ANY (${itemIds}) OR item.employee_id = ANY (${employeeIds}))`;
 }
 
-export function selectPayItemPage(db, { employeeId, month, status, search, cursor, limit }) {
+export async function selectPayItemPage(db, { employeeId, month, status, search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_PAY_ITEMS}
     WHERE true
       ${employeeId ? sql`AND item.employee_id = ${employeeId}` : empty}
       ${month ? buildMonthCondition(month) : empty}
       ${status ? sql`AND item_status.status = ${status}` : empty}
-      ${search ? buildSearchCondition(search) : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND item.sequence_number < ${cursor[0]}` : empty}
     ORDER BY item.sequence_number DESC
     LIMIT ${limit + 1}

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildContainsPattern, resolveMatches } from '../../db/search.js';
 
 // A subquery per row, because a join of rows that have no statistics yet is planned as a quadratic loop.
 function buildUnexportedFilter(batchId) {
@@ -51,15 +51,24 @@ export function findBankFile(db, bankFileId) {
   return db.queryRow(buildBankFileQuery(sql`file.id = ${bankFileId}`));
 }
 
+// The "C" collation makes ILIKE several times faster.
+async function buildSearchCondition(db, bankFileId, search) {
+  const idQuery = sql`
+    SELECT id FROM payment_attempts
+    WHERE bank_file_id = ${bankFileId} AND payee_name COLLATE "C" ILIKE ${buildContainsPattern(search)}
+  `;
+  return sql`AND attempt.id = ANY (${await resolveMatches(db, idQuery)})`;
+}
+
 /** Without `limit`, returns every line. */
-export function selectBankFileLines(db, bankFileId, { search, cursor, limit } = {}) {
+export async function selectBankFileLines(db, bankFileId, { search, cursor, limit } = {}) {
   return db.queryRows(sql`
     SELECT attempt.id, attempt.payment_id, attempt.payee_name, attempt.account_encrypted, attempt.bank_name,
       attempt.amount, (SELECT title FROM payments WHERE id = attempt.payment_id) AS title,
       CASE attempt.state WHEN 'open' THEN 'pending' WHEN 'succeeded' THEN 'sent' ELSE 'failed' END AS status
     FROM payment_attempts attempt
     WHERE attempt.bank_file_id = ${bankFileId}
-      ${search ? sql`AND attempt.payee_name ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? await buildSearchCondition(db, bankFileId, search) : empty}
       ${cursor ? sql`AND (attempt.payee_name, attempt.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY attempt.payee_name, attempt.id
     ${limit ? sql`LIMIT ${limit + 1}` : empty}

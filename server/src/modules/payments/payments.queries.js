@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { searchPartners, searchPeople } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 const PAYEE_JOINS = sql`
   LEFT JOIN employees employee ON employee.id = payment.employee_id
@@ -66,12 +67,23 @@ export function selectPaymentsByIds(db, paymentIds) {
   return db.queryRows(sql`${PAYMENT_RECORDS} WHERE payment.id = ANY (${paymentIds})`);
 }
 
-export function selectPaymentPage(db, { batchId, status, search, cursor, limit }) {
+async function buildSearchCondition(db, search) {
+  const [{ employeeIds, userIds }, partnerIds] = await waitForAll([
+    searchPeople(db, search),
+    searchPartners(db, search),
+  ]);
+  return sql`AND (
+    payment.employee_id = ANY (${employeeIds}) OR payment.user_id = ANY (${userIds})
+    OR payment.partner_id = ANY (${partnerIds})
+  )`;
+}
+
+export async function selectPaymentPage(db, { batchId, status, search, cursor, limit }) {
   return db.queryRows(sql`
     ${PAYMENT_RECORDS}
     WHERE payment.batch_id = ${batchId}
       ${status ? sql`AND ${buildStatusFilter(status)}` : empty}
-      ${search ? sql`AND concat_ws(' ', ${PAYEE_NAME}, employee.name_pinyin) ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND payment.id > ${cursor[0]}` : empty}
     ORDER BY payment.id
     LIMIT ${limit + 1}

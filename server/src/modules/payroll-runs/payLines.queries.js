@@ -1,6 +1,6 @@
 import { getMonth } from '@lingban/domain/dates';
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildContainsPattern, normalizeSearch } from '../../db/search.js';
 
 // An approved line with nothing to transfer has no payment, and counts as sent.
 const PAY_STATUS = sql`coalesce(payment.status, CASE run.state WHEN 'approved' THEN 'sent' ELSE 'pending' END)`;
@@ -26,14 +26,16 @@ export function findPayLine(db, payLineId) {
   return db.queryRow(sql`SELECT ${LINE_COLUMNS}, line.breakdown ${FROM_LINES} WHERE line.id = ${payLineId}`);
 }
 
+// name_pinyin also holds a Latin name, in lower case and without spaces.
 function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search.toLowerCase());
-  return sql`AND (line.employee_name ILIKE ${pattern} OR line.name_pinyin LIKE ${pattern})`;
+  const pattern = buildContainsPattern(normalizeSearch(search));
+  return sql`AND (line.employee_name LIKE ${pattern} OR line.name_pinyin LIKE ${pattern})`;
 }
 
 export function selectRunLinePage(db, runId, { flag, blocker, payStatus, search, cursor, limit }) {
-  return db.queryRows(sql`
-    SELECT ${LINE_COLUMNS} ${FROM_LINES}
+  // Selecting only the IDs lets a search run in the index alone.
+  const pageIdQuery = sql`
+    SELECT line.id ${payStatus ? FROM_LINES : sql`FROM pay_lines line`}
     WHERE line.run_id = ${runId}
       ${flag ? sql`AND ${flag} = ANY (line.flags)` : empty}
       ${blocker ? sql`AND ${blocker} = ANY (line.blockers)` : empty}
@@ -42,6 +44,11 @@ export function selectRunLinePage(db, runId, { flag, blocker, payStatus, search,
       ${cursor ? sql`AND (line.name_pinyin, line.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY line.name_pinyin, line.id
     LIMIT ${limit + 1}
+  `;
+  return db.queryRows(sql`
+    SELECT ${LINE_COLUMNS} ${FROM_LINES}
+    WHERE line.id = ANY (ARRAY(${pageIdQuery}))
+    ORDER BY line.name_pinyin, line.id
   `);
 }
 

@@ -24,13 +24,12 @@ export function selectPositionPage(db, { status, search, cursor, limit }) {
   `);
 }
 
-export function selectStageCounts(db, positionIds) {
+export function selectStageCounts(db) {
   return db.queryRows(sql`
     SELECT position_id, json_object_agg(stage, candidate_count) AS stage_counts
     FROM (
       SELECT position_id, stage, count(*) AS candidate_count
       FROM candidates
-      WHERE position_id = ANY (${positionIds})
       GROUP BY position_id, stage
     ) counts
     GROUP BY position_id

@@ -4,6 +4,7 @@ import { CANDIDATE_STAGES } from '@lingban/domain/recruiting/stages';
 import { NotFoundError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { getCachedValue } from '../caches/caches.service.js';
 import { createLinkCodes, resolveLinkCode } from '../link-codes/linkCodes.service.js';
 import { findPosition, selectPositionPage, selectStageCounts, upsertPosition } from './positions.queries.js';
 
@@ -15,11 +16,8 @@ function addApplicationUrl(config, position) {
   return { ...position, applicationPath, applicationUrl: config.publicBaseUrl + applicationPath };
 }
 
-async function addStageCounts(db, positions) {
-  const rows = await selectStageCounts(
-    db,
-    positions.map(position => position.id),
-  );
+async function addStageCounts(context, positions) {
+  const rows = await getCachedValue(context, 'stage_counts', () => selectStageCounts(context.db));
   const rowsByPositionId = indexBy(rows, row => row.positionId);
   return positions.map(position => ({
     ...position,
@@ -46,13 +44,13 @@ export async function getPosition({ db, config }, positionId) {
 }
 
 export async function getPositionWithCounts(context, positionId) {
-  const [position] = await addStageCounts(context.db, [await getPosition(context, positionId)]);
+  const [position] = await addStageCounts(context, [await getPosition(context, positionId)]);
   return position;
 }
 
-export async function listPositions({ db, config }, query) {
-  const rows = await addStageCounts(db, await selectPositionPage(db, query));
-  const positions = rows.map(row => addApplicationUrl(config, row));
+export async function listPositions(context, query) {
+  const rows = await addStageCounts(context, await selectPositionPage(context.db, query));
+  const positions = rows.map(row => addApplicationUrl(context.config, row));
   return buildPage(positions, query.limit, position => [position.sequenceId]);
 }
 

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 const REFERRALS = sql`(
   SELECT referral.*,
@@ -17,12 +18,23 @@ export function findReferral(db, referralId) {
   return db.queryRow(sql`SELECT * FROM ${REFERRALS} WHERE id = ${referralId}`);
 }
 
-export function selectReferralPage(db, { referrerUserId, rewardStatus, search, cursor, limit }) {
+async function buildSearchCondition(db, search) {
+  const applicationQuery = sql`
+    SELECT referral_id FROM referral_applications WHERE candidate_id IN (${buildSuffixQuery('candidates', search)})
+  `;
+  const [{ userIds }, referralIds] = await waitForAll([
+    searchPeople(db, search),
+    resolveMatches(db, applicationQuery),
+  ]);
+  return sql`AND (id = ANY (${referralIds}) OR user_id = ANY (${userIds}) OR referrer_user_id = ANY (${userIds}))`;
+}
+
+export async function selectReferralPage(db, { referrerUserId, rewardStatus, search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT * FROM ${REFERRALS}
     WHERE ${buildReferrerCondition(referrerUserId)}
       ${rewardStatus ? sql`AND reward_status = ${rewardStatus} AND has_reward` : empty}
-      ${search ? sql`AND concat_ws(' ', name, referrer_name) ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC
     LIMIT ${limit + 1}

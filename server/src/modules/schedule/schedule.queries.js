@@ -1,9 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
-import { normalizeSearch } from '../employees/nameSearchKeys.js';
+import { buildEmployeeSearchCondition } from '../../db/search.js';
 
 export function selectScheduleRowPage(db, { from, to, departmentIds, search, cursor, limit }) {
-  const pattern = search && buildContainsPattern(normalizeSearch(search));
   return db.queryRows(sql`
     SELECT id, name_pinyin,
       (
@@ -17,7 +15,7 @@ export function selectScheduleRowPage(db, { from, to, departmentIds, search, cur
         WHERE employee_id = employees.id AND hire_date <= ${to} AND (exit_date IS NULL OR exit_date >= ${from})
       )
       ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
-      ${pattern ? sql`AND search_text LIKE ${pattern}` : empty}
+      ${search ? sql`AND ${buildEmployeeSearchCondition(search)}` : empty}
       ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY name_pinyin, id
     LIMIT ${limit + 1}

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { searchPartners, searchPeople, searchTable } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 export const EARNER_JOINS = sql`
   LEFT JOIN users ON users.id = fee.user_id
@@ -9,8 +10,17 @@ export const EARNER_JOINS = sql`
 export const EARNER_NAME = sql`coalesce(employee.name, profile.legal_name, users.name, users.phone)`;
 const PAYEE_NAME = sql`coalesce(partner.name, ${EARNER_NAME})`;
 
+async function buildSearchCondition(db, search) {
+  const [{ userIds }, partnerIds, feeIds] = await waitForAll([
+    searchPeople(db, search),
+    searchPartners(db, search),
+    searchTable(db, 'service_fees', search),
+  ]);
+  return sql`AND (fee.id = ANY (${feeIds}) OR fee.user_id = ANY (${userIds}) OR fee.partner_id = ANY (${partnerIds}))`;
+}
+
 /** Without `limit`, returns every fee that matches. */
-export function selectFees(db, { batchId, userId, month, isPayable, search, cursor, limit }) {
+export async function selectFees(db, { batchId, userId, month, isPayable, search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT fee.*, ${PAYEE_NAME} AS payee_name
     FROM service_fee_statuses fee
@@ -21,7 +31,7 @@ export function selectFees(db, { batchId, userId, month, isPayable, search, curs
       ${userId ? sql`AND fee.user_id = ${userId}` : empty}
       ${month ? sql`AND fee.month = ${month}` : empty}
       ${isPayable ? sql`AND fee.method <> 'payroll' AND fee.status IN ('unpaid', 'failed')` : empty}
-      ${search ? sql`AND fee.title || ' ' || ${PAYEE_NAME} ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND fee.sequence_id < ${cursor[0]}` : empty}
     ORDER BY fee.sequence_id DESC
     ${limit ? sql`LIMIT ${limit + 1}` : empty}

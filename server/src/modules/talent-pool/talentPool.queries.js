@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildSuffixQuery, resolveMatches } from '../../db/search.js';
 
 const MAX_FILTER_OPTIONS = 100;
 
@@ -29,19 +29,16 @@ export function selectMemberPhones(db, userIds) {
   );
 }
 
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(search);
-  return sql`AND (
-    member.search_keys LIKE ${pattern} OR users.phone LIKE ${pattern} OR replace(users.name, ' ', '') ILIKE ${pattern}
-  )`;
+async function buildSearchCondition(db, search) {
+  const idQuery = sql`${buildSuffixQuery('pool_members', search)} UNION ALL ${buildSuffixQuery('users', search)}`;
+  return sql`AND member.user_id = ANY (${await resolveMatches(db, idQuery)})`;
 }
 
-/** `search` is a result of normalizeSearch. */
-export function selectMemberPage(db, { search, skillTag, referrerUserId, cursor, limit }) {
+export async function selectMemberPage(db, { search, skillTag, referrerUserId, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_MEMBERS}
     WHERE true
-      ${search ? buildSearchCondition(search) : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${skillTag ? sql`AND ${skillTag} = ANY (member.skill_tags)` : empty}
       ${referrerUserId ? sql`AND member.referrer_user_id = ${referrerUserId}` : empty}
       ${cursor ? sql`AND member.sequence_id < ${cursor[0]}` : empty}

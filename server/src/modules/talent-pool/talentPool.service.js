@@ -1,7 +1,7 @@
 import { ForbiddenError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
-import { buildNameSearchKeys, normalizeSearch } from '../employees/nameSearchKeys.js';
+import { buildNameSearchKeys } from '../employees/nameSearchKeys.js';
 import { getUser } from '../users/users.service.js';
 import {
   clearRemoval,
@@ -48,10 +48,7 @@ export function listMemberPhones({ db }, userIds) {
 }
 
 export async function listPoolMembers({ db }, query) {
-  const rows = await selectMemberPage(db, {
-    ...query,
-    search: query.search && normalizeSearch(query.search),
-  });
+  const rows = await selectMemberPage(db, query);
   return buildPage(rows, query.limit, member => [member.sequenceId]);
 }
 
@@ -61,7 +58,7 @@ export async function getPoolFilters({ db }) {
 
 function buildSearchKeys(name, skillTags) {
   const nameKeys = name ? [name, ...Object.values(buildNameSearchKeys(name))] : [];
-  return [...nameKeys, ...skillTags].map(normalizeSearch).join(' ');
+  return [...nameKeys, ...skillTags].join('\n');
 }
 
 function recordMemberChange(context, action, { id, name, employeeId }, changes) {

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildPersonSearchCondition } from '../../db/search.js';
+import { searchEmployees, searchTable } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 const SELECT_USERS = sql`
   SELECT users.id, users.company_id, users.phone, coalesce(employees.name, users.name) AS name,
@@ -10,10 +11,18 @@ const SELECT_USERS = sql`
   WHERE users.removed_at IS NULL
 `;
 
-export function selectUserPage(db, { search, role, cursor, limit }) {
+async function buildSearchCondition(db, search) {
+  const [employeeIds, userIds] = await waitForAll([
+    searchEmployees(db, search),
+    searchTable(db, 'users', search),
+  ]);
+  return sql`AND (users.id = ANY (${userIds}) OR users.employee_id = ANY (${employeeIds}))`;
+}
+
+export async function selectUserPage(db, { search, role, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_USERS}
-      ${search ? sql`AND ${buildPersonSearchCondition(sql`users`, search)}` : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${role ? sql`AND users.role = ${role}` : empty}
       ${cursor ? sql`AND (users.role_rank, users.phone) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY users.role_rank, users.phone

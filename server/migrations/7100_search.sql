@@ -1,0 +1,73 @@
+-- Up Migration
+-- A substring index: a value contains a text if one of its suffixes starts with that text. pg_trgm cannot serve,
+-- because row-level security keeps LIKE out of index conditions, and a Chinese name can be shorter than a trigram.
+CREATE TABLE search_suffixes (
+  company_id uuid NOT NULL,
+  table_name text COLLATE "C" NOT NULL,
+  suffix text COLLATE "C" NOT NULL,
+  record_id text COLLATE "C" NOT NULL,
+  PRIMARY KEY (company_id, table_name, suffix, record_id)
+);
+CALL enable_tenant_isolation('search_suffixes');
+
+-- Each line of a column is a value of its own. 100 is the maximum length of a search.
+CREATE FUNCTION list_suffixes(record jsonb, column_names text[]) RETURNS SETOF text LANGUAGE sql IMMUTABLE AS $$
+  SELECT DISTINCT substr(line, start_index, 100)
+  FROM unnest(column_names) AS column_name,
+    string_to_table(normalize_search_text(record ->> column_name), chr(10)) AS line,
+    generate_series(1, length(line)) AS start_index
+$$;
+
+-- The arguments of both trigger functions are the ID column, then the text columns.
+CREATE FUNCTION delete_search_suffixes() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  record jsonb := to_jsonb(OLD);
+BEGIN
+  DELETE FROM search_suffixes
+  WHERE company_id = OLD.company_id AND table_name = TG_TABLE_NAME::text AND record_id = record ->> TG_ARGV[0]
+    AND suffix = ANY (ARRAY(SELECT * FROM list_suffixes(record, TG_ARGV[1:])));
+  RETURN NULL;
+END $$;
+
+CREATE FUNCTION insert_search_suffixes() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  record jsonb := to_jsonb(NEW);
+BEGIN
+  INSERT INTO search_suffixes (company_id, table_name, suffix, record_id)
+  SELECT NEW.company_id, TG_TABLE_NAME, suffix, record ->> TG_ARGV[0] FROM list_suffixes(record, TG_ARGV[1:]) AS suffix;
+  RETURN NULL;
+END $$;
+
+CREATE PROCEDURE enable_search(table_name regclass, id_column text, text_columns text[]) LANGUAGE plpgsql AS $$
+DECLARE
+  column_list text := array_to_string(text_columns, ', ');
+BEGIN
+  -- Triggers fire in name order, so an update deletes before it inserts.
+  EXECUTE format(
+    'CREATE TRIGGER delete_search_suffixes AFTER DELETE OR UPDATE OF %1$s ON %2$s
+     FOR EACH ROW EXECUTE FUNCTION delete_search_suffixes(%3$s, %1$s)',
+    column_list, table_name, id_column
+  );
+  EXECUTE format(
+    'CREATE TRIGGER insert_search_suffixes AFTER INSERT OR UPDATE OF %1$s ON %2$s
+     FOR EACH ROW WHEN (num_nonnulls(NEW.%4$s) > 0) EXECUTE FUNCTION insert_search_suffixes(%3$s, %1$s)',
+    column_list, table_name, id_column, array_to_string(text_columns, ', NEW.')
+  );
+END $$;
+
+CALL enable_search('users', 'id', '{name, phone}');
+CALL enable_search('payee_profiles', 'user_id', '{legal_name}');
+CALL enable_search('pool_members', 'user_id', '{search_keys}');
+CALL enable_search('candidates', 'id', '{search_keys}');
+CALL enable_search('audit_entries', 'id', '{record_name}');
+CALL enable_search('documents', 'id', '{title}');
+CALL enable_search('pay_items', 'id', '{name}');
+CALL enable_search('service_fees', 'id', '{title}');
+
+-- These lead from the matching people to their records.
+CREATE INDEX ON users (company_id, employee_id) WHERE employee_id IS NOT NULL;
+CREATE INDEX ON audit_entries (company_id, actor_user_id);
+CREATE INDEX ON audit_entries (company_id, action);
+CREATE INDEX ON payments (company_id, user_id) WHERE user_id IS NOT NULL;
+CREATE INDEX ON payments (company_id, partner_id) WHERE partner_id IS NOT NULL;
+CREATE INDEX ON service_fees (company_id, partner_id) WHERE partner_id IS NOT NULL;

@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { beforeEach, describe, test } from 'node:test';
+import { uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
+import { createAcceptedTask, createPoolMember } from '@lingban/dev/testing/gigBuilders';
+import { approveMonth, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
+import { addCandidate, createPosition } from '@lingban/dev/testing/recruitingBuilders';
+import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import sql from 'sql-template-tag';
+import { recordAuditEntries } from '../modules/audit/audit.service.js';
+
+const backend = await startTestBackend();
+let admin;
+
+beforeEach(async () => {
+  admin = await backend.createCompany();
+});
+
+async function countMatches(path, search, filters) {
+  return (await admin.get(path, { ...filters, search })).items.length;
+}
+
+function countEachSearch(path, searches, filters) {
+  return Promise.all(searches.map(search => countMatches(path, search, filters)));
+}
+
+describe('the suffix index', () => {
+  async function createCandidate(fields) {
+    return addCandidate(admin, await createPosition(admin), fields);
+  }
+
+  test('finds any part of a name, its pinyin, its initials or a phone', async () => {
+    await createCandidate({ name: '欧阳文静', phone: '13912345678' });
+
+    assert.deepEqual(await countEachSearch('/candidates', ['文', 'wenj', 'oywj', '2345']), [1, 1, 1, 1]);
+  });
+
+  test('ignores case, spaces and character width', async () => {
+    await createCandidate({ name: 'Mary Ann' });
+
+    assert.deepEqual(await countEachSearch('/candidates', ['MARY ANN', 'ryan', 'ａｎｎ']), [1, 1, 1]);
+  });
+
+  test('does not match across two values', async () => {
+    await createCandidate({ name: '王喆' });
+
+    assert.equal(await countMatches('/candidates', '喆wang'), 0);
+  });
+
+  test('treats wildcard characters as text', async () => {
+    await createCandidate({ name: '王喆' });
+
+    assert.deepEqual(await countEachSearch('/candidates', ['%', '_']), [0, 0]);
+  });
+
+  test('finds a renamed record only by its new name', async () => {
+    const candidate = await createCandidate({ name: '王喆' });
+
+    await admin.patch(`/candidates/${candidate.id}`, { name: '李喆' });
+
+    assert.deepEqual(await countEachSearch('/candidates', ['王喆', '李喆', '喆']), [0, 1, 1]);
+  });
+
+  test('keeps no text of a deleted record', async () => {
+    await createCandidate({ name: '王喆' });
+
+    const remainingRows = await backend.runAsUser(admin, async ({ db }) => {
+      await db.executeStatement(sql`DELETE FROM candidates`);
+      return db.queryRows(sql`SELECT suffix FROM search_suffixes WHERE table_name = 'candidates'`);
+    });
+
+    assert.deepEqual(remainingRows, []);
+  });
+
+  test('returns the newest record of more than 1,000 matches first', async () => {
+    const entries = Array.from({ length: 1100 }, (_, index) => ({
+      action: 'roster_imported',
+      recordType: 'roster',
+      recordName: `表${1000 + index}`,
+    }));
+    await backend.runAsUser(admin, context => recordAuditEntries(context, entries));
+
+    const { items } = await admin.get('/audit-entries', { search: '表' });
+
+    assert.equal(items[0].recordName, '表2099');
+  });
+});
+
+describe('searched fields', () => {
+  async function approveMarch() {
+    await backend.createEmployee(admin, { hireDate: '2026-03-01', bankAccount: '6217001210024455220' });
+    await createSimpleRates(admin);
+    return approveMonth(backend, admin, '2026-03');
+  }
+
+  test('documents match by title or recipient', async () => {
+    await uploadPaperContract(admin, (await backend.createEmployee(admin)).id);
+
+    assert.deepEqual(await countEachSearch('/documents', ['合同', 'wangzhe', '李']), [1, 1, 0]);
+  });
+
+  test('pay items match by name or employee', async () => {
+    const { id: employeeId } = await backend.createEmployee(admin);
+    await admin.post('/pay-items', {
+      employeeId,
+      month: '2026-03',
+      kind: 'bonus',
+      name: '全勤奖',
+      amount: '200',
+    });
+
+    assert.deepEqual(await countEachSearch('/pay-items', ['勤', 'wz', '李']), [1, 1, 0]);
+  });
+
+  test('invitations match by phone or employee', async () => {
+    const { id: employeeId, phone } = await backend.createEmployee(admin);
+    await admin.post('/invitations', { employeeId, phone, role: 'employee' });
+
+    assert.deepEqual(await countEachSearch('/invitations', [phone, '喆', '李']), [1, 1, 0]);
+  });
+
+  test('pay lines match by name or pinyin', async () => {
+    const run = await approveMarch();
+
+    assert.deepEqual(
+      await countEachSearch(`/payroll-runs/${run.id}/lines`, ['喆', 'Wang Zhe', '李']),
+      [1, 1, 0],
+    );
+  });
+
+  test('payments match by payee', async () => {
+    const run = await approveMarch();
+
+    assert.deepEqual(await countEachSearch('/payments', ['喆', '李'], { batchId: run.id }), [1, 0]);
+  });
+
+  test('bank file lines match by payee', async () => {
+    const run = await approveMarch();
+    await admin.post(`/payroll-runs/${run.id}/disburse`, { channel: 'bank_file' });
+    const bankFile = await admin.post('/bank-files', { batchId: run.id });
+
+    assert.deepEqual(await countEachSearch(`/bank-files/${bankFile.id}/lines`, ['喆', '李']), [1, 0]);
+  });
+
+  test('service fees match by title or earner', async () => {
+    const member = await createPoolMember(backend, admin, { name: '赵敏' });
+    const task = await createAcceptedTask(backend, admin, [member], { title: '仓库盘点' });
+    await admin.post(`/gig-tasks/${task.id}/disburse`, { channel: 'bank_file' });
+
+    assert.deepEqual(await countEachSearch('/service-fees', ['盘点', '赵敏', '钱']), [1, 1, 0]);
+  });
+});
