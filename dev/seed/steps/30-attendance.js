@@ -4,7 +4,7 @@ import {
   recalculateAttendance,
 } from '@lingban/server/modules/attendance-days/recalculation.service';
 import {
-  recordAttendanceEvent,
+  recordAttendanceEvents,
   storeClockEvent,
 } from '@lingban/server/modules/clock-events/clockEvents.service';
 import { listDayPlans } from '@lingban/server/modules/day-plans/dayPlans.service';
@@ -62,7 +62,7 @@ async function storeEvents({ backend, clients, now, today }, plansByKey, inciden
         const { valid } = await storeClockEvent({ ...context, now: event.at }, event, plans[0].rule.sites);
         // Days are calculated later in bulk, so only an invalid event needs the full service, for its review.
         if (!valid) {
-          await recordAttendanceEvent({ ...context, now: event.at }, event);
+          await recordAttendanceEvents(context, [{ actor: context.actor, event, receivedAt: event.at }]);
         }
       }
     });

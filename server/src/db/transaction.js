@@ -1,8 +1,23 @@
 import { toBusinessDate } from '@lingban/domain/dates';
 import pg from 'pg';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { UnavailableError } from '../http/errors.js';
 import { buildRecords, createDatabase } from './database.js';
+
+// Literals, because several statements share a round trip only without parameters.
+function buildScopeStatement(now) {
+  return `SELECT begin_application_scope('${now.toISOString()}', '${toBusinessDate(now)}')`;
+}
+
+/** Runs `statement`, which is SQL text, as a transaction of one round trip. Returns its first row. */
+export async function queryRowInTransaction({ pool, clock }, statement) {
+  const results = await pool
+    .query({ text: `${buildScopeStatement(clock.getTime())}; ${statement}`, rowMode: 'array' })
+    .catch(cause => {
+      throw new UnavailableError('service_unavailable', cause);
+    });
+  return buildRecords(results.at(-1))[0];
+}
 
 /**
  * Calls `callback(context)` in one transaction. The context holds the dependencies, `db`, `now`, `today`
@@ -21,10 +36,8 @@ export async function runInTransaction(dependencies, callback, firstStatement = 
   let connectionError;
 
   try {
-    // Literals, because several statements share a round trip only without parameters.
-    const scopeArguments = [now.toISOString(), today].map(pg.escapeLiteral).join();
     const results = await client.query({
-      text: `BEGIN; SELECT begin_application_scope(${scopeArguments}); ${firstStatement}`,
+      text: `BEGIN; ${buildScopeStatement(now)}; ${firstStatement}`,
       rowMode: 'array',
     });
     // V8 is several times slower to add properties after a spread, and every request passes here.
@@ -54,18 +67,32 @@ export async function runInTransaction(dependencies, callback, firstStatement = 
   return result;
 }
 
+function buildCompanyStatement(companyId) {
+  return `
+    SELECT id, language, set_config('app.company_id', id::text, true)
+    FROM companies
+    WHERE id = ${pg.escapeLiteral(companyId)}
+  `;
+}
+
+function buildCompanyContext(context, company) {
+  return Object.assign({}, context, {
+    companyId: company.id,
+    language: context.language ?? company.language,
+  });
+}
+
 /** Limits the rest of the transaction to the rows of `companyId`, and returns the context for it. */
 export async function enterCompany(context, companyId) {
-  const company = await context.db.queryRow(sql`
-    SELECT language, set_config('app.company_id', id::text, true)
-    FROM companies
-    WHERE id = ${companyId}
-  `);
-  return { ...context, companyId, language: context.language ?? company.language };
+  return buildCompanyContext(context, await context.db.queryRow(raw(buildCompanyStatement(companyId))));
 }
 
 export function runInCompany(dependencies, companyId, callback) {
-  return runInTransaction(dependencies, async context => callback(await enterCompany(context, companyId)));
+  return runInTransaction(
+    dependencies,
+    (context, company) => callback(buildCompanyContext(context, company)),
+    buildCompanyStatement(companyId),
+  );
 }
 
 /** Runs one transaction per company. A company that fails does not stop the others. */

@@ -1,7 +1,7 @@
 import { isManagerRole } from '@lingban/domain/accounts/roles';
 import pg from 'pg';
 import { hashField } from '../db/encryption.js';
-import { runInTransaction } from '../db/transaction.js';
+import { queryRowInTransaction, runInTransaction } from '../db/transaction.js';
 import { ForbiddenError, NotFoundError, RefusalError } from './errors.js';
 import { hasAnyRole } from './roles.js';
 
@@ -17,22 +17,44 @@ function authorizeSession(session, tokenHash, roles) {
   return { companyId, actor };
 }
 
+function addRequestFields(dependencies, request) {
+  return { language: request.language, clientAddress: request.ip, ...dependencies };
+}
+
+function hashBearerToken({ config }, request) {
+  return hashField(config, request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1]) ?? '';
+}
+
+function buildSessionStatement(tokenHash) {
+  return `SELECT * FROM authenticate_session(${pg.escapeLiteral(tokenHash)})`;
+}
+
 /**
  * Calls `callback(context)` in one transaction if the request's user has one of `roles`. Unless the route is
  * public, the context has `companyId` and `actor`: `{ userId, role, employeeId, isManager, phone, tokenHash }`.
  */
 export function runAuthorized(dependencies, request, roles, callback) {
-  const requestDependencies = { language: request.language, clientAddress: request.ip, ...dependencies };
+  const requestDependencies = addRequestFields(dependencies, request);
   if (roles.includes('public')) {
     return runInTransaction(requestDependencies, callback);
   }
-  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const tokenHash = hashField(dependencies.config, token) ?? '';
+  const tokenHash = hashBearerToken(dependencies, request);
   return runInTransaction(
     requestDependencies,
     (context, session) => callback(Object.assign(context, authorizeSession(session, tokenHash, roles))),
-    `SELECT * FROM authenticate_session(${pg.escapeLiteral(tokenHash)})`,
+    buildSessionStatement(tokenHash),
   );
+}
+
+/** Checks `roles` as runAuthorized does, and returns a context that has no transaction. */
+export async function authorizeRequest(dependencies, request, roles) {
+  const context = addRequestFields(dependencies, request);
+  if (roles.includes('public')) {
+    return context;
+  }
+  const tokenHash = hashBearerToken(dependencies, request);
+  const session = await queryRowInTransaction(dependencies, buildSessionStatement(tokenHash));
+  return Object.assign(context, authorizeSession(session, tokenHash, roles));
 }
 
 /** Admin and HR users may access any employee's records, other users only their own. */

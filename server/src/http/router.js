@@ -1,6 +1,6 @@
 import { parse as parseCookieHeader } from 'cookie';
 import { Router } from 'express';
-import { runAuthorized } from './authentication.js';
+import { authorizeRequest, runAuthorized } from './authentication.js';
 import { RefusalError, requireRecord } from './errors.js';
 import { renderRefusalPage } from './pages/renderPage.js';
 import { createRateLimiter } from './rateLimit.js';
@@ -72,8 +72,12 @@ function createRouteHandler(dependencies, route) {
     }
     if (route.uploadField) {
       // Authorize before reading 20 MB, and hold no connection during a slow upload.
-      await runAuthorized(dependencies, request, route.roles, () => {});
+      await authorizeRequest(dependencies, request, route.roles);
       await readUpload(request, response, route.uploadField);
+    }
+    if (route.opensOwnTransaction) {
+      const context = await authorizeRequest(dependencies, request, route.roles);
+      return route.handler(context, parseRequest(route, request));
     }
     return runAuthorized(dependencies, request, route.roles, context =>
       route.handler(context, parseRequest(route, request)),

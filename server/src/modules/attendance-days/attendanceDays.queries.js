@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeFilter } from '../../db/conditions.js';
+import { buildEmployeeFilter } from '../../db/fragments.js';
 
 const IS_UNDECIDED = sql`status IN ('absent', 'missing') AND decision IS NULL`;
 

@@ -24,12 +24,13 @@ function calculateDays({ events, requests, storedDays, terms }, options) {
       isCorrection: kind === 'correction',
     }));
   return calculateAttendanceDays({
-    ...options,
-    events: [...events, ...approvedEvents],
+    // Parsed once, because pairing reads each time repeatedly.
+    events: [...events, ...approvedEvents].map(event => ({ ...event, at: new Date(event.at) })),
     leaves: approvedRequests.filter(request => request.kind === 'leave'),
     overtimeRequests: requests.filter(request => request.kind === 'overtime'),
     storedDays,
     terms,
+    ...options,
   });
 }
 

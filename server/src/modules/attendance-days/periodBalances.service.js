@@ -1,6 +1,7 @@
 import { calculatePeriodBalance } from '@lingban/domain/attendance/periods';
 import { listWorkdays } from '@lingban/domain/calendar/calendar';
 import { groupBy } from '@lingban/domain/collections';
+import { waitForAll } from '../../db/waitForAll.js';
 import { getCompanyCalendar } from '../calendar/calendar.service.js';
 import { selectPeriodTotals } from './attendanceDays.queries.js';
 
@@ -9,8 +10,10 @@ import { selectPeriodTotals } from './attendanceDays.queries.js';
  * overlaps `{ from, to, employeeIds? }`.
  */
 export async function listPeriodBalances(context, filter) {
-  const periods = await selectPeriodTotals(context.db, filter);
-  const calendar = await getCompanyCalendar(context);
+  const [periods, calendar] = await waitForAll([
+    selectPeriodTotals(context.db, filter),
+    getCompanyCalendar(context),
+  ]);
   return [...groupBy(periods, ({ from, to }) => from + to).values()].flatMap(equalPeriods => {
     const [{ from, to }] = equalPeriods;
     const workdayCount = listWorkdays(calendar, from, to).length;

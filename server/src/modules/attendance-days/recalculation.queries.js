@@ -1,78 +1,63 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import { buildEmployeeFilter, buildOpaqueIdArray } from '../../db/fragments.js';
 
-/**
- * Runs the statement that `buildStatement(condition)` returns for `employeeIds`. One employee, as in a
- * clock-in, gets a prepared statement; PostgreSQL would plan `= ANY` anew for each array.
- */
-function queryEmployeeRows(db, employeeIds, buildStatement) {
-  return employeeIds.length === 1
-    ? db.prepared.queryRows(buildStatement(sql`employees.id = ${employeeIds[0]}`))
-    : db.queryRows(buildStatement(sql`employees.id = ANY (${employeeIds})`));
-}
-
-/** Serializes changes to the attendance of `employeeIds`, and returns the employees that exist. */
+/** Serializes changes to the attendance of `employeeIds`. */
 export function lockEmployees(db, employeeIds) {
-  return queryEmployeeRows(
-    db,
-    employeeIds,
-    condition => sql`SELECT id FROM employees WHERE ${condition} ORDER BY id FOR NO KEY UPDATE`,
-  );
+  return db.prepared.executeStatement(sql`
+    SELECT FROM employees WHERE id = ANY (${buildOpaqueIdArray(employeeIds)}) ORDER BY id FOR NO KEY UPDATE
+  `);
 }
 
 /** Returns each employee's valid events, requests, stored days and terms between `from` and `to`. */
 export function selectAttendanceRecords(db, { employeeIds, from, to, fromAt, toAt }) {
-  return queryEmployeeRows(
-    db,
-    employeeIds,
-    condition => sql`
-      SELECT id AS employee_id,
-        (
-          SELECT coalesce(json_agg(event), '[]')
-          FROM (
-            SELECT id, kind, at
-            FROM clock_events
-            WHERE employee_id = employees.id AND at BETWEEN ${fromAt} AND ${toAt} AND gig_task_id IS NULL AND valid
-          ) event
-        ) AS events,
-        (
-          SELECT coalesce(json_agg(request), '[]')
-          FROM (
-            SELECT id, kind, status, from_date AS "fromDate", to_date AS "toDate", portion,
-              pay_percent AS "payPercent", charged_dates AS "chargedDates", leave_category = 'sick' AS "isSick",
-              clock_kind AS "clockKind", start_at AS "startAt", end_at AS "endAt", overtime_min AS "overtimeMin"
-            FROM attendance_requests
-            WHERE employee_id = employees.id AND to_date >= ${from} AND from_date <= ${to} AND status <> 'cancelled'
-          ) request
-        ) AS requests,
-        (
-          SELECT coalesce(json_agg(day), '[]')
-          FROM (
-            SELECT date, status, decision, open_until AS "openUntil", first_in_at AS "firstInAt",
-              last_out_at AS "lastOutAt", is_rostered AS "isRostered", scheduled_min AS "scheduledMin",
-              worked_min AS "workedMin", late_min AS "lateMin", early_min AS "earlyMin",
-              regular_min AS "regularMin", workday_overtime_min AS "workdayOvertimeMin",
-              rest_day_overtime_min AS "restDayOvertimeMin", holiday_overtime_min AS "holidayOvertimeMin",
-              leave_min AS "leaveMin", paid_leave_min AS "paidLeaveMin", sick_leave_min AS "sickLeaveMin",
-              paid_sick_leave_min AS "paidSickLeaveMin", unpaid_min AS "unpaidMin",
-              period_start AS "periodStart", period_end AS "periodEnd", period_daily_min AS "periodDailyMin"
-            FROM attendance_days
-            WHERE employee_id = employees.id AND date BETWEEN ${from} AND ${to}
-            ORDER BY date
-          ) day
-        ) AS stored_days,
-        (
-          SELECT json_agg(terms)
-          FROM (
-            SELECT from_month AS "fromMonth", worker_type AS "workerType"
-            FROM employment_terms
-            WHERE employee_id = employees.id
-            ORDER BY from_month
-          ) terms
-        ) AS terms
-      FROM employees
-      WHERE ${condition}
-    `,
-  );
+  return db.prepared.queryRows(sql`
+    SELECT id AS employee_id,
+      (
+        SELECT coalesce(json_agg(event), '[]')
+        FROM (
+          SELECT id, kind, at
+          FROM clock_events
+          WHERE employee_id = employees.id AND at BETWEEN ${fromAt} AND ${toAt} AND gig_task_id IS NULL AND valid
+        ) event
+      ) AS events,
+      (
+        SELECT coalesce(json_agg(request), '[]')
+        FROM (
+          SELECT id, kind, status, from_date AS "fromDate", to_date AS "toDate", portion,
+            pay_percent AS "payPercent", charged_dates AS "chargedDates", leave_category = 'sick' AS "isSick",
+            clock_kind AS "clockKind", start_at AS "startAt", end_at AS "endAt", overtime_min AS "overtimeMin"
+          FROM attendance_requests
+          WHERE employee_id = employees.id AND to_date >= ${from} AND from_date <= ${to} AND status <> 'cancelled'
+        ) request
+      ) AS requests,
+      (
+        SELECT coalesce(json_agg(day), '[]')
+        FROM (
+          SELECT date, status, decision, open_until AS "openUntil", first_in_at AS "firstInAt",
+            last_out_at AS "lastOutAt", is_rostered AS "isRostered", scheduled_min AS "scheduledMin",
+            worked_min AS "workedMin", late_min AS "lateMin", early_min AS "earlyMin",
+            regular_min AS "regularMin", workday_overtime_min AS "workdayOvertimeMin",
+            rest_day_overtime_min AS "restDayOvertimeMin", holiday_overtime_min AS "holidayOvertimeMin",
+            leave_min AS "leaveMin", paid_leave_min AS "paidLeaveMin", sick_leave_min AS "sickLeaveMin",
+            paid_sick_leave_min AS "paidSickLeaveMin", unpaid_min AS "unpaidMin",
+            period_start AS "periodStart", period_end AS "periodEnd", period_daily_min AS "periodDailyMin"
+          FROM attendance_days
+          WHERE employee_id = employees.id AND date BETWEEN ${from} AND ${to}
+          ORDER BY date
+        ) day
+      ) AS stored_days,
+      (
+        SELECT json_agg(terms)
+        FROM (
+          SELECT from_month AS "fromMonth", worker_type AS "workerType"
+          FROM employment_terms
+          WHERE employee_id = employees.id
+          ORDER BY from_month
+        ) terms
+      ) AS terms
+    FROM employees
+    WHERE id = ANY (${buildOpaqueIdArray(employeeIds)})
+  `);
 }
 
 export function upsertDays(db, days) {
@@ -132,7 +117,7 @@ export function mergeDetectedOvertime(db, days) {
 
 /** Moves the checkpoints to yesterday. Returns the ranges that they passed and the open days that have finished. */
 export function claimUnfinalizedRanges(db, employeeIds) {
-  const employeeCondition = employeeIds ? sql`AND employee_id = ANY (${employeeIds})` : empty;
+  const employeeCondition = buildEmployeeFilter(employeeIds);
   return db.queryRows(sql`
     WITH unchecked AS (
       SELECT periods.id, employee_id,
@@ -142,11 +127,11 @@ export function claimUnfinalizedRanges(db, employeeIds) {
       JOIN (
         SELECT employee_id, min(effective_from) AS date
         FROM attendance_rule_assignments
-        WHERE true ${employeeCondition}
+        WHERE ${employeeCondition}
         GROUP BY employee_id
       ) first_assignment USING (employee_id)
       LEFT JOIN attendance_checkpoints ON employment_period_id = periods.id
-      WHERE is_arrival_confirmed ${employeeCondition}
+      WHERE is_arrival_confirmed AND ${employeeCondition}
     ), new_checkpoints AS (
       INSERT INTO attendance_checkpoints (employment_period_id, checked_through)
       SELECT id, "to" FROM unchecked WHERE "from" <= "to" ORDER BY id
@@ -154,6 +139,6 @@ export function claimUnfinalizedRanges(db, employeeIds) {
     )
     SELECT employee_id, "from", "to" FROM unchecked WHERE "from" <= "to"
     UNION ALL
-    SELECT employee_id, date, date FROM attendance_days WHERE open_until <= business_now() ${employeeCondition}
+    SELECT employee_id, date, date FROM attendance_days WHERE open_until <= business_now() AND ${employeeCondition}
   `);
 }

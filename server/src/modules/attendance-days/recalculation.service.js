@@ -53,9 +53,9 @@ async function recalculateBatch(context, { ranges, inputs, plansByEmployeeId }) 
   const { db, now, today } = context;
   const rangesByEmployeeId = indexBy(ranges, range => range.employeeId);
   const employeeRecords = await selectAttendanceRecords(db, {
-    ...inputs,
     fromAt: toInstant(inputs.from),
     toAt: toInstant(addDays(inputs.to, 1)),
+    ...inputs,
   });
   const comparisons = employeeRecords.flatMap(records => {
     const { from, to } = rangesByEmployeeId.get(records.employeeId);
@@ -97,17 +97,19 @@ export async function recalculateAttendance(context, changedRanges) {
 }
 
 /**
- * Calls `insertRecord(plans)` under the employee's lock, recalculates `{ employeeId, from, to }` with the same
- * plans, and returns the callback's result. The plans cover at least the range's whole weeks.
+ * Calls `insertRecords(plansByEmployeeId)` under the employees' locks, recalculates `from` to `to` with the same
+ * plans, and returns the callback's result. The plans cover at least the whole weeks of those dates.
  */
-export async function addAttendanceRecord(context, changedRange, insertRecord) {
-  const ranges = [addAffectedDays(changedRange, context.today)];
+export async function addAttendanceRecords(context, { employeeIds, from, to }, insertRecords) {
+  const affectedRange = addAffectedDays({ from, to }, context.today);
+  const ranges = employeeIds.map(employeeId => ({ ...affectedRange, employeeId }));
   const inputs = getBatchInputs(ranges);
-  const [[employee], plansByEmployeeId] = await waitForAll([
-    lockEmployees(context.db, inputs.employeeIds),
+  const [, plansByEmployeeId] = await waitForAll([
+    lockEmployees(context.db, employeeIds),
     listDayPlans(context, inputs),
   ]);
-  const result = await insertRecord(plansByEmployeeId.get(requireRecord(employee).id));
+  employeeIds.forEach(employeeId => requireRecord(plansByEmployeeId.get(employeeId)));
+  const result = await insertRecords(plansByEmployeeId);
   await recalculateBatch(context, { ranges, inputs, plansByEmployeeId });
   return result;
 }

@@ -4,7 +4,7 @@ import { buildShift } from '@lingban/domain/scheduling/shifts';
 import { assertEmployeeAccess } from '../../http/authentication.js';
 import { ConflictError, ForbiddenError, ValidationError } from '../../http/errors.js';
 import { filterReviewable } from '../attendance-days/dayDecisions.service.js';
-import { addAttendanceRecord } from '../attendance-days/recalculation.service.js';
+import { addAttendanceRecords } from '../attendance-days/recalculation.service.js';
 import { createNotifications, notifyManagers } from '../notifications/notifications.service.js';
 import { insertRequest } from './attendanceRequests.queries.js';
 import {
@@ -58,11 +58,16 @@ export async function createRequest(context, range, buildRequest) {
     ? { status: 'approved', reviewedBy: actor.userId, reviewedAt: now }
     : { status: 'pending' };
 
-  const requestId = await addAttendanceRecord(context, { ...range, employeeId }, async plans => {
-    const fields = await buildRequest({ employeeId, plans });
-    assertEmployed(plans, fields.fromDate, fields.toDate);
-    return insertRequest(db, { ...fields, ...review, employeeId, createdBy: actor.userId });
-  });
+  const requestId = await addAttendanceRecords(
+    context,
+    { ...range, employeeIds: [employeeId] },
+    async plansByEmployeeId => {
+      const plans = plansByEmployeeId.get(employeeId);
+      const fields = await buildRequest({ employeeId, plans });
+      assertEmployed(plans, fields.fromDate, fields.toDate);
+      return insertRequest(db, { ...fields, ...review, employeeId, createdBy: actor.userId });
+    },
+  );
   if (!requestId) {
     throw new ConflictError('leave_overlaps', {}, { field: 'fromDate' });
   }

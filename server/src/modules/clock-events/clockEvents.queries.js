@@ -9,20 +9,22 @@ const SELECT_EVENTS = sql`
   ) review ON review.clock_event_id = clock_events.id
 `;
 
-/** Returns 0 if an event with this ID is already stored. */
-export function insertClockEvent(db, event) {
-  return db.prepared.executeStatement(sql`
+/** Returns the IDs of the inserted events. It skips an ID that is stored already, or is earlier in `events`. */
+export async function insertClockEvents(db, events) {
+  const rows = await db.prepared.queryRows(sql`
     INSERT INTO clock_events (
       id, user_id, employee_id, gig_task_id, kind, at, sent_at, received_at,
       lat, lng, accuracy_m, is_location_mocked, distance_m, review_reason
     )
-    VALUES (
-      ${event.id}, ${event.userId}, ${event.employeeId}, ${event.gigTaskId}, ${event.kind}, ${event.at},
-      ${event.sentAt}, ${event.receivedAt}, ${event.lat}, ${event.lng}, ${event.accuracyM},
-      ${event.isLocationMocked}, ${event.distanceM}, ${event.reviewReason}
+    SELECT * FROM json_to_recordset(${JSON.stringify(events)}) AS event (
+      id uuid, "userId" uuid, "employeeId" uuid, "gigTaskId" uuid, kind text,
+      at timestamptz, "sentAt" timestamptz, "receivedAt" timestamptz,
+      lat float8, lng float8, "accuracyM" float8, "isLocationMocked" boolean, "distanceM" integer, "reviewReason" text
     )
     ON CONFLICT (company_id, id) DO NOTHING
+    RETURNING id
   `);
+  return rows.map(row => row.id);
 }
 
 export function findClockEvent(db, eventId) {

@@ -1,14 +1,14 @@
 import { evaluateClockEvent } from '@lingban/domain/clock/validity';
 import { addDays, toBusinessDate, toInstant } from '@lingban/domain/dates';
-import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { addAttendanceRecord } from '../attendance-days/recalculation.service.js';
+import { ConflictError } from '../../http/errors.js';
+import { addAttendanceRecords } from '../attendance-days/recalculation.service.js';
 import { listEmployeeRequests } from '../attendance-requests/attendanceRequests.service.js';
 import { requestClockEventReview, requireWorkDate } from '../attendance-requests/requestCreation.service.js';
-import { findClockEvent, insertClockEvent, selectClockEvents } from './clockEvents.queries.js';
+import { findClockEvent, insertClockEvents, selectClockEvents } from './clockEvents.queries.js';
 
-function buildStoredEvent({ actor, now }, event, sites) {
+function buildStoredEvent({ actor, event, receivedAt }, sites) {
   const { id, kind, gigTaskId = null, lat = null, lng = null, accuracyM = null } = event;
-  const { distanceM, reviewReason } = evaluateClockEvent(event, { sites, receivedAt: now });
+  const { distanceM, reviewReason } = evaluateClockEvent(event, { sites, receivedAt });
   return {
     id,
     userId: actor.userId,
@@ -17,7 +17,7 @@ function buildStoredEvent({ actor, now }, event, sites) {
     kind,
     at: new Date(event.at),
     sentAt: new Date(event.sentAt),
-    receivedAt: now,
+    receivedAt,
     lat,
     lng,
     accuracyM,
@@ -30,35 +30,60 @@ function buildStoredEvent({ actor, now }, event, sites) {
   };
 }
 
-/** Stores the actor's `event`, checked against `sites`. Repeating an ID returns the stored event. */
-export async function storeClockEvent(context, event, sites) {
-  const { db, actor } = context;
-  const newEvent = buildStoredEvent(context, event, sites);
-  const insertedCount = await insertClockEvent(db, newEvent);
-  const storedEvent = insertedCount > 0 ? newEvent : await findClockEvent(db, event.id);
-  if (storedEvent.userId !== actor.userId) {
-    throw new ConflictError('duplicate_record');
+/** Returns the stored form of each of `newEvents`, which for a repeated ID is the earlier event. */
+async function storeEvents(db, newEvents) {
+  const insertedIds = await insertClockEvents(db, newEvents);
+  const storedEvents = [];
+  for (const { id, userId } of newEvents) {
+    const storedEvent = insertedIds.includes(id)
+      ? newEvents.find(event => event.id === id)
+      : await findClockEvent(db, id);
+    if (storedEvent.userId !== userId) {
+      throw new ConflictError('duplicate_record');
+    }
+    storedEvents.push(storedEvent);
   }
+  return storedEvents;
+}
+
+/** Stores the actor's `event`, checked against `sites`. Repeating an ID returns the stored event. */
+export async function storeClockEvent({ db, actor, now }, event, sites) {
+  const [storedEvent] = await storeEvents(db, [buildStoredEvent({ actor, event, receivedAt: now }, sites)]);
   return storedEvent;
 }
 
-/** Stores an attendance event, queues it for review if it is invalid, and recalculates its day. */
-export function recordAttendanceEvent(context, event) {
-  const { employeeId } = context.actor;
-  if (!employeeId) {
-    throw new ForbiddenError('employee_record_required');
-  }
-  const date = toBusinessDate(event.at);
-  return addAttendanceRecord(context, { employeeId, from: date, to: date }, async plans => {
-    const workDate = requireWorkDate(event, plans);
+async function storeAttendanceEvents(context, submissions, plansByEmployeeId) {
+  const entries = submissions.map(submission => {
+    const plans = plansByEmployeeId.get(submission.actor.employeeId);
+    const workDate = requireWorkDate(submission.event, plans);
     const { rule } = plans.find(plan => plan.date === workDate);
-    const storedEvent = await storeClockEvent(context, event, rule?.sites ?? []);
-    if (storedEvent.valid || storedEvent.requestId || storedEvent.gigTaskId) {
-      return storedEvent;
-    }
-    const requestId = await requestClockEventReview(context, storedEvent, workDate);
-    return { ...storedEvent, requestId, reviewStatus: 'pending' };
+    return { workDate, newEvent: buildStoredEvent(submission, rule?.sites ?? []) };
   });
+  const storedEvents = await storeEvents(
+    context.db,
+    entries.map(entry => entry.newEvent),
+  );
+
+  const reviewsByEventId = new Map();
+  for (const [index, event] of storedEvents.entries()) {
+    if (!event.valid && !event.requestId && !event.gigTaskId && !reviewsByEventId.has(event.id)) {
+      const requestId = await requestClockEventReview(context, event, entries[index].workDate);
+      reviewsByEventId.set(event.id, { requestId, reviewStatus: 'pending' });
+    }
+  }
+  return storedEvents.map(event => ({ ...event, ...reviewsByEventId.get(event.id) }));
+}
+
+/**
+ * Stores each `{ actor, event, receivedAt }`, queues the invalid events for review, and recalculates their days.
+ * The events are of one business date. Returns the stored events.
+ */
+export function recordAttendanceEvents(context, submissions) {
+  const employeeIds = [...new Set(submissions.map(({ actor }) => actor.employeeId))];
+  const date = toBusinessDate(submissions[0].event.at);
+  return addAttendanceRecords(context, { employeeIds, from: date, to: date }, plansByEmployeeId =>
+    storeAttendanceEvents(context, submissions, plansByEmployeeId),
+  );
 }
 
 export function listClockEvents({ db }, { from, to, ...filter }) {

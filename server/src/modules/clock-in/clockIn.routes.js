@@ -11,6 +11,7 @@ export const routes = [
     roles: ALL_USERS,
     body: clockEventSchema,
     status: 201,
+    opensOwnTransaction: true,
     handler: (context, { body }) => submitClockEvent(context, body),
   },
   {

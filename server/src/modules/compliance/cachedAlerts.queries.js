@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeFilter } from '../../db/conditions.js';
+import { buildEmployeeFilter } from '../../db/fragments.js';
 
 function buildAlertFilter({ kind, employeeIds }) {
   return sql`${buildEmployeeFilter(employeeIds)} ${kind ? sql`AND kind = ${kind}` : empty}`;

@@ -1,6 +1,6 @@
 import { MINIMUM_WAGE_ITEM_KINDS } from '@lingban/domain/compliance/minimumWage';
 import sql from 'sql-template-tag';
-import { buildEmployeeFilter } from '../../db/conditions.js';
+import { buildEmployeeFilter } from '../../db/fragments.js';
 
 /** Returns those in the headcount, with their latest terms and today's pay rate. */
 export function selectCurrentEmployees(db, employeeIds) {

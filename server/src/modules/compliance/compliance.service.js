@@ -44,7 +44,7 @@ async function calculateAlerts(context, employeeIds) {
 export function refreshComplianceAlerts(context) {
   const { db, today } = context;
   return refreshCachedRows(context, 'compliance_alerts', async employeeIds => {
-    const rows = (await calculateAlerts(context, employeeIds)).map(alert => ({
+    const rows = (await calculateAlerts({ ...context, db: db.prepared }, employeeIds)).map(alert => ({
       sortKey: buildAlertSortKey(alert, today),
       kind: alert.kind,
       employeeId: alert.employee?.id,

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { buildEmployeeFilter } from '../../db/conditions.js';
+import { buildEmployeeFilter } from '../../db/fragments.js';
 
 // A line with nothing to transfer has no payment.
 const IS_LINE_SENT = sql`coalesce((SELECT status = 'sent' FROM payment_statuses WHERE payment_id = line.id), true)`;

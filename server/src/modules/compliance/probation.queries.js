@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { buildEmployeeFilter } from '../../db/conditions.js';
+import { buildEmployeeFilter } from '../../db/fragments.js';
 
 const UNCONFIRMED_PROBATIONS = sql`
   SELECT id, employee_id, probation_end

@@ -5,7 +5,7 @@ import {
   PARTTIME_WEEKLY_LIMIT_MIN,
 } from '@lingban/domain/compliance/workingHours';
 import sql, { raw } from 'sql-template-tag';
-import { buildEmployeeFilter } from '../../db/conditions.js';
+import { buildEmployeeFilter } from '../../db/fragments.js';
 
 // A day that has not finished counts with its published shift.
 const WORK_MIN = sql`

@@ -1,7 +1,10 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
 
-function buildStatement({ employeeCondition, assignmentCondition, from, to }) {
-  return sql`
+/** Reads every input of buildDayPlans in one statement. */
+export function selectDayPlanInputs(db, { employeeIds, from, to, includesDrafts }) {
+  const assignmentCondition = includesDrafts ? sql`NOT is_removed` : sql`published`;
+  return db.prepared.queryRow(sql`
     SELECT
       (
         SELECT coalesce(json_agg(employee), '[]')
@@ -29,7 +32,7 @@ function buildStatement({ employeeCondition, assignmentCondition, from, to }) {
               ) assignment
             ) AS assignments
           FROM employees
-          WHERE ${employeeCondition}
+          WHERE id = ANY (${buildOpaqueIdArray(employeeIds)})
         ) employee
       ) AS employees,
       (
@@ -57,19 +60,7 @@ function buildStatement({ employeeCondition, assignmentCondition, from, to }) {
         FROM calendar_days
         WHERE date BETWEEN ${from} AND ${to}
       ) AS calendar_days
-  `;
-}
-
-/** Reads every input of buildDayPlans in one statement, which is prepared for a single employee's clock-in. */
-export function selectDayPlanInputs(db, { employeeIds, from, to, includesDrafts }) {
-  const isSingleEmployee = employeeIds.length === 1;
-  const statement = buildStatement({
-    employeeCondition: isSingleEmployee ? sql`id = ${employeeIds[0]}` : sql`id = ANY (${employeeIds})`,
-    assignmentCondition: includesDrafts ? sql`NOT is_removed` : sql`published`,
-    from,
-    to,
-  });
-  return (isSingleEmployee ? db.prepared : db).queryRow(statement);
+  `);
 }
 
 export function selectEmployedIds(db, { from, to, departmentIds }) {

@@ -16,7 +16,7 @@ export async function loadDayPlanInputs({ db }, { employeeIds, from, to, include
     to,
     includesDrafts,
   });
-  return { ...inputs, calendar: buildCalendar(calendarDays), from, to };
+  return { calendar: buildCalendar(calendarDays), from, to, ...inputs };
 }
 
 /** Returns a Map of employee ID to one plan per date. `selection` is that of loadDayPlanInputs. */
