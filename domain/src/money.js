@@ -3,17 +3,44 @@ import Big from 'big.js';
 
 const ZERO = new Big(0);
 
+// Divides to 2 decimal places instead of the default 20, which takes several times as long.
+const FenBig = Big();
+FenBig.DP = 2;
+FenBig.RM = Big.roundHalfUp;
+
+function toBig(value) {
+  return value instanceof Big ? value : new Big(value);
+}
+
 export function roundToFen(value) {
   return new Big(value).round(2, Big.roundHalfUp);
 }
 
+export function divideToFen(dividend, divisor) {
+  return toAmount(new FenBig(dividend).div(divisor));
+}
+
+// Most of a pay line's totals are zero, and parsing or formatting is the slowest part of big.js.
+function isKnownZero(value) {
+  return value === ZERO || value === '0.00' || value === '0' || value === 0;
+}
+
 export function toAmount(value) {
-  const amount = new Big(value).toFixed(2, Big.roundHalfUp);
+  if (isKnownZero(value)) {
+    return '0.00';
+  }
+  const amount = toBig(value).toFixed(2, Big.roundHalfUp);
   return amount === '-0.00' ? '0.00' : amount;
 }
 
 export function sumAmounts(values) {
-  return values.reduce((total, value) => total.plus(value), ZERO);
+  let total = ZERO;
+  for (const value of values) {
+    if (!isKnownZero(value)) {
+      total = total === ZERO ? toBig(value) : total.plus(value);
+    }
+  }
+  return total;
 }
 
 /** Formats for display: "-1750" becomes "-¥1,750.00". */

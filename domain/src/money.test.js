@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatYuan, sumAmounts, toAmount } from './money.js';
+import { divideToFen, formatYuan, sumAmounts, toAmount } from './money.js';
 
 test('rounds half a fen up', () => {
   assert.equal(toAmount('1.005'), '1.01');
@@ -8,6 +8,10 @@ test('rounds half a fen up', () => {
 
 test('drops the sign of an amount that rounds to zero', () => {
   assert.equal(toAmount('-0.001'), '0.00');
+});
+
+test('rounds a quotient of half a fen away from zero', () => {
+  assert.deepEqual([divideToFen('2.01', 2), divideToFen('-2.01', 2)], ['1.01', '-1.01']);
 });
 
 test('sums amounts without binary rounding error', () => {

@@ -138,7 +138,9 @@ CREATE INDEX ON attendance_days (company_id, date, employee_id);
 CREATE INDEX ON attendance_days (company_id, open_until) WHERE open_until IS NOT NULL;
 CREATE INDEX ON attendance_days (company_id, date, employee_id)
   WHERE status IN ('absent', 'missing') AND decision IS NULL;
-CREATE INDEX ON attendance_days (company_id, employee_id, period_end) WHERE period_end IS NOT NULL;
+CREATE INDEX ON attendance_days (company_id, employee_id, period_end)
+  INCLUDE (period_start, date, regular_min, paid_leave_min, sick_leave_min) WHERE period_end IS NOT NULL;
+CREATE INDEX ON attendance_days (company_id, employee_id, date) WHERE unpaid_min > 0 OR sick_leave_min > 0;
 CALL enable_tenant_isolation('attendance_days');
 
 -- The last date of an employment period that has been checked for absence.

@@ -26,15 +26,14 @@ function calculateScheme(schemeRates, unclampedBase) {
   const decimalCount = ROUNDING_DECIMALS[roundingUnit ?? '0.01'];
   const baseAmount = new Big(base);
   const calculateShare = rate => baseAmount.times(rate).round(decimalCount, Big.roundHalfUp);
+  const employeeShare = calculateShare(employeeRate);
   return {
     scheme,
     base,
     limit,
     rate: employeeRate,
     fixedAmount: fixedAmount ?? undefined,
-    amount: calculateShare(employeeRate)
-      .plus(fixedAmount ?? 0)
-      .toFixed(2),
+    amount: (fixedAmount ? employeeShare.plus(fixedAmount) : employeeShare).toFixed(2),
     employerAmount: calculateShare(employerRate).toFixed(2),
   };
 }

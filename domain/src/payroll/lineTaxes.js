@@ -1,5 +1,5 @@
 import { getYear } from '../dates.js';
-import { toAmount } from '../money.js';
+import { sumAmounts, toAmount } from '../money.js';
 import {
   calculateAnnualBonusTax,
   calculateSeveranceTax,
@@ -13,16 +13,16 @@ function filterByTaxMethod(items, taxMethod) {
   return items.filter(item => PAY_ITEM_KINDS[item.kind]?.taxMethod === taxMethod && Number(item.amount) > 0);
 }
 
-/** Splits the earnings by tax method. `taxes` holds the calculation of each method that applies. */
-export function calculateLineTaxes({ taxMonth, earnings, contributions, employee }) {
+/** Splits `earnings`, whose sum is `gross`, by tax method. `taxes` holds the calculation of each method that applies. */
+export function calculateLineTaxes({ taxMonth, earnings, gross, contributions, employee }) {
   const { history } = employee;
   const bonusItems = canTaxBonusSeparately(taxMonth, history.annualBonusTaxMonth)
     ? filterByTaxMethod(earnings, 'annual_bonus')
     : [];
   const severanceItems = filterByTaxMethod(earnings, 'severance');
-  const annualBonus = toAmount(sumItems(bonusItems));
-  const severance = toAmount(sumItems(severanceItems));
-  const wageIncome = toAmount(sumItems(earnings).minus(annualBonus).minus(severance));
+  const annualBonus = sumItems(bonusItems);
+  const severance = sumItems(severanceItems);
+  const wageIncome = toAmount(gross.minus(sumAmounts([annualBonus, severance])));
 
   const taxes = {
     wages: calculateWageTax({
@@ -36,11 +36,18 @@ export function calculateLineTaxes({ taxMonth, earnings, contributions, employee
     }),
   };
   if (bonusItems.length > 0) {
-    taxes.annualBonus = calculateAnnualBonusTax({ income: annualBonus, history: history.annualBonus });
+    taxes.annualBonus = calculateAnnualBonusTax({
+      income: toAmount(annualBonus),
+      history: history.annualBonus,
+    });
   }
   if (severanceItems.length > 0) {
     const exemptAmount = toAmount(Math.max(...severanceItems.map(item => item.taxExemptAmount ?? 0)));
-    taxes.severance = calculateSeveranceTax({ income: severance, exemptAmount, history: history.severance });
+    taxes.severance = calculateSeveranceTax({
+      income: toAmount(severance),
+      exemptAmount,
+      history: history.severance,
+    });
   }
-  return { wageIncome, annualBonus, severance, taxes };
+  return { wageIncome, annualBonus: toAmount(annualBonus), severance: toAmount(severance), taxes };
 }

@@ -1,6 +1,6 @@
 // Objects built once per employee put a spread last: V8 is far slower to add properties after a leading one.
 import { isHousingFund } from '../contributions/contributions.js';
-import { toAmount } from '../money.js';
+import { sumAmounts, toAmount } from '../money.js';
 import { MIN_TRANSFER_AMOUNT } from '../payments/channels.js';
 import { calculateEarnedItems } from './earnedItems.js';
 import { subtractApprovedItems, sumItems } from './itemDifferences.js';
@@ -36,7 +36,7 @@ export function sumContributions(items) {
 
 function calculateTransfer(net, items, carriedIn) {
   const afterTaxTotal = sumItems(items.filter(item => getItemSection(item) === 'adjustments'));
-  const balance = net.plus(afterTaxTotal).plus(carriedIn);
+  const balance = sumAmounts([net, afterTaxTotal, carriedIn]);
   const isTransferable = balance.gte(MIN_TRANSFER_AMOUNT);
   return {
     afterTaxTotal: toAmount(afterTaxTotal),
@@ -50,10 +50,12 @@ function calculateAmounts(run, employee, months) {
   const items = months.flatMap(month => month.items);
   const earnings = items.filter(item => getItemSection(item) === 'earnings');
   const gross = sumItems(earnings);
-  const contributions = sumItems(items.filter(item => item.code === 'contribution'));
-  const { taxes, ...incomes } = calculateLineTaxes({
+  const { siEmployee, hfEmployee, siEmployer, hfEmployer } = sumContributions(items);
+  const contributions = sumAmounts([siEmployee, hfEmployee]);
+  const { wageIncome, annualBonus, severance, taxes } = calculateLineTaxes({
     taxMonth: run.taxMonth,
     earnings,
+    gross,
     contributions,
     employee,
   });
@@ -63,16 +65,21 @@ function calculateAmounts(run, employee, months) {
     gross: toAmount(gross),
     overtimePay: toAmount(sumItems(earnings.filter(item => item.code === 'overtime'))),
     payItemTotal: toAmount(sumItems(earnings.filter(item => item.code === 'pay_item'))),
-    ...sumContributions(items),
-    ...incomes,
+    siEmployee,
+    hfEmployee,
+    siEmployer,
+    hfEmployer,
+    wageIncome,
+    annualBonus,
+    severance,
     wageTax: taxes.wages.amount,
     annualBonusTax: taxes.annualBonus?.amount ?? '0.00',
     severanceTax: taxes.severance?.amount ?? '0.00',
     tax: toAmount(tax),
     ytdTaxable: taxes.wages.taxable,
     net: toAmount(net),
-    ...calculateTransfer(net, items, employee.history.carriedBalance),
     breakdown: { months, taxes },
+    ...calculateTransfer(net, items, employee.history.carriedBalance),
   };
 }
 
@@ -98,11 +105,10 @@ export function calculatePayLine(run, employee, monthPlans) {
   if (dueMonths.length === 0 && blockers.length === 0) {
     return null;
   }
-  return {
+  return Object.assign(line, {
     blockers,
     flags: listReviewFlags(review),
     cityWithoutRates: earnedMonths.find(month => month.cityWithoutRates)?.cityWithoutRates,
     previousGross: employee.history.previousMonthPay?.gross,
-    ...line,
-  };
+  });
 }

@@ -394,4 +394,40 @@ describe('properties', () => {
       PROPERTY_OPTIONS,
     );
   });
+
+  describe('splitting a month that has unpaid days', () => {
+    function assertForEachSplit(assertLines) {
+      const property = fc.property(
+        buildEmployeeArbitrary({ unpaidDayCount: fc.constantFrom(0, 0.5, 1) }),
+        fc.array(dateArbitrary, { minLength: 1, maxLength: 3 }),
+        (fields, throughDates) => assertLines(splitMarch(fields, throughDates), splitMarch(fields, [])),
+      );
+      fc.assert(property, PROPERTY_OPTIONS);
+    }
+
+    function sumPretaxFields(lines) {
+      return ['gross', 'siEmployee', 'hfEmployee', 'siEmployer', 'hfEmployer'].map(field =>
+        toAmount(sumItems(lines, field)),
+      );
+    }
+
+    test('changes neither gross nor contributions', () => {
+      assertForEachSplit((splitLines, wholeLines) => {
+        assert.deepEqual(sumPretaxFields(splitLines), sumPretaxFields(wholeLines));
+      });
+    });
+
+    test("does not change the year's taxable income, from which later months offset any excess tax", () => {
+      assertForEachSplit((splitLines, wholeLines) => {
+        assert.equal(splitLines.at(-1).ytdTaxable, wholeLines.at(-1).ytdTaxable);
+      });
+    });
+
+    test('changes no total unless a later run takes pay back', () => {
+      assertForEachSplit((splitLines, wholeLines) => {
+        fc.pre(splitLines.slice(1).every(line => Number(line.gross) >= 0));
+        assert.deepEqual(sumLines(splitLines), sumLines(wholeLines));
+      });
+    });
+  });
 });

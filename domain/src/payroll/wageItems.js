@@ -1,6 +1,6 @@
 // A segment is a result of listPaySegments with `attendance`: the totals of its days, shaped like NO_ATTENDANCE.
 import Big from 'big.js';
-import { toAmount } from '../money.js';
+import { divideToFen, toAmount } from '../money.js';
 import { getMonthlyWage, HOURS_PER_PAY_UNIT, PAID_DAYS_PER_MONTH } from './payRates.js';
 
 export const NO_ATTENDANCE = {
@@ -35,7 +35,9 @@ const OVERTIME_TYPES = [
 const SICK_PAY_FLOOR_RATIO = '0.8';
 
 function prorateAmount(amount, numerator, denominator) {
-  return toAmount(numerator === denominator ? amount : new Big(amount).times(numerator).div(denominator));
+  return numerator === denominator
+    ? toAmount(amount)
+    : divideToFen(new Big(amount).times(numerator), denominator);
 }
 
 function calculateMinutesPay({ payBasis, baseSalary }, minutes) {

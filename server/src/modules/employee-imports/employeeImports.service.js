@@ -129,12 +129,10 @@ async function applyPlan(context, { newDepartments, updates, creations }, effect
   }
   await propagateUpdates(context, updates, effectiveMonth);
   await replanForeignKeyChecks(context.db);
-  for (const batch of splitIntoBatches(
+  await createEmployees(
+    context,
     creations.map(entry => entry.changes),
-    BATCH_SIZE,
-  )) {
-    await createEmployees(context, batch);
-  }
+  );
 }
 
 // Until its statistics include the company, PostgreSQL expects one row and joins the new ones in quadratic time.

@@ -53,13 +53,11 @@ function getStatus({ values, cells }, sheetName) {
 
 function normalizeRow(row, sheetName) {
   const { isPayBasisStated, ...payRate } = getPayRate(row.values);
-  const values = {
-    ...row.values,
-    ...payRate,
+  const values = Object.fromEntries(ROSTER_COLUMNS.map(({ key }) => [key, row.values[key]]));
+  Object.assign(values, payRate, {
     department: getDepartmentPath(row.values),
     status: getStatus(row, sheetName),
-  };
-  ALTERNATIVE_COLUMNS.forEach(({ key }) => delete values[key]);
+  });
   return { rowNumber: row.rowNumber, hasErrors: row.hasErrors, values, isPayBasisStated };
 }
 

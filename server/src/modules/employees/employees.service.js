@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { splitIntoBatches } from '@lingban/domain/collections';
 import { hashField } from '../../db/encryption.js';
+import { processBatches } from '../../db/processBatches.js';
 import { waitForAll } from '../../db/waitForAll.js';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
@@ -17,6 +19,7 @@ import {
   selectTaxCities,
 } from './employees.queries.js';
 
+const CREATION_BATCH_SIZE = 200;
 const REVEAL_ACTIONS = {
   idNumber: 'id_number_revealed',
   bankAccount: 'bank_account_revealed',
@@ -71,22 +74,18 @@ export function listTaxCities(context) {
 
 /** Returns the new IDs. The caller holds the "employees" lock and has checked phones and ID numbers. */
 export async function createEmployees(context, employees, { isArrivalConfirmed = true } = {}) {
-  const employeeIds = employees.map(() => randomUUID());
-  const auditEntries = employeeIds.map(id => buildEmployeeAuditEntry('employee_created', id));
-
-  async function insertRows() {
-    const rows = employees.map((employee, index) =>
-      Object.assign(buildEmployeeRow(context.config, employee), {
-        id: employeeIds[index],
-        isArrivalConfirmed,
-      }),
-    );
-    await insertEmployees(context.db, rows);
-  }
-
-  // PostgreSQL stores the audit entries while the rows are encrypted.
-  await waitForAll([recordAuditEntries(context, auditEntries), insertRows()]);
-  return employeeIds;
+  const newEmployees = employees.map(employee => ({ id: randomUUID(), isArrivalConfirmed, employee }));
+  await processBatches(splitIntoBatches(newEmployees, CREATION_BATCH_SIZE), {
+    transformBatch: batch =>
+      batch.map(({ employee, ...fields }) =>
+        Object.assign(buildEmployeeRow(context.config, employee), fields),
+      ),
+    writeBatch: rows => {
+      const auditEntries = rows.map(({ id }) => buildEmployeeAuditEntry('employee_created', id));
+      return waitForAll([insertEmployees(context.db, rows), recordAuditEntries(context, auditEntries)]);
+    },
+  });
+  return newEmployees.map(({ id }) => id);
 }
 
 /** An ID number is unique in the company, and a phone among the employees who have not left. */

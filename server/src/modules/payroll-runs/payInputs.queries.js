@@ -4,12 +4,14 @@ import sql from 'sql-template-tag';
 // The range keeps a batch of adjacent IDs on its index before a table has statistics, as after an import.
 function buildBatchCondition(employeeIds, column = sql`employee_id`) {
   const sortedIds = employeeIds.toSorted();
-  return sql`${column} = ANY (${sortedIds}) AND ${column} BETWEEN ${sortedIds[0]} AND ${sortedIds.at(-1)}`;
+  // pg would escape each element, for each of a batch's statements.
+  const arrayLiteral = `{${sortedIds.join()}}`;
+  return sql`${column} = ANY (${arrayLiteral}) AND ${column} BETWEEN ${sortedIds[0]} AND ${sortedIds.at(-1)}`;
 }
 
 export function selectCandidateIds(db, { month, startDate, endDate }) {
   return db.queryValue(sql`
-    SELECT ARRAY(
+    SELECT to_json(ARRAY(
       SELECT employee_id FROM employment_periods
       WHERE is_arrival_confirmed AND hire_date <= ${endDate} AND (exit_date IS NULL OR exit_date >= ${startDate})
       UNION
@@ -17,7 +19,7 @@ export function selectCandidateIds(db, { month, startDate, endDate }) {
       UNION
       SELECT employee_id FROM payroll_invalidations WHERE month <= ${month}
       ORDER BY 1
-    )
+    ))
   `);
 }
 
@@ -69,18 +71,19 @@ export function selectContributionOverrides(db, employeeIds) {
 
 export function selectPayHistories(db, employeeIds, { month, taxMonth, approvedRunIds }) {
   const yearStart = `${getYear(taxMonth)}-01`;
+  const inTaxYear = sql`tax_month BETWEEN ${yearStart} AND ${taxMonth}`;
   return db.queryRows(sql`
-    SELECT employee_id, min(month) AS first_month, sum(carried_forward - carried_in) AS carried_balance,
-      max(run_position) - 1 AS last_run_index,
+    SELECT employee_id, min(month) AS first_month, max(run_position) - 1 AS last_run_index,
+      coalesce(sum(carried_forward - carried_in) FILTER (WHERE carried_forward <> carried_in), 0.00) AS carried_balance,
       string_agg(tax_month, ',') FILTER (WHERE in_tax_year) AS tax_months,
       coalesce(sum(wage_income) FILTER (WHERE in_tax_year), 0) AS wage_income,
       coalesce(sum(si_employee + hf_employee) FILTER (WHERE in_tax_year), 0) AS contributions,
       coalesce(sum(wage_tax) FILTER (WHERE in_tax_year), 0) AS wage_tax,
-      coalesce(sum(annual_bonus) FILTER (WHERE in_tax_year), 0) AS annual_bonus,
-      coalesce(sum(annual_bonus_tax) FILTER (WHERE in_tax_year), 0) AS annual_bonus_tax,
-      min(tax_month) FILTER (WHERE annual_bonus > 0 AND in_tax_year) AS annual_bonus_tax_month,
-      coalesce(sum(severance) FILTER (WHERE in_tax_year), 0) AS severance,
-      coalesce(sum(severance_tax) FILTER (WHERE in_tax_year), 0) AS severance_tax,
+      coalesce(sum(annual_bonus) FILTER (WHERE has_bonus), 0.00) AS annual_bonus,
+      coalesce(sum(annual_bonus_tax) FILTER (WHERE has_bonus), 0.00) AS annual_bonus_tax,
+      min(tax_month) FILTER (WHERE has_bonus) AS annual_bonus_tax_month,
+      coalesce(sum(severance) FILTER (WHERE has_severance), 0.00) AS severance,
+      coalesce(sum(severance_tax) FILTER (WHERE has_severance), 0.00) AS severance_tax,
       sum(wage_income) FILTER (WHERE in_previous_tax_month) AS previous_income,
       sum(wage_tax) FILTER (WHERE in_previous_tax_month) AS previous_tax,
       max(ytd_taxable) FILTER (WHERE in_previous_tax_month) AS previous_taxable,
@@ -91,14 +94,14 @@ export function selectPayHistories(db, employeeIds, { month, taxMonth, approvedR
       sum(overtime_pay) FILTER (WHERE in_month) AS overtime_pay,
       sum(pay_item_total) FILTER (WHERE in_month) AS pay_item_total
     FROM (
-      SELECT *, array_position(${approvedRunIds}::uuid[], run_id) AS run_position,
-        tax_month BETWEEN ${yearStart} AND ${taxMonth} AS in_tax_year,
+      SELECT *, array_position(${approvedRunIds}::uuid[], run_id) AS run_position, ${inTaxYear} AS in_tax_year,
+        annual_bonus > 0 AND ${inTaxYear} AS has_bonus, severance > 0 AND ${inTaxYear} AS has_severance,
         tax_month = ${addMonths(taxMonth, -1)} AND tax_month >= ${yearStart} AS in_previous_tax_month,
         month = ${addMonths(month, -1)} AS in_previous_month, month = ${month} AS in_month
       FROM pay_lines
       WHERE ${buildBatchCondition(employeeIds)}
-      -- Keeps the subquery, so that each condition is evaluated once per row instead of once per aggregate.
-      OFFSET 0
+      -- The order of the index. It also keeps the subquery, so that each condition is evaluated once per row.
+      ORDER BY employee_id
     ) line
     WHERE run_position IS NOT NULL
     GROUP BY employee_id
@@ -122,8 +125,9 @@ export function selectLineBreakdowns(db, monthsByEmployee, runIds) {
 export function selectAttendanceTotals(db, segments, today) {
   const listValues = field => segments.map(segment => segment[field]);
   const isPast = sql`date <= ${today}`;
+  const isInSegment = sql`employee_id = segment.employee_id AND date BETWEEN segment.from_date AND segment.to_date`;
   return db.queryRows(sql`
-    SELECT totals.*
+    SELECT work.*, absence.*
     FROM unnest(
       ${listValues('employeeId')}::uuid[], ${listValues('from')}::date[], ${listValues('to')}::date[],
       ${listValues('payBasis')}::text[]
@@ -134,31 +138,32 @@ export function selectAttendanceTotals(db, segments, today) {
         coalesce(sum(paid_min) FILTER (WHERE ${isPast} AND pay_basis = 'hourly'), 0)::float8 AS paid_min,
         coalesce(sum(paid_min / shift_min) FILTER (WHERE ${isPast} AND pay_basis = 'daily'), 0)::float8
           AS paid_shift_count,
-        coalesce(sum(docked_min) FILTER (WHERE ${isPast} AND has_absence AND is_rostered), 0)::float8
-          AS rostered_unpaid_min,
-        coalesce(sum(docked_min / day_min) FILTER (WHERE ${isPast} AND has_absence), 0)::float8
-          AS unpaid_day_count,
-        coalesce(sum(sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8 AS sick_min,
-        coalesce(sum(paid_sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8 AS paid_sick_min,
-        coalesce(sum(sick_leave_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0 AND is_rostered), 0)::float8
-          AS rostered_sick_min,
-        coalesce(sum(sick_leave_min / day_min) FILTER (WHERE ${isPast} AND sick_leave_min > 0), 0)::float8
-          AS sick_day_count,
         coalesce(sum(workday_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS workday_overtime_min,
         coalesce(sum(rest_day_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS rest_day_overtime_min,
         coalesce(sum(holiday_overtime_min) FILTER (WHERE ${isPast}), 0)::integer AS holiday_overtime_min
       FROM (
-        SELECT *, unpaid_min > 0 OR sick_leave_min > 0 AS has_absence,
-          regular_min + paid_leave_min + paid_sick_leave_min AS paid_min,
-          unpaid_min + sick_leave_min - paid_sick_leave_min AS docked_min,
-          -- NULL for a rostered shift, which is docked by the minute.
-          CASE WHEN NOT is_rostered THEN nullif(scheduled_min, 0) END AS day_min,
+        SELECT *, regular_min + paid_leave_min + paid_sick_leave_min AS paid_min,
           -- A daily rate is for the whole shift, up to 8 hours.
           least(nullif(scheduled_min, 0), 480) AS shift_min
         FROM attendance_days
-        WHERE employee_id = segment.employee_id AND date BETWEEN segment.from_date AND segment.to_date
+        WHERE ${isInSegment}
       ) day
-    ) totals
+    ) work
+    CROSS JOIN LATERAL (
+      SELECT coalesce(sum(docked_min) FILTER (WHERE is_rostered), 0)::float8 AS rostered_unpaid_min,
+        coalesce(sum(docked_min / day_min), 0)::float8 AS unpaid_day_count,
+        coalesce(sum(sick_leave_min), 0)::float8 AS sick_min,
+        coalesce(sum(paid_sick_leave_min), 0)::float8 AS paid_sick_min,
+        coalesce(sum(sick_leave_min) FILTER (WHERE is_rostered), 0)::float8 AS rostered_sick_min,
+        coalesce(sum(sick_leave_min / day_min), 0)::float8 AS sick_day_count
+      FROM (
+        SELECT *, unpaid_min + sick_leave_min - paid_sick_leave_min AS docked_min,
+          -- NULL for a rostered shift, which is docked by the minute.
+          CASE WHEN NOT is_rostered THEN nullif(scheduled_min, 0) END AS day_min
+        FROM attendance_days
+        WHERE ${isInSegment} AND ${isPast} AND (unpaid_min > 0 OR sick_leave_min > 0)
+      ) day
+    ) absence
     ORDER BY segment.position
   `);
 }

@@ -67,14 +67,13 @@ function buildPayHistory(row, approvedRuns) {
   };
 }
 
-async function loadEmployees(context, run, employeeIds, invalidations) {
+async function loadEmployees(context, run, employeeIds, invalidationsByEmployeeId) {
   const { db } = context;
-  const listInvalidations = createRowLookup(invalidations);
-  const listInvalidatedMonths = employeeId => listInvalidations(employeeId).map(({ month }) => month);
+  const listInvalidatedMonths = id => invalidationsByEmployeeId.get(id)?.map(({ month }) => month) ?? [];
   const monthsByEmployee = Object.fromEntries(
     employeeIds.map(id => [id, [run.month, ...listInvalidatedMonths(id)]]),
   );
-  const fromMonth = invalidations.map(({ month }) => month).reduce(getEarlierDate, run.month);
+  const fromMonth = employeeIds.flatMap(listInvalidatedMonths).reduce(getEarlierDate, run.month);
   const laterRunIds = run.approvedRuns.filter(({ month }) => month >= fromMonth).map(({ id }) => id);
 
   const [settings, payees, lookups] = await waitForAll([
@@ -150,8 +149,8 @@ async function addAttendance(context, run, inputs) {
 }
 
 /** Returns the `{ employee, monthPlans }` arguments of calculatePayLine for a batch of employees, in order of ID. */
-export async function loadPayInputs(context, run, employeeIds, invalidations) {
-  const employees = await loadEmployees(context, run, employeeIds, invalidations);
+export async function loadPayInputs(context, run, employeeIds, invalidationsByEmployeeId) {
+  const employees = await loadEmployees(context, run, employeeIds, invalidationsByEmployeeId);
   const inputs = employees.map(employee => ({
     employee,
     monthPlans: planPayMonths(run, employee, run.getPayMonth),

@@ -83,7 +83,7 @@ export function deleteRunLines(db, runId) {
  * The breakdown is a parameter of its own, because json_to_recordset would parse it twice.
  */
 export function insertPayLines(db, run, lines) {
-  return db.executeStatement(sql`
+  return db.prepared.executeStatement(sql`
     INSERT INTO pay_lines (
       run_id, month, tax_month, id, employee_id,
       gross, overtime_pay, pay_item_total, wage_income, annual_bonus, severance,

@@ -51,7 +51,7 @@ export async function approvePayrollRun(context, runId, { revision }) {
   const run = await lockDraft(context, runId, revision);
   await assertTaxMonthOrder(context.db, run);
 
-  const { isCurrent, invalidationBatches } = await verifyCalculation(context, run);
+  const { isCurrent, invalidations } = await verifyCalculation(context, run);
   if (!isCurrent) {
     await storeCalculation(context, run);
     // The refusal commits, so that HR sees the new figures.
@@ -64,9 +64,7 @@ export async function approvePayrollRun(context, runId, { revision }) {
 
   await markRunApproved(context.db, runId);
   await publishLines(context, run);
-  for (const invalidations of invalidationBatches) {
-    await clearInvalidations(context, invalidations);
-  }
+  await clearInvalidations(context, invalidations);
   await recordRunAuditEntry(context, 'payroll_run_approved', run, describeChanges({}, { transferTotal }));
   return getPayrollRun(context, runId);
 }

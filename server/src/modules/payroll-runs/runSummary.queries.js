@@ -35,7 +35,7 @@ function buildCodeCountsQuery(runId, column) {
   return sql`
     SELECT coalesce(json_object_agg(code, line_count), '{}')
     FROM (
-      SELECT code, count(*) AS line_count FROM pay_lines, unnest(${column}) AS code WHERE run_id = ${runId} GROUP BY code
+      SELECT unnest(${column}) AS code, count(*) AS line_count FROM pay_lines WHERE run_id = ${runId} GROUP BY code
     ) counts
   `;
 }
