@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildPageLimit } from '../../db/fragments.js';
 import { searchEmployees } from '../../db/search.js';
 
 export function findExit(db, employeeId) {
@@ -21,7 +22,7 @@ export function findExit(db, employeeId) {
 }
 
 export async function selectExitPage(db, { search, cursor, limit }) {
-  return db.queryRows(sql`
+  return db.prepared.queryRows(sql`
     SELECT exit.employee_id, employees.name, exit.exit_date, exit.exit_reason, exit.stage
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
@@ -29,7 +30,7 @@ export async function selectExitPage(db, { search, cursor, limit }) {
       ${search ? sql`AND exit.employee_id = ANY (${await searchEmployees(db, search)})` : empty}
       ${cursor ? sql`AND (exit.exit_date, exit.employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY exit.exit_date DESC, exit.employee_id DESC
-    LIMIT ${limit + 1}
+    ${buildPageLimit(limit)}
   `);
 }
 

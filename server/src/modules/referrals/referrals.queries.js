@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildPageLimit } from '../../db/fragments.js';
 import { buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
@@ -30,14 +31,14 @@ async function buildSearchCondition(db, search) {
 }
 
 export async function selectReferralPage(db, { referrerUserId, rewardStatus, search, cursor, limit }) {
-  return db.queryRows(sql`
+  return db.prepared.queryRows(sql`
     SELECT * FROM ${REFERRALS}
     WHERE ${buildReferrerCondition(referrerUserId)}
       ${rewardStatus ? sql`AND reward_status = ${rewardStatus} AND has_reward` : empty}
       ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC
-    LIMIT ${limit + 1}
+    ${buildPageLimit(limit)}
   `);
 }
 

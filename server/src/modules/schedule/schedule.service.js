@@ -48,13 +48,15 @@ export async function listScheduleRows(context, query) {
   const { items, nextCursor } = buildPage(rows, limit, row => [row.namePinyin, row.id]);
   const marginDays = getCheckMarginDays(scheduleRule);
   const employeeIds = items.map(row => row.id);
-  const leavesByEmployeeId = await listApprovedLeaves(context, { employeeIds, from, to });
-  const inputs = await loadDayPlanInputs(context, {
-    employeeIds,
-    from: addDays(from, -marginDays),
-    to: addDays(to, marginDays),
-    includesDrafts: true,
-  });
+  const [leavesByEmployeeId, inputs] = await waitForAll([
+    listApprovedLeaves(context, { employeeIds, from, to }),
+    loadDayPlanInputs(context, {
+      employeeIds,
+      from: addDays(from, -marginDays),
+      to: addDays(to, marginDays),
+      includesDrafts: true,
+    }),
+  ]);
   const employeesById = indexBy(inputs.employees, employee => employee.id);
   const unassignedEmployees = inputs.employees.map(employee => ({ ...employee, assignments: [] }));
   const defaultPlans = buildDayPlans({ ...inputs, employees: unassignedEmployees, from, to });
