@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
+import { SupervisorsField } from '../../screens/admin/gigs/SupervisorsField';
+import { FormCredentialInput } from '../../screens/admin/payments/FormCredentialInput';
 import { useApiMutation } from '../../services/apiHooks';
 import { buildRefusal } from '../../testing/apiStub';
 import { renderScreen } from '../../testing/renderScreen';
@@ -11,6 +13,7 @@ import {
   FormScreen,
   FormSegmentedControl,
   FormSelect,
+  FormSheet,
   FormSiteInput,
   FormSwitch,
   useSchemaForm,
@@ -25,14 +28,17 @@ beforeEach(() => {
   measureLayout.mockImplementation((container, onSuccess) => onSuccess(0, 1000));
 });
 
-async function submitForm(input, { valueSchema, value = null, responses }) {
+async function submitForm(
+  input,
+  { name = 'value', valueSchema, value = null, responses, FormLayout = FormScreen },
+) {
   function InputScreen() {
-    const form = useSchemaForm(z.object({ value: valueSchema }), { value });
+    const form = useSchemaForm(z.object({ [name]: valueSchema }), { [name]: value });
     const saveValues = useApiMutation((httpClient, values) => httpClient.post('/values', values));
     return (
-      <FormScreen title="Form" form={form} onSubmit={saveValues.mutateAsync}>
+      <FormLayout title="Form" form={form} onSubmit={saveValues.mutateAsync}>
         {input}
-      </FormScreen>
+      </FormLayout>
     );
   }
   await renderScreen(InputScreen, { responses });
@@ -56,6 +62,30 @@ test('scrolls to a photo field without photos', async () => {
   await submitForm(<FormPhotoInput name="value" label="Value" maxCount={1} />, {
     valueSchema: z.array(z.string()).min(1),
     value: [],
+  });
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalled());
+});
+
+test('scrolls to an invalid supervisors field', async () => {
+  await submitForm(<SupervisorsField supervisors={[]} />, { name: 'supervisorIds', valueSchema: z.never() });
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalled());
+});
+
+test('scrolls to an invalid credential field that holds a file', async () => {
+  await submitForm(<FormCredentialInput name="value" label="Value" />, {
+    valueSchema: z.never(),
+    value: { name: 'key.txt' },
+  });
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalled());
+});
+
+test('scrolls to an invalid field in a sheet', async () => {
+  await submitForm(<FormDateInput name="value" label="Value" />, {
+    valueSchema: z.never(),
+    FormLayout: FormSheet,
   });
 
   await waitFor(() => expect(scrollTo).toHaveBeenCalled());

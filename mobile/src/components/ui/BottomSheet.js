@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { ContentScrollView } from './ContentScrollView';
 import { IconAction } from './IconAction';
 import { SheetPortal } from './SheetPortal';
 
@@ -24,9 +25,7 @@ export function BottomSheet({ title, footer, onClose, isScrollable = true, child
             <IconAction icon="x" label={t('common.close')} color="secondary" onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-4 px-4 pb-4">{children}</View>
-            </ScrollView>
+            <ContentScrollView contentClassName="gap-4 px-4 pb-4">{children}</ContentScrollView>
           ) : (
             <View className="flex-1">{children}</View>
           )}

@@ -2,9 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentScrollView } from './ContentScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
-import { ScreenScrollView } from './ScreenScrollView';
 
 /**
  * The frame of every screen. `actions` holds up to two IconActions, `toolbar` stays under the header, and
@@ -23,7 +23,9 @@ export function ScreenLayout({ title, actions, toolbar, footer, onRefresh, isScr
           <View className="gap-2 border-b-hairline border-line bg-surface px-4 py-2">{toolbar}</View>
         )}
         {isScrollable ? (
-          <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
+          <ContentScrollView contentClassName="gap-4 p-4 pb-8" onRefresh={onRefresh}>
+            {children}
+          </ContentScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

@@ -24,7 +24,10 @@ function UserPickerSheet(sheetProps) {
 /** `supervisors` gives the names of the initial IDs. */
 export function SupervisorsField({ supervisors }) {
   const { t } = useTranslation();
-  const { selectedValues, error, selectValue, clearSelection } = useSelectionField('supervisorIds', true);
+  const { ref, selectedValues, error, selectValue, clearSelection } = useSelectionField(
+    'supervisorIds',
+    true,
+  );
   const [namesById, setNamesById] = useState(() =>
     Object.fromEntries(supervisors.map(({ id, name }) => [id, name])),
   );
@@ -37,6 +40,7 @@ export function SupervisorsField({ supervisors }) {
 
   return (
     <PickerField
+      ref={ref}
       label={label}
       hint={t('gigs.form.supervisorsHint')}
       valueText={selectedValues.map(id => namesById[id]).join(t('common.listSeparator'))}

@@ -34,7 +34,7 @@ export function FormCredentialInput({ name, label, hint, isStored }) {
   }
 
   return (
-    <FieldLayout label={label} hint={hint} error={fieldState.error}>
+    <FieldLayout ref={fileName ? field.ref : undefined} label={label} hint={hint} error={fieldState.error}>
       <View className={`flex-row items-center pl-3 ${getInputClasses(fieldState.error)}`}>
         {fileName ? (
           <>

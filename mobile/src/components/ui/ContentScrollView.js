@@ -7,7 +7,8 @@ const SCROLL_MARGIN = 96;
 
 const ScrollIntoViewContext = createContext(null);
 
-export function ScreenScrollView({ onRefresh, children }) {
+/** The scrolling body of a screen or a sheet. */
+export function ContentScrollView({ contentClassName, onRefresh, children }) {
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
@@ -20,14 +21,14 @@ export function ScreenScrollView({ onRefresh, children }) {
 
   return (
     <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
-      <View ref={contentRef} className="gap-4 p-4 pb-8">
+      <View ref={contentRef} className={contentClassName}>
         <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );
 }
 
-/** Returns `scrollIntoView(element)`, or null outside a ScreenScrollView. */
+/** Returns `scrollIntoView(element)`, or null outside a ContentScrollView. */
 export function useScrollIntoView() {
   return useContext(ScrollIntoViewContext);
 }
