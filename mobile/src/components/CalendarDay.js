@@ -2,6 +2,9 @@ import { Pressable, View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import { AppText } from './ui';
 
+// A cell is 45 points wide on a 360-point screen, and three Chinese characters take 36 at font scale 1.
+const MAX_CAPTION_FONT_SCALE = 1.15;
+
 /** A cell of MonthGrid: the day's number above a short `caption`. Screen readers get `description`. */
 export function CalendarDay({
   date,
@@ -31,7 +34,13 @@ export function CalendarDay({
         </AppText>
       </View>
       {Boolean(caption) && (
-        <AppText variant="caption" color={captionColor} numberOfLines={1} className="max-w-full">
+        <AppText
+          variant="caption"
+          color={captionColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          className="max-w-full"
+        >
           {caption}
         </AppText>
       )}

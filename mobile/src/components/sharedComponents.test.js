@@ -9,6 +9,7 @@ import { createHttpClient } from '../services/httpClient';
 import { buildRefusal, startApiStub } from '../testing/apiStub';
 import { createFakeDevice } from '../testing/fakeDevice';
 import { renderScreen, renderWithProviders } from '../testing/renderScreen';
+import { CalendarDay } from './CalendarDay';
 import { FormFileInput, FormScreen, FormSheet, FormTextInput, useSchemaForm } from './form';
 import { OneTimeCodeFields } from './OneTimeCodeFields';
 import { ActionButton, AppText, BottomSheet, MenuSheet, QueryBoundary, useConfirmation } from './ui';
@@ -146,6 +147,16 @@ describe('BottomSheet', () => {
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Details');
+  });
+});
+
+describe('CalendarDay', () => {
+  test('limits the font scale so that three 12-point characters fit a 45-point cell', async () => {
+    await renderScreen(() => <CalendarDay date="2026-03-02" description="行政班" caption="行政班" />);
+
+    const { maxFontSizeMultiplier } = screen.getByText('行政班').props;
+
+    expect(3 * 12 * maxFontSizeMultiplier).toBeLessThan(45);
   });
 });
 
