@@ -1,9 +1,10 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildEmployeeFilter } from '../../db/fragments.js';
+import { searchEmployees } from '../../db/search.js';
 
 const IS_UNDECIDED = sql`status IN ('absent', 'missing') AND decision IS NULL`;
 
-export function selectDayPage(db, { employeeId, from, to, isUndecided, cursor, limit }) {
+export async function selectDayPage(db, { employeeId, from, to, isUndecided, search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT employee_id, (SELECT name FROM employees WHERE id = employee_id) AS employee_name,
       date, status, decision, open_until IS NULL AS is_final, first_in_at, last_out_at,
@@ -14,6 +15,7 @@ export function selectDayPage(db, { employeeId, from, to, isUndecided, cursor, l
       ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
       ${from ? sql`AND date >= ${from}` : empty}
       ${to ? sql`AND date <= ${to}` : empty}
+      ${search ? sql`AND employee_id = ANY (${await searchEmployees(db, search)})` : empty}
       ${cursor ? sql`AND (date, employee_id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY date, employee_id
     LIMIT ${limit + 1}

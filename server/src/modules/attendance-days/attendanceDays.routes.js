@@ -1,7 +1,7 @@
 import { listedDaysDecisionSchema, rangeDecisionSchema } from '@lingban/domain/attendance/schemas';
 import { dateSchema, idSchema, makeOptional } from '@lingban/domain/validation/fields';
 import { z } from 'zod';
-import { buildPageQuerySchema } from '../../http/pagination.js';
+import { buildPageQuerySchema, searchSchema } from '../../http/pagination.js';
 import { MANAGERS, STAFF } from '../../http/roles.js';
 import { listAttendanceDays } from './attendanceDays.service.js';
 import { decideAttendanceDays, decideListedDays } from './dayDecisions.service.js';
@@ -17,6 +17,7 @@ export const routes = [
       from: makeOptional(dateSchema),
       to: makeOptional(dateSchema),
       isUndecided: makeOptional(z.stringbool()),
+      search: searchSchema,
     }),
     handler: (context, { query }) => listAttendanceDays(context, query),
   },

@@ -315,6 +315,22 @@ test("a change in paid minutes invalidates payroll until the end of the day's pe
   assert.deepEqual(await listInvalidations(), [{ month: '2026-03' }, { month: '2026-04' }]);
 });
 
+test('lists only the undecided days of the employees who match search', async () => {
+  const { admin, worker, employeeId } = await createAttendanceCompany(backend);
+  const { attendanceRuleId } = worker.employee;
+  const colleague = await backend.createEmployee(admin, { name: '李娜', attendanceRuleId });
+  await setTime('2026-03-03T08:00');
+  await findAttendanceDay(admin, employeeId, MONDAY);
+  await findAttendanceDay(admin, colleague.id, MONDAY);
+
+  const { items } = await admin.get('/attendance-days', { isUndecided: true, search: 'Li Na' });
+
+  assert.deepEqual(
+    items.map(day => day.employeeName),
+    ['李娜'],
+  );
+});
+
 test('a range decision docks the undecided days and keeps an earlier decision', async () => {
   const { admin, employeeId } = await createAttendanceCompany(backend);
   await setTime('2026-03-04T08:00');

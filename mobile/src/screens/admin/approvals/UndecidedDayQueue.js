@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyPlaceholder } from '../../../components/ui';
+import { SearchPlaceholder } from '../../../components/SearchPlaceholder';
+import { SearchInput } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useUndecidedDays } from '../../../services/attendance.service';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -11,7 +13,8 @@ import { SelectionList } from './SelectionList';
 export function UndecidedDayQueue({ range, tabs, ...layoutProps }) {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormatters();
-  const query = useUndecidedDays(range);
+  const [search, setSearch] = useState('');
+  const query = useUndecidedDays({ search, ...range });
 
   function describeItem(day) {
     const { employeeId, employeeName, date, status } = day;
@@ -25,13 +28,20 @@ export function UndecidedDayQueue({ range, tabs, ...layoutProps }) {
     };
   }
 
+  const toolbar = (
+    <>
+      {tabs}
+      <SearchInput placeholder={t('attendance.searchName')} onSearch={setSearch} />
+    </>
+  );
   return (
     <SelectionList
       {...layoutProps}
-      toolbar={tabs}
+      toolbar={toolbar}
       query={query}
       empty={
-        <EmptyPlaceholder
+        <SearchPlaceholder
+          isFiltered={Boolean(search)}
           icon="check-circle"
           title={t('approvals.days.emptyTitle')}
           message={t('approvals.days.emptyMessage')}

@@ -83,6 +83,27 @@ test('docks only the ticked days', async () => {
   });
 });
 
+test('does not dock a selected day that the search hides', async () => {
+  const jackDay = { employeeId: 'jack', employeeName: 'Jack Wang', date: '2026-03-02', status: 'absent' };
+  const ninaDay = { ...jackDay, employeeId: 'nina', employeeName: 'Nina Li' };
+  const { api } = await renderScreen(ApprovalsScreen, {
+    params: { tab: 'days' },
+    responses: {
+      'GET /attendance-days': ({ query }) => buildList(query.search ? [ninaDay] : [jackDay, ninaDay]),
+      'PUT /attendance-days/decisions': {},
+    },
+  });
+  await pressButtons('Select several', 'Select all');
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'Nina');
+  await screen.findByText('1 selected');
+  await pressButtons('Dock pay', 'Confirm');
+  await screen.findByText('Saved');
+
+  const { days } = await waitForBody(api, 'PUT /attendance-days/decisions');
+  expect(days).toEqual([{ employeeId: 'nina', date: '2026-03-02' }]);
+});
+
 test('a rejection sends its note', async () => {
   const { api } = await renderScreen(AttendanceRequestScreen, {
     params: { requestId: 'first' },
