@@ -39,7 +39,7 @@ test('a contract that the employee signs is filed under Documents as signed', as
 
   await openApp(page, { session: worker.session });
   await pressButton(/My documents/);
-  await pressButton(/劳动合同.*To sign/);
+  await pressButton(/Fixed-term contract.*To sign/);
   await pressButton('Read and sign');
   await expect(page.getByTitle('PDF')).toBeVisible();
   await page.getByRole('switch', { name: /agree to sign it electronically/ }).click();
@@ -53,7 +53,7 @@ test('a contract that the employee signs is filed under Documents as signed', as
   await expect(page.getByText('Signed on')).toBeVisible();
 
   await openDocumentsTab();
-  await pressButton(/劳动合同.*Signed/);
+  await pressButton(/Fixed-term contract.*Signed/);
   await pressButton(/Open the file/);
   await expect(page.getByTitle('PDF')).toBeVisible();
 });

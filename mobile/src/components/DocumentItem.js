@@ -12,8 +12,9 @@ export function DocumentStatusIndicator({ status }) {
 }
 
 export function DocumentItem({ document, showsRecipient = false }) {
-  const { formatDate } = useFormatters();
-  const { id: documentId, title, recipientName, status } = document;
+  const { formatDate, formatDocumentTitle } = useFormatters();
+  const { id: documentId, recipientName, status } = document;
+  const title = formatDocumentTitle(document);
   const date = formatDate(toBusinessDate(document.signedAt ?? document.sentAt ?? document.createdAt));
   return (
     <NavigationItem

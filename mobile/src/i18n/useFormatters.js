@@ -1,4 +1,5 @@
 import { toBusinessTime } from '@lingban/domain/dates';
+import { formatDocumentTitle } from '@lingban/domain/documents/documentTitles';
 import {
   formatDate,
   formatDateRange,
@@ -20,6 +21,7 @@ export function useFormatters() {
       formatDate: date => formatDate(date, language),
       formatDateRange: (from, to) => formatDateRange(from, to, language),
       formatDateTime: instant => formatDateTime(instant, language),
+      formatDocumentTitle: document => formatDocumentTitle(document, language),
       formatDuration: minutes => formatDuration(minutes, language),
       formatMonth: month => formatMonth(month, language),
       formatMonthDay: date => formatMonthDay(date, language),

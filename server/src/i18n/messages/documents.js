@@ -1,4 +1,5 @@
 import { toBusinessDate } from '@lingban/domain/dates';
+import { formatDocumentTitle } from '@lingban/domain/documents/documentTitles';
 import { formatDate, formatMonthDay } from '@lingban/domain/formatting';
 
 function joinFieldNames(fields, language) {
@@ -105,33 +106,34 @@ export const messages = {
     zh: ({ companyName, title }) =>
       `【灵班】${companyName}请你签署《${title}》。请用本手机号登录灵班，在“我的文件”中查看。`,
     en: ({ companyName, title }) =>
-      `[Lingban] ${companyName} asks you to sign "${title}". Sign in to Lingban with this number and open My documents.`,
+      `[Lingban] ${companyName} asks you to sign "${formatDocumentTitle({ title }, 'en')}". Sign in to Lingban with this number and open My documents.`,
   },
   sms_signing_code: {
     zh: ({ code, title }) =>
       `【灵班】验证码 ${code}，用于签署《${title}》，5 分钟内有效。请勿告诉任何人，包括公司人员。`,
     en: ({ code, title }) =>
-      `[Lingban] ${code} is your code to sign "${title}". It is valid for 5 minutes. Do not share it, even with your employer.`,
+      `[Lingban] ${code} is your code to sign "${formatDocumentTitle({ title }, 'en')}". It is valid for 5 minutes. Do not share it, even with your employer.`,
   },
   notification_document_sent_title: { zh: '有文件待你签署', en: 'A document needs your signature' },
   notification_document_sent_body: {
     zh: ({ title }) => `请阅读并签署《${title}》`,
-    en: ({ title }) => `Read and sign "${title}".`,
+    en: ({ title }) => `Read and sign "${formatDocumentTitle({ title }, 'en')}".`,
   },
   notification_document_withdrawn_title: { zh: '文件已撤回', en: 'Document withdrawn' },
   notification_document_withdrawn_body: {
     zh: ({ title }) => `《${title}》已撤回，无需签署`,
-    en: ({ title }) => `You no longer need to sign "${title}".`,
+    en: ({ title }) => `You no longer need to sign "${formatDocumentTitle({ title }, 'en')}".`,
   },
   notification_document_voided_title: { zh: '文件已作废', en: 'Document voided' },
   notification_document_voided_body: {
     zh: ({ title }) => `《${title}》已被公司作废，你仍可查看和下载`,
-    en: ({ title }) => `The company voided "${title}". You can still read and download it.`,
+    en: document =>
+      `The company voided "${formatDocumentTitle(document, 'en')}". You can still read and download it.`,
   },
   notification_document_signed_title: { zh: '文件已签署', en: 'Document signed' },
   notification_document_signed_body: {
     zh: ({ name, title }) => `${name}已签署《${title}》`,
-    en: ({ name, title }) => `${name} signed "${title}".`,
+    en: ({ name, title }) => `${name} signed "${formatDocumentTitle({ title }, 'en')}".`,
   },
 
   task_unsigned_contracts: { zh: '待签合同', en: 'Unsigned contracts' },

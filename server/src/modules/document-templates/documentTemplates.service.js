@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { indexBy } from '@lingban/domain/collections';
+import { formatDocumentTitle } from '@lingban/domain/documents/documentTitles';
 import { runPdfTask } from '../../adapters/pdf/runPdfTask.js';
 import { requireRecord, ValidationError } from '../../http/errors.js';
 import { recordAuditEntry } from '../audit/audit.service.js';
@@ -23,9 +24,9 @@ export async function listTemplates({ db, language }) {
   for (const row of await selectTemplates(db)) {
     templatesById.set(row.id, { isBuiltIn: false, ...templatesById.get(row.id), ...row, isEdited: true });
   }
-  return [...templatesById.values()].map(({ englishName, ...template }) => ({
+  return [...templatesById.values()].map(template => ({
     ...template,
-    name: language === 'en' && englishName ? englishName : template.title,
+    name: formatDocumentTitle(template, language),
     formFields: listFormFields(template.body, language),
   }));
 }

@@ -1,5 +1,5 @@
-import sql, { empty } from 'sql-template-tag';
-import { searchPeople, searchTable } from '../../db/search.js';
+import sql, { empty, join } from 'sql-template-tag';
+import { buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 /**
@@ -46,10 +46,11 @@ export function lockSentContractsAfter(db, employeeId, date) {
   `);
 }
 
-async function buildSearchCondition(db, search) {
+async function buildSearchCondition(db, search, matchingTitles) {
+  const titleQueries = [search, ...matchingTitles].map(text => buildSuffixQuery('documents', text));
   const [{ employeeIds, userIds }, documentIds] = await waitForAll([
     searchPeople(db, search),
-    searchTable(db, 'documents', search),
+    resolveMatches(db, join(titleQueries, ' UNION ALL ')),
   ]);
   return sql`AND (
     documents.id = ANY (${documentIds})
@@ -65,7 +66,7 @@ function buildRecipientCondition({ employeeId, userId }) {
 
 export async function selectDocumentPage(
   db,
-  { recipient, employeeId, batchId, kind, status, search, cursor, limit },
+  { recipient, employeeId, batchId, kind, status, search, matchingTitles, cursor, limit },
 ) {
   return db.queryRows(sql`
     ${SELECT_DOCUMENTS}
@@ -75,7 +76,7 @@ export async function selectDocumentPage(
       ${batchId ? sql`AND documents.batch_id = ${batchId}` : empty}
       ${kind ? sql`AND documents.kind = ${kind}` : empty}
       ${status ? sql`AND documents.status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? await buildSearchCondition(db, search, matchingTitles) : empty}
       ${cursor ? sql`AND documents.sequence_id < ${cursor[0]}` : empty}
     ORDER BY documents.sequence_id DESC
     LIMIT ${limit + 1}

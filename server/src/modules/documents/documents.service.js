@@ -1,4 +1,5 @@
 import { toInstant } from '@lingban/domain/dates';
+import { findTitlesByTranslation } from '@lingban/domain/documents/documentTitles';
 import { ConflictError, NotFoundError, requireRecord, ValidationError } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { translateMessage } from '../../i18n/translate.js';
@@ -103,9 +104,10 @@ export async function downloadDocumentFile(context, documentId, fileId) {
   return readFile(context, fileId);
 }
 
-export async function listDocuments({ db, actor }, query) {
+export async function listDocuments({ db, actor, language }, query) {
   const recipient = actor.isManager && !query.isOwn ? undefined : actor;
-  const rows = await selectDocumentPage(db, { ...query, recipient });
+  const matchingTitles = query.search && findTitlesByTranslation(query.search, language);
+  const rows = await selectDocumentPage(db, { ...query, recipient, matchingTitles });
   return buildPage(rows.map(formatDocument), query.limit, document => [document.sequenceId]);
 }
 

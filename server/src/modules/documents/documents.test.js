@@ -63,6 +63,30 @@ describe('templates', () => {
     );
   });
 
+  test('gives every built-in template an English name', async () => {
+    const admin = await backend.createCompany();
+
+    const { items } = await admin.get('/document-templates');
+
+    assert.deepEqual(
+      items.filter(template => template.name === template.title),
+      [],
+    );
+  });
+
+  test("finds a document by its template's English name", async () => {
+    const { admin, employeeId } = await createParties();
+    await draftContract(admin, employeeId);
+    await admin.post('/documents', { templateId: 'income_certificate', employeeId });
+
+    const { items } = await admin.get('/documents', { search: 'fixed-term' });
+
+    assert.deepEqual(
+      items.map(document => document.title),
+      ['劳动合同'],
+    );
+  });
+
   test('applies an edit to new drafts only', async () => {
     const { admin, employeeId } = await createParties();
     const earlierDraft = await draftContract(admin, employeeId);
@@ -252,7 +276,7 @@ describe('sending', () => {
     assert.ok(
       smsSender
         .listMessages(worker.employee.phone)
-        .some(({ text }) => text.includes('asks you to sign "劳动合同"')),
+        .some(({ text }) => text.includes('asks you to sign "Fixed-term contract"')),
     );
   });
 

@@ -23,12 +23,12 @@ import {
 } from './documents.service.js';
 import { loadDrafts } from './draftContent.service.js';
 
-function buildNotification(kind, { id, employeeId, userId, title }) {
+function buildNotification(kind, { id, employeeId, userId, title, isPaper }) {
   return {
     employeeId,
     userId,
     kind,
-    parameters: { title },
+    parameters: { title, isPaper },
     target: { screen: 'Document', params: { documentId: id } },
   };
 }

@@ -15,6 +15,7 @@ import {
   SegmentedControl,
 } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { useFormatters } from '../../../i18n/useFormatters';
 import {
   useDeleteBatchDrafts,
   useDocumentBatch,
@@ -45,11 +46,13 @@ function BatchSummary({ batch: { totalCount, draftCount, queuedCount, sentCount,
 export function DocumentBatchScreen({ navigation, route }) {
   const { batchId } = route.params;
   const { t } = useTranslation();
+  const { formatDocumentTitle } = useFormatters();
   const [status, setStatus] = useState('');
   const [search, setSearch] = useState('');
   const batchQuery = useDocumentBatch(batchId);
   const documentsQuery = useDocuments({ batchId, status, search });
-  const { title, totalCount, draftCount: count, queuedCount } = batchQuery.data ?? {};
+  const { totalCount, draftCount: count, queuedCount } = batchQuery.data ?? {};
+  const title = batchQuery.data ? formatDocumentTitle(batchQuery.data) : t('documents.batch.title');
   const hasIdleDrafts = count > 0 && queuedCount === 0;
   const { refetch: refetchDocuments } = documentsQuery;
 
@@ -75,7 +78,7 @@ export function DocumentBatchScreen({ navigation, route }) {
 
   return (
     <ScreenLayout
-      title={title ?? t('documents.batch.title')}
+      title={title}
       isScrollable={false}
       actions={
         hasIdleDrafts && <IconAction icon="trash-2" label={t('common.delete')} onPress={deletion.onPress} />

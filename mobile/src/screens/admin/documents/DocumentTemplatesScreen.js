@@ -43,7 +43,7 @@ export function DocumentTemplatesScreen({ navigation }) {
           navigation.navigate('FileViewer', {
             url: `/document-templates/${id}/preview`,
             name: `${title}.pdf`,
-            title,
+            title: name,
           }),
       },
       {

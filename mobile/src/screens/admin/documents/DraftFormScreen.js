@@ -1,10 +1,13 @@
 import { draftContentSchema } from '@lingban/domain/documents/schemas';
 import { FormScreen, useSchemaForm } from '../../../components/form';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useUpdateDraft } from '../../../services/documents.service';
 import { DraftFields } from './DraftFields';
 
 export function DraftFormScreen({ navigation, route }) {
-  const { id, title, kind, formFields, termStart, termEnd, probationEnd, fields } = route.params.draft;
+  const { draft } = route.params;
+  const { id, kind, formFields, termStart, termEnd, probationEnd, fields } = draft;
+  const { formatDocumentTitle } = useFormatters();
   const form = useSchemaForm(draftContentSchema, { termStart, termEnd, probationEnd, fields });
   const updateDraft = useUpdateDraft(id);
 
@@ -14,7 +17,7 @@ export function DraftFormScreen({ navigation, route }) {
   }
 
   return (
-    <FormScreen title={title} form={form} onSubmit={saveDraft}>
+    <FormScreen title={formatDocumentTitle(draft)} form={form} onSubmit={saveDraft}>
       <DraftFields kind={kind} formFields={formFields} />
     </FormScreen>
   );

@@ -336,3 +336,25 @@ describe('exits', () => {
     expect(screen.getByRole('button', { name: 'Confirm ¥31,600.00' })).toBeOnTheScreen();
   });
 });
+
+describe('a Chinese title in English', () => {
+  test("the list shows a built-in template's name", async () => {
+    const document = { ...DOCUMENT, createdAt: '2026-03-02T01:00:00Z' };
+
+    await renderScreen(DocumentsScreen, { responses: { 'GET /documents': buildList([document]) } });
+
+    expect(await screen.findByText('Fixed-term contract · 2 Mar 2026')).toBeOnTheScreen();
+  });
+
+  test("the header shows a built-in template's name", async () => {
+    await renderDocument();
+
+    expect(await screen.findByRole('heading', { name: 'Fixed-term contract' })).toBeOnTheScreen();
+  });
+
+  test("the header keeps a paper document's title", async () => {
+    await renderDocument({ isPaper: true });
+
+    expect(await screen.findByRole('heading', { name: '劳动合同' })).toBeOnTheScreen();
+  });
+});

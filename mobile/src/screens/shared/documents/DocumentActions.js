@@ -6,6 +6,7 @@ import { FormSheet, FormTextInput, useSchemaForm } from '../../../components/for
 import { NavigationItem } from '../../../components/NavigationItem';
 import { InlineAlert, ListItem, ListSection } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { useFormatters } from '../../../i18n/useFormatters';
 import {
   useDeleteDraft,
   useRemindSigner,
@@ -36,7 +37,9 @@ function VoidSheet({ documentId, onClose }) {
 export function DocumentActions({ document }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, title, status, batchId } = document;
+  const { formatDocumentTitle } = useFormatters();
+  const { id, status, batchId } = document;
+  const title = formatDocumentTitle(document);
   const remindSigner = useRemindSigner(id);
   const [isVoiding, setVoiding] = useState(false);
   const deletion = useConfirmedAction(

@@ -7,7 +7,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 
 export function DocumentDetails({ document }) {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime, formatDocumentTitle } = useFormatters();
   const {
     id,
     title,
@@ -40,7 +40,7 @@ export function DocumentDetails({ document }) {
           title={isDraft ? t('documents.preview') : t('documents.openFile')}
           subtitle={document.fileName}
           screen="FileViewer"
-          params={{ ...file, title }}
+          params={{ ...file, title: formatDocumentTitle(document) }}
         />
       </ListSection>
       {termStart && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useDocument } from '../../../services/documents.service';
 import { DocumentActions } from './DocumentActions';
 import { DocumentAlerts } from './DocumentAlerts';
@@ -10,6 +11,7 @@ import { SendAction } from './SendAction';
 export function DocumentScreen({ navigation, route }) {
   const { documentId } = route.params;
   const { t } = useTranslation();
+  const { formatDocumentTitle } = useFormatters();
   const { user, isManager } = useSession();
   const documentQuery = useDocument(documentId);
 
@@ -18,7 +20,8 @@ export function DocumentScreen({ navigation, route }) {
       return <SendAction draft={document} />;
     }
     const canSign = document.status === 'sent' && document.signerUserId === user.id;
-    const { title, fileUrl, fileName, sha256 } = document;
+    const { fileUrl, fileName, sha256 } = document;
+    const title = formatDocumentTitle(document);
     return (
       canSign && (
         <ActionButton
@@ -33,7 +36,7 @@ export function DocumentScreen({ navigation, route }) {
 
   return (
     <ScreenLayout
-      title={documentQuery.data?.title ?? t('documents.document')}
+      title={documentQuery.data ? formatDocumentTitle(documentQuery.data) : t('documents.document')}
       onRefresh={documentQuery.refetch}
       footer={documentQuery.data && renderFooter(documentQuery.data)}
     >

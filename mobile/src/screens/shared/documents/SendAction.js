@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useSendDocument } from '../../../services/documents.service';
 
-export function SendAction({ draft: { id, title, recipientName, recipientPhone, problems } }) {
+export function SendAction({ draft }) {
   const { t } = useTranslation();
+  const { formatDocumentTitle } = useFormatters();
+  const { id, recipientName, recipientPhone, problems } = draft;
   const sending = useConfirmedAction(useSendDocument(id), {
-    title,
+    title: formatDocumentTitle(draft),
     message: t('documents.sendMessage', { name: recipientName, phone: recipientPhone }),
     confirmLabel: t('documents.send'),
   });
