@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
+import { createApiClient } from '@lingban/dev/testing/apiClient';
 import { clockShift, createAttendanceCompany, postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
-import { draftContract } from '@lingban/dev/testing/documentBuilders';
+import { draftContract, uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
+import { createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
+import { createAttendanceRule } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { MINUTE_MS } from '@lingban/domain/dates';
 import { describeChanges, recordAuditEntry } from './audit.service.js';
@@ -51,6 +54,43 @@ for (const [description, value, expectedText] of [
     assert.equal((await getLatestEntry()).changes[0].to, expectedText);
   });
 }
+
+test('translates a changed tax city', async () => {
+  const employee = await backend.createEmployee(admin, { taxCity: '上海' });
+
+  await admin.patch(`/employees/${employee.id}`, { taxCity: '北京' });
+
+  const { from, to } = (await getLatestEntry()).changes.find(change => change.field === 'taxCity');
+  assert.deepEqual([from, to], ['Shanghai', 'Beijing']);
+});
+
+test('translates the city of contribution rates that were saved in Chinese', async () => {
+  await createSimpleRates(createApiClient(backend.url, { session: admin.session, language: 'zh' }));
+
+  assert.equal((await getLatestEntry()).recordName, 'Shanghai');
+});
+
+test("translates the title of a built-in template's document", async () => {
+  await draftContract(admin, (await backend.createEmployee(admin)).id);
+
+  assert.equal((await getLatestEntry()).recordName, 'Fixed-term contract');
+});
+
+test('keeps the title of a paper document', async () => {
+  await uploadPaperContract(admin, (await backend.createEmployee(admin)).id);
+
+  assert.equal((await getLatestEntry()).recordName, '劳动合同');
+});
+
+test('names an assigned attendance rule that the employee already has', async () => {
+  const { id: attendanceRuleId } = await createAttendanceRule(admin, { name: 'Warehouse' });
+  const employee = await backend.createEmployee(admin, { attendanceRuleId });
+
+  await admin.post('/attendance-rule-assignments', { attendanceRuleId, employeeIds: [employee.id] });
+
+  const { changes } = await getLatestEntry();
+  assert.equal(changes.find(change => change.field === 'attendanceRuleName').to, 'Warehouse');
+});
 
 test('lists the changed fields in the order of their labels', async () => {
   const changes = describeChanges({}, { end: '2026-03-03', title: 'Stocktake', start: '2026-03-02' });

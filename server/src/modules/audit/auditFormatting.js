@@ -1,3 +1,5 @@
+import { formatDocumentTitle } from '@lingban/domain/documents/documentTitles';
+import { formatCity, normalizeCity } from '@lingban/domain/employees/cities';
 import { formatDate, formatDateTime, formatMonth } from '@lingban/domain/formatting';
 import { formatYuan } from '@lingban/domain/money';
 import { z } from 'zod';
@@ -9,6 +11,9 @@ const INSTANT_PATTERN = z.regexes.datetime({ offset: true });
 const AMOUNT_PATTERN = /^-?([1-9]\d*\.\d\d|0\.00)$/;
 const RECORD_ID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ACTION_KEY_PREFIX = /^audit_(?!field_|value_)/;
+const DOCUMENT_RECORD_TYPES = ['document', 'document_batch', 'document_template'];
+// An entry does not record whether its document is a paper one, so these keep the stored title.
+const PAPER_DOCUMENT_ACTIONS = ['document_uploaded', 'document_downloaded', 'document_voided'];
 const MESSAGE_INDEXES = new Map([...messages.keys()].map((key, index) => [key, index]));
 
 /** Returns the key of the message that labels `field`, or undefined if there is none. */
@@ -41,6 +46,9 @@ function formatValue(language, field, value) {
   if (value === undefined || typeof value === 'object') {
     return null;
   }
+  if (field === 'taxCity') {
+    return formatCity(value, language);
+  }
   const valueKey = typeof value === 'boolean' ? `audit_value_${value}` : `audit_value_${field}_${value}`;
   return messages.has(valueKey) ? translateMessage(language, valueKey) : formatText(language, String(value));
 }
@@ -59,11 +67,23 @@ function formatChanges(language, { recordType, changes }) {
     }));
 }
 
+function formatRecordName(language, { action, recordType, recordName }) {
+  if (recordType === 'contribution_rates') {
+    // The city is stored in the language of the entry's actor.
+    return formatCity(normalizeCity(recordName), language);
+  }
+  if (DOCUMENT_RECORD_TYPES.includes(recordType) && !PAPER_DOCUMENT_ACTIONS.includes(action)) {
+    return formatDocumentTitle({ title: recordName }, language);
+  }
+  return recordName;
+}
+
 /** Adds `title`, and converts `changes` to `[{ field, label, from, to }]` with display text as values. */
 export function formatAuditEntry(language, entry) {
   return {
     ...entry,
     title: translateMessage(language, `audit_${entry.action}`),
+    recordName: entry.recordName && formatRecordName(language, entry),
     changes: formatChanges(language, entry),
   };
 }

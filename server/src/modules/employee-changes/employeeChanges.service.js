@@ -47,7 +47,9 @@ export async function assignAttendanceRule(
 
   await replaceRuleAssignments(db, { employeeIds: [...assigneeIds], attendanceRuleId, effectiveFrom: date });
   const auditEntries = assignees.map(assignee => {
-    const changes = describeChanges(assignee, { attendanceRuleName, effectiveDate: date });
+    // The entry names the rule even if the employee already has it.
+    const before = assignee.attendanceRuleName === attendanceRuleName ? {} : assignee;
+    const changes = describeChanges(before, { attendanceRuleName, effectiveDate: date });
     return buildEmployeeAuditEntry('employee_rule_assigned', assignee.id, changes);
   });
   await recordAuditEntries(context, auditEntries);
