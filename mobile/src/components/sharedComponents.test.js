@@ -178,6 +178,29 @@ describe('OneTimeCodeFields', () => {
   });
 });
 
+describe('FormScreen', () => {
+  test('hides the error toast when the form is submitted again', async () => {
+    const onSubmit = jest.fn();
+    function NameScreen() {
+      const form = useSchemaForm(z.object({ name: z.string().min(1) }), { name: '' });
+      return (
+        <FormScreen title="Rename" form={form} onSubmit={onSubmit}>
+          <FormTextInput name="name" label="Name" />
+        </FormScreen>
+      );
+    }
+    await renderScreen(NameScreen);
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    const toast = await screen.findByText(/^Check the/);
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await waitFor(() => expect(onSubmit).toHaveBeenCalled());
+    expect(toast).not.toBeOnTheScreen();
+  });
+});
+
 describe('FormFileInput', () => {
   async function renderFailedUpload() {
     const onSubmit = jest.fn();

@@ -22,3 +22,7 @@ export function showErrorToast(message) {
   clearSuccessMessage();
   Toast.show({ type: 'error', text1: message, visibilityTime: 5000 });
 }
+
+export function hideToast() {
+  Toast.hide();
+}

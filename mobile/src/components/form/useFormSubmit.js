@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/httpClient';
-import { showErrorToast } from '../../utils/toast';
+import { hideToast, showErrorToast } from '../../utils/toast';
 
 /** Returns a submit function that ignores a second tap and shows a refusal's `fields` at their inputs. */
 export function useFormSubmit(form, onSubmit) {
@@ -13,6 +13,8 @@ export function useFormSubmit(form, onSubmit) {
       return;
     }
     isSubmittingRef.current = true;
+    // The previous attempt's error no longer applies.
+    hideToast();
     try {
       await form.handleSubmit(
         values => onSubmit(values),
