@@ -64,7 +64,9 @@ function sendTransfer(response, transfer, { isQuery, hasInvalidSignature }) {
 
 // Each authorization is a new WeChat user.
 function authorizeUser(request, response) {
-  response.redirect(`${request.query.redirect_uri}?code=code-${randomUUID().slice(0, 8)}`);
+  const callbackUrl = new URL(request.query.redirect_uri);
+  callbackUrl.searchParams.set('code', `code-${randomUUID().slice(0, 8)}`);
+  response.redirect(callbackUrl.href);
 }
 
 function exchangeAuthorizationCode({ query }, response) {

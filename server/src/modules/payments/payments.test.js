@@ -384,6 +384,17 @@ describe('WeChat', () => {
     assert.equal((await admin.get('/wechat-link')).isLinked, false);
   });
 
+  test('the linking page keeps the chosen language after authorization', async () => {
+    const admin = await createPayingCompany();
+    const { url } = await admin.post('/wechat-link/requests');
+    const page = await (await fetch(`${url}?lang=en`)).text();
+    const authorizationUrl = page.match(/class="button" href="([^"]+)"/)[1].replaceAll('&amp;', '&');
+
+    const response = await fetch(authorizationUrl);
+
+    assert.match(await response.text(), /<html lang="en">.*class="alert success"/s);
+  });
+
   test('a link expires after 15 minutes', async () => {
     const admin = await createPayingCompany();
     const { url, expiresAt } = await admin.post('/wechat-link/requests');

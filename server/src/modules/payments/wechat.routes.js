@@ -64,7 +64,7 @@ export const routes = [
     query: z.object({ code: buildTextSchema(200) }),
     handler: async (context, { params, query }) => {
       await completeLinkRequest(context, params.code, query.code);
-      return respondWithRedirect(buildLinkUrl(context.config, params.code));
+      return respondWithRedirect(`${buildLinkUrl(context.config, params.code)}?lang=${context.language}`);
     },
   },
   {

@@ -60,7 +60,7 @@ async function resolveLinkRequest(context, code) {
 
 export async function getLinkRequest(context, code) {
   const { request, merchant } = await resolveLinkRequest(context, code);
-  const redirectUrl = `${buildLinkUrl(context.config, code)}/callback`;
+  const redirectUrl = `${buildLinkUrl(context.config, code)}/callback?lang=${context.language}`;
   return {
     ...request,
     authorizationUrl: context.paymentChannels.wechat.buildAuthorizationUrl(merchant, redirectUrl),
