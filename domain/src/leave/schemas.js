@@ -7,13 +7,15 @@ export const LEAVE_CATEGORIES = ['annual', 'sick', 'other'];
 export const LEAVE_PORTIONS = ['full', 'first_half', 'second_half'];
 const MAX_LEAVE_DAY_COUNT = 366;
 
-export const leaveTypeSchema = z
-  .object({
-    name: buildTextSchema(50),
-    category: z.enum(LEAVE_CATEGORIES).default('other'),
-    payPercent: z.int().min(0).max(100),
-    isEnabled: z.boolean().default(true),
-  })
+export const leaveTypeChangesSchema = z.object({
+  name: buildTextSchema(50),
+  category: z.enum(LEAVE_CATEGORIES).optional(),
+  payPercent: z.int().min(0).max(100),
+  isEnabled: z.boolean().optional(),
+});
+
+export const leaveTypeSchema = leaveTypeChangesSchema
+  .extend({ category: z.enum(LEAVE_CATEGORIES).default('other'), isEnabled: z.boolean().default(true) })
   .refine(
     ({ category, payPercent }) => category !== 'annual' || payPercent === 100,
     describeIssue({ zh: '法定年假必须全薪', en: 'Statutory annual leave is paid in full' }, ['payPercent']),

@@ -61,7 +61,7 @@ const credentialSchema = makeOptional(
 export const alipayMerchantSchema = z.object({
   appId: buildMerchantIdSchema(/^\d{16,32}$/, { zh: 'APPID 应为 16 位数字', en: 'An app ID has 16 digits' }),
   transferScene: makeOptional(z.enum(Object.keys(ALIPAY_TRANSFER_SCENES))),
-  isBankCardEnabled: z.boolean().default(false),
+  isBankCardEnabled: z.boolean().optional(),
   privateKey: credentialSchema,
   appCertificate: credentialSchema,
   alipayCertificate: credentialSchema,
@@ -93,11 +93,11 @@ export const wechatMerchantSchema = z.object({
   publicKey: credentialSchema,
 });
 
-/** A missing ID number or account keeps the stored one, and a blank account removes it. */
+/** A missing ID type, ID number or account keeps the stored one, and a blank account removes it. */
 export const payeeProfileSchema = z
   .object({
     legalName: buildTextSchema(50),
-    idType: z.enum(ID_TYPES).default('resident_id'),
+    idType: z.enum(ID_TYPES).optional(),
     idNumber: idNumberSchema.optional(),
     alipayAccount: makeOptional(alipayAccountSchema),
     bankAccount: makeOptional(bankAccountSchema),

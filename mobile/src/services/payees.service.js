@@ -6,11 +6,9 @@ export function usePayeeProfile() {
   return useApiQuery('/payee-profile');
 }
 
-/** The server keeps each omitted field, except that it requires `legalName` and gives `idType` a default. */
-export function useSavePayeeProfile({ legalName, idType }) {
-  return useApiMutation((httpClient, fields) =>
-    httpClient.put('/payee-profile', { legalName, idType, ...fields }),
-  );
+/** The server keeps each omitted field, except that it requires `legalName`. */
+export function useSavePayeeProfile({ legalName }) {
+  return useApiMutation((httpClient, fields) => httpClient.put('/payee-profile', { legalName, ...fields }));
 }
 
 export function useWechatLink({ isLinking }) {

@@ -269,6 +269,24 @@ test("changing a leave type's pay leaves existing requests alone", async () => {
   assert.equal((await findAttendanceDay(admin, employeeId, MONDAY)).unpaidMin, 480);
 });
 
+test('a leave type keeps its category when an update omits it', async () => {
+  const admin = await backend.createCompany();
+  const { id } = await findLeaveType(admin, 'Annual leave');
+
+  const leaveType = await admin.put(`/leave-types/${id}`, { name: 'Holiday', payPercent: 100 });
+
+  assert.equal(leaveType.category, 'annual');
+});
+
+test('annual leave stays fully paid when an update omits its category', async () => {
+  const admin = await backend.createCompany();
+  const { id, name } = await findLeaveType(admin, 'Annual leave');
+
+  const { body } = await admin.sendRequest('put', `/leave-types/${id}`, { name, payPercent: 50 });
+
+  assert.deepEqual(body.fields, { payPercent: 'Statutory annual leave is paid in full' });
+});
+
 test('a disabled leave type cannot be requested', async () => {
   const { admin, worker } = await createCompany();
   await admin.post('/leave-types', { name: 'Study leave', payPercent: 50, isEnabled: false });

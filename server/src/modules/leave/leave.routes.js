@@ -1,5 +1,5 @@
 import { getYear } from '@lingban/domain/dates';
-import { leaveRequestSchema, leaveTypeSchema } from '@lingban/domain/leave/schemas';
+import { leaveRequestSchema, leaveTypeChangesSchema, leaveTypeSchema } from '@lingban/domain/leave/schemas';
 import { z } from 'zod';
 import { assertEmployeeAccess } from '../../http/authentication.js';
 import { offsetPageQuerySchema, slicePage } from '../../http/pagination.js';
@@ -33,7 +33,7 @@ export const routes = [
     summary: 'Change or disable a leave type for future requests',
     roles: MANAGERS,
     params: idParamsSchema,
-    body: leaveTypeSchema,
+    body: leaveTypeChangesSchema,
     handler: (context, { params, body }) => updateLeaveType(context, params.id, body),
   },
   {

@@ -1,4 +1,6 @@
+import { leaveTypeSchema } from '@lingban/domain/leave/schemas';
 import { ConflictError, requireRecord } from '../../http/errors.js';
+import { parseInput } from '../../http/validation.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { getCompany } from '../companies/companies.service.js';
@@ -68,8 +70,9 @@ export async function createLeaveType(context, fields) {
 }
 
 /** Existing requests keep the category and pay percentage with which they were made. */
-export async function updateLeaveType(context, leaveTypeId, fields) {
+export async function updateLeaveType(context, leaveTypeId, changes) {
   const before = await getLeaveType(context, leaveTypeId);
+  const fields = parseInput(leaveTypeSchema, { ...before, ...changes }, context.language);
   await assertNameUnused(context, fields.name, leaveTypeId);
   const leaveType = await updateLeaveTypeRow(context.db, leaveTypeId, fields);
   await auditLeaveType(context, 'leave_type_updated', before, leaveType);

@@ -65,10 +65,12 @@ async function assertNoUnresolvedAttempts({ db }, provider) {
   }
 }
 
+/** A setting that `input` omits keeps its stored value. */
 export async function saveMerchantAccount(context, provider, input) {
   await context.db.acquireLock('payments');
   const storedAccount = await findMerchantAccount(context, provider);
-  const { settings, secrets } = parseMerchantInput(context, provider, input, storedAccount?.secrets);
+  const fields = { ...storedAccount?.settings, ...input };
+  const { settings, secrets } = parseMerchantInput(context, provider, fields, storedAccount?.secrets);
   const changes = describeChanges(storedAccount?.settings ?? {}, settings);
   const isSameMerchant = !changes.appId && !changes.merchantId;
   if (!isSameMerchant) {

@@ -1,6 +1,8 @@
 import { maskAccount, maskIdentifier } from '@lingban/domain/identifiers/identifiers';
+import { payeeProfileSchema } from '@lingban/domain/payments/schemas';
 import { decryptField, encryptField, hashField } from '../../db/encryption.js';
 import { ValidationError } from '../../http/errors.js';
+import { parseInput } from '../../http/validation.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
 import { enqueueSmsMessages } from '../sms/sms.service.js';
 import { findPayeeProfile, upsertPayeeProfile } from './payeeProfiles.queries.js';
@@ -28,9 +30,12 @@ export async function getPayeeProfile(context) {
   };
 }
 
-export async function savePayeeProfile(context, input) {
-  const { db, config, actor } = context;
+export async function savePayeeProfile(context, fields) {
+  const { db, config, actor, language } = context;
   const storedProfile = await readOwnProfile(context);
+  // The route could not check idNumber against an omitted idType.
+  const idType = fields.idType ?? storedProfile.idType ?? 'resident_id';
+  const input = parseInput(payeeProfileSchema, { ...fields, idType }, language);
   const changes = describeChanges(storedProfile, input);
   if (changes.idType && !input.idNumber) {
     throw new ValidationError('payee_id_number_required', {}, { field: 'idNumber' });

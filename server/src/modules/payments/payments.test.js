@@ -494,6 +494,24 @@ describe('payee profile', () => {
     );
   });
 
+  test("keeps a passport holder's idType when an update omits it", async () => {
+    const { leader } = await createPayee();
+    await leader.put('/payee-profile', { legalName: 'Leon Liu', idType: 'passport', idNumber: 'E12345678' });
+
+    const profile = await leader.put('/payee-profile', { legalName: 'Leon Liu', bankName: 'ICBC' });
+
+    assert.equal(profile.idType, 'passport');
+  });
+
+  test("checks a new profile's idNumber as a resident ID when idType is omitted", async () => {
+    const admin = await backend.createCompany();
+    const fields = { legalName: '马兰', idNumber: 'E12345678' };
+
+    const { body } = await admin.sendRequest('put', '/payee-profile', fields);
+
+    assert.deepEqual(body.fields, { idNumber: 'This is not a valid resident ID number' });
+  });
+
   test('needs an ID number the first time', async () => {
     const admin = await backend.createCompany();
 

@@ -118,6 +118,15 @@ describe('merchant accounts', () => {
     });
   }
 
+  test('keeps isBankCardEnabled when an update omits it', async () => {
+    const admin = await backend.createCompany();
+    await connectAlipay(admin, { isBankCardEnabled: true });
+
+    const account = await connectAlipay(admin, { isBankCardEnabled: undefined });
+
+    assert.equal(account.settings.isBankCardEnabled, true);
+  });
+
   test('connects with an uploaded key, and stores no file', async () => {
     const admin = await backend.createCompany();
 

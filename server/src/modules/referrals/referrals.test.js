@@ -157,6 +157,15 @@ describe('joining the pool', () => {
   });
 });
 
+test('a pool member keeps their skillTags when an update omits them', async () => {
+  const { leader } = await createCompanyWithLeader();
+  const member = await createPoolMember(backend, leader, { skillTags: '收银' });
+
+  const { skillTags } = await member.put('/pool-membership', {});
+
+  assert.deepEqual(skillTags, ['收银']);
+});
+
 test('HR finds pool members by name, pinyin, skill tag and leader', async () => {
   const { admin, leader } = await createCompanyWithLeader();
   await createPoolMember(backend, leader, { name: '刘洋', skillTags: '搬运，叉车、 搬运' });

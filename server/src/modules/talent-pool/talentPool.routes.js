@@ -75,7 +75,7 @@ export const routes = [
     path: '/pool-membership',
     summary: "Change the user's own skill tags",
     roles: ALL_USERS,
-    body: poolMembershipSchema,
+    body: poolMemberSchema.pick({ skillTags: true }),
     handler: async (context, { body }) => {
       await updatePoolMember(context, context.actor.userId, body);
       return getPoolAccess(context, context.actor.userId);

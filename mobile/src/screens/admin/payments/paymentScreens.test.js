@@ -285,14 +285,17 @@ describe("a payee's accounts", () => {
     expect(await screen.findByText('This is required')).toBeOnTheScreen();
   });
 
-  test('a new account keeps the stored idType', async () => {
+  test('a new account is sent with only the legal name', async () => {
     const api = await openAlipaySheet();
     fireEvent.changeText(await screen.findByLabelText('Alipay phone number or email'), '13800138000');
 
     await pressButton('Save');
 
     await waitFor(() => expect(api.listRequests(SAVE_KEY)).toHaveLength(1));
-    expect(api.listRequests(SAVE_KEY)[0].body).toEqual({ ...identity, alipayAccount: '13800138000' });
+    expect(api.listRequests(SAVE_KEY)[0].body).toEqual({
+      legalName: 'Leon Liu',
+      alipayAccount: '13800138000',
+    });
   });
 
   test('an account is removed after a confirmation', async () => {
