@@ -26,7 +26,7 @@ export const BASIC_DEDUCTION_METHODS = ['monthly', 'first_job', 'upfront'];
 const taxYearSchema = z.int().min(2000).max(2099);
 
 export const END_MONTH_ISSUE = describeIssue(
-  { zh: '结束月份不能早于开始月份', en: 'The last month cannot be before the first' },
+  { zh: '结束月份不能早于开始月份', en: 'The final month cannot be before the first' },
   ['toMonth'],
 );
 

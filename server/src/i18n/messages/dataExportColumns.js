@@ -92,7 +92,7 @@ export const messages = {
   data_export_column_payBasis: { zh: '计薪方式', en: 'Pay basis' },
   data_export_column_monthlyAmount: { zh: '每月金额', en: 'Monthly amount' },
   data_export_column_fromMonth: { zh: '开始月份', en: 'First month' },
-  data_export_column_toMonth: { zh: '结束月份', en: 'Last month' },
+  data_export_column_toMonth: { zh: '结束月份', en: 'Final month' },
   data_export_column_note: { zh: '说明', en: 'Note' },
   data_export_column_isAccepted: { zh: '验收通过', en: 'Accepted' },
   data_export_column_isPaid: { zh: '已支付', en: 'Paid' },

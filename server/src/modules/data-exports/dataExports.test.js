@@ -267,6 +267,28 @@ test("gives a worker their unmasked profile and none of a colleague's data", asy
   assert.doesNotMatch(await readAllText(files), /欧阳岚/);
 });
 
+test("translates the tax city of a worker's profile", async () => {
+  const files = await exportOwnData(worker);
+
+  assert.equal(readRows(files['profile.xlsx'])[0]['Tax city'], 'Shanghai');
+});
+
+test('labels the end of a tax deduction "Final month", as the app does', async () => {
+  const otherAdmin = await backend.createCompany();
+  const parent = await backend.createWorker(otherAdmin);
+  await otherAdmin.post('/tax-deductions', {
+    employeeId: parent.employee.id,
+    category: 'child_under_3',
+    monthlyAmount: '2000',
+    fromMonth: '2026-01',
+    toMonth: '2026-06',
+  });
+
+  const files = await exportOwnData(parent);
+
+  assert.equal(readRows(files['tax_deductions.xlsx'])[0]['Final month'], '2026-06');
+});
+
 test('gives a gig worker their tasks and proof photos', async () => {
   const member = await createPoolMember(backend, admin);
   await createAcceptedTask(backend, admin, [member]);

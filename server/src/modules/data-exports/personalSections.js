@@ -1,4 +1,5 @@
 // What a personal export holds in addition to the sections of an evidence export.
+import { formatCity } from '@lingban/domain/employees/cities';
 import { decryptEmployee } from '../employees/employeeRecords.js';
 import { buildFileEntry } from './evidenceSections.js';
 import {
@@ -21,7 +22,9 @@ const PROFILE_COLUMNS = [
   { key: 'role', labelPrefix: 'audit_value_role' },
   ...buildColumns('text', ['phone', 'address', 'emergencyContactName', 'emergencyContactPhone', 'idNumber']),
   ...buildColumns('text', ['bankAccount', 'bankName', 'alipayAccount', 'wechatLinkedAt']),
-  ...buildColumns('text', ['departmentName', 'jobTitle', 'taxCity', 'skillTags']),
+  ...buildColumns('text', ['departmentName', 'jobTitle']),
+  { key: 'taxCity', formatValue: formatCity },
+  { key: 'skillTags' },
   { key: 'workerType', labelPrefix: 'audit_value_workerType' },
   { key: 'careerStartDate', type: 'date' },
 ];

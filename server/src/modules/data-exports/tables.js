@@ -28,7 +28,7 @@ function formatCell(language, value, { labelPrefix, formatValue }) {
   if (labelPrefix) {
     return translateMessage(language, `${labelPrefix}_${value}`);
   }
-  return formatValue ? formatValue(value) : value;
+  return formatValue ? formatValue(value, language) : value;
 }
 
 export function buildColumns(type, keys) {
