@@ -26,3 +26,15 @@ test('a failed transform rejects only after the running read has finished', asyn
   await assert.rejects(processing, /transformBatch failed/);
   assert.deepEqual(finishedReads, ['a', 'b']);
 });
+
+test('a transform that throws synchronously rejects only after the running write has finished', async () => {
+  const finishedWrites = [];
+
+  const processing = processBatches(['1', 'invalid JSON'], {
+    transformBatch: JSON.parse,
+    writeBatch: async output => finishedWrites.push(await yieldToEventLoop(output)),
+  });
+
+  await assert.rejects(processing, SyntaxError);
+  assert.deepEqual(finishedWrites, [1]);
+});
