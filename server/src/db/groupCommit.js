@@ -1,5 +1,6 @@
 import cargoQueue from 'async/cargoQueue.js';
 import sql from 'sql-template-tag';
+import { RefusalError } from '../http/errors.js';
 import { runInCompany } from './transaction.js';
 import { waitForAll } from './waitForAll.js';
 
@@ -13,16 +14,16 @@ const SET_LOCK_TIMEOUT = sql`SET LOCAL lock_timeout = '200ms'`;
  * Returns `commitItem(context, groupKey, item)`, which resolves with the item's result once it is committed. A
  * company's concurrent items with the same `groupKey` share one transaction. If it fails, each item is repeated in its
  * own, so no item fails because of another.
- * `storeItems(context, items)` returns one result per item, and must be idempotent.
+ * `storeItems(context, items)` is async, returns one result per item, and must be idempotent. The items are those of
+ * several users, so its context has no `actor`.
  */
 export function createGroupCommit(storeItems) {
   const queues = new Map();
 
   function commitSeparately({ context, item, resolve, reject }) {
-    runInCompany(context, context.companyId, companyContext => storeItems(companyContext, [item])).then(
-      ([result]) => resolve(result),
-      reject,
-    );
+    runInCompany(context, context.companyId, companyContext => storeItems(companyContext, [item]))
+      .then(([result]) => resolve(result))
+      .catch(reject);
   }
 
   async function commitTogether(tasks) {
@@ -33,7 +34,14 @@ export function createGroupCommit(storeItems) {
         waitForAll([companyContext.db.executeStatement(SET_LOCK_TIMEOUT), storeItems(companyContext, items)]),
       );
       tasks.forEach((task, index) => task.resolve(results[index]));
-    } catch {
+    } catch (error) {
+      if (!(error instanceof RefusalError)) {
+        context.logger.warn(
+          { err: error, itemCount: items.length },
+          'Group commit failed; retrying each item',
+        );
+      }
+      // Not awaited, so that an item that waits for a lock does not block the queue.
       tasks.forEach(commitSeparately);
     }
   }
@@ -47,9 +55,10 @@ export function createGroupCommit(storeItems) {
     return queues.get(key);
   }
 
-  return function commitItem(context, groupKey, item) {
+  return function commitItem({ pool, config, clock, logger, companyId }, groupKey, item) {
+    const context = { pool, config, clock, logger, companyId };
     return new Promise((resolve, reject) => {
-      getQueue(`${context.companyId} ${groupKey}`).push({ context, item, resolve, reject });
+      getQueue(`${companyId} ${groupKey}`).push({ context, item, resolve, reject });
     });
   };
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { mock, test } from 'node:test';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
 import { createGroupCommit } from './groupCommit.js';
@@ -16,7 +16,8 @@ const commitDepartment = createGroupCommit(({ db }, names) =>
 
 async function createCompany() {
   const admin = await backend.createCompany();
-  return { admin, context: { ...backend.dependencies, companyId: admin.session.company.id } };
+  const logger = { warn: mock.fn() };
+  return { admin, context: { ...backend.dependencies, logger, companyId: admin.session.company.id } };
 }
 
 function commitConcurrently(context, names) {
@@ -71,6 +72,33 @@ test('an invalid item does not fail the others', async () => {
     outcomes.map(outcome => outcome.status),
     ['fulfilled', 'rejected', 'fulfilled'],
   );
+});
+
+test('logs the error of a failed group', async () => {
+  const { context } = await createCompany();
+
+  await Promise.allSettled(commitConcurrently(context, ['Sales', null]));
+
+  assert.deepEqual(
+    context.logger.warn.mock.calls.map(call => call.arguments[0].err.column),
+    ['name'],
+  );
+});
+
+test("does not pass a caller's actor to storeItems", async () => {
+  const { context } = await createCompany();
+  const commitItem = createGroupCommit(async ({ actor }, items) => items.map(() => actor));
+
+  const actor = await commitItem({ ...context, actor: { role: 'admin' } }, 'key', 'item');
+
+  assert.equal(actor, undefined);
+});
+
+test('rejects an item if storeItems returns no results', async () => {
+  const { context } = await createCompany();
+  const commitItem = createGroupCommit(async () => {});
+
+  await assert.rejects(commitItem(context, 'key', 'item'), TypeError);
 });
 
 test('an item commits while another of its group waits for a lock', async () => {

@@ -78,7 +78,7 @@ async function storeAttendanceEvents(context, submissions, plansByEmployeeId) {
  * Stores each `{ actor, event, receivedAt }`, queues the invalid events for review, and recalculates their days.
  * The events are of one business date. Returns the stored events.
  */
-export function recordAttendanceEvents(context, submissions) {
+export async function recordAttendanceEvents(context, submissions) {
   const employeeIds = [...new Set(submissions.map(({ actor }) => actor.employeeId))];
   const date = toBusinessDate(submissions[0].event.at);
   return addAttendanceRecords(context, { employeeIds, from: date, to: date }, plansByEmployeeId =>

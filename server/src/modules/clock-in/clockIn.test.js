@@ -8,6 +8,7 @@ import {
   listPendingRequests,
 } from '@lingban/dev/testing/attendanceBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import sql from 'sql-template-tag';
 import { submitClockEvent } from './clockIn.service.js';
 
 const backend = await startTestBackend({ now: '2026-03-02T18:00:00+08:00' });
@@ -32,6 +33,22 @@ function submitAs({ session: { user } }, event) {
 function findDay({ employee }) {
   return findAttendanceDay(admin, employee.id, '2026-03-02');
 }
+
+// A failed group is retried event by event, so the other tests would pass even if every group failed.
+test('simultaneous valid, invalid and repeated clock-ins share one transaction', async () => {
+  const invalidEvent = buildEvent('in', '09:00', { isLocationMocked: true });
+
+  await Promise.all([
+    submitAs(worker, buildEvent('in', '09:00')),
+    submitAs(colleague, invalidEvent),
+    submitAs(colleague, invalidEvent),
+  ]);
+
+  const transactionCount = await backend.runAsUser(admin, ({ db }) =>
+    db.queryValue(sql`SELECT count(DISTINCT xmin::text)::integer FROM clock_events`),
+  );
+  assert.equal(transactionCount, 1);
+});
 
 test("simultaneous clock-ins each change their own employee's day", async () => {
   await Promise.all([
