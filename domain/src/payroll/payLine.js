@@ -105,10 +105,11 @@ export function calculatePayLine(run, employee, monthPlans) {
   if (dueMonths.length === 0 && blockers.length === 0) {
     return null;
   }
-  return Object.assign(line, {
+  return {
     blockers,
     flags: listReviewFlags(review),
     cityWithoutRates: earnedMonths.find(month => month.cityWithoutRates)?.cityWithoutRates,
     previousGross: employee.history.previousMonthPay?.gross,
-  });
+    ...line,
+  };
 }
