@@ -20,9 +20,9 @@ AS $$ SELECT current_setting('app.now')::timestamptz $$;
 CREATE FUNCTION business_today() RETURNS date LANGUAGE sql STABLE PARALLEL SAFE
 AS $$ SELECT current_setting('app.today')::date $$;
 
--- The stored counterpart of normalizeSearch.
+-- The counterpart of normalizeSearch. For letters outside ASCII, the result depends on the database's locale.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN replace(lower(normalize(value, NFKC)), ' ', '');
+RETURN translate(lower(normalize(value, NFKC)), E' \t\r\n', '');
 
 CREATE PROCEDURE enable_tenant_isolation(table_name regclass) LANGUAGE plpgsql AS $$
 BEGIN

@@ -45,6 +45,14 @@ BEGIN
   RETURN NULL;
 END $$;
 
+CREATE FUNCTION invalidate_previous_employee() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
+  VALUES (OLD.company_id, TG_ARGV[0], OLD.employee_id);
+  RETURN NULL;
+END $$;
+
+-- trigger_function is invalidate_company, or invalidate_employees for tables that have an employee_id.
 CREATE PROCEDURE add_cache_sources(cache_name text, trigger_function regproc, table_names regclass[])
 LANGUAGE plpgsql AS $$
 DECLARE
@@ -60,6 +68,14 @@ BEGIN
         trigger_function, cache_name
       );
     END LOOP;
+    -- After an update, changed_rows has only the new employee_id.
+    IF trigger_function = 'invalidate_employees'::regproc THEN
+      EXECUTE format(
+        'CREATE TRIGGER %I AFTER UPDATE OF employee_id ON %s
+         FOR EACH ROW EXECUTE FUNCTION invalidate_previous_employee(%L)',
+        cache_name || '_on_employee_change', table_name, cache_name
+      );
+    END IF;
   END LOOP;
 END $$;
 

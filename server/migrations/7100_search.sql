@@ -8,24 +8,25 @@ CREATE TABLE search_suffixes (
   record_id text COLLATE "C" NOT NULL,
   PRIMARY KEY (company_id, table_name, suffix, record_id)
 );
+CREATE INDEX ON search_suffixes (company_id, record_id, table_name);
 CALL enable_tenant_isolation('search_suffixes');
 
--- Each line of a column is a value of its own. 100 is the maximum length of a search.
+-- Each line of a column is a value of its own. 100 is MAX_SUFFIX_LENGTH.
 CREATE FUNCTION list_suffixes(record jsonb, column_names text[]) RETURNS SETOF text LANGUAGE sql IMMUTABLE AS $$
-  SELECT substr(line, start_index, 100)
+  SELECT substr(normalized_line, start_index, 100)
   FROM unnest(column_names) AS column_name,
-    string_to_table(normalize_search_text(record ->> column_name), chr(10)) AS line,
-    generate_series(1, length(line)) AS start_index
+    string_to_table(record ->> column_name, chr(10)) AS line,
+    normalize_search_text(line) AS normalized_line,
+    generate_series(1, length(normalized_line)) AS start_index
 $$;
 
 -- The arguments of both trigger functions are the ID column, then the text columns.
 CREATE FUNCTION delete_search_suffixes() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-  record jsonb := to_jsonb(OLD);
+  old_id text := to_jsonb(OLD) ->> TG_ARGV[0];
 BEGIN
   DELETE FROM search_suffixes
-  WHERE company_id = OLD.company_id AND table_name = TG_TABLE_NAME::text AND record_id = record ->> TG_ARGV[0]
-    AND suffix = ANY (ARRAY(SELECT * FROM list_suffixes(record, TG_ARGV[1:])));
+  WHERE company_id = OLD.company_id AND record_id = old_id AND table_name = TG_TABLE_NAME::text;
   RETURN NULL;
 END $$;
 
@@ -41,6 +42,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- It does not index the rows that the table already has.
 CREATE PROCEDURE enable_search(table_name regclass, id_column text, text_columns text[]) LANGUAGE plpgsql AS $$
 DECLARE
   column_list text := array_to_string(text_columns, ', ');

@@ -74,6 +74,8 @@ export async function migrateDatabase({ databaseUrl, logger }) {
     log: message => logger.debug(message),
   });
   await queryDatabase(databaseUrl, GRANT_APPLICATION_ROLE);
+  // A release can change the rules or the format of a cached result without adding a migration.
+  await queryDatabase(databaseUrl, 'TRUNCATE caches');
   logger.info({ migrationCount: appliedMigrations.length }, 'Database is migrated');
 }
 

@@ -1,9 +1,11 @@
 // Each search function returns the operand of `= ANY (…)`: the IDs of the matching records or, if there are many,
 // their query. PostgreSQL can count a list of IDs, so it chooses well between look-ups and a scan in page order.
+// Outside an OR, pass the result to buildMatchCondition.
 import { normalizePhone } from '@lingban/domain/identifiers/phone';
 import sql from 'sql-template-tag';
 
 const MAX_LISTED_ID_COUNT = 1000;
+const MAX_SUFFIX_LENGTH = 100;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** Returns the text to find: "Wang Zhe" gives "wangzhe", and a full phone number its stored form. */
@@ -21,13 +23,23 @@ export async function resolveMatches(db, idQuery) {
   return ids.length > MAX_LISTED_ID_COUNT ? idQuery : ids;
 }
 
+/**
+ * `matches` is the result of a search function. IS TRUE makes PostgreSQL hash a query's IDs, as it does inside an OR.
+ * Otherwise it plans a join, which is quadratic on tables without statistics.
+ */
+export function buildMatchCondition(column, matches) {
+  const condition = sql`${column} = ANY (${matches})`;
+  return Array.isArray(matches) ? condition : sql`(${condition}) IS TRUE`;
+}
+
 /** Selects the matching IDs of a table that the migrations have passed to enable_search. */
 export function buildSuffixQuery(tableName, search, idType = sql`uuid`) {
-  const text = normalizeSearch(search);
+  // Normalized in SQL like the suffixes, because lower() and toLowerCase() differ outside ASCII.
+  const prefix = sql`left(normalize_search_text(${normalizePhone(search) ?? search}), ${MAX_SUFFIX_LENGTH})`;
   return sql`
     SELECT record_id::${idType}
     FROM search_suffixes
-    WHERE table_name = ${tableName} AND suffix BETWEEN ${text} AND ${text + LAST_CODE_POINT}
+    WHERE table_name = ${tableName} AND suffix BETWEEN ${prefix} AND ${prefix} || ${LAST_CODE_POINT}
   `;
 }
 
@@ -54,7 +66,7 @@ export async function searchPeople(db, search) {
   const userIds = await resolveMatches(
     db,
     sql`
-      SELECT id FROM users WHERE employee_id = ANY (${employeeIds})
+      SELECT id FROM users WHERE ${buildMatchCondition(sql`employee_id`, employeeIds)}
       UNION ALL ${buildSuffixQuery('users', search)}
       UNION ALL ${buildSuffixQuery('payee_profiles', search)}
     `,

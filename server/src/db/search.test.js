@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
-import { createAcceptedTask, createPoolMember } from '@lingban/dev/testing/gigBuilders';
+import { createAcceptedTask, createPoolMember, savePayeeProfile } from '@lingban/dev/testing/gigBuilders';
 import { approveMonth, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import { addCandidate, createPosition } from '@lingban/dev/testing/recruitingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
 import { recordAuditEntries } from '../modules/audit/audit.service.js';
+import { buildMatchCondition, buildSuffixQuery } from './search.js';
 
 const backend = await startTestBackend();
 let admin;
@@ -40,6 +41,24 @@ describe('the suffix index', () => {
     assert.deepEqual(await countEachSearch('/candidates', ['MARY ANN', 'ryan', 'ａｎｎ']), [1, 1, 1]);
   });
 
+  test('ignores a tab in a value', async () => {
+    await createCandidate({ name: '王\t喆' });
+
+    assert.equal(await countMatches('/candidates', '王喆'), 1);
+  });
+
+  for (const [description, recordName] of [
+    ['letters whose lower case depends on the locale', 'İpek Émile ΝΙΚΟΣ'],
+    ['more than 100 characters once it is normalized', `${'表'.repeat(99)}…`],
+  ]) {
+    test(`finds a value with ${description}`, async () => {
+      const entry = { action: 'roster_imported', recordType: 'roster', recordName };
+      await backend.runAsUser(admin, context => recordAuditEntries(context, [entry]));
+
+      assert.equal(await countMatches('/audit-entries', recordName), 1);
+    });
+  }
+
   test('does not match across two values', async () => {
     await createCandidate({ name: '王喆' });
 
@@ -71,6 +90,18 @@ describe('the suffix index', () => {
     assert.deepEqual(remainingRows, []);
   });
 
+  test('deletes the suffixes that a database with another locale stored before a restore', async () => {
+    await createCandidate({ name: 'Émile' });
+
+    const remainingRows = await backend.runAsUser(admin, async ({ db }) => {
+      await db.executeStatement(sql`UPDATE search_suffixes SET suffix = 'ÉMILE' WHERE suffix = 'émile'`);
+      await db.executeStatement(sql`DELETE FROM candidates`);
+      return db.queryRows(sql`SELECT suffix FROM search_suffixes WHERE table_name = 'candidates'`);
+    });
+
+    assert.deepEqual(remainingRows, []);
+  });
+
   test('returns the newest record of more than 1,000 matches first', async () => {
     const entries = Array.from({ length: 1100 }, (_, index) => ({
       action: 'roster_imported',
@@ -85,11 +116,26 @@ describe('the suffix index', () => {
   });
 });
 
+test('buildMatchCondition hashes the IDs of a query instead of joining them', async () => {
+  const condition = buildMatchCondition(sql`id`, buildSuffixQuery('candidates', '139'));
+
+  const plan = await backend.runAsUser(admin, ({ db }) =>
+    db.queryValue(sql`EXPLAIN (FORMAT YAML) SELECT FROM candidates WHERE ${condition}`),
+  );
+
+  assert.match(plan, /hashed SubPlan/);
+});
+
 describe('searched fields', () => {
-  async function approveMarch() {
-    await backend.createEmployee(admin, { hireDate: '2026-03-01', bankAccount: '6217001210024455220' });
+  async function approveMarch(name = '王喆') {
+    await backend.createEmployee(admin, { name, hireDate: '2026-03-01', bankAccount: '6217001210024455220' });
     await createSimpleRates(admin);
     return approveMonth(backend, admin, '2026-03');
+  }
+
+  async function createBankFile(run) {
+    await admin.post(`/payroll-runs/${run.id}/disburse`, { channel: 'bank_file' });
+    return admin.post('/bank-files', { batchId: run.id });
   }
 
   test('documents match by title or recipient', async () => {
@@ -134,11 +180,19 @@ describe('searched fields', () => {
   });
 
   test('bank file lines match by payee', async () => {
-    const run = await approveMarch();
-    await admin.post(`/payroll-runs/${run.id}/disburse`, { channel: 'bank_file' });
-    const bankFile = await admin.post('/bank-files', { batchId: run.id });
+    const bankFile = await createBankFile(await approveMarch());
 
     assert.deepEqual(await countEachSearch(`/bank-files/${bankFile.id}/lines`, ['喆', '李']), [1, 0]);
+  });
+
+  test('bank file lines ignore the case of an accented letter', async testContext => {
+    if (!(await backend.runAsUser(admin, ({ db }) => db.queryValue(sql`SELECT 'É' ILIKE 'é'`)))) {
+      testContext.skip('The database has the C locale');
+      return;
+    }
+    const bankFile = await createBankFile(await approveMarch('Émile'));
+
+    assert.equal(await countMatches(`/bank-files/${bankFile.id}/lines`, 'émile'), 1);
   });
 
   test('service fees match by title or earner', async () => {
@@ -147,5 +201,28 @@ describe('searched fields', () => {
     await admin.post(`/gig-tasks/${task.id}/disburse`, { channel: 'bank_file' });
 
     assert.deepEqual(await countEachSearch('/service-fees', ['盘点', '赵敏', '钱']), [1, 1, 0]);
+  });
+});
+
+describe('referrals', () => {
+  /** Returns the number of matches for the referred person's name, phone and legal name. */
+  async function searchReferral({ referrer, searcher }) {
+    const member = await createPoolMember(backend, referrer, { name: '小赵' });
+    await savePayeeProfile(member, { legalName: '赵敏' });
+    const searches = ['小赵', member.session.user.phone, '赵敏'];
+    const pages = await Promise.all(searches.map(search => searcher.get('/referrals', { search })));
+    return pages.map(page => page.items.length);
+  }
+
+  test('match by name, phone or legal name for a manager', async () => {
+    const referrer = await backend.createWorker(admin);
+
+    assert.deepEqual(await searchReferral({ referrer, searcher: admin }), [1, 1, 1]);
+  });
+
+  test('match only by the listed name for their referrer', async () => {
+    const referrer = await backend.createWorker(admin);
+
+    assert.deepEqual(await searchReferral({ referrer, searcher: referrer }), [1, 0, 0]);
   });
 });

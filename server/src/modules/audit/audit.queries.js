@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { resolveMatches, searchPeople, searchTable } from '../../db/search.js';
+import { buildMatchCondition, resolveMatches, searchPeople, searchTable } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 // Subqueries instead of joins, so that names are read only for the rows of one page.
@@ -33,7 +33,7 @@ async function buildSearchCondition(db, search, matchingActions) {
   ]);
   const deletedEmployeeIds = await resolveMatches(
     db,
-    sql`SELECT employee_id FROM audit_entries WHERE action = 'employee_deleted' AND id = ANY (${entryIds})`,
+    sql`SELECT employee_id FROM audit_entries WHERE action = 'employee_deleted' AND ${buildMatchCondition(sql`id`, entryIds)}`,
   );
   return sql`AND (
     id = ANY (${entryIds}) OR action = ANY (${matchingActions}) OR actor_user_id = ANY (${userIds})

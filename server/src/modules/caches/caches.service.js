@@ -3,6 +3,9 @@
 import { addDays, toInstant } from '@lingban/domain/dates';
 import { deleteInvalidations, findCache, upsertCache } from './caches.queries.js';
 
+// With more employees, filtering by their IDs takes longer than reading the whole company.
+const MAX_PARTIAL_REFRESH_SIZE = 1000;
+
 function isCacheCurrent(cache) {
   return Boolean(cache) && !cache.isInvalidated;
 }
@@ -50,6 +53,7 @@ export async function refreshCachedRows(context, cacheName, replaceRows) {
     return;
   }
   const employeeIds = await deleteInvalidations(db, cacheName);
-  const isPartialRefresh = Boolean(cache) && !employeeIds.includes(null);
+  const isPartialRefresh =
+    Boolean(cache) && !employeeIds.includes(null) && employeeIds.length <= MAX_PARTIAL_REFRESH_SIZE;
   await storeCache(context, cacheName, await replaceRows(isPartialRefresh ? employeeIds : undefined));
 }

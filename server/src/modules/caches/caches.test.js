@@ -5,6 +5,7 @@ import { uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
 import { createAttendanceRule } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
+import { migrateDatabase } from '../../db/migrations.js';
 import { countEmployeesByRule } from '../attendance-rules/attendanceRules.queries.js';
 import { refreshComplianceAlerts } from '../compliance/compliance.service.js';
 import { selectDepartmentCounts } from '../departments/departments.queries.js';
@@ -66,6 +67,23 @@ describe('getCachedValue', () => {
     assert.deepEqual(await readCities(() => ['second']), ['second']);
   });
 
+  test('calculates again after a refresh that was rolled back', async () => {
+    await readCities(() => ['first']);
+    await backend.createEmployee(admin);
+
+    await assert.rejects(readCities(() => Promise.reject(new Error('calculateValue failed'))));
+
+    assert.deepEqual(await readCities(() => ['second']), ['second']);
+  });
+
+  test('calculates again after an upgrade', async () => {
+    await readCities(() => ['first']);
+
+    await migrateDatabase({ databaseUrl: backend.databaseUrl, logger: backend.dependencies.logger });
+
+    assert.deepEqual(await readCities(() => ['second']), ['second']);
+  });
+
   test("does not wait for another transaction's calculation", async () => {
     const value = await readCities(() => readCities(() => ['concurrent']));
 
@@ -103,6 +121,19 @@ describe('refreshCachedRows', () => {
     await uploadPaperContract(admin, employee.id);
 
     assert.deepEqual(await refreshRows(), [[employee.id]]);
+  });
+
+  test('replaces all rows after changes to more than 1,000 employees', async () => {
+    await refreshRows();
+
+    await backend.runAsUser(admin, ({ db }) =>
+      db.executeStatement(sql`
+        INSERT INTO cache_invalidations (cache_name, employee_id)
+        SELECT 'compliance_alerts', gen_random_uuid() FROM generate_series(1, 1001)
+      `),
+    );
+
+    assert.deepEqual(await refreshRows(), [undefined]);
   });
 
   test('replaces all rows at expiresAt', async () => {

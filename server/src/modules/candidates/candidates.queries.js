@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { searchTable } from '../../db/search.js';
+import { buildMatchCondition, searchTable } from '../../db/search.js';
 
 const STAGE_TIME_COLUMNS = {
   applied: sql`applied_at`,
@@ -43,12 +43,13 @@ function buildStageCondition(stages) {
 }
 
 export async function selectCandidatePage(db, { positionId, stages, search, cursor, limit }) {
+  const candidateIds = search && (await searchTable(db, 'candidates', search));
   return db.queryRows(sql`
     ${SELECT_CANDIDATES}
     WHERE true
       ${positionId ? sql`AND position_id = ${positionId}` : empty}
       ${stages ? buildStageCondition(stages) : empty}
-      ${search ? sql`AND candidates.id = ANY (${await searchTable(db, 'candidates', search)})` : empty}
+      ${search ? sql`AND ${buildMatchCondition(sql`candidates.id`, candidateIds)}` : empty}
       ${cursor ? sql`AND candidates.sequence_id < ${cursor[0]}` : empty}
     ORDER BY candidates.sequence_id DESC
     LIMIT ${limit + 1}

@@ -1,24 +1,26 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildEmployeeFilter } from '../../db/fragments.js';
+import { buildMatchCondition } from '../../db/search.js';
 
-function buildAlertFilter({ kind, employeeIds }) {
-  return sql`${buildEmployeeFilter(employeeIds)} ${kind ? sql`AND kind = ${kind}` : empty}`;
-}
-
-export function selectAlertPage(db, { cursor, limit, ...filter }) {
-  return db.queryRows(sql`
-    SELECT sort_key, alert, (SELECT name FROM employees WHERE id = employee_id) AS employee_name
-    FROM cached_compliance_alerts
-    WHERE ${buildAlertFilter(filter)} ${cursor ? sql`AND sort_key > ${cursor[0]}` : empty}
-    ORDER BY sort_key
-    LIMIT ${limit + 1}
+/** Returns `{ rows, totalCount }` from one statement, so that no refresh can commit between them. */
+export function selectAlertPage(db, { kind, employeeIds, cursor, limit }) {
+  const filter = sql`true
+    ${kind ? sql`AND kind = ${kind}` : empty}
+    ${employeeIds ? sql`AND ${buildMatchCondition(sql`employee_id`, employeeIds)}` : empty}
+  `;
+  return db.queryValue(sql`
+    SELECT json_build_object(
+      'rows', coalesce(json_agg(page ORDER BY "sortKey"), '[]'),
+      'totalCount', (SELECT count(*) FROM cached_compliance_alerts WHERE ${filter})
+    )
+    FROM (
+      SELECT sort_key AS "sortKey", alert, (SELECT name FROM employees WHERE id = employee_id) AS "employeeName"
+      FROM cached_compliance_alerts
+      WHERE ${filter} ${cursor ? sql`AND sort_key > ${cursor[0]}` : empty}
+      ORDER BY sort_key
+      LIMIT ${limit + 1}
+    ) page
   `);
-}
-
-export function countAlerts(db, filter) {
-  return db.queryValue(
-    sql`SELECT count(*)::integer FROM cached_compliance_alerts WHERE ${buildAlertFilter(filter)}`,
-  );
 }
 
 export function deleteAlerts(db, employeeIds) {

@@ -6,7 +6,7 @@ import { refreshCachedRows } from '../caches/caches.service.js';
 import { listMissingCalendarYears } from '../calendar/calendar.service.js';
 import { listContributionRates } from '../contribution-rates/contributionRates.service.js';
 import { describeAlert } from './alertDescriptions.js';
-import { countAlerts, deleteAlerts, insertAlerts, selectAlertPage } from './cachedAlerts.queries.js';
+import { deleteAlerts, insertAlerts, selectAlertPage } from './cachedAlerts.queries.js';
 import {
   listEmploymentAlerts,
   listWorkforceAlerts,
@@ -60,10 +60,9 @@ export function refreshComplianceAlerts(context) {
 export async function listComplianceAlerts(context, { kind, search, limit, cursor }) {
   const { db } = context;
   await refreshComplianceAlerts(context);
-  const filter = { kind, employeeIds: search && (await searchEmployees(db, search)) };
-  const [rows, totalCount, companyRates] = await waitForAll([
-    selectAlertPage(db, { ...filter, cursor, limit }),
-    countAlerts(db, filter),
+  const employeeIds = search && (await searchEmployees(db, search));
+  const [{ rows, totalCount }, companyRates] = await waitForAll([
+    selectAlertPage(db, { kind, employeeIds, cursor, limit }),
     listContributionRates(context),
   ]);
   const { items, nextCursor } = buildPage(rows, limit, row => [row.sortKey]);

@@ -15,6 +15,7 @@ import {
 } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { listDates, toInstant } from '@lingban/domain/dates';
+import { listComplianceAlerts } from './compliance.service.js';
 
 const backend = await startTestBackend({ now: '2026-03-02T06:00:00+08:00' });
 const PARTTIME = { workerType: 'parttime', payBasis: 'hourly', baseSalary: '30' };
@@ -271,6 +272,18 @@ describe('contributions and wages', () => {
     });
 
     assert.equal((await listAlerts('below_minimum_wage'))[0].amountAtRisk, '60.00');
+  });
+
+  test('below_minimum_wage appears when an allowance moves to another employee', async () => {
+    const employee = await backend.createEmployee(admin, { taxCity: '杭州', baseSalary: '2000' });
+    const otherEmployee = await backend.createEmployee(admin);
+    const allowance = { month: '2026-03', kind: 'allowance', name: 'Post', amount: '1000' };
+    const { id } = await admin.post('/pay-items', { ...allowance, employeeId: employee.id });
+    assert.deepEqual(await listAlerts('below_minimum_wage'), []);
+
+    await admin.put(`/pay-items/${id}`, { ...allowance, employeeId: otherEmployee.id });
+
+    assert.equal((await listAlerts('below_minimum_wage')).length, 1);
   });
 });
 
@@ -537,4 +550,21 @@ test("fixing one person's alert keeps those of the others and of the company", a
     await listAlerts(),
     alerts.filter(alert => alert.id !== `contract_unsigned:${employee.id}`),
   );
+});
+
+test('totalCount matches the page when another request refreshes the alerts meanwhile', async () => {
+  await listAlerts();
+
+  const { items, totalCount } = await backend.runAsUser(admin, context => {
+    async function queryValueAfterRefresh(statement) {
+      await backend.createEmployee(admin);
+      await listAlerts();
+      return context.db.queryValue(statement);
+    }
+    const db = { ...context.db, queryValue: queryValueAfterRefresh };
+    return listComplianceAlerts({ ...context, db }, { limit: 50 });
+  });
+
+  assert.notEqual(totalCount, 0);
+  assert.equal(items.length, totalCount);
 });

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildPageLimit } from '../../db/fragments.js';
-import { searchEmployees } from '../../db/search.js';
+import { buildMatchCondition, searchEmployees } from '../../db/search.js';
 
 export function findExit(db, employeeId) {
   return db.queryRow(sql`
@@ -22,12 +22,13 @@ export function findExit(db, employeeId) {
 }
 
 export async function selectExitPage(db, { search, cursor, limit }) {
+  const employeeIds = search && (await searchEmployees(db, search));
   return db.prepared.queryRows(sql`
     SELECT exit.employee_id, employees.name, exit.exit_date, exit.exit_reason, exit.stage
     FROM exit_statuses exit
     JOIN employees ON employees.id = exit.employee_id
     WHERE true
-      ${search ? sql`AND exit.employee_id = ANY (${await searchEmployees(db, search)})` : empty}
+      ${search ? sql`AND ${buildMatchCondition(sql`exit.employee_id`, employeeIds)}` : empty}
       ${cursor ? sql`AND (exit.exit_date, exit.employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY exit.exit_date DESC, exit.employee_id DESC
     ${buildPageLimit(limit)}

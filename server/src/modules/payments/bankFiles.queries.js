@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern, resolveMatches } from '../../db/search.js';
+import { buildContainsPattern, buildMatchCondition, resolveMatches } from '../../db/search.js';
 
 // A subquery per row, because a join of rows that have no statistics yet is planned as a quadratic loop.
 function buildUnexportedFilter(batchId) {
@@ -51,13 +51,14 @@ export function findBankFile(db, bankFileId) {
   return db.queryRow(buildBankFileQuery(sql`file.id = ${bankFileId}`));
 }
 
-// The "C" collation makes ILIKE several times faster.
 async function buildSearchCondition(db, bankFileId, search) {
+  // The "C" collation makes ILIKE several times faster, but ignores the case of ASCII letters only.
+  const collation = /^[\p{ASCII}\p{Script=Han}]+$/u.test(search) ? sql`COLLATE "C"` : empty;
   const idQuery = sql`
     SELECT id FROM payment_attempts
-    WHERE bank_file_id = ${bankFileId} AND payee_name COLLATE "C" ILIKE ${buildContainsPattern(search)}
+    WHERE bank_file_id = ${bankFileId} AND payee_name ${collation} ILIKE ${buildContainsPattern(search)}
   `;
-  return sql`AND attempt.id = ANY (${await resolveMatches(db, idQuery)})`;
+  return sql`AND ${buildMatchCondition(sql`attempt.id`, await resolveMatches(db, idQuery))}`;
 }
 
 /** Without `limit`, returns every line. */

@@ -1,6 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildPageLimit } from '../../db/fragments.js';
-import { buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
+import {
+  buildContainsPattern,
+  buildMatchCondition,
+  resolveMatches,
+  searchPeople,
+  searchTable,
+} from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 const REFERRALS = sql`(
@@ -19,23 +25,29 @@ export function findReferral(db, referralId) {
   return db.queryRow(sql`SELECT * FROM ${REFERRALS} WHERE id = ${referralId}`);
 }
 
+async function searchReferralsByCandidate(db, search) {
+  const condition = buildMatchCondition(sql`candidate_id`, await searchTable(db, 'candidates', search));
+  return resolveMatches(db, sql`SELECT referral_id FROM referral_applications WHERE ${condition}`);
+}
+
 async function buildSearchCondition(db, search) {
-  const applicationQuery = sql`
-    SELECT referral_id FROM referral_applications WHERE candidate_id IN (${buildSuffixQuery('candidates', search)})
-  `;
   const [{ userIds }, referralIds] = await waitForAll([
     searchPeople(db, search),
-    resolveMatches(db, applicationQuery),
+    searchReferralsByCandidate(db, search),
   ]);
   return sql`AND (id = ANY (${referralIds}) OR user_id = ANY (${userIds}) OR referrer_user_id = ANY (${userIds}))`;
 }
 
-export async function selectReferralPage(db, { referrerUserId, rewardStatus, search, cursor, limit }) {
+export async function selectReferralPage(
+  db,
+  { referrerUserId, rewardStatus, search, nameSearch, cursor, limit },
+) {
   return db.prepared.queryRows(sql`
     SELECT * FROM ${REFERRALS}
     WHERE ${buildReferrerCondition(referrerUserId)}
       ${rewardStatus ? sql`AND reward_status = ${rewardStatus} AND has_reward` : empty}
       ${search ? await buildSearchCondition(db, search) : empty}
+      ${nameSearch ? sql`AND name ILIKE ${buildContainsPattern(nameSearch)}` : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC
     ${buildPageLimit(limit)}

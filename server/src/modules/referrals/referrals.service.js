@@ -10,8 +10,10 @@ function limitToOwnReferrals(actor, query) {
   return actor.isManager ? query : { ...query, referrerUserId: actor.userId };
 }
 
-export async function listReferrals({ db, actor }, query) {
-  const rows = await selectReferralPage(db, limitToOwnReferrals(actor, query));
+export async function listReferrals({ db, actor }, { search, ...query }) {
+  // `search` also matches phones and legal names, which it would reveal to a referrer one character at a time.
+  const searchFilter = actor.isManager ? { search } : { nameSearch: search };
+  const rows = await selectReferralPage(db, { ...limitToOwnReferrals(actor, query), ...searchFilter });
   return buildPage(rows, query.limit, referral => [referral.sequenceId]);
 }
 

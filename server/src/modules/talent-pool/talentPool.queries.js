@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildSuffixQuery, resolveMatches } from '../../db/search.js';
+import { buildMatchCondition, buildSuffixQuery, resolveMatches } from '../../db/search.js';
 
 const MAX_FILTER_OPTIONS = 100;
 
@@ -31,7 +31,7 @@ export function selectMemberPhones(db, userIds) {
 
 async function buildSearchCondition(db, search) {
   const idQuery = sql`${buildSuffixQuery('pool_members', search)} UNION ALL ${buildSuffixQuery('users', search)}`;
-  return sql`AND member.user_id = ANY (${await resolveMatches(db, idQuery)})`;
+  return sql`AND ${buildMatchCondition(sql`member.user_id`, await resolveMatches(db, idQuery))}`;
 }
 
 export async function selectMemberPage(db, { search, skillTag, referrerUserId, cursor, limit }) {
