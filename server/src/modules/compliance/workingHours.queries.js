@@ -29,38 +29,42 @@ export function selectLongDays(db, employeeIds, { from, to }) {
   `);
 }
 
-/** Returns the weeks that have a stored day for each date. `from` is a Monday. */
+/** Returns the weeks with work on each day. `from` is a Monday. */
 export function selectFullWeeks(db, employeeIds, { from, to }) {
-  const dayCountQuery = sql`
-    SELECT count(*)::integer
-    FROM attendance_days
-    WHERE employee_id = sunday.employee_id AND date BETWEEN sunday.date - 6 AND sunday.date
-  `;
+  // One look-up per day: without statistics, PostgreSQL reads a range of dates from everyone's rows.
   return db.queryRows(sql`
-    SELECT employee_id, date - 6 AS "from", (${dayCountQuery} AND ${WORK_MIN} > 0) AS worked_day_count
+    SELECT employee_id, date - 6 AS "from", 7 AS worked_day_count
     FROM attendance_days sunday
     WHERE date = ANY (ARRAY(SELECT ${from}::date + generate_series(6, ${to}::date - ${from}::date, 7)))
-      AND ${buildEmployeeFilter(employeeIds)} AND (${dayCountQuery}) = 7
+      AND ${buildEmployeeFilter(employeeIds)}
+      AND NOT EXISTS (
+        SELECT FROM generate_series(-6, 0) AS day_offset
+        WHERE (
+          SELECT ${WORK_MIN} > 0
+          FROM attendance_days
+          WHERE employee_id = sunday.employee_id AND date = sunday.date + day_offset
+        ) IS NOT TRUE
+      )
   `);
 }
 
 /** `from` is a Monday. Each week has the worker type of its month. */
 export function selectLongParttimeWeeks(db, employeeIds, { from, to }) {
   return db.queryRows(sql`
-    SELECT employee.id AS employee_id, week."from", week.worked_min,
+    SELECT week.employee_id, week."from", week.worked_min,
       (
         SELECT worker_type
         FROM employment_terms
-        WHERE employee_id = employee.id AND from_month <= to_char(week.first_date, 'YYYY-MM')
+        WHERE employee_id = week.employee_id AND from_month <= to_char(week.first_date, 'YYYY-MM')
         ORDER BY from_month DESC
         LIMIT 1
       ) AS worker_type
-    FROM unnest(${employeeIds}::uuid[]) AS employee (id)
-    CROSS JOIN LATERAL (
-      SELECT date - (date - ${from}::date) % 7 AS "from", min(date) AS first_date, sum(${WORK_MIN})::integer AS worked_min
+    FROM (
+      SELECT employee_id, date - (date - ${from}::date) % 7 AS "from", min(date) AS first_date,
+        sum(${WORK_MIN})::integer AS worked_min
       FROM attendance_days
-      WHERE employee_id = employee.id AND date BETWEEN ${from} AND ${to}
-      GROUP BY "from"
+      WHERE employee_id = ANY (${employeeIds}) AND date BETWEEN ${from} AND ${to}
+      GROUP BY employee_id, "from"
     ) week
     WHERE week.worked_min > ${PARTTIME_WEEKLY_LIMIT_MIN}
   `);
