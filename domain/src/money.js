@@ -3,10 +3,11 @@ import Big from 'big.js';
 
 const ZERO = new Big(0);
 
-// Divides to 2 decimal places instead of the default 20, which takes several times as long.
-const FenBig = Big();
-FenBig.DP = 2;
-FenBig.RM = Big.roundHalfUp;
+// A quantity such as 478/480 of a shift is inexact, so an amount of exactly half a fen can come out just below it.
+// Rounding to this many decimals first removes that error.
+const EXACT_DECIMAL_COUNT = 10;
+const QuotientBig = Big();
+QuotientBig.DP = EXACT_DECIMAL_COUNT;
 
 function toBig(value) {
   return value instanceof Big ? value : new Big(value);
@@ -17,7 +18,12 @@ export function roundToFen(value) {
 }
 
 export function divideToFen(dividend, divisor) {
-  return toAmount(new FenBig(dividend).div(divisor));
+  return toAmount(new QuotientBig(dividend).div(divisor));
+}
+
+/** For factors that are the results of divisions. */
+export function multiplyToFen(first, second) {
+  return toAmount(toBig(first).times(second).round(EXACT_DECIMAL_COUNT));
 }
 
 // Most of a pay line's totals are zero, and parsing or formatting is the slowest part of big.js.

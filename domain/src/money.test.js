@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { divideToFen, formatYuan, sumAmounts, toAmount } from './money.js';
+import { divideToFen, formatYuan, multiplyToFen, sumAmounts, toAmount } from './money.js';
 
 test('rounds half a fen up', () => {
   assert.equal(toAmount('1.005'), '1.01');
@@ -12,6 +12,10 @@ test('drops the sign of an amount that rounds to zero', () => {
 
 test('rounds a quotient of half a fen away from zero', () => {
   assert.deepEqual([divideToFen('2.01', 2), divideToFen('-2.01', 2)], ['1.01', '-1.01']);
+});
+
+test('rounds half a fen up when a factor is a repeating decimal', () => {
+  assert.equal(multiplyToFen('0.33333333333333333333', '3.015'), '1.01');
 });
 
 test('sums amounts without binary rounding error', () => {

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { addDays } from '../dates.js';
 import { getSeveranceMultiplier } from '../exits/settlement.js';
-import { toAmount } from '../money.js';
+import { divideToFen } from '../money.js';
 import { HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
 
 // 劳动合同法 art. 72.
@@ -20,7 +20,7 @@ export function calculateUnpaidWages({ employee: { payBasis, baseSalary }, payab
   if (payBasis === 'monthly') {
     return null;
   }
-  return toAmount(new Big(baseSalary).times(payableMin).div(HOURS_PER_PAY_UNIT[payBasis] * 60));
+  return divideToFen(new Big(baseSalary).times(payableMin), HOURS_PER_PAY_UNIT[payBasis] * 60);
 }
 
 /** 工资支付暂行规定 art. 9. `exit` is past its last day, and its settlement or final pay is still open. */

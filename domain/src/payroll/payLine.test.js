@@ -297,6 +297,13 @@ describe('review flags', () => {
   });
 });
 
+test('pays 149.38 for 478 of 480 minutes at 150 a day, rounding half a fen up', () => {
+  const days = [{ date: '2026-03-02', paidShiftCount: 478 / 480 }];
+  const { approveRun } = createPayrollSimulator({ payBasis: 'daily', baseSalary: '150.00', days });
+
+  assert.equal(approveRun('2026-03').gross, '149.38');
+});
+
 describe('properties', () => {
   const PROPERTY_OPTIONS = { seed: 20260331, numRuns: 300 };
   const MARCH_DATES = listDates('2026-03-01', '2026-03-31');

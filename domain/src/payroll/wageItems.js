@@ -1,6 +1,6 @@
 // A segment is a result of listPaySegments with `attendance`: the totals of its days, shaped like NO_ATTENDANCE.
 import Big from 'big.js';
-import { divideToFen, toAmount } from '../money.js';
+import { divideToFen, multiplyToFen, toAmount } from '../money.js';
 import { getMonthlyWage, HOURS_PER_PAY_UNIT, PAID_DAYS_PER_MONTH } from './payRates.js';
 
 export const NO_ATTENDANCE = {
@@ -129,7 +129,7 @@ function listSickPayItems(segment, basePay, minimumWage) {
   }
   const floorRatio = new Big(minimumWage).times(SICK_PAY_FLOOR_RATIO).div(getMonthlyWage(segment));
   const missingRatio = new Big(floorRatio.gt(1) ? 1 : floorRatio).minus(new Big(paidSickMin).div(sickMin));
-  const amount = toAmount(missingRatio.times(calculateFullSickPay(segment, basePay)));
+  const amount = multiplyToFen(missingRatio, calculateFullSickPay(segment, basePay));
   return Number(amount) > 0 ? [{ code: 'sick_pay_supplement', minutes: sickMin, minimumWage, amount }] : [];
 }
 
