@@ -67,6 +67,8 @@ CREATE TABLE employees (
 -- The lists in name order filter and search in this index alone.
 CREATE INDEX ON employees (company_id, name_pinyin, id)
   INCLUDE (search_text, name, worker_type, department_id, partner_id);
+-- The narrowest index to scan for the employees that match a search.
+CREATE INDEX ON employees (company_id, search_text) INCLUDE (id);
 CREATE INDEX ON employees (company_id, department_id);
 CREATE INDEX ON employees (company_id, phone);
 CREATE INDEX ON employees (company_id, partner_id) WHERE partner_id IS NOT NULL;
@@ -96,6 +98,7 @@ CREATE TABLE employment_periods (
 CREATE UNIQUE INDEX ON employment_periods (company_id, employee_id) WHERE is_latest;
 CREATE INDEX ON employment_periods (company_id, employee_id, hire_date);
 CREATE INDEX ON employment_periods (company_id, hire_date) WHERE is_latest;
+CREATE INDEX ON employment_periods (company_id, exit_date, employee_id) WHERE exit_date IS NOT NULL;
 CREATE INDEX ON employment_periods (company_id) WHERE NOT is_arrival_confirmed;
 CALL enable_tenant_isolation('employment_periods');
 

@@ -83,8 +83,8 @@ CREATE TABLE payments (
   CHECK ((status = 'sent') = (paid_at IS NOT NULL))
 );
 CREATE INDEX ON payments (company_id, batch_id, id);
-CREATE INDEX ON payments (company_id, batch_id) WHERE status <> 'sent';
-CREATE INDEX ON payments (company_id, employee_id);
+CREATE INDEX ON payments (company_id, batch_id, status, channel) WHERE status <> 'sent';
+CREATE INDEX ON payments (company_id, employee_id, batch_id);
 CREATE TRIGGER payments_terms_immutable BEFORE UPDATE OF batch_id, employee_id, user_id, partner_id, amount ON payments
   FOR EACH ROW EXECUTE FUNCTION reject_change();
 CALL enable_tenant_isolation('payments');
@@ -151,14 +151,15 @@ SELECT company_id, id AS payment_id, batch_id, status, channel IS NOT NULL AS is
   reason_code, reason_detail, paid_at
 FROM payments;
 
--- A paid batch has no row, so that a list of batches does not read the payments of earlier months.
-CREATE VIEW payment_batch_statuses WITH (security_invoker = true) AS
-SELECT company_id, batch_id,
-  CASE
-    WHEN bool_or(status = 'pending' AND channel IS NOT NULL) THEN 'disbursing'
-    WHEN bool_or(status = 'failed') THEN 'failed'
+-- Each condition is one index look-up, so a list of batches does not read their payments.
+CREATE FUNCTION get_batch_status(requested_batch_id uuid) RETURNS text LANGUAGE sql STABLE AS $$
+  WITH unsent AS NOT MATERIALIZED (
+    SELECT status, channel FROM payments WHERE batch_id = requested_batch_id AND status <> 'sent'
+  )
+  SELECT CASE
+    WHEN NOT EXISTS (SELECT FROM unsent) THEN 'paid'
+    WHEN EXISTS (SELECT FROM unsent WHERE status = 'pending' AND channel IS NOT NULL) THEN 'disbursing'
+    WHEN EXISTS (SELECT FROM unsent WHERE status = 'failed') THEN 'failed'
     ELSE 'unpaid'
-  END AS status
-FROM payments
-WHERE status <> 'sent'
-GROUP BY company_id, batch_id;
+  END
+$$;

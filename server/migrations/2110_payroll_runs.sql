@@ -84,7 +84,7 @@ CREATE TABLE pay_lines (
   FOREIGN KEY (company_id, run_id) REFERENCES payroll_runs ON DELETE CASCADE,
   FOREIGN KEY (company_id, employee_id) REFERENCES employees
 );
-CREATE INDEX ON pay_lines (company_id, run_id, name_pinyin, id) INCLUDE (employee_name);
+CREATE INDEX ON pay_lines (company_id, run_id, name_pinyin, id);
 CALL enable_tenant_isolation('pay_lines');
 
 CREATE FUNCTION reject_approved_line_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -132,13 +132,7 @@ CALL enable_tenant_isolation('payslip_questions');
 CREATE VIEW payroll_run_statuses WITH (security_invoker = true) AS
 SELECT company_id, id, sequence_number, kind, month, through_date, pay_date, revision, summary, created_at,
   approval_number, approved_at, void_reason,
-  CASE
-    WHEN state <> 'approved' THEN state
-    ELSE coalesce(
-      (SELECT replace(status, 'unpaid', 'approved') FROM payment_batch_statuses WHERE batch_id = payroll_runs.id),
-      'paid'
-    )
-  END AS status
+  CASE state WHEN 'approved' THEN replace(get_batch_status(id), 'unpaid', 'approved') ELSE state END AS status
 FROM payroll_runs;
 
 CREATE VIEW approved_pay_lines WITH (security_invoker = true) AS

@@ -51,4 +51,5 @@ SELECT fee.company_id, fee.id, fee.sequence_id, fee.batch_id, fee.kind, fee.titl
     ELSE 'unpaid'
   END AS status
 FROM service_fees fee
-LEFT JOIN payment_statuses payment ON payment.payment_id = fee.id;
+-- The limit keeps this an index look-up. A join may read every payment, and most of those are wages.
+LEFT JOIN LATERAL (SELECT * FROM payment_statuses WHERE payment_id = fee.id LIMIT 1) payment ON true;

@@ -116,6 +116,7 @@ SELECT referral.company_id, referral.id, referral.sequence_id, referral.referrer
     ELSE 'pending'
   END AS reward_status
 FROM referrals referral
-LEFT JOIN referral_outcomes outcome ON outcome.referral_id = referral.id
-LEFT JOIN service_fee_statuses fee ON fee.id = referral.id
+-- The limits keep both joins index look-ups for the rows of one page.
+LEFT JOIN LATERAL (SELECT * FROM referral_outcomes WHERE referral_id = referral.id LIMIT 1) outcome ON true
+LEFT JOIN LATERAL (SELECT * FROM service_fee_statuses WHERE id = referral.id LIMIT 1) fee ON true
 WHERE num_nonnulls(referral.user_id, outcome.candidate_id, fee.id) > 0;

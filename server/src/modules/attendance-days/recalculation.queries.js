@@ -1,17 +1,16 @@
 import sql from 'sql-template-tag';
-import { chooseDatabase } from '../../db/chooseDatabase.js';
 import { buildEmployeeFilter, buildOpaqueIdArray } from '../../db/fragments.js';
 
 /** Serializes changes to the attendance of `employeeIds`. */
 export function lockEmployees(db, employeeIds) {
-  return chooseDatabase(db, { employeeIds }).executeStatement(sql`
+  return db.prepared.executeStatement(sql`
     SELECT FROM employees WHERE id = ANY (${buildOpaqueIdArray(employeeIds)}) ORDER BY id FOR NO KEY UPDATE
   `);
 }
 
 /** Returns each employee's valid events, requests, stored days and terms between `from` and `to`. */
 export function selectAttendanceRecords(db, { employeeIds, from, to, fromAt, toAt }) {
-  return chooseDatabase(db, { employeeIds, from, to }).queryRows(sql`
+  return db.prepared.queryRows(sql`
     SELECT id AS employee_id,
       (
         SELECT coalesce(json_agg(event), '[]')

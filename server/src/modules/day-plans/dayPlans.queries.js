@@ -1,11 +1,10 @@
 import sql, { empty } from 'sql-template-tag';
-import { chooseDatabase } from '../../db/chooseDatabase.js';
 import { buildOpaqueIdArray } from '../../db/fragments.js';
 
 /** Reads every input of buildDayPlans in one statement. */
 export function selectDayPlanInputs(db, { employeeIds, from, to, includesDrafts }) {
   const assignmentCondition = includesDrafts ? sql`NOT is_removed` : sql`published`;
-  return chooseDatabase(db, { employeeIds, from, to }).queryRow(sql`
+  return db.prepared.queryRow(sql`
     SELECT
       (
         SELECT coalesce(json_agg(employee), '[]')

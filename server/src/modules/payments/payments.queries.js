@@ -131,7 +131,7 @@ export function selectWechatAmountsSince(db, instant) {
 export function selectBatchSummary(db, batchId) {
   return db.queryRow(sql`
     SELECT ${batchId}::uuid AS batch_id, min(title) AS title,
-      coalesce((SELECT status FROM payment_batch_statuses WHERE batch_id = ${batchId}), 'paid') AS status,
+      get_batch_status(${batchId}) AS status,
       count(*)::integer AS payment_count,
       coalesce(sum(amount), 0.00) AS total_amount,
       count(*) FILTER (WHERE status = 'sent')::integer AS sent_count,

@@ -121,10 +121,6 @@ export function selectLineBreakdowns(db, monthsByEmployee, runIds) {
   `);
 }
 
-export function selectAttendanceTableBytes(db) {
-  return db.queryValue(sql`SELECT pg_relation_size('attendance_days')::float8`);
-}
-
 /** Returns one row per segment, in their order. Days after today count only toward scheduled_min. */
 export function selectAttendanceTotals(db, segments, today) {
   const listValues = field => segments.map(segment => segment[field]);

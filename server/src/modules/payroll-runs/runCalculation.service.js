@@ -7,11 +7,12 @@ import { findEmploymentTerms } from '@lingban/domain/payroll/earnedItems';
 import { calculatePayLine } from '@lingban/domain/payroll/payLine';
 import { buildPayMonth } from '@lingban/domain/payroll/paySegments';
 import { processBatches } from '../../db/processBatches.js';
+import { waitForAll } from '../../db/waitForAll.js';
 import { finalizeAttendance } from '../attendance-days/recalculation.service.js';
 import { getCompanyCalendar } from '../calendar/calendar.service.js';
 import { listContributionRates } from '../contribution-rates/contributionRates.service.js';
 import { listInvalidations } from '../payroll-invalidations/payrollInvalidations.service.js';
-import { selectAttendanceTableBytes, selectCandidateIds } from './payInputs.queries.js';
+import { selectCandidateIds } from './payInputs.queries.js';
 import { loadPayInputs } from './payInputs.service.js';
 import { deleteRunLines, insertPayLines } from './payLines.queries.js';
 import { selectApprovedRuns, updateRunCalculation } from './payrollRuns.queries.js';
@@ -20,13 +21,14 @@ import { selectRunSummary } from './runSummary.queries.js';
 // Bounds the memory of a calculation, whatever the size of the company.
 const BATCH_SIZE = 125;
 const LINES_PER_YIELD = 8;
-// A plan cached while attendance_days is nearly empty scans the whole table for each employee, also once it has grown.
-const MIN_PREPARED_TABLE_BYTES = 1024 * 1024;
 
 async function loadRunInputs(context, run) {
   await finalizeAttendance(context, { employeeIds: run.employeeIds ?? undefined });
-  const calendar = await getCompanyCalendar(context);
-  const approvedRuns = await selectApprovedRuns(context.db);
+  const [calendar, approvedRuns, companyRates] = await waitForAll([
+    getCompanyCalendar(context),
+    selectApprovedRuns(context.db),
+    listContributionRates(context),
+  ]);
   const taxMonth = getMonth(run.payDate);
   const payMonths = new Map();
 
@@ -43,7 +45,7 @@ async function loadRunInputs(context, run) {
     approvedRuns,
     approvedRunIds: approvedRuns.map(({ id }) => id),
     closedMonths: approvedRuns.filter(({ kind }) => kind === 'regular').map(({ month }) => month),
-    companyRates: await listContributionRates(context),
+    companyRates,
     // Off-cycle runs in the same January are parts of the company's first payroll.
     skipsOpeningBalances:
       taxMonth.endsWith('-01') &&
@@ -106,8 +108,7 @@ async function calculateRun(context, storedRun, storeLines) {
   // Read before the inputs, so that a change committed in between leaves a newer revision behind.
   const invalidations = await listInvalidations(context, candidateIds, run.month);
   const invalidationsByEmployeeId = groupBy(invalidations, invalidation => invalidation.employeeId);
-  const shouldPrepare = (await selectAttendanceTableBytes(context.db)) >= MIN_PREPARED_TABLE_BYTES;
-  const batchContext = shouldPrepare ? { ...context, db: context.db.prepared } : context;
+  const batchContext = { ...context, db: context.db.prepared };
   const hash = createHash('sha256').update(run.payDate);
   let firstMonth = run.month;
 

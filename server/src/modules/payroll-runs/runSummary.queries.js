@@ -64,7 +64,11 @@ export function selectRunSummary(db, run) {
       array_remove(array_agg(DISTINCT city_without_rates), NULL) AS cities_without_rates,
       (${buildCodeCountsQuery(run.id, sql`blockers`)}) AS blocker_counts,
       (${buildCodeCountsQuery(run.id, sql`flags`)}) AS flag_counts,
-      (SELECT count(*)::integer FROM employees WHERE ${buildExcludedCondition(run)}) AS excluded_count,
+      (
+        SELECT count(*)::integer
+        FROM (SELECT DISTINCT employee_id AS id FROM employment_terms WHERE payroll_treatment = 'excluded') employees
+        WHERE ${buildExcludedCondition(run)}
+      ) AS excluded_count,
       (
         SELECT sum((summary ->> 'grossTotal')::numeric)
         FROM payroll_runs

@@ -9,7 +9,7 @@ export const exitsTask = {
     FROM (
       SELECT employee_id, exit_date, true AS is_prepared
       FROM exit_statuses
-      WHERE exit_date >= business_today() OR stage <> 'complete'
+      WHERE exit_date >= business_today() OR (NOT is_closed AND stage <> 'complete')
       UNION ALL
       SELECT employee_id, exit_date, false
       FROM employment_periods

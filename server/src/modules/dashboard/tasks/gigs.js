@@ -39,7 +39,8 @@ export const earnedRewardsTask = {
     SELECT referral.id, referrer.name, referral.candidate_name, referral.reward
     FROM referral_statuses referral
     JOIN user_names referrer ON referrer.user_id = referral.referrer_user_id
-    WHERE referral.candidate_id IS NOT NULL AND referral.reward_status = 'earned' AND referral.fee_status IS NULL
+    WHERE referral.id IN (SELECT referral_id FROM referral_applications)
+      AND referral.reward_status = 'earned' AND referral.fee_status IS NULL
     ORDER BY referral.reward_date
   `,
   getTarget: referral => ({ screen: 'Referral', params: { referralId: referral.id } }),
