@@ -1,6 +1,5 @@
 import { createContext, useCallback, useContext, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useRefreshControl } from './useRefreshControl';
 
 // Leaves room for a toast and a field's label above the element.
 const SCROLL_MARGIN = 96;
@@ -8,8 +7,7 @@ const SCROLL_MARGIN = 96;
 const ScrollIntoViewContext = createContext(null);
 
 /** The scrolling body of a screen or a sheet. */
-export function ContentScrollView({ contentClassName, onRefresh, children }) {
-  const refreshControl = useRefreshControl(onRefresh);
+export function ContentScrollView({ contentClassName, refreshControl, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentScrollView } from './ContentScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
 
 /**
  * The frame of every screen. `actions` holds up to two IconActions, `toolbar` stays under the header, and
@@ -14,6 +15,7 @@ export function ScreenLayout({ title, actions, toolbar, footer, onRefresh, isScr
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaStyle = { paddingBottom: hasTabBar ? 0 : insets.bottom };
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <View className={`flex-1 ${footer ? 'bg-surface' : 'bg-page'}`} style={safeAreaStyle}>
       <ScreenHeader title={title} actions={actions} />
@@ -23,7 +25,7 @@ export function ScreenLayout({ title, actions, toolbar, footer, onRefresh, isScr
           <View className="gap-2 border-b-hairline border-line bg-surface px-4 py-2">{toolbar}</View>
         )}
         {isScrollable ? (
-          <ContentScrollView contentClassName="gap-4 p-4 pb-8" onRefresh={onRefresh}>
+          <ContentScrollView contentClassName="gap-4 p-4 pb-8" refreshControl={refreshControl}>
             {children}
           </ContentScrollView>
         ) : (
