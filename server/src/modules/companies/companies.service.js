@@ -8,6 +8,11 @@ export function getCompany({ db }) {
   return findCurrentCompany(db);
 }
 
+/** The language of a text that is stored for others to read, such as a payment's title. */
+export async function getCompanyLanguage(context) {
+  return (await getCompany(context)).language;
+}
+
 /** Returns a session for the caller as the Admin of the new company. */
 export async function createCompany(context, company) {
   const { phone } = context.actor;

@@ -2,6 +2,7 @@
 import { ConflictError } from '../../http/errors.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { recordAuditEntry } from '../audit/audit.service.js';
+import { getCompanyLanguage } from '../companies/companies.service.js';
 import { deleteDraft } from '../documents/drafts.service.js';
 import { voidDocument, withdrawDocument } from '../documents/sending.service.js';
 import { buildEmployeeAuditEntry } from '../employees/employees.service.js';
@@ -31,7 +32,7 @@ async function revokeCertificate(context, { certificateId, certificateStatus }) 
     await voidDocument(
       context,
       certificateId,
-      translateMessage(context.language, 'exit_certificate_void_reason'),
+      translateMessage(await getCompanyLanguage(context), 'exit_certificate_void_reason'),
     );
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '@lingban/domain/exits/settlement';
 import { ValidationError } from '../../http/errors.js';
 import { translateMessage } from '../../i18n/translate.js';
+import { getCompanyLanguage } from '../companies/companies.service.js';
 import { listContributionRates } from '../contribution-rates/contributionRates.service.js';
 import { getAnnualLeaveBalance } from '../leave/leaveBalances.service.js';
 import {
@@ -65,6 +66,7 @@ export async function replaceSettlementItems(context, exit, { inputs, severance,
     },
     { kind: 'unused_leave', amount: unusedLeave.amount },
   ];
+  const language = await getCompanyLanguage(context);
   await deleteSettlementItems(context, exit);
   await createSourcedPayItems(
     context,
@@ -74,7 +76,7 @@ export async function replaceSettlementItems(context, exit, { inputs, severance,
         ...payItem,
         employeeId: exit.employeeId,
         month: getMonth(exit.exitDate),
-        name: translateMessage(context.language, `exit_item_${payItem.kind}`),
+        name: translateMessage(language, `exit_item_${payItem.kind}`),
         sourceReference: buildSourceReference(exit, payItem.kind),
       })),
   );

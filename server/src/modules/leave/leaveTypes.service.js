@@ -3,7 +3,7 @@ import { ConflictError, requireRecord } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
-import { getCompany } from '../companies/companies.service.js';
+import { getCompanyLanguage } from '../companies/companies.service.js';
 import { insertLeaveTypes, selectLeaveTypes, updateLeaveTypeRow } from './leave.queries.js';
 
 const DEFAULT_LEAVE_TYPES = [
@@ -23,7 +23,7 @@ export async function listLeaveTypes(context) {
   if (leaveTypes.length > 0) {
     return leaveTypes;
   }
-  const { language } = await getCompany(context);
+  const language = await getCompanyLanguage(context);
   await insertLeaveTypes(
     context.db,
     DEFAULT_LEAVE_TYPES.map(({ nameKey, ...fields }) => ({

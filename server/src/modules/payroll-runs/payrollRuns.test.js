@@ -602,3 +602,12 @@ test('the average wage counts approved months as paid, and other whole months at
 
   assert.deepEqual([wages.averageMonthlyWage, wages.lastMonthWage], ['11000.00', '13000.00']);
 });
+
+test("a payment's title is in the company's language, whatever the approver's", async () => {
+  const { admin } = await createPayrollCompany();
+  await admin.patch('/company', { language: 'zh' });
+
+  const run = await approveMonth(backend, admin, '2026-01');
+
+  assert.equal((await admin.get(`/payment-batches/${run.id}`)).title, '2026年1月工资');
+});

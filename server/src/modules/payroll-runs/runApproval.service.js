@@ -2,6 +2,7 @@ import { getMonth } from '@lingban/domain/dates';
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges } from '../audit/audit.service.js';
+import { getCompanyLanguage } from '../companies/companies.service.js';
 import { createNotifications } from '../notifications/notifications.service.js';
 import { cancelBatch, createPayments, getBatchSummary } from '../payments/payments.service.js';
 import {
@@ -33,7 +34,7 @@ async function publishLines(context, { id: runId, month }) {
   const lines = await selectLineTransfers(context.db, runId);
   await createPayments(context, {
     batchId: runId,
-    title: translateMessage(context.language, 'payroll_payment_title', { month }),
+    title: translateMessage(await getCompanyLanguage(context), 'payroll_payment_title', { month }),
     payments: lines.filter(line => Number(line.amount) > 0),
   });
   await createNotifications(

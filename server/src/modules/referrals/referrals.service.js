@@ -2,6 +2,7 @@ import { ConflictError, ForbiddenError, requireRecord } from '../../http/errors.
 import { buildPage } from '../../http/pagination.js';
 import { translateMessage } from '../../i18n/translate.js';
 import { describeChanges, recordAuditEntry } from '../audit/audit.service.js';
+import { getCompanyLanguage } from '../companies/companies.service.js';
 import { createNotifications, listOtherManagers } from '../notifications/notifications.service.js';
 import { createFees } from '../service-fees/serviceFees.service.js';
 import { findReferral, selectReferralPage, selectRewardTotals } from './referrals.queries.js';
@@ -45,7 +46,7 @@ export async function approveReward(context, referralId) {
   await createFees(context, {
     batchId: referralId,
     kind: 'referral_reward',
-    title: translateMessage(context.language, 'reward_title', { name }),
+    title: translateMessage(await getCompanyLanguage(context), 'reward_title', { name }),
     fees: [{ id: referralId, userId: referrerUserId, gross: reward }],
   });
   await recordAuditEntry(context, {
