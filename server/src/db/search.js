@@ -1,8 +1,7 @@
-// Each search function returns the operand of `= ANY (…)`: the IDs of the matching records or, if there are many,
-// their query. PostgreSQL can count a list of IDs, so it chooses well between look-ups and a scan in page order.
-// Outside an OR, pass the result to buildMatchCondition.
+// Each search function returns matches for buildMatchCondition: the IDs of the records or, if there are many, their
+// query. PostgreSQL can count a list of IDs, so it chooses well between look-ups and a scan in page order.
 import { normalizePhone } from '@lingban/domain/identifiers/phone';
-import sql from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
 
 const MAX_LISTED_ID_COUNT = 1000;
 const MAX_SUFFIX_LENGTH = 100;
@@ -23,13 +22,21 @@ export async function resolveMatches(db, idQuery) {
   return ids.length > MAX_LISTED_ID_COUNT ? idQuery : ids;
 }
 
-/**
- * `matches` is the result of a search function. IS TRUE makes PostgreSQL hash a query's IDs, as it does inside an OR.
- * Otherwise it plans a join, which is quadratic on tables without statistics.
- */
+// IS TRUE makes PostgreSQL hash a query's IDs. Otherwise it plans a join, which is quadratic without statistics.
 export function buildMatchCondition(column, matches) {
   const condition = sql`${column} = ANY (${matches})`;
-  return Array.isArray(matches) ? condition : sql`(${condition}) IS TRUE`;
+  if (!Array.isArray(matches)) {
+    return sql`(${condition}) IS TRUE`;
+  }
+  return matches.length > 0 ? condition : sql`false`;
+}
+
+/** Matches a row if any of its columns is among the matches given for it. */
+export function buildAnyMatchCondition(matchesByColumn) {
+  const conditions = Object.entries(matchesByColumn).map(([column, matches]) =>
+    buildMatchCondition(raw(column), matches),
+  );
+  return sql`(${join(conditions, ' OR ')})`;
 }
 
 /** Selects the matching IDs of a table that the migrations have passed to enable_search. */
@@ -47,13 +54,18 @@ export function searchTable(db, tableName, search, idType) {
   return resolveMatches(db, buildSuffixQuery(tableName, search, idType));
 }
 
-/** Matches name, pinyin, initials or phone. It scans the name index, because suffixes would slow the roster import. */
+/** Matches name, pinyin, initials or phone. It scans an index, because suffixes would slow the roster import. */
 export function buildEmployeeSearchCondition(search) {
-  return sql`employees.search_text LIKE ${buildContainsPattern(normalizeSearch(search))}`;
+  return sql`strpos(employees.search_text, ${normalizeSearch(search)}) > 0`;
 }
 
 export function searchEmployees(db, search) {
   return resolveMatches(db, sql`SELECT id FROM employees WHERE ${buildEmployeeSearchCondition(search)}`);
+}
+
+/** Matches the rows whose `column` is the ID of a matching employee, or every row without `search`. */
+export async function buildEmployeeSearchFilter(db, column, search) {
+  return search ? buildMatchCondition(column, await searchEmployees(db, search)) : sql`true`;
 }
 
 export function searchPartners(db, search) {

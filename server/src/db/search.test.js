@@ -173,6 +173,13 @@ describe('searched fields', () => {
     );
   });
 
+  test('pay lines match a name with full-width brackets', async () => {
+    await backend.createEmployee(admin, { name: '张伟（大）', hireDate: '2026-03-01' });
+    const run = await approveMarch();
+
+    assert.equal(await countMatches(`/payroll-runs/${run.id}/lines`, '张伟（大）'), 1);
+  });
+
   test('payments match by payee', async () => {
     const run = await approveMarch();
 

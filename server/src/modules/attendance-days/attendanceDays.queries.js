@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildEmployeeFilter } from '../../db/fragments.js';
-import { searchEmployees } from '../../db/search.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 const IS_UNDECIDED = sql`status IN ('absent', 'missing') AND decision IS NULL`;
 
@@ -15,7 +15,7 @@ export async function selectDayPage(db, { employeeId, from, to, isUndecided, sea
       ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
       ${from ? sql`AND date >= ${from}` : empty}
       ${to ? sql`AND date <= ${to}` : empty}
-      ${search ? sql`AND employee_id = ANY (${await searchEmployees(db, search)})` : empty}
+      AND ${await buildEmployeeSearchFilter(db, sql`employee_id`, search)}
       ${cursor ? sql`AND (date, employee_id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY date, employee_id
     LIMIT ${limit + 1}

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { searchEmployees } from '../../db/search.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 const SELECT_REQUESTS = sql`
   SELECT requests.id, sequence_number, requests.employee_id, employees.name AS employee_name,
@@ -30,13 +30,12 @@ function buildStatusCondition(status) {
 export async function selectRequestPage(db, { employeeId, kind, status, from, to, search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_REQUESTS}
-    WHERE true
+    WHERE ${await buildEmployeeSearchFilter(db, sql`requests.employee_id`, search)}
       ${employeeId ? sql`AND requests.employee_id = ${employeeId}` : empty}
       ${kind ? sql`AND requests.kind = ${kind}` : empty}
       ${status ? buildStatusCondition(status) : empty}
       ${from ? sql`AND to_date >= ${from}` : empty}
       ${to ? sql`AND from_date <= ${to}` : empty}
-      ${search ? sql`AND requests.employee_id = ANY (${await searchEmployees(db, search)})` : empty}
       ${cursor ? sql`AND sequence_number < ${cursor[0]}` : empty}
     ORDER BY sequence_number DESC
     LIMIT ${limit + 1}

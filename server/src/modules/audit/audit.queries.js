@@ -1,5 +1,11 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildMatchCondition, resolveMatches, searchPeople, searchTable } from '../../db/search.js';
+import {
+  buildAnyMatchCondition,
+  buildMatchCondition,
+  resolveMatches,
+  searchPeople,
+  searchTable,
+} from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 // Subqueries instead of joins, so that names are read only for the rows of one page.
@@ -35,10 +41,13 @@ async function buildSearchCondition(db, search, matchingActions) {
     db,
     sql`SELECT employee_id FROM audit_entries WHERE action = 'employee_deleted' AND ${buildMatchCondition(sql`id`, entryIds)}`,
   );
-  return sql`AND (
-    id = ANY (${entryIds}) OR action = ANY (${matchingActions}) OR actor_user_id = ANY (${userIds})
-    OR employee_id = ANY (${employeeIds}) OR employee_id = ANY (${deletedEmployeeIds})
-  )`;
+  const condition = buildAnyMatchCondition({
+    id: entryIds,
+    action: matchingActions,
+    actor_user_id: userIds,
+    employee_id: employeeIds,
+  });
+  return sql`(${condition} OR ${buildMatchCondition(sql`employee_id`, deletedEmployeeIds)})`;
 }
 
 export async function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
@@ -46,7 +55,7 @@ export async function selectAuditEntryPage(db, { search, matchingActions, cursor
   return db.queryRows(sql`
     ${SELECT_AUDIT_ENTRIES}
     WHERE true
-      ${search ? await buildSearchCondition(db, search, matchingActions) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search, matchingActions)}` : empty}
       ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
     ORDER BY created_at DESC, id DESC
     LIMIT ${limit + 1}

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@lingban/domain/collections';
 import { buildAlertSortKey } from '@lingban/domain/compliance/alerts';
 import { searchEmployees } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
@@ -15,6 +16,9 @@ import {
 import { listOverduePayAlerts } from './overduePay.service.js';
 import { findNextDayFinish } from './workingHours.queries.js';
 import { listWorkingHourAlerts } from './workingHours.service.js';
+
+// Bounds the memory of a refresh.
+const INSERT_BATCH_SIZE = 1000;
 
 async function listCompanyAlerts(context, employees, companyRates) {
   const years = await listMissingCalendarYears(context);
@@ -51,7 +55,9 @@ export function refreshComplianceAlerts(context) {
       alert,
     }));
     await deleteAlerts(db, employeeIds);
-    await insertAlerts(db, rows);
+    for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
+      await insertAlerts(db, batch);
+    }
     return { expiresAt: await findNextDayFinish(db) };
   });
 }

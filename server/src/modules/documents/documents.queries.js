@@ -1,5 +1,5 @@
 import sql, { empty, join } from 'sql-template-tag';
-import { buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
+import { buildAnyMatchCondition, buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 /**
@@ -52,10 +52,11 @@ async function buildSearchCondition(db, search, matchingTitles) {
     searchPeople(db, search),
     resolveMatches(db, join(titleQueries, ' UNION ALL ')),
   ]);
-  return sql`AND (
-    documents.id = ANY (${documentIds})
-    OR documents.employee_id = ANY (${employeeIds}) OR documents.user_id = ANY (${userIds})
-  )`;
+  return buildAnyMatchCondition({
+    'documents.id': documentIds,
+    'documents.employee_id': employeeIds,
+    'documents.user_id': userIds,
+  });
 }
 
 function buildRecipientCondition({ employeeId, userId }) {
@@ -76,7 +77,7 @@ export async function selectDocumentPage(
       ${batchId ? sql`AND documents.batch_id = ${batchId}` : empty}
       ${kind ? sql`AND documents.kind = ${kind}` : empty}
       ${status ? sql`AND documents.status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
-      ${search ? await buildSearchCondition(db, search, matchingTitles) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search, matchingTitles)}` : empty}
       ${cursor ? sql`AND documents.sequence_id < ${cursor[0]}` : empty}
     ORDER BY documents.sequence_id DESC
     LIMIT ${limit + 1}

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildPageLimit } from '../../db/fragments.js';
-import { buildMatchCondition, searchEmployees } from '../../db/search.js';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 export function findExit(db, employeeId) {
   return db.queryRow(sql`
@@ -22,16 +22,23 @@ export function findExit(db, employeeId) {
 }
 
 export async function selectExitPage(db, { search, cursor, limit }) {
-  const employeeIds = search && (await searchEmployees(db, search));
+  // The IDs come first, so that the stage is calculated only for the rows of the page.
+  const periodIds = await db.queryValue(sql`
+    SELECT ARRAY(
+      SELECT id
+      FROM employment_periods period
+      WHERE is_latest AND exit_date IS NOT NULL AND (SELECT true FROM exits WHERE employment_period_id = period.id)
+        AND ${await buildEmployeeSearchFilter(db, sql`employee_id`, search)}
+        ${cursor ? sql`AND (exit_date, employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
+      ORDER BY exit_date DESC, employee_id DESC
+      LIMIT ${limit + 1}
+    )
+  `);
   return db.prepared.queryRows(sql`
-    SELECT exit.employee_id, employees.name, exit.exit_date, exit.exit_reason, exit.stage
+    SELECT exit.employee_id, (SELECT name FROM employees WHERE id = exit.employee_id), exit_date, exit_reason, stage
     FROM exit_statuses exit
-    JOIN employees ON employees.id = exit.employee_id
-    WHERE true
-      ${search ? sql`AND ${buildMatchCondition(sql`exit.employee_id`, employeeIds)}` : empty}
-      ${cursor ? sql`AND (exit.exit_date, exit.employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY exit.exit_date DESC, exit.employee_id DESC
-    ${buildPageLimit(limit)}
+    WHERE employment_period_id = ANY (${buildOpaqueIdArray(periodIds)})
+    ORDER BY exit_date DESC, exit.employee_id DESC
   `);
 }
 

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildMatchCondition, searchEmployees } from '../../db/search.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 const SELECT_CHECKLISTS = sql`
   SELECT employee_id, name, phone, job_title, status, hire_date, candidate_id, missing_fields,
@@ -12,11 +12,10 @@ export function findChecklist(db, employeeId) {
 }
 
 export async function selectChecklistPage(db, { search, cursor, limit }) {
-  const employeeIds = search && (await searchEmployees(db, search));
   return db.queryRows(sql`
     ${SELECT_CHECKLISTS}
     WHERE is_pending
-      ${search ? sql`AND ${buildMatchCondition(sql`employee_id`, employeeIds)}` : empty}
+      AND ${await buildEmployeeSearchFilter(db, sql`employee_id`, search)}
       ${cursor ? sql`AND (hire_date, employee_id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY hire_date, employee_id
     LIMIT ${limit + 1}

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { searchEmployees, searchTable } from '../../db/search.js';
+import { buildAnyMatchCondition, searchEmployees, searchTable } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 const SELECT_PAY_ITEMS = sql`
@@ -30,7 +30,7 @@ async function buildSearchCondition(db, search) {
     searchEmployees(db, search),
     searchTable(db, 'pay_items', search),
   ]);
-  return sql`AND (item.id = ANY (${itemIds}) OR item.employee_id = ANY (${employeeIds}))`;
+  return buildAnyMatchCondition({ 'item.id': itemIds, 'item.employee_id': employeeIds });
 }
 
 export async function selectPayItemPage(db, { employeeId, month, status, search, cursor, limit }) {
@@ -40,7 +40,7 @@ export async function selectPayItemPage(db, { employeeId, month, status, search,
       ${employeeId ? sql`AND item.employee_id = ${employeeId}` : empty}
       ${month ? buildMonthCondition(month) : empty}
       ${status ? sql`AND item_status.status = ${status}` : empty}
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search)}` : empty}
       ${cursor ? sql`AND item.sequence_number < ${cursor[0]}` : empty}
     ORDER BY item.sequence_number DESC
     LIMIT ${limit + 1}

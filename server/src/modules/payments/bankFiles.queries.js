@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern, buildMatchCondition, resolveMatches } from '../../db/search.js';
+import { buildMatchCondition, resolveMatches } from '../../db/search.js';
+import { buildPayeeSearchCondition } from './payments.queries.js';
 
 // A subquery per row, because a join of rows that have no statistics yet is planned as a quadratic loop.
 function buildUnexportedFilter(batchId) {
@@ -52,13 +53,12 @@ export function findBankFile(db, bankFileId) {
 }
 
 async function buildSearchCondition(db, bankFileId, search) {
-  // The "C" collation makes ILIKE several times faster, but ignores the case of ASCII letters only.
-  const collation = /^[\p{ASCII}\p{Script=Han}]+$/u.test(search) ? sql`COLLATE "C"` : empty;
   const idQuery = sql`
-    SELECT id FROM payment_attempts
-    WHERE bank_file_id = ${bankFileId} AND payee_name ${collation} ILIKE ${buildContainsPattern(search)}
+    SELECT id FROM payments payment
+    WHERE batch_id = (SELECT batch_id FROM bank_files WHERE id = ${bankFileId})
+      AND ${await buildPayeeSearchCondition(db, search)}
   `;
-  return sql`AND ${buildMatchCondition(sql`attempt.id`, await resolveMatches(db, idQuery))}`;
+  return sql`AND ${buildMatchCondition(sql`attempt.payment_id`, await resolveMatches(db, idQuery))}`;
 }
 
 /** Without `limit`, returns every line. */

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { searchPartners, searchPeople } from '../../db/search.js';
+import { buildAnyMatchCondition, searchPartners, searchPeople } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 const PAYEE_JOINS = sql`
@@ -67,15 +67,17 @@ export function selectPaymentsByIds(db, paymentIds) {
   return db.queryRows(sql`${PAYMENT_RECORDS} WHERE payment.id = ANY (${paymentIds})`);
 }
 
-async function buildSearchCondition(db, search) {
+/** Matches the rows of `payments payment` by their payee. */
+export async function buildPayeeSearchCondition(db, search) {
   const [{ employeeIds, userIds }, partnerIds] = await waitForAll([
     searchPeople(db, search),
     searchPartners(db, search),
   ]);
-  return sql`AND (
-    payment.employee_id = ANY (${employeeIds}) OR payment.user_id = ANY (${userIds})
-    OR payment.partner_id = ANY (${partnerIds})
-  )`;
+  return buildAnyMatchCondition({
+    'payment.employee_id': employeeIds,
+    'payment.user_id': userIds,
+    'payment.partner_id': partnerIds,
+  });
 }
 
 export async function selectPaymentPage(db, { batchId, status, search, cursor, limit }) {
@@ -83,7 +85,7 @@ export async function selectPaymentPage(db, { batchId, status, search, cursor, l
     ${PAYMENT_RECORDS}
     WHERE payment.batch_id = ${batchId}
       ${status ? sql`AND ${buildStatusFilter(status)}` : empty}
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? sql`AND ${await buildPayeeSearchCondition(db, search)}` : empty}
       ${cursor ? sql`AND payment.id > ${cursor[0]}` : empty}
     ORDER BY payment.id
     LIMIT ${limit + 1}

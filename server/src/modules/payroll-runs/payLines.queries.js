@@ -1,6 +1,6 @@
 import { getMonth } from '@lingban/domain/dates';
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern, normalizeSearch } from '../../db/search.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 // An approved line with nothing to transfer has no payment, and counts as sent.
 const PAY_STATUS = sql`coalesce(payment.status, CASE run.state WHEN 'approved' THEN 'sent' ELSE 'pending' END)`;
@@ -26,21 +26,14 @@ export function findPayLine(db, payLineId) {
   return db.queryRow(sql`SELECT ${LINE_COLUMNS}, line.breakdown ${FROM_LINES} WHERE line.id = ${payLineId}`);
 }
 
-// name_pinyin also holds a Latin name, in lower case and without spaces.
-function buildSearchCondition(search) {
-  const pattern = buildContainsPattern(normalizeSearch(search));
-  return sql`AND (line.employee_name LIKE ${pattern} OR line.name_pinyin LIKE ${pattern})`;
-}
-
-export function selectRunLinePage(db, runId, { flag, blocker, payStatus, search, cursor, limit }) {
-  // Selecting only the IDs lets a search run in the index alone.
+export async function selectRunLinePage(db, runId, { flag, blocker, payStatus, search, cursor, limit }) {
+  // The IDs come first, so that runs and payments are read only for the rows of the page.
   const pageIdQuery = sql`
     SELECT line.id ${payStatus ? FROM_LINES : sql`FROM pay_lines line`}
-    WHERE line.run_id = ${runId}
+    WHERE line.run_id = ${runId} AND ${await buildEmployeeSearchFilter(db, sql`line.employee_id`, search)}
       ${flag ? sql`AND ${flag} = ANY (line.flags)` : empty}
       ${blocker ? sql`AND ${blocker} = ANY (line.blockers)` : empty}
       ${payStatus ? sql`AND ${PAY_STATUS} = ${payStatus}` : empty}
-      ${search ? buildSearchCondition(search) : empty}
       ${cursor ? sql`AND (line.name_pinyin, line.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY line.name_pinyin, line.id
     LIMIT ${limit + 1}

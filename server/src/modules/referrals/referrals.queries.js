@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildPageLimit } from '../../db/fragments.js';
 import {
+  buildAnyMatchCondition,
   buildContainsPattern,
   buildMatchCondition,
   resolveMatches,
@@ -35,7 +36,7 @@ async function buildSearchCondition(db, search) {
     searchPeople(db, search),
     searchReferralsByCandidate(db, search),
   ]);
-  return sql`AND (id = ANY (${referralIds}) OR user_id = ANY (${userIds}) OR referrer_user_id = ANY (${userIds}))`;
+  return buildAnyMatchCondition({ id: referralIds, user_id: userIds, referrer_user_id: userIds });
 }
 
 export async function selectReferralPage(
@@ -46,7 +47,7 @@ export async function selectReferralPage(
     SELECT * FROM ${REFERRALS}
     WHERE ${buildReferrerCondition(referrerUserId)}
       ${rewardStatus ? sql`AND reward_status = ${rewardStatus} AND has_reward` : empty}
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search)}` : empty}
       ${nameSearch ? sql`AND name ILIKE ${buildContainsPattern(nameSearch)}` : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC

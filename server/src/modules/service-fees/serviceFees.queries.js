@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { searchPartners, searchPeople, searchTable } from '../../db/search.js';
+import { buildAnyMatchCondition, searchPartners, searchPeople, searchTable } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 export const EARNER_JOINS = sql`
@@ -16,7 +16,7 @@ async function buildSearchCondition(db, search) {
     searchPartners(db, search),
     searchTable(db, 'service_fees', search),
   ]);
-  return sql`AND (fee.id = ANY (${feeIds}) OR fee.user_id = ANY (${userIds}) OR fee.partner_id = ANY (${partnerIds}))`;
+  return buildAnyMatchCondition({ 'fee.id': feeIds, 'fee.user_id': userIds, 'fee.partner_id': partnerIds });
 }
 
 /** Without `limit`, returns every fee that matches. */
@@ -31,7 +31,7 @@ export async function selectFees(db, { batchId, userId, month, isPayable, search
       ${userId ? sql`AND fee.user_id = ${userId}` : empty}
       ${month ? sql`AND fee.month = ${month}` : empty}
       ${isPayable ? sql`AND fee.method <> 'payroll' AND fee.status IN ('unpaid', 'failed')` : empty}
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search)}` : empty}
       ${cursor ? sql`AND fee.sequence_id < ${cursor[0]}` : empty}
     ORDER BY fee.sequence_id DESC
     ${limit ? sql`LIMIT ${limit + 1}` : empty}

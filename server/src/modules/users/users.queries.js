@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { searchEmployees, searchTable } from '../../db/search.js';
+import { buildAnyMatchCondition, searchEmployees, searchTable } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 const SELECT_USERS = sql`
@@ -16,13 +16,13 @@ async function buildSearchCondition(db, search) {
     searchEmployees(db, search),
     searchTable(db, 'users', search),
   ]);
-  return sql`AND (users.id = ANY (${userIds}) OR users.employee_id = ANY (${employeeIds}))`;
+  return buildAnyMatchCondition({ 'users.id': userIds, 'users.employee_id': employeeIds });
 }
 
 export async function selectUserPage(db, { search, role, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_USERS}
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search)}` : empty}
       ${role ? sql`AND users.role = ${role}` : empty}
       ${cursor ? sql`AND (users.role_rank, users.phone) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY users.role_rank, users.phone
