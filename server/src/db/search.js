@@ -59,8 +59,12 @@ export function buildEmployeeSearchCondition(search) {
   return sql`strpos(employees.search_text, ${normalizeSearch(search)}) > 0`;
 }
 
+export function buildEmployeeIdQuery(search) {
+  return sql`SELECT id FROM employees WHERE ${buildEmployeeSearchCondition(search)}`;
+}
+
 export function searchEmployees(db, search) {
-  return resolveMatches(db, sql`SELECT id FROM employees WHERE ${buildEmployeeSearchCondition(search)}`);
+  return resolveMatches(db, buildEmployeeIdQuery(search));
 }
 
 /** Matches the rows whose `column` is the ID of a matching employee, or every row without `search`. */

@@ -1,14 +1,15 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildEmployeeFilter } from '../../db/fragments.js';
-import { buildMatchCondition } from '../../db/search.js';
+import { buildEmployeeIdQuery } from '../../db/search.js';
 
 /** Returns `{ rows, totalCount }` from one statement, so that no refresh can commit between them. */
-export function selectAlertPage(db, { kind, employeeIds, cursor, limit }) {
+export function selectAlertPage(db, { kind, search, cursor, limit }) {
   const filter = sql`true
     ${kind ? sql`AND kind = ${kind}` : empty}
-    ${employeeIds ? sql`AND ${buildMatchCondition(sql`employee_id`, employeeIds)}` : empty}
+    ${search ? sql`AND employee_id = ANY (ARRAY(SELECT id FROM matching_employees))` : empty}
   `;
   return db.queryValue(sql`
+    ${search ? sql`WITH matching_employees AS (${buildEmployeeIdQuery(search)})` : empty}
     SELECT json_build_object(
       'rows', coalesce(json_agg(page ORDER BY "sortKey"), '[]'),
       'totalCount', (SELECT count(*) FROM cached_compliance_alerts WHERE ${filter})

@@ -1,6 +1,5 @@
 import { splitIntoBatches } from '@lingban/domain/collections';
 import { buildAlertSortKey } from '@lingban/domain/compliance/alerts';
-import { searchEmployees } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 import { buildPage } from '../../http/pagination.js';
 import { refreshCachedRows } from '../caches/caches.service.js';
@@ -66,9 +65,8 @@ export function refreshComplianceAlerts(context) {
 export async function listComplianceAlerts(context, { kind, search, limit, cursor }) {
   const { db } = context;
   await refreshComplianceAlerts(context);
-  const employeeIds = search && (await searchEmployees(db, search));
   const [{ rows, totalCount }, companyRates] = await waitForAll([
-    selectAlertPage(db, { kind, employeeIds, cursor, limit }),
+    selectAlertPage(db, { kind, search, cursor, limit }),
     listContributionRates(context),
   ]);
   const { items, nextCursor } = buildPage(rows, limit, row => [row.sortKey]);

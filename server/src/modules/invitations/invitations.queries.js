@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern, searchEmployees } from '../../db/search.js';
+import { buildContainsPattern, buildEmployeeSearchCondition } from '../../db/search.js';
 
 const SELECT_INVITATIONS = sql`
   SELECT invitations.id, invitations.phone, coalesce(employees.name, invitations.name) AS name,
@@ -9,19 +9,19 @@ const SELECT_INVITATIONS = sql`
   LEFT JOIN employees ON employees.id = invitations.employee_id
 `;
 
-async function buildSearchCondition(db, search) {
+function buildSearchCondition(search) {
   const pattern = buildContainsPattern(search);
   return sql`AND (
-    invitations.employee_id = ANY (${await searchEmployees(db, search)})
+    ${buildEmployeeSearchCondition(search)}
     OR invitations.name ILIKE ${pattern} OR invitations.phone LIKE ${pattern}
   )`;
 }
 
-export async function selectInvitationPage(db, { search, cursor, limit }) {
+export function selectInvitationPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_INVITATIONS}
     WHERE true
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? buildSearchCondition(search) : empty}
       ${cursor ? sql`AND (invitations.created_at, invitations.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY invitations.created_at DESC, invitations.id DESC
     LIMIT ${limit + 1}

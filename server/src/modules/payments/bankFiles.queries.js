@@ -52,24 +52,28 @@ export function findBankFile(db, bankFileId) {
   return db.queryRow(buildBankFileQuery(sql`file.id = ${bankFileId}`));
 }
 
-async function buildSearchCondition(db, bankFileId, search) {
+export function findBankFileBatchId(db, bankFileId) {
+  return db.queryValue(sql`SELECT batch_id FROM bank_files WHERE id = ${bankFileId}`);
+}
+
+// The subquery hides batchId from the planner, which would expect one payment for a batch that its statistics lack.
+async function buildSearchCondition(db, batchId, search) {
   const idQuery = sql`
     SELECT id FROM payments payment
-    WHERE batch_id = (SELECT batch_id FROM bank_files WHERE id = ${bankFileId})
-      AND ${await buildPayeeSearchCondition(db, search)}
+    WHERE batch_id = (SELECT ${batchId}::uuid) AND ${await buildPayeeSearchCondition(db, search)}
   `;
   return sql`AND ${buildMatchCondition(sql`attempt.payment_id`, await resolveMatches(db, idQuery))}`;
 }
 
-/** Without `limit`, returns every line. */
-export async function selectBankFileLines(db, bankFileId, { search, cursor, limit } = {}) {
+/** Without `limit`, returns every line. `search` needs the file's `batchId`. */
+export async function selectBankFileLines(db, bankFileId, { batchId, search, cursor, limit } = {}) {
   return db.queryRows(sql`
     SELECT attempt.id, attempt.payment_id, attempt.payee_name, attempt.account_encrypted, attempt.bank_name,
       attempt.amount, (SELECT title FROM payments WHERE id = attempt.payment_id) AS title,
       CASE attempt.state WHEN 'open' THEN 'pending' WHEN 'succeeded' THEN 'sent' ELSE 'failed' END AS status
     FROM payment_attempts attempt
     WHERE attempt.bank_file_id = ${bankFileId}
-      ${search ? await buildSearchCondition(db, bankFileId, search) : empty}
+      ${search ? await buildSearchCondition(db, batchId, search) : empty}
       ${cursor ? sql`AND (attempt.payee_name, attempt.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY attempt.payee_name, attempt.id
     ${limit ? sql`LIMIT ${limit + 1}` : empty}

@@ -10,6 +10,7 @@ import {
   attachUnexportedAttempts,
   deleteUnexportedAttempts,
   findBankFile,
+  findBankFileBatchId,
   insertBankFile,
   selectBankFileLines,
   selectBankFiles,
@@ -49,10 +50,8 @@ export async function listUnmaskedLines({ db, config }, bankFileId, query) {
 }
 
 export async function listBankFileLines(context, bankFileId, query) {
-  const lines = await listUnmaskedLines(context, bankFileId, query);
-  if (lines.length === 0) {
-    await getBankFile(context, bankFileId);
-  }
+  const batchId = requireRecord(await findBankFileBatchId(context.db, bankFileId));
+  const lines = await listUnmaskedLines(context, bankFileId, { ...query, batchId });
   const maskedLines = lines.map(line => ({ ...line, account: maskAccount(line.account) }));
   return buildPage(maskedLines, query.limit, line => [line.payeeName, line.id]);
 }

@@ -1,6 +1,6 @@
 import { getMonth } from '@lingban/domain/dates';
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeSearchFilter } from '../../db/search.js';
+import { buildEmployeeIdQuery } from '../../db/search.js';
 
 // An approved line with nothing to transfer has no payment, and counts as sent.
 const PAY_STATUS = sql`coalesce(payment.status, CASE run.state WHEN 'approved' THEN 'sent' ELSE 'pending' END)`;
@@ -26,11 +26,13 @@ export function findPayLine(db, payLineId) {
   return db.queryRow(sql`SELECT ${LINE_COLUMNS}, line.breakdown ${FROM_LINES} WHERE line.id = ${payLineId}`);
 }
 
-export async function selectRunLinePage(db, runId, { flag, blocker, payStatus, search, cursor, limit }) {
+export function selectRunLinePage(db, runId, { flag, blocker, payStatus, search, cursor, limit }) {
   // The IDs come first, so that runs and payments are read only for the rows of the page.
+  // The subquery hides runId from the planner, which would expect one line for a run that its statistics lack.
   const pageIdQuery = sql`
     SELECT line.id ${payStatus ? FROM_LINES : sql`FROM pay_lines line`}
-    WHERE line.run_id = ${runId} AND ${await buildEmployeeSearchFilter(db, sql`line.employee_id`, search)}
+    WHERE line.run_id = (SELECT ${runId}::uuid)
+      ${search ? sql`AND line.employee_id = ANY (ARRAY(${buildEmployeeIdQuery(search)}))` : empty}
       ${flag ? sql`AND ${flag} = ANY (line.flags)` : empty}
       ${blocker ? sql`AND ${blocker} = ANY (line.blockers)` : empty}
       ${payStatus ? sql`AND ${PAY_STATUS} = ${payStatus}` : empty}
