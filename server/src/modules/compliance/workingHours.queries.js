@@ -29,22 +29,25 @@ export function selectLongDays(db, employeeIds, { from, to }) {
   `);
 }
 
-/** Returns the weeks with work on each day. `from` is a Monday. */
+/** Returns the weeks that have a stored day for each date. `from` is a Monday. */
 export function selectFullWeeks(db, employeeIds, { from, to }) {
   // One look-up per day: without statistics, PostgreSQL reads a range of dates from everyone's rows.
   return db.queryRows(sql`
-    SELECT employee_id, date - 6 AS "from", 7 AS worked_day_count
-    FROM attendance_days sunday
-    WHERE date = ANY (ARRAY(SELECT ${from}::date + generate_series(6, ${to}::date - ${from}::date, 7)))
-      AND ${buildEmployeeFilter(employeeIds)}
-      AND NOT EXISTS (
-        SELECT FROM generate_series(-6, 0) AS day_offset
+    SELECT employee_id, "from",
+      (
+        SELECT count(*)::integer
+        FROM generate_series(0, 6) AS day_offset
         WHERE (
-          SELECT ${WORK_MIN} > 0
-          FROM attendance_days
-          WHERE employee_id = sunday.employee_id AND date = sunday.date + day_offset
-        ) IS NOT TRUE
-      )
+          SELECT ${WORK_MIN} > 0 FROM attendance_days WHERE employee_id = week.employee_id AND date = "from" + day_offset
+        )
+      ) AS worked_day_count
+    FROM (
+      SELECT employee_id, min(date) AS "from"
+      FROM attendance_days
+      WHERE date BETWEEN ${from} AND ${to} AND ${buildEmployeeFilter(employeeIds)}
+      GROUP BY employee_id, (date - ${from}::date) / 7
+      HAVING count(*) = 7
+    ) week
   `);
 }
 

@@ -7,8 +7,8 @@ export const unsignedContractsTask = {
     SELECT documents.id, employees.name, documents.sent_at
     FROM documents
     JOIN employees ON employees.id = documents.employee_id
-    JOIN employment_statuses employment ON employment.employee_id = documents.employee_id
-    WHERE documents.kind = 'contract' AND documents.status IN ('draft', 'sent') AND employment.status <> 'left'
+    WHERE documents.kind = 'contract' AND documents.status IN ('draft', 'sent')
+      AND documents.employee_id NOT IN (SELECT employee_id FROM employment_statuses WHERE status = 'left')
     ORDER BY documents.sequence_id
   `,
   getTarget: document => ({ screen: 'Document', params: { documentId: document.id } }),
