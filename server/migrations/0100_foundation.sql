@@ -20,7 +20,7 @@ AS $$ SELECT current_setting('app.now')::timestamptz $$;
 CREATE FUNCTION business_today() RETURNS date LANGUAGE sql STABLE PARALLEL SAFE
 AS $$ SELECT current_setting('app.today')::date $$;
 
--- The counterpart of normalizeSearch. For letters outside ASCII, the result depends on the database's locale.
+-- "Wang Zhe" gives "wangzhe". For letters outside ASCII, the result depends on the database's locale.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN translate(lower(normalize(value, NFKC)), E' \t\r\n', '');
 

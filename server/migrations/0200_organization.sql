@@ -55,8 +55,18 @@ CREATE TABLE employees (
   bank_name text,
   alipay_account_encrypted text,
   payout_account_changed_at timestamptz,
+  -- Until a job sets this, a search scans search_text. Afterwards it looks up the suffixes of search_keys.
+  is_search_indexed boolean NOT NULL DEFAULT false,
+  -- chr(31) separates the values, because normalization removes white space.
   search_text text COLLATE "C" GENERATED ALWAYS AS (
-    normalize_search_text(name) || ' ' || name_pinyin || ' ' || name_initials || ' ' || coalesce(phone, '')
+    normalize_search_text(
+      name COLLATE "default" || chr(31) || name_pinyin || chr(31) || name_initials || chr(31) || coalesce(phone, '')
+    )
+  ) STORED,
+  search_keys text GENERATED ALWAYS AS (
+    CASE WHEN is_search_indexed
+      THEN name || chr(10) || name_pinyin || chr(10) || name_initials || chr(10) || coalesce(phone, '')
+    END
   ) STORED,
   created_at timestamptz NOT NULL DEFAULT business_now(),
   PRIMARY KEY (company_id, id),
@@ -64,11 +74,9 @@ CREATE TABLE employees (
   FOREIGN KEY (company_id, partner_id) REFERENCES partners,
   UNIQUE (company_id, id_number_hash)
 );
--- The lists in name order filter and search in this index alone.
-CREATE INDEX ON employees (company_id, name_pinyin, id)
-  INCLUDE (search_text, name, worker_type, department_id, partner_id);
--- The narrowest index to scan for the employees that match a search.
-CREATE INDEX ON employees (company_id, search_text) INCLUDE (id);
+-- The lists in name order filter in this index alone.
+CREATE INDEX ON employees (company_id, name_pinyin, id) INCLUDE (name, worker_type, department_id, partner_id);
+CREATE INDEX ON employees (company_id, search_text) INCLUDE (id) WHERE NOT is_search_indexed;
 CREATE INDEX ON employees (company_id, department_id);
 CREATE INDEX ON employees (company_id, phone);
 CREATE INDEX ON employees (company_id, partner_id) WHERE partner_id IS NOT NULL;
@@ -93,7 +101,8 @@ CREATE TABLE employment_periods (
   previous_job jsonb,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, employee_id) REFERENCES employees ON DELETE CASCADE,
-  EXCLUDE USING gist (employee_id WITH =, daterange(hire_date, exit_date, '[]') WITH &&)
+  -- The cast keeps look-ups by employee_id on the B-tree indexes, which are several times faster.
+  EXCLUDE USING gist ((employee_id::text COLLATE "C") WITH =, daterange(hire_date, exit_date, '[]') WITH &&)
 );
 CREATE UNIQUE INDEX ON employment_periods (company_id, employee_id) WHERE is_latest;
 CREATE INDEX ON employment_periods (company_id, employee_id, hire_date);

@@ -8,7 +8,8 @@ CREATE TABLE clock_events (
   employee_id uuid,
   gig_task_id uuid,
   kind text NOT NULL CHECK (kind IN ('in', 'out')),
-  at timestamptz NOT NULL,
+  -- Milliseconds, as in a page cursor.
+  at timestamptz(3) NOT NULL,
   sent_at timestamptz NOT NULL,
   received_at timestamptz NOT NULL DEFAULT business_now(),
   lat double precision,

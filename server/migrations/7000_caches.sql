@@ -45,6 +45,12 @@ BEGIN
   RETURN NULL;
 END $$;
 
+CREATE FUNCTION invalidate_employees_by_id() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO cache_invalidations (company_id, cache_name, employee_id) SELECT company_id, TG_ARGV[0], id FROM changed_rows;
+  RETURN NULL;
+END $$;
+
 CREATE FUNCTION invalidate_previous_employee() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
@@ -52,7 +58,8 @@ BEGIN
   RETURN NULL;
 END $$;
 
--- trigger_function is invalidate_company, or invalidate_employees for tables that have an employee_id.
+-- trigger_function is invalidate_company, invalidate_employees for tables that have an employee_id, or
+-- invalidate_employees_by_id for employees.
 CREATE PROCEDURE add_cache_sources(cache_name text, trigger_function regproc, table_names regclass[])
 LANGUAGE plpgsql AS $$
 DECLARE
@@ -84,12 +91,15 @@ CALL add_cache_sources('tax_cities', 'invalidate_company', '{employees}');
 CALL add_cache_sources('rule_counts', 'invalidate_company', '{attendance_rule_assignments, employment_periods}');
 CALL add_cache_sources('stage_counts', 'invalidate_company', '{candidates}');
 
--- Only approved pay_lines are read. They are immutable, and approval changes payroll_runs.
-CALL add_cache_sources('compliance_alerts', 'invalidate_company', '{
-  employees, employment_periods, exits, contribution_rates, calendar_days, calendar_years, payroll_runs,
-  probation_confirmations
+CALL add_cache_sources('company_alerts', 'invalidate_company', '{
+  employees, employment_periods, contribution_rates, calendar_days, calendar_years
 }');
-CALL add_cache_sources('compliance_alerts', 'invalidate_employees', '{
-  employment_terms, pay_rates, attendance_rule_assignments, attendance_days, documents,
+-- Only approved pay_lines are read. They are immutable, and approval changes payroll_runs.
+CALL add_cache_sources('employee_alerts', 'invalidate_company', '{
+  exits, contribution_rates, calendar_days, payroll_runs, probation_confirmations
+}');
+CALL add_cache_sources('employee_alerts', 'invalidate_employees_by_id', '{employees}');
+CALL add_cache_sources('employee_alerts', 'invalidate_employees', '{
+  employment_periods, employment_terms, pay_rates, attendance_rule_assignments, attendance_days, documents,
   contribution_bases, contribution_overrides, pay_items, payments
 }');

@@ -1,3 +1,4 @@
+import { sumField } from '../collections.js';
 import { PARTNER_WORKER_TYPES } from '../employees/workerTypes.js';
 import { toAmount } from '../money.js';
 
@@ -11,11 +12,13 @@ export function isOwnEmployee({ workerType, payrollTreatment }) {
   return payrollTreatment !== 'excluded' || !PARTNER_WORKER_TYPES.includes(workerType);
 }
 
-export function findDispatchAlert(employees) {
-  const ownCount = employees.filter(isOwnEmployee).length;
-  const dispatchedCount = employees.filter(
-    employee => employee.workerType === 'dispatched' && !isOwnEmployee(employee),
-  ).length;
+/** Each of `headcounts` is `{ workerType, payrollTreatment, headcount }`. */
+export function findDispatchAlert(headcounts) {
+  const ownCount = sumField(headcounts.filter(isOwnEmployee), 'headcount');
+  const dispatchedCount = sumField(
+    headcounts.filter(group => group.workerType === 'dispatched' && !isOwnEmployee(group)),
+    'headcount',
+  );
   const excessCount = dispatchedCount - Math.floor(ownCount / OWN_EMPLOYEES_PER_DISPATCHED);
   if (excessCount <= 0) {
     return null;

@@ -8,11 +8,25 @@ export function buildEmployeeFilter(employeeIds, column = sql`employee_id`) {
 }
 
 /**
+ * Matches the rows of `employees` that were employed on a day from `from` to `to`. Unlike EXISTS, a scalar subquery
+ * makes PostgreSQL read in page order and stop at the end of the page.
+ */
+export function buildEmployedCondition(from, to) {
+  return sql`(
+    SELECT exit_date IS NULL OR exit_date >= ${from}
+    FROM employment_periods
+    WHERE employee_id = employees.id AND hire_date <= ${to}
+    ORDER BY hire_date DESC
+    LIMIT 1
+  )`;
+}
+
+/**
  * Returns the operand of `= ANY (…)` for a prepared statement. It hides the number of `ids` from the planner, which
  * then reuses one plan of index look-ups instead of planning for each array.
  */
-export function buildOpaqueIdArray(ids) {
-  return sql`(SELECT ${ids}::uuid[])::uuid[]`;
+export function buildOpaqueIdArray(ids, idType = sql`uuid`) {
+  return sql`(SELECT ${ids}::${idType}[])::${idType}[]`;
 }
 
 /**

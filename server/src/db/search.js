@@ -7,11 +7,6 @@ const MAX_LISTED_ID_COUNT = 1000;
 const MAX_SUFFIX_LENGTH = 100;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
-/** Returns the text to find: "Wang Zhe" gives "wangzhe", and a full phone number its stored form. */
-export function normalizeSearch(search) {
-  return normalizePhone(search) ?? search.normalize('NFKC').toLowerCase().replace(/\s/g, '');
-}
-
 /** Returns a LIKE pattern that matches `text` literally, anywhere in a value. */
 export function buildContainsPattern(text) {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
@@ -39,10 +34,15 @@ export function buildAnyMatchCondition(matchesByColumn) {
   return sql`(${join(conditions, ' OR ')})`;
 }
 
+// Normalized in SQL like the stored text, because lower() and toLowerCase() differ outside ASCII. The subquery hides
+// the value from the planner, which then reuses a prepared plan.
+function buildSearchText(search) {
+  return sql`(SELECT left(normalize_search_text(${normalizePhone(search) ?? search}), ${MAX_SUFFIX_LENGTH}))`;
+}
+
 /** Selects the matching IDs of a table that the migrations have passed to enable_search. */
 export function buildSuffixQuery(tableName, search, idType = sql`uuid`) {
-  // Normalized in SQL like the suffixes, because lower() and toLowerCase() differ outside ASCII.
-  const prefix = sql`left(normalize_search_text(${normalizePhone(search) ?? search}), ${MAX_SUFFIX_LENGTH})`;
+  const prefix = buildSearchText(search);
   return sql`
     SELECT record_id::${idType}
     FROM search_suffixes
@@ -51,20 +51,19 @@ export function buildSuffixQuery(tableName, search, idType = sql`uuid`) {
 }
 
 export function searchTable(db, tableName, search, idType) {
-  return resolveMatches(db, buildSuffixQuery(tableName, search, idType));
+  return resolveMatches(db.prepared, buildSuffixQuery(tableName, search, idType));
 }
 
-/** Matches name, pinyin, initials or phone. It scans an index, because suffixes would slow the roster import. */
-export function buildEmployeeSearchCondition(search) {
-  return sql`strpos(employees.search_text, ${normalizeSearch(search)}) > 0`;
-}
-
+/** Matches name, pinyin, initials or phone, whether or not the employee has been indexed yet. */
 export function buildEmployeeIdQuery(search) {
-  return sql`SELECT id FROM employees WHERE ${buildEmployeeSearchCondition(search)}`;
+  return sql`
+    SELECT id FROM employees WHERE NOT is_search_indexed AND strpos(search_text, ${buildSearchText(search)}) > 0
+    UNION ALL ${buildSuffixQuery('employees', search)}
+  `;
 }
 
 export function searchEmployees(db, search) {
-  return resolveMatches(db, buildEmployeeIdQuery(search));
+  return resolveMatches(db.prepared, buildEmployeeIdQuery(search));
 }
 
 /** Matches the rows whose `column` is the ID of a matching employee, or every row without `search`. */
@@ -72,20 +71,23 @@ export async function buildEmployeeSearchFilter(db, column, search) {
   return search ? buildMatchCondition(column, await searchEmployees(db, search)) : sql`true`;
 }
 
-export function searchPartners(db, search) {
-  return resolveMatches(db, sql`SELECT id FROM partners WHERE name ILIKE ${buildContainsPattern(search)}`);
+export function buildPartnerIdQuery(search) {
+  return sql`SELECT id FROM partners WHERE name ILIKE ${buildContainsPattern(search)}`;
 }
 
-/** Returns `{ employeeIds, userIds }`. A user matches by account name, phone, legal name or employee record. */
-export async function searchPeople(db, search) {
-  const employeeIds = await searchEmployees(db, search);
-  const userIds = await resolveMatches(
-    db,
-    sql`
-      SELECT id FROM users WHERE ${buildMatchCondition(sql`employee_id`, employeeIds)}
-      UNION ALL ${buildSuffixQuery('users', search)}
-      UNION ALL ${buildSuffixQuery('payee_profiles', search)}
-    `,
-  );
-  return { employeeIds, userIds };
+/** Matches account name, phone, legal name or employee record. */
+export function buildUserIdQuery(search) {
+  return sql`
+    SELECT id FROM users WHERE employee_id = ANY (ARRAY(${buildEmployeeIdQuery(search)}))
+    UNION ALL ${buildSuffixQuery('users', search)}
+    UNION ALL ${buildSuffixQuery('payee_profiles', search)}
+  `;
+}
+
+export function searchPartners(db, search) {
+  return resolveMatches(db.prepared, buildPartnerIdQuery(search));
+}
+
+export function searchUsers(db, search) {
+  return resolveMatches(db.prepared, buildUserIdQuery(search));
 }

@@ -7,6 +7,7 @@ import { addCandidate, createPosition } from '@lingban/dev/testing/recruitingBui
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
 import { recordAuditEntries } from '../modules/audit/audit.service.js';
+import { createEmployees } from '../modules/employees/employees.service.js';
 import { buildMatchCondition, buildSuffixQuery } from './search.js';
 
 const backend = await startTestBackend();
@@ -114,6 +115,79 @@ describe('the suffix index', () => {
 
     assert.equal(items[0].recordName, '表2099');
   });
+});
+
+for (const [state, prepareSearch] of [
+  ['before the indexing job', async () => {}],
+  ['after the indexing job', () => backend.runPendingJobs()],
+]) {
+  describe(`employees ${state}`, () => {
+    async function countEmployees(searches) {
+      await prepareSearch();
+      return countEachSearch('/employees', searches);
+    }
+
+    async function createIndexedEmployee(fields) {
+      const employee = await backend.createEmployee(admin, fields);
+      await backend.runPendingJobs();
+      return employee;
+    }
+
+    test('match by any part of a name, its pinyin, its initials or a phone', async () => {
+      await backend.createEmployee(admin, { name: '欧阳文静', phone: '13912345678' });
+
+      assert.deepEqual(await countEmployees(['文', 'WEN J', 'oywj', '2345']), [1, 1, 1, 1]);
+    });
+
+    test('are listed once for a text that they contain twice', async () => {
+      await backend.createEmployee(admin, { name: '李丽丽' });
+
+      assert.deepEqual(await countEmployees(['li']), [1]);
+    });
+
+    test('do not match across two values', async () => {
+      await backend.createEmployee(admin, { name: '王喆' });
+
+      assert.deepEqual(await countEmployees(['喆wang']), [0]);
+    });
+
+    test('match only by their new name', async () => {
+      const { id } = await createIndexedEmployee({ name: '王喆' });
+
+      await admin.patch(`/employees/${id}`, { name: '李喆' });
+
+      assert.deepEqual(await countEmployees(['wangzhe', 'lizhe']), [0, 1]);
+    });
+
+    test('match only by their new phone', async () => {
+      const { id } = await createIndexedEmployee({ phone: '13912345678' });
+
+      await admin.patch(`/employees/${id}`, { phone: '13987654321' });
+
+      assert.deepEqual(await countEmployees(['5678', '4321']), [0, 1]);
+    });
+
+    test('still match after another field changes', async () => {
+      const { id } = await createIndexedEmployee({ name: '王喆' });
+
+      await admin.patch(`/employees/${id}`, { jobTitle: '店长' });
+
+      assert.deepEqual(await countEmployees(['王喆']), [1]);
+    });
+  });
+}
+
+test('the indexing job stores the suffixes of more employees than one batch holds', async () => {
+  const employee = await backend.createEmployee(admin, { name: '王喆' });
+  await backend.runPendingJobs();
+  await backend.runAsUser(admin, context => createEmployees(context, Array(201).fill(employee)));
+
+  await backend.runPendingJobs();
+
+  const matches = await backend.runAsUser(admin, ({ db }) =>
+    db.queryRows(buildSuffixQuery('employees', '王喆')),
+  );
+  assert.equal(matches.length, 202);
 });
 
 test('buildMatchCondition hashes the IDs of a query instead of joining them', async () => {

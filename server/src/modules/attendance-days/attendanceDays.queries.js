@@ -60,7 +60,7 @@ export function selectRangesToLastPlannedDate(db, ranges) {
  * under one rule. Consecutive assignments of the same rule count as one.
  */
 export function selectPeriodTotals(db, { from, to, employeeIds }) {
-  return db.queryRows(sql`
+  return db.prepared.queryRows(sql`
     WITH totals AS (
       SELECT employee_id, first_date, last_date, credited_min,
         greatest(period_start, hire_date) AS start_date, least(period_end, exit_date) AS end_date

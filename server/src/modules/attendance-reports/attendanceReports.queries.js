@@ -1,27 +1,19 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeSearchCondition } from '../../db/search.js';
+import { buildEmployedCondition } from '../../db/fragments.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 /** Matches the employees of the filter who were employed at some time from `from` to `to`. */
-function buildEmployeeCondition({
-  from,
-  to,
-  employeeId,
-  departmentIds,
-  partnerId,
-  hasPartner,
-  search,
-  cursor,
-}) {
+async function buildEmployeeCondition(
+  db,
+  { from, to, employeeId, departmentIds, partnerId, hasPartner, search, cursor },
+) {
   return sql`
-    EXISTS (
-      SELECT FROM employment_periods
-      WHERE employee_id = employees.id AND hire_date <= ${to} AND (exit_date IS NULL OR exit_date >= ${from})
-    )
+    ${buildEmployedCondition(from, to)}
     ${employeeId ? sql`AND employees.id = ${employeeId}` : empty}
     ${departmentIds ? sql`AND employees.department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND employees.partner_id = ${partnerId}` : empty}
     ${hasPartner ? sql`AND employees.partner_id IS NOT NULL` : empty}
-    ${search ? sql`AND ${buildEmployeeSearchCondition(search)}` : empty}
+    AND ${await buildEmployeeSearchFilter(db, sql`employees.id`, search)}
     ${cursor ? sql`AND (employees.name_pinyin, employees.id) > (${cursor[0]}, ${cursor[1]})` : empty}
   `;
 }
@@ -65,14 +57,14 @@ export function selectUnrecordedGroups(db, date) {
 }
 
 /** `statuses` limits the stored status; its "none" matches an employee without one. */
-export function selectDailyRows(db, { date, statuses, limit, ...filter }) {
+export async function selectDailyRows(db, { date, statuses, limit, ...filter }) {
   return db.queryRows(sql`
     SELECT employees.id AS employee_id, employees.name AS employee_name, employees.name_pinyin,
       (SELECT name FROM departments WHERE id = employees.department_id) AS department_name,
       status, decision, first_in_at, last_out_at, worked_min, late_min, early_min
     FROM employees
     LEFT JOIN attendance_days ON employee_id = employees.id AND date = ${date}
-    WHERE ${buildEmployeeCondition({ ...filter, from: date, to: date })}
+    WHERE ${await buildEmployeeCondition(db, { ...filter, from: date, to: date })}
       ${statuses ? sql`AND coalesce(status, 'none') = ANY (${statuses})` : empty}
     ORDER BY employees.name_pinyin, employees.id
     LIMIT ${limit}
@@ -80,7 +72,7 @@ export function selectDailyRows(db, { date, statuses, limit, ...filter }) {
 }
 
 /** Returns one row of totals per employee. Without `limit`, returns every employee of the filter. */
-export function selectSummaries(db, { limit, ...filter }) {
+export async function selectSummaries(db, { limit, ...filter }) {
   return db.queryRows(sql`
     SELECT employee.id AS employee_id, employee.name AS employee_name, name_pinyin, partner_id,
       (SELECT name FROM departments WHERE id = department_id) AS department_name,
@@ -89,7 +81,7 @@ export function selectSummaries(db, { limit, ...filter }) {
     FROM (
       SELECT id, name, name_pinyin, department_id, partner_id
       FROM employees
-      WHERE ${buildEmployeeCondition(filter)}
+      WHERE ${await buildEmployeeCondition(db, filter)}
       ORDER BY name_pinyin, id
       ${limit ? sql`LIMIT ${limit + 1}` : empty}
     ) employee,
@@ -114,7 +106,7 @@ export function selectSummaries(db, { limit, ...filter }) {
 }
 
 /** Returns each employee's days as JSON text, which takes far less memory than one row per day. */
-export function selectExportedDays(db, filter) {
+export async function selectExportedDays(db, filter) {
   return db.queryRows(sql`
     SELECT name AS employee_name,
       (
@@ -128,7 +120,7 @@ export function selectExportedDays(db, filter) {
         ) day
       ) AS days_json
     FROM employees
-    WHERE ${buildEmployeeCondition(filter)}
+    WHERE ${await buildEmployeeCondition(db, filter)}
     ORDER BY name_pinyin, id
   `);
 }

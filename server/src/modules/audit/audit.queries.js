@@ -1,10 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
 import {
   buildAnyMatchCondition,
   buildMatchCondition,
   resolveMatches,
-  searchPeople,
+  searchEmployees,
   searchTable,
+  searchUsers,
 } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
@@ -33,8 +35,9 @@ export function insertAuditEntries(db, actorUserId, entries) {
 }
 
 async function buildSearchCondition(db, search, matchingActions) {
-  const [{ employeeIds, userIds }, entryIds] = await waitForAll([
-    searchPeople(db, search),
+  const [employeeIds, userIds, entryIds] = await waitForAll([
+    searchEmployees(db, search),
+    searchUsers(db, search),
     searchTable(db, 'audit_entries', search, sql`bigint`),
   ]);
   const deletedEmployeeIds = await resolveMatches(
@@ -50,18 +53,26 @@ async function buildSearchCondition(db, search, matchingActions) {
   return sql`(${condition} OR ${buildMatchCondition(sql`employee_id`, deletedEmployeeIds)})`;
 }
 
-export async function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
-  const cursorRow = sql`SELECT created_at, id FROM audit_entries WHERE id = ${cursor?.[0]}`;
-  return db.queryRows(sql`
+export function selectAuditEntriesByIds(db, entryIds) {
+  return db.prepared.queryRows(sql`
     ${SELECT_AUDIT_ENTRIES}
-    WHERE true
-      ${search ? sql`AND ${await buildSearchCondition(db, search, matchingActions)}` : empty}
-      ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
+    WHERE id = ANY (${buildOpaqueIdArray(entryIds, sql`bigint`)})
     ORDER BY created_at DESC, id DESC
-    LIMIT ${limit + 1}
   `);
 }
 
-export function selectAuditEntriesByIds(db, entryIds) {
-  return db.queryRows(sql`${SELECT_AUDIT_ENTRIES} WHERE id = ANY (${entryIds})`);
+export async function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
+  const cursorRow = sql`SELECT created_at, id FROM audit_entries WHERE id = ${cursor?.[0]}`;
+  const entryIds = await db.queryValue(sql`
+    SELECT ARRAY(
+      SELECT id
+      FROM audit_entries
+      WHERE true
+        ${search ? sql`AND ${await buildSearchCondition(db, search, matchingActions)}` : empty}
+        ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
+      ORDER BY created_at DESC, id DESC
+      LIMIT ${limit + 1}
+    )
+  `);
+  return selectAuditEntriesByIds(db, entryIds);
 }

@@ -7,7 +7,7 @@ import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
 import { migrateDatabase } from '../../db/migrations.js';
 import { countEmployeesByRule } from '../attendance-rules/attendanceRules.queries.js';
-import { refreshComplianceAlerts } from '../compliance/compliance.service.js';
+import { refreshCompanyAlerts, refreshEmployeeAlerts } from '../compliance/compliance.service.js';
 import { selectDepartmentCounts } from '../departments/departments.queries.js';
 import { selectTaxCities } from '../employees/employees.queries.js';
 import { selectStageCounts } from '../positions/positions.queries.js';
@@ -103,7 +103,7 @@ describe('refreshCachedRows', () => {
   /** Returns the `employeeIds` argument of each call of `replaceRows`. */
   async function refreshRows({ expiresAt } = {}) {
     const replaceRows = mock.fn(() => ({ expiresAt }));
-    await backend.runAsUser(admin, context => refreshCachedRows(context, 'compliance_alerts', replaceRows));
+    await backend.runAsUser(admin, context => refreshCachedRows(context, 'employee_alerts', replaceRows));
     return replaceRows.mock.calls.map(call => call.arguments[0]);
   }
 
@@ -113,12 +113,22 @@ describe('refreshCachedRows', () => {
     assert.deepEqual(await refreshRows(), []);
   });
 
-  test('replaces only the rows of the employee whose record changed', async () => {
+  test('replaces only the rows of the employee whose document changed', async () => {
     const employee = await backend.createEmployee(admin);
     await backend.createEmployee(admin);
     await refreshRows();
 
     await uploadPaperContract(admin, employee.id);
+
+    assert.deepEqual(await refreshRows(), [[employee.id]]);
+  });
+
+  test('replaces only the rows of the employee whose record was edited', async () => {
+    const employee = await backend.createEmployee(admin);
+    await backend.createEmployee(admin);
+    await refreshRows();
+
+    await admin.patch(`/employees/${employee.id}`, { jobTitle: '店长' });
 
     assert.deepEqual(await refreshRows(), [[employee.id]]);
   });
@@ -129,7 +139,7 @@ describe('refreshCachedRows', () => {
     await backend.runAsUser(admin, ({ db }) =>
       db.executeStatement(sql`
         INSERT INTO cache_invalidations (cache_name, employee_id)
-        SELECT 'compliance_alerts', gen_random_uuid() FROM generate_series(1, 1001)
+        SELECT 'employee_alerts', gen_random_uuid() FROM generate_series(1, 1001)
       `),
     );
 
@@ -154,7 +164,8 @@ describe('source tables', () => {
     tax_cities: ({ db }) => selectTaxCities(db),
     rule_counts: ({ db }) => countEmployeesByRule(db),
     stage_counts: ({ db }) => selectStageCounts(db),
-    compliance_alerts: refreshComplianceAlerts,
+    company_alerts: refreshCompanyAlerts,
+    employee_alerts: refreshEmployeeAlerts,
   };
 
   // A transaction holds a lock on every table that it has read.

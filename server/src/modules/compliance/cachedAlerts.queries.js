@@ -24,10 +24,14 @@ export function selectAlertPage(db, { kind, search, cursor, limit }) {
   `);
 }
 
-export function deleteAlerts(db, employeeIds) {
+export function deleteEmployeeAlerts(db, employeeIds) {
   return db.executeStatement(
-    sql`DELETE FROM cached_compliance_alerts WHERE ${buildEmployeeFilter(employeeIds)}`,
+    sql`DELETE FROM cached_compliance_alerts WHERE employee_id IS NOT NULL AND ${buildEmployeeFilter(employeeIds)}`,
   );
+}
+
+export function deleteCompanyAlerts(db) {
+  return db.executeStatement(sql`DELETE FROM cached_compliance_alerts WHERE employee_id IS NULL`);
 }
 
 /** Each of `rows` is `{ sortKey, kind, employeeId?, alert }`. */

@@ -1,8 +1,7 @@
 import { groupBy, indexBy } from '@lingban/domain/collections';
 import { findContractAlert, findProbationAlert } from '@lingban/domain/compliance/contracts';
-import { findContributionAlert, findOutdatedRatesAlert } from '@lingban/domain/compliance/contributions';
+import { findContributionAlert } from '@lingban/domain/compliance/contributions';
 import { convertToHourlyRate, findMinimumWageAlert } from '@lingban/domain/compliance/minimumWage';
-import { findDispatchAlert } from '@lingban/domain/compliance/workforce';
 import { findCityRates, findMinimumWage } from '@lingban/domain/contributions/cityRates';
 import { addMonths, getMonth, getMonthStart } from '@lingban/domain/dates';
 import { waitForAll } from '../../db/waitForAll.js';
@@ -81,14 +80,5 @@ export async function listEmploymentAlerts(context, employees, companyRates) {
     ...cityGroups.flatMap(([city, cityEmployees]) =>
       listMinimumWageAlerts(city, cityEmployees, companyRates, today),
     ),
-  ].filter(Boolean);
-}
-
-/** Returns the alerts on the rates of the cities in use, and on the share of dispatched staff. */
-export function listWorkforceAlerts(allEmployees, companyRates, today) {
-  const cities = new Set(allEmployees.filter(isOnPayroll).map(employee => employee.taxCity));
-  return [
-    ...[...cities].map(city => findOutdatedRatesAlert(city, companyRates, today)),
-    findDispatchAlert(allEmployees),
   ].filter(Boolean);
 }

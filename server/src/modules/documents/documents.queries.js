@@ -1,5 +1,12 @@
 import sql, { empty, join } from 'sql-template-tag';
-import { buildAnyMatchCondition, buildSuffixQuery, resolveMatches, searchPeople } from '../../db/search.js';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
+import {
+  buildAnyMatchCondition,
+  buildSuffixQuery,
+  resolveMatches,
+  searchEmployees,
+  searchUsers,
+} from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 /**
@@ -48,8 +55,9 @@ export function lockSentContractsAfter(db, employeeId, date) {
 
 async function buildSearchCondition(db, search, matchingTitles) {
   const titleQueries = [search, ...matchingTitles].map(text => buildSuffixQuery('documents', text));
-  const [{ employeeIds, userIds }, documentIds] = await waitForAll([
-    searchPeople(db, search),
+  const [employeeIds, userIds, documentIds] = await waitForAll([
+    searchEmployees(db, search),
+    searchUsers(db, search),
     resolveMatches(db, join(titleQueries, ' UNION ALL ')),
   ]);
   return buildAnyMatchCondition({
@@ -69,18 +77,26 @@ export async function selectDocumentPage(
   db,
   { recipient, employeeId, batchId, kind, status, search, matchingTitles, cursor, limit },
 ) {
-  return db.queryRows(sql`
+  const documentIds = await db.queryValue(sql`
+    SELECT ARRAY(
+      SELECT id
+      FROM documents
+      WHERE true
+        ${recipient ? buildRecipientCondition(recipient) : empty}
+        ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
+        ${batchId ? sql`AND batch_id = ${batchId}` : empty}
+        ${kind ? sql`AND kind = ${kind}` : empty}
+        ${status ? sql`AND status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
+        ${search ? sql`AND ${await buildSearchCondition(db, search, matchingTitles)}` : empty}
+        ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
+      ORDER BY sequence_id DESC
+      LIMIT ${limit + 1}
+    )
+  `);
+  return db.prepared.queryRows(sql`
     ${SELECT_DOCUMENTS}
-    WHERE true
-      ${recipient ? buildRecipientCondition(recipient) : empty}
-      ${employeeId ? sql`AND documents.employee_id = ${employeeId}` : empty}
-      ${batchId ? sql`AND documents.batch_id = ${batchId}` : empty}
-      ${kind ? sql`AND documents.kind = ${kind}` : empty}
-      ${status ? sql`AND documents.status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
-      ${search ? sql`AND ${await buildSearchCondition(db, search, matchingTitles)}` : empty}
-      ${cursor ? sql`AND documents.sequence_id < ${cursor[0]}` : empty}
+    WHERE documents.id = ANY (${buildOpaqueIdArray(documentIds)})
     ORDER BY documents.sequence_id DESC
-    LIMIT ${limit + 1}
   `);
 }
 

@@ -30,6 +30,7 @@ import {
 } from './employment.queries.js';
 import { moveStartingPayRates } from './payRates.queries.js';
 import { storePayRates } from './payRates.service.js';
+import { enqueueEmployeeIndexing } from './searchIndex.service.js';
 
 const PAYOUT_ACCOUNT_FIELDS = ['bankAccount', 'alipayAccount'];
 
@@ -174,8 +175,11 @@ export async function updateEmployees(context, undatedUpdates, effectiveMonth) {
   const rows = updates.map(({ employee, changes }) => ({
     ...buildEmployeeRow(context.config, { ...employee, ...changes }),
     payoutAccountChangedAt: hasAnyField(changes, PAYOUT_ACCOUNT_FIELDS) ? context.now : null,
+    isSearchTextChanged: hasAnyField(changes, ['name', 'phone']),
   }));
   await updateEmployeeRows(context.db, rows);
+  // Also without a changed text, because a running job skips the rows that this transaction has locked.
+  await enqueueEmployeeIndexing(context);
   await changeHireDates(context, updates);
   await changeTerms(context, updates);
   await storePayRates(context, filterUpdates(updates, PAY_RATE_FIELDS).map(buildPayRate));

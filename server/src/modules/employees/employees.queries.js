@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeSearchCondition } from '../../db/search.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
 // Before the hire date, the rate that starts on the hire date is the current one.
 const SELECT_EMPLOYEES = sql`
@@ -52,9 +52,9 @@ function buildStatusCondition(status) {
   }
 }
 
-function buildFilterConditions({ search, workerType, status, departmentIds, partnerId }) {
+async function buildFilterConditions(db, { search, workerType, status, departmentIds, partnerId }) {
   return sql`true
-    ${search ? sql`AND ${buildEmployeeSearchCondition(search)}` : empty}
+    AND ${await buildEmployeeSearchFilter(db, sql`employees.id`, search)}
     ${workerType ? sql`AND worker_type = ${workerType}` : empty}
     ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND partner_id = ${partnerId}` : empty}
@@ -68,7 +68,7 @@ export async function selectEmployeePage(db, { cursor, limit, ...filters }) {
     SELECT ARRAY(
       SELECT id
       FROM employees
-      WHERE ${buildFilterConditions(filters)}
+      WHERE ${await buildFilterConditions(db, filters)}
         ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
       ORDER BY name_pinyin, id
       LIMIT ${limit + 1}
@@ -87,6 +87,15 @@ export function selectTaxCities(db) {
   return db.queryRows(
     sql`SELECT tax_city AS city FROM employees GROUP BY tax_city ORDER BY count(*) DESC, tax_city`,
   );
+}
+
+export function selectHeadcounts(db) {
+  return db.queryRows(sql`
+    SELECT worker_type, payroll_treatment, tax_city, count(*)::integer AS headcount
+    FROM employees
+    WHERE id NOT IN (SELECT employee_id FROM employment_statuses WHERE status IN ('onboarding', 'left'))
+    GROUP BY worker_type, payroll_treatment, tax_city
+  `);
 }
 
 export function findEmployeeByIdNumberHash(db, idNumberHash) {
@@ -159,10 +168,23 @@ export function updateEmployeeRows(db, employees) {
       id_number_encrypted = "idNumberEncrypted", id_number_hash = "idNumberHash",
       bank_account_encrypted = "bankAccountEncrypted", bank_name = "bankName",
       alipay_account_encrypted = "alipayAccountEncrypted",
-      payout_account_changed_at = coalesce("payoutAccountChangedAt", payout_account_changed_at)
+      payout_account_changed_at = coalesce("payoutAccountChangedAt", payout_account_changed_at),
+      is_search_indexed = is_search_indexed AND NOT "isSearchTextChanged"
     FROM json_to_recordset(${JSON.stringify(employees)}) AS input (
-      ${EMPLOYEE_INPUT_COLUMNS}, "payoutAccountChangedAt" timestamptz
+      ${EMPLOYEE_INPUT_COLUMNS}, "payoutAccountChangedAt" timestamptz, "isSearchTextChanged" boolean
     )
     WHERE employees.id = input.id
+  `);
+}
+
+/** Returns the number of marked employees. A trigger stores their suffixes. */
+export function markEmployeesIndexed(db, limit) {
+  // Waiting for a locked row could deadlock with an import, which updates its rows in another order.
+  return db.executeStatement(sql`
+    UPDATE employees
+    SET is_search_indexed = true
+    WHERE id = ANY (ARRAY(
+      SELECT id FROM employees WHERE NOT is_search_indexed LIMIT ${limit} FOR NO KEY UPDATE SKIP LOCKED
+    ))
   `);
 }

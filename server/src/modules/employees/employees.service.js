@@ -16,8 +16,10 @@ import {
   selectAllEmployees,
   selectEmployeePage,
   selectEmployeesByIds,
+  selectHeadcounts,
   selectTaxCities,
 } from './employees.queries.js';
+import { enqueueEmployeeIndexing } from './searchIndex.service.js';
 
 const CREATION_BATCH_SIZE = 200;
 const REVEAL_ACTIONS = {
@@ -41,8 +43,8 @@ export async function listAllUnmaskedEmployees({ db, config }) {
   return rows.map(row => decryptEmployee(config, row));
 }
 
-export async function getEmployee(context, employeeId) {
-  const [employee] = await listUnmaskedEmployees(context, [employeeId]);
+export async function getEmployee({ db, config }, employeeId) {
+  const [employee] = await listUnmaskedEmployees({ db: db.prepared, config }, [employeeId]);
   return maskEmployee(requireRecord(employee));
 }
 
@@ -72,6 +74,11 @@ export function listTaxCities(context) {
   return getCachedValue(context, 'tax_cities', () => selectTaxCities(context.db));
 }
 
+/** Returns `{ workerType, payrollTreatment, taxCity, headcount }` for each group of today's employees. */
+export function listHeadcounts({ db }) {
+  return selectHeadcounts(db);
+}
+
 /** Returns the new IDs. The caller holds the "employees" lock and has checked phones and ID numbers. */
 export async function createEmployees(context, employees, { isArrivalConfirmed = true } = {}) {
   const newEmployees = employees.map(employee => ({ id: randomUUID(), isArrivalConfirmed, employee }));
@@ -85,6 +92,7 @@ export async function createEmployees(context, employees, { isArrivalConfirmed =
       return waitForAll([insertEmployees(context.db, rows), recordAuditEntries(context, auditEntries)]);
     },
   });
+  await enqueueEmployeeIndexing(context);
   return newEmployees.map(({ id }) => id);
 }
 

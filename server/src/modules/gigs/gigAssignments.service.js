@@ -1,5 +1,6 @@
 import { groupBy } from '@lingban/domain/collections';
 import { ACTIVE_STATUSES, canChangeStatus, PREVIOUS_STATUSES } from '@lingban/domain/gigs/statuses';
+import { waitForAll } from '../../db/waitForAll.js';
 import { ConflictError, NotFoundError, requireRecord } from '../../http/errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { toFileUrl } from '../files/files.service.js';
@@ -44,9 +45,12 @@ function formatAssignment(actor, { proofFileIds, ...assignment }, { clockEvents 
 export async function loadAssignments({ db, actor }, filter) {
   const rows = await selectAssignments(db, filter);
   const assignmentIds = rows.map(row => row.id);
-  const getAssignmentId = record => record.assignmentId;
-  const eventsById = groupBy(await selectAssignmentEvents(db, assignmentIds), getAssignmentId);
-  const inspectionsById = groupBy(await selectAssignmentInspections(db, assignmentIds), getAssignmentId);
+  const [events, inspections] = await waitForAll([
+    selectAssignmentEvents(db, assignmentIds),
+    selectAssignmentInspections(db, assignmentIds),
+  ]);
+  const eventsById = groupBy(events, event => event.assignmentId);
+  const inspectionsById = groupBy(inspections, inspection => inspection.assignmentId);
   return rows.map(row =>
     formatAssignment(actor, row, {
       clockEvents: eventsById.get(row.id),

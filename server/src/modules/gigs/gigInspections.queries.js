@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
 
 const INSPECTION_COLUMNS = sql`
   inspection.id, inspection.sequence_id, task_id, worker_id, inspector_id, inspected_at, lat, lng, distance_m,
@@ -18,11 +19,11 @@ export function selectInspectionPage(db, taskId, { cursor, limit }) {
 }
 
 export function selectAssignmentInspections(db, assignmentIds) {
-  return db.queryRows(sql`
+  return db.prepared.queryRows(sql`
     SELECT assignment.id AS assignment_id, ${INSPECTION_COLUMNS}
     FROM gig_assignments assignment
     JOIN gig_inspections inspection USING (task_id, worker_id)
-    WHERE assignment.id = ANY (${assignmentIds})
+    WHERE assignment.id = ANY (${buildOpaqueIdArray(assignmentIds)})
     ORDER BY inspection.sequence_id
   `);
 }

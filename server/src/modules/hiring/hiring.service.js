@@ -1,6 +1,5 @@
 import { canManageRole } from '@lingban/domain/accounts/roles';
 import { newEmployeeSchema, rehireSchema } from '@lingban/domain/employees/schemas';
-import { normalizeSearch } from '../../db/search.js';
 import { ConflictError } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { assertStageReachable, lockCandidate, recordStage } from '../candidates/candidates.service.js';
@@ -40,9 +39,13 @@ async function createNewHire(context, fields) {
   return createEmployee(context, fields, BEFORE_ARRIVAL);
 }
 
+function normalizeName(name) {
+  return name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+}
+
 async function rehireFormerEmployee(context, formerEmployee, fields, personalFields) {
   // The record gives access to earlier payslips, so an ID number alone does not claim it.
-  if (normalizeSearch(formerEmployee.name) !== normalizeSearch(fields.name)) {
+  if (normalizeName(formerEmployee.name) !== normalizeName(fields.name)) {
     throw new ConflictError('rehire_name_mismatch', { name: fields.name, formerName: formerEmployee.name });
   }
   await rehireEmployee(context, formerEmployee.id, rehireSchema.parse(fields), BEFORE_ARRIVAL);

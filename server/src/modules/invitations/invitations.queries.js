@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern, buildEmployeeSearchCondition } from '../../db/search.js';
+import { buildContainsPattern, buildEmployeeSearchFilter } from '../../db/search.js';
 
 const SELECT_INVITATIONS = sql`
   SELECT invitations.id, invitations.phone, coalesce(employees.name, invitations.name) AS name,
@@ -9,19 +9,19 @@ const SELECT_INVITATIONS = sql`
   LEFT JOIN employees ON employees.id = invitations.employee_id
 `;
 
-function buildSearchCondition(search) {
+async function buildSearchCondition(db, search) {
   const pattern = buildContainsPattern(search);
   return sql`AND (
-    ${buildEmployeeSearchCondition(search)}
+    ${await buildEmployeeSearchFilter(db, sql`invitations.employee_id`, search)}
     OR invitations.name ILIKE ${pattern} OR invitations.phone LIKE ${pattern}
   )`;
 }
 
-export function selectInvitationPage(db, { search, cursor, limit }) {
+export async function selectInvitationPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_INVITATIONS}
     WHERE true
-      ${search ? buildSearchCondition(search) : empty}
+      ${search ? await buildSearchCondition(db, search) : empty}
       ${cursor ? sql`AND (invitations.created_at, invitations.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY invitations.created_at DESC, invitations.id DESC
     LIMIT ${limit + 1}

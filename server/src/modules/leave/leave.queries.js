@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
 
 const TYPE_COLUMNS = sql`id, name, category, pay_percent, is_enabled`;
 
@@ -28,10 +29,10 @@ export function updateLeaveTypeRow(db, leaveTypeId, { name, category, payPercent
 }
 
 export function selectApprovedLeaves(db, { employeeIds, from, to }) {
-  return db.queryRows(sql`
+  return db.prepared.queryRows(sql`
     SELECT employee_id, from_date, to_date, portion
     FROM attendance_requests
-    WHERE employee_id = ANY (${employeeIds}) AND kind = 'leave' AND status = 'approved'
+    WHERE employee_id = ANY (${buildOpaqueIdArray(employeeIds)}) AND kind = 'leave' AND status = 'approved'
       AND to_date >= ${from} AND from_date <= ${to}
     ORDER BY sequence_number
   `);

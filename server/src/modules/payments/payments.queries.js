@@ -1,6 +1,11 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildAnyMatchCondition, searchPartners, searchPeople } from '../../db/search.js';
-import { waitForAll } from '../../db/waitForAll.js';
+import { buildOpaqueIdArray } from '../../db/fragments.js';
+import {
+  buildAnyMatchCondition,
+  buildEmployeeSearchFilter,
+  buildPartnerIdQuery,
+  buildUserIdQuery,
+} from '../../db/search.js';
 
 const PAYEE_JOINS = sql`
   LEFT JOIN employees employee ON employee.id = payment.employee_id
@@ -69,27 +74,32 @@ export function selectPaymentsByIds(db, paymentIds) {
 
 /** Matches the rows of `payments payment` by their payee. */
 export async function buildPayeeSearchCondition(db, search) {
-  const [{ employeeIds, userIds }, partnerIds] = await waitForAll([
-    searchPeople(db, search),
-    searchPartners(db, search),
-  ]);
-  return buildAnyMatchCondition({
-    'payment.employee_id': employeeIds,
-    'payment.user_id': userIds,
-    'payment.partner_id': partnerIds,
-  });
+  // The last two queries run only for a batch that pays someone other than employees.
+  return sql`(
+    ${await buildEmployeeSearchFilter(db, sql`payment.employee_id`, search)}
+    OR payment.employee_id IS NULL AND ${buildAnyMatchCondition({
+      'payment.user_id': buildUserIdQuery(search),
+      'payment.partner_id': buildPartnerIdQuery(search),
+    })}
+  )`;
 }
 
 export async function selectPaymentPage(db, { batchId, status, search, cursor, limit }) {
-  return db.queryRows(sql`
-    ${PAYMENT_RECORDS}
-    WHERE payment.batch_id = ${batchId}
-      ${status ? sql`AND ${buildStatusFilter(status)}` : empty}
-      ${search ? sql`AND ${await buildPayeeSearchCondition(db, search)}` : empty}
-      ${cursor ? sql`AND payment.id > ${cursor[0]}` : empty}
-    ORDER BY payment.id
-    LIMIT ${limit + 1}
+  const paymentIds = await db.queryValue(sql`
+    SELECT ARRAY(
+      SELECT id
+      FROM payments payment
+      WHERE batch_id = ${batchId}
+        ${status ? sql`AND ${buildStatusFilter(status)}` : empty}
+        ${search ? sql`AND ${await buildPayeeSearchCondition(db, search)}` : empty}
+        ${cursor ? sql`AND id > ${cursor[0]}` : empty}
+      ORDER BY id
+      LIMIT ${limit + 1}
+    )
   `);
+  return db.prepared.queryRows(
+    sql`${PAYMENT_RECORDS} WHERE payment.id = ANY (${buildOpaqueIdArray(paymentIds)}) ORDER BY payment.id`,
+  );
 }
 
 /** Locks the payments that are unstarted or failed, and returns their IDs. */

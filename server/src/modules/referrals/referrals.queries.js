@@ -5,8 +5,8 @@ import {
   buildContainsPattern,
   buildMatchCondition,
   resolveMatches,
-  searchPeople,
   searchTable,
+  searchUsers,
 } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
@@ -32,8 +32,8 @@ async function searchReferralsByCandidate(db, search) {
 }
 
 async function buildSearchCondition(db, search) {
-  const [{ userIds }, referralIds] = await waitForAll([
-    searchPeople(db, search),
+  const [userIds, referralIds] = await waitForAll([
+    searchUsers(db, search),
     searchReferralsByCandidate(db, search),
   ]);
   return buildAnyMatchCondition({ id: referralIds, user_id: userIds, referrer_user_id: userIds });

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 export function selectScheduleRule(db) {
-  return db.queryRow(sql`SELECT id, max_consecutive_days, min_rest_hours FROM schedule_rules`);
+  return db.prepared.queryRow(sql`SELECT id, max_consecutive_days, min_rest_hours FROM schedule_rules`);
 }
 
 export function upsertScheduleRule(db, { maxConsecutiveDays, minRestHours }) {

@@ -1,7 +1,8 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeSearchCondition } from '../../db/search.js';
+import { buildEmployedCondition } from '../../db/fragments.js';
+import { buildEmployeeSearchFilter } from '../../db/search.js';
 
-export function selectScheduleRowPage(db, { from, to, departmentIds, search, cursor, limit }) {
+export async function selectScheduleRowPage(db, { from, to, departmentIds, search, cursor, limit }) {
   return db.queryRows(sql`
     SELECT id, name_pinyin,
       (
@@ -10,12 +11,9 @@ export function selectScheduleRowPage(db, { from, to, departmentIds, search, cur
         WHERE employee_id = employees.id AND date BETWEEN ${from} AND ${to} AND (is_removed OR NOT published)
       ) AS draft_dates
     FROM employees
-    WHERE EXISTS (
-        SELECT FROM employment_periods
-        WHERE employee_id = employees.id AND hire_date <= ${to} AND (exit_date IS NULL OR exit_date >= ${from})
-      )
+    WHERE ${buildEmployedCondition(from, to)}
       ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
-      ${search ? sql`AND ${buildEmployeeSearchCondition(search)}` : empty}
+      AND ${await buildEmployeeSearchFilter(db, sql`employees.id`, search)}
       ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY name_pinyin, id
     LIMIT ${limit + 1}

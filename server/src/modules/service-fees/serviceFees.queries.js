@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildAnyMatchCondition, searchPartners, searchPeople, searchTable } from '../../db/search.js';
+import { buildAnyMatchCondition, searchPartners, searchTable, searchUsers } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
 export const EARNER_JOINS = sql`
@@ -11,8 +11,8 @@ export const EARNER_NAME = sql`coalesce(employee.name, profile.legal_name, users
 const PAYEE_NAME = sql`coalesce(partner.name, ${EARNER_NAME})`;
 
 async function buildSearchCondition(db, search) {
-  const [{ userIds }, partnerIds, feeIds] = await waitForAll([
-    searchPeople(db, search),
+  const [userIds, partnerIds, feeIds] = await waitForAll([
+    searchUsers(db, search),
     searchPartners(db, search),
     searchTable(db, 'service_fees', search),
   ]);

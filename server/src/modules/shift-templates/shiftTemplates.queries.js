@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 export function selectTemplateVersions(db) {
-  return db.queryRows(sql`
+  return db.prepared.queryRows(sql`
     SELECT templates.id, name, sort_order, is_archived, effective_from,
       left(start_time::text, 5) AS start, left(end_time::text, 5) AS "end", break_min
     FROM shift_templates templates
