@@ -186,6 +186,6 @@ export const messages = {
   audit_field_document_termStart: { zh: '开始日期', en: 'Start date' },
   audit_field_document_termEnd: { zh: '结束日期', en: 'End date' },
   audit_field_document_probationEnd: { zh: '试用期截止日期', en: 'Last day of probation' },
-  audit_field_document_voidReason: { zh: '作废原因', en: 'Reason' },
+  audit_field_voidReason: { zh: '作废原因', en: 'Reason' },
   audit_field_document_batch_documentCount: { zh: '份数', en: 'Documents' },
 };

@@ -1,11 +1,11 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, join } from 'sql-template-tag';
 import { buildOpaqueIdArray } from '../../db/fragments.js';
 import {
   buildAnyMatchCondition,
   buildMatchCondition,
+  buildSuffixQuery,
   resolveMatches,
   searchEmployees,
-  searchTable,
   searchUsers,
 } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
@@ -34,11 +34,14 @@ export function insertAuditEntries(db, actorUserId, entries) {
   `);
 }
 
-async function buildSearchCondition(db, search, matchingActions) {
+async function buildSearchCondition(db, search, { matchingActions, matchingTitles }) {
+  const nameQueries = [search, ...matchingTitles].map(text =>
+    buildSuffixQuery('audit_entries', text, sql`bigint`),
+  );
   const [employeeIds, userIds, entryIds] = await waitForAll([
     searchEmployees(db, search),
     searchUsers(db, search),
-    searchTable(db, 'audit_entries', search, sql`bigint`),
+    resolveMatches(db, join(nameQueries, ' UNION ALL ')),
   ]);
   const deletedEmployeeIds = await resolveMatches(
     db,
@@ -61,14 +64,14 @@ export function selectAuditEntriesByIds(db, entryIds) {
   `);
 }
 
-export async function selectAuditEntryPage(db, { search, matchingActions, cursor, limit }) {
+export async function selectAuditEntryPage(db, { search, cursor, limit, ...translatedMatches }) {
   const cursorRow = sql`SELECT created_at, id FROM audit_entries WHERE id = ${cursor?.[0]}`;
   const entryIds = await db.queryValue(sql`
     SELECT ARRAY(
       SELECT id
       FROM audit_entries
       WHERE true
-        ${search ? sql`AND ${await buildSearchCondition(db, search, matchingActions)}` : empty}
+        ${search ? sql`AND ${await buildSearchCondition(db, search, translatedMatches)}` : empty}
         ${cursor ? sql`AND (created_at, id) < (${cursorRow})` : empty}
       ORDER BY created_at DESC, id DESC
       LIMIT ${limit + 1}

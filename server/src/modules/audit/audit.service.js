@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { findTitlesByTranslation } from '@lingban/domain/documents/documentTitles';
 import { maskAccount } from '@lingban/domain/identifiers/identifiers';
 import { buildPage } from '../../http/pagination.js';
 import { messages } from '../../i18n/translate.js';
@@ -50,7 +51,8 @@ export function recordAuditEntry(context, entry) {
 
 export async function listAuditEntries({ db, language }, query) {
   const matchingActions = query.search && findActionsByLabel(language, query.search);
-  const rows = await selectAuditEntryPage(db, { ...query, matchingActions });
+  const matchingTitles = query.search && findTitlesByTranslation(query.search, language);
+  const rows = await selectAuditEntryPage(db, { ...query, matchingActions, matchingTitles });
   const entries = rows.map(row => formatAuditEntry(language, row));
   return buildPage(entries, query.limit, entry => [entry.id]);
 }

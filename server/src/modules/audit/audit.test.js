@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { createApiClient } from '@lingban/dev/testing/apiClient';
 import { clockShift, createAttendanceCompany, postClockEvent } from '@lingban/dev/testing/attendanceBuilders';
-import { draftContract, uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
+import {
+  buildContractEmployeeFields,
+  CONTRACT_COMPANY_FIELDS,
+  draftContract,
+  sendContract,
+  uploadPaperContract,
+} from '@lingban/dev/testing/documentBuilders';
 import { createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import { createAttendanceRule } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
@@ -74,6 +80,23 @@ test("translates the title of a built-in template's document", async () => {
   await draftContract(admin, (await backend.createEmployee(admin)).id);
 
   assert.equal((await getLatestEntry()).recordName, 'Fixed-term contract');
+});
+
+test("translates that title in a download's entry too", async () => {
+  admin = await backend.createCompany(CONTRACT_COMPANY_FIELDS);
+  const employee = await backend.createEmployee(admin, buildContractEmployeeFields());
+  const document = await sendContract(admin, employee.id);
+
+  await admin.downloadFile(document.fileUrl);
+
+  const { action, recordName } = await getLatestEntry();
+  assert.deepEqual([action, recordName], ['document_downloaded', 'Fixed-term contract']);
+});
+
+test('finds an entry by the translated title of its document', async () => {
+  await draftContract(admin, (await backend.createEmployee(admin)).id);
+
+  assert.deepEqual(await searchActions('fixed-term'), ['document_drafted']);
 });
 
 test('keeps the title of a paper document', async () => {

@@ -12,8 +12,6 @@ const AMOUNT_PATTERN = /^-?([1-9]\d*\.\d\d|0\.00)$/;
 const RECORD_ID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ACTION_KEY_PREFIX = /^audit_(?!field_|value_)/;
 const DOCUMENT_RECORD_TYPES = ['document', 'document_batch', 'document_template'];
-// An entry does not record whether its document is a paper one, so these keep the stored title.
-const PAPER_DOCUMENT_ACTIONS = ['document_uploaded', 'document_downloaded', 'document_voided'];
 const MESSAGE_INDEXES = new Map([...messages.keys()].map((key, index) => [key, index]));
 
 /** Returns the key of the message that labels `field`, or undefined if there is none. */
@@ -67,12 +65,12 @@ function formatChanges(language, { recordType, changes }) {
     }));
 }
 
-function formatRecordName(language, { action, recordType, recordName }) {
+function formatRecordName(language, { recordType, recordName }) {
   if (recordType === 'contribution_rates') {
     // The city is stored in the language of the entry's actor.
     return formatCity(normalizeCity(recordName), language);
   }
-  if (DOCUMENT_RECORD_TYPES.includes(recordType) && !PAPER_DOCUMENT_ACTIONS.includes(action)) {
+  if (DOCUMENT_RECORD_TYPES.includes(recordType)) {
     return formatDocumentTitle({ title: recordName }, language);
   }
   return recordName;

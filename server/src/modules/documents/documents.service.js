@@ -29,9 +29,9 @@ export function isRecipient(actor, { employeeId, userId }) {
 export function recordDocumentChanges(context, action, documents, changes) {
   return recordAuditEntries(
     context,
-    documents.map(({ id, title, employeeId }) => ({
+    documents.map(({ id, title, employeeId, isPaper }) => ({
       action,
-      recordType: 'document',
+      recordType: isPaper ? 'paper_document' : 'document',
       recordId: id,
       recordName: title,
       employeeId,
@@ -126,6 +126,6 @@ export async function filePaperDocument(
   const file = await attachUpload(context, fileUrl, { readers: DOCUMENT_FILE_READERS });
   const signedAt = signedDate ? toInstant(signedDate) : context.now;
   const id = await insertPaperDocument(context.db, { ...document, ...term, fileId: file.id, signedAt });
-  await recordDocumentChanges(context, 'document_uploaded', [{ ...document, id }]);
+  await recordDocumentChanges(context, 'document_uploaded', [{ ...document, id, isPaper: true }]);
   return getDocument(context, id);
 }
