@@ -6,6 +6,7 @@ import { approveMonth, createSimpleRates } from '@lingban/dev/testing/payrollBui
 import { addCandidate, createPosition } from '@lingban/dev/testing/recruitingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
+import { lockAttendance } from '../modules/attendance-days/recalculation.service.js';
 import { recordAuditEntries } from '../modules/audit/audit.service.js';
 import { createEmployees } from '../modules/employees/employees.service.js';
 import { buildMatchCondition, buildSuffixQuery } from './search.js';
@@ -177,17 +178,60 @@ for (const [state, prepareSearch] of [
   });
 }
 
-test('the indexing job stores the suffixes of more employees than one batch holds', async () => {
-  const employee = await backend.createEmployee(admin, { name: '王喆' });
-  await backend.runPendingJobs();
-  await backend.runAsUser(admin, context => createEmployees(context, Array(201).fill(employee)));
+describe('the indexing job', () => {
+  async function countSuffixes(search) {
+    const query = buildSuffixQuery('employees', search);
+    return (await backend.runAsUser(admin, ({ db }) => db.queryRows(query))).length;
+  }
 
-  await backend.runPendingJobs();
+  async function runDelayedJobs() {
+    await backend.dependencies.pool.query(
+      'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())',
+    );
+    await backend.runPendingJobs();
+  }
 
-  const matches = await backend.runAsUser(admin, ({ db }) =>
-    db.queryRows(buildSuffixQuery('employees', '王喆')),
-  );
-  assert.equal(matches.length, 202);
+  test('stores the suffixes of more employees than one batch holds', async () => {
+    const employee = await backend.createEmployee(admin, { name: '王喆' });
+    await backend.runPendingJobs();
+    await backend.runAsUser(admin, context => createEmployees(context, Array(201).fill(employee)));
+
+    await backend.runPendingJobs();
+
+    assert.equal(await countSuffixes('王喆'), 202);
+  });
+
+  test('retries an employee whom an attendance calculation had locked', async () => {
+    const { id } = await backend.createEmployee(admin, { name: '王喆' });
+    await backend.runAsUser(admin, async context => {
+      await lockAttendance(context, [id]);
+      await backend.runPendingJobs();
+    });
+
+    await runDelayedJobs();
+
+    assert.equal(await countSuffixes('王喆'), 1);
+  });
+
+  test('enqueues no job once every employee is indexed', async () => {
+    await backend.createEmployee(admin);
+
+    await backend.runPendingJobs();
+
+    const { rowCount } = await backend.dependencies.pool.query(
+      "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'index-employees'",
+    );
+    assert.equal(rowCount, 0);
+  });
+
+  test('stores suffixes that are deleted with their employee', async () => {
+    const { id } = await backend.createEmployee(admin, { name: '王喆' });
+    await backend.runPendingJobs();
+
+    await admin.delete(`/employees/${id}`);
+
+    assert.equal(await countSuffixes('王喆'), 0);
+  });
 });
 
 test('buildMatchCondition hashes the IDs of a query instead of joining them', async () => {

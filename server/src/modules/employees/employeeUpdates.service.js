@@ -178,8 +178,9 @@ export async function updateEmployees(context, undatedUpdates, effectiveMonth) {
     isSearchTextChanged: hasAnyField(changes, ['name', 'phone']),
   }));
   await updateEmployeeRows(context.db, rows);
-  // Also without a changed text, because a running job skips the rows that this transaction has locked.
-  await enqueueEmployeeIndexing(context);
+  if (rows.some(row => row.isSearchTextChanged)) {
+    await enqueueEmployeeIndexing(context);
+  }
   await changeHireDates(context, updates);
   await changeTerms(context, updates);
   await storePayRates(context, filterUpdates(updates, PAY_RATE_FIELDS).map(buildPayRate));

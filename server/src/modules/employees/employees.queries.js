@@ -188,3 +188,7 @@ export function markEmployeesIndexed(db, limit) {
     ))
   `);
 }
+
+export function hasUnindexedEmployees(db) {
+  return db.queryValue(sql`SELECT EXISTS (SELECT FROM employees WHERE NOT is_search_indexed)`);
+}
