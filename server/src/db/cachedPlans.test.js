@@ -6,6 +6,7 @@ import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import { listDates } from '@lingban/domain/dates';
 import sql from 'sql-template-tag';
 import { recalculateAttendance } from '../modules/attendance-days/recalculation.service.js';
+import { selectDailyRows } from '../modules/attendance-reports/attendanceReports.queries.js';
 import { createEmployees } from '../modules/employees/employees.service.js';
 import { createPayrollRun } from '../modules/payroll-runs/payrollRuns.service.js';
 
@@ -94,4 +95,20 @@ test('a payroll run does not reuse a plan made for empty tables', async () => {
   });
 
   assert.ok(scansPerRow <= MAX_SCANS_PER_ROW, `scansPerRow is ${scansPerRow}`);
+});
+
+test("the daily list looks up each employee's day on a date that the statistics lack", async () => {
+  const { admin, worker } = await createAttendanceCompany(backend);
+  await backend.runAsUser(admin, async context => {
+    const employeeIds = await createEmployees(context, Array(100).fill(worker.employee));
+    await insertShiftsAndDays(context.db, employeeIds, [FROM]);
+  });
+  await backend.dependencies.pool.query('ANALYZE employees, attendance_days');
+
+  const plan = await backend.runAsUser(admin, ({ db }) => {
+    const explainingDb = { ...db, queryRows: statement => db.queryRows(sql`EXPLAIN ${statement}`) };
+    return selectDailyRows(explainingDb, { date: '2026-12-01', limit: 100 });
+  });
+
+  assert.doesNotMatch(JSON.stringify(plan), /Join Filter/);
 });

@@ -58,12 +58,15 @@ export function selectUnrecordedGroups(db, date) {
 
 /** `statuses` limits the stored status; its "none" matches an employee without one. */
 export async function selectDailyRows(db, { date, statuses, limit, ...filter }) {
+  // LIMIT 1 keeps one look-up per employee. A plain join is quadratic for a `date` that the statistics lack.
   return db.queryRows(sql`
     SELECT employees.id AS employee_id, employees.name AS employee_name, employees.name_pinyin,
       (SELECT name FROM departments WHERE id = employees.department_id) AS department_name,
       status, decision, first_in_at, last_out_at, worked_min, late_min, early_min
     FROM employees
-    LEFT JOIN attendance_days ON employee_id = employees.id AND date = ${date}
+    LEFT JOIN LATERAL (
+      SELECT * FROM attendance_days WHERE employee_id = employees.id AND date = ${date} LIMIT 1
+    ) day ON true
     WHERE ${await buildEmployeeCondition(db, { ...filter, from: date, to: date })}
       ${statuses ? sql`AND coalesce(status, 'none') = ANY (${statuses})` : empty}
     ORDER BY employees.name_pinyin, employees.id
