@@ -128,11 +128,14 @@ async function applyPlan(context, { newDepartments, updates, creations }, effect
     await updateEmployees(context, batch, effectiveMonth);
   }
   await propagateUpdates(context, updates, effectiveMonth);
-  await replanForeignKeyChecks(context.db);
-  await createEmployees(
-    context,
-    creations.map(entry => entry.changes),
-  );
+  // Replanned per batch, because in a new database the first batch's plans are made for an empty table.
+  for (const batch of splitIntoBatches(creations, BATCH_SIZE)) {
+    await replanForeignKeyChecks(context.db);
+    await createEmployees(
+      context,
+      batch.map(entry => entry.changes),
+    );
+  }
 }
 
 // Until its statistics include the company, PostgreSQL expects one row and joins the new ones in quadratic time.
