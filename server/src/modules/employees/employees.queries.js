@@ -62,18 +62,19 @@ async function buildFilterConditions(db, { search, workerType, status, departmen
   `;
 }
 
-// Planning the joins takes longer than running them for one page, so they are a prepared statement of their own.
-export async function selectEmployeePage(db, { cursor, limit, ...filters }) {
-  const employeeIds = await db.queryValue(sql`
-    SELECT ARRAY(
-      SELECT id
-      FROM employees
-      WHERE ${await buildFilterConditions(db, filters)}
-        ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
-      ORDER BY name_pinyin, id
-      LIMIT ${limit + 1}
-    )
+export async function selectEmployeeKeyPage(db, { cursor, limit, ...filters }) {
+  return db.queryRows(sql`
+    SELECT name_pinyin, id
+    FROM employees
+    WHERE ${await buildFilterConditions(db, filters)}
+      ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY name_pinyin, id
+    LIMIT ${limit + 1}
   `);
+}
+
+// Planning the joins takes longer than running them for one page, so they are a prepared statement of their own.
+export function selectSortedEmployees(db, employeeIds) {
   return db.prepared.queryRows(
     sql`${SELECT_EMPLOYEES} WHERE employees.id = ANY (${employeeIds}) ORDER BY name_pinyin, employees.id`,
   );

@@ -14,9 +14,10 @@ import {
   findEmployeeByIdNumberHash,
   insertEmployees,
   selectAllEmployees,
-  selectEmployeePage,
+  selectEmployeeKeyPage,
   selectEmployeesByIds,
   selectHeadcounts,
+  selectSortedEmployees,
   selectTaxCities,
 } from './employees.queries.js';
 import { enqueueEmployeeIndexing } from './searchIndex.service.js';
@@ -65,9 +66,12 @@ export async function revealEmployeeField(context, employeeId, field) {
 export async function listEmployees(context, { departmentId, includesSubdepartments, ...query }) {
   const departmentIds =
     departmentId && (includesSubdepartments ? await listSubtreeIds(context, departmentId) : [departmentId]);
-  const rows = await selectEmployeePage(context.db, { ...query, departmentIds });
-  const employees = rows.map(row => maskEmployee(decryptEmployee(context.config, row)));
-  return buildPage(employees, query.limit, employee => [employee.namePinyin, employee.id]);
+  const keys = await selectEmployeeKeyPage(context.db, { ...query, departmentIds });
+  // nextCursor comes from the keys, because an employee can be deleted or renamed before the rows are read.
+  const { items, nextCursor } = buildPage(keys, query.limit, key => [key.namePinyin, key.id]);
+  const employeeIds = items.map(key => key.id);
+  const rows = await selectSortedEmployees(context.db, employeeIds);
+  return { items: rows.map(row => maskEmployee(decryptEmployee(context.config, row))), nextCursor };
 }
 
 export function listTaxCities(context) {

@@ -5,6 +5,7 @@ import { approveMonth, createMonthEndDraft, createSimpleRates } from '@lingban/d
 import { createStandardRule } from '@lingban/dev/testing/schedulingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql from 'sql-template-tag';
+import { listEmployees } from './employees.service.js';
 
 const backend = await startTestBackend();
 const ID_NUMBER = buildResidentId(1);
@@ -79,6 +80,22 @@ describe('the directory', async () => {
       assert.deepEqual(await listNames(admin, query), expectedNames);
     });
   }
+
+  test('has a next page if an employee is deleted while the page is read', async () => {
+    const { admin, path } = await setUpEmployee({ name: '安然' });
+    await backend.createEmployee(admin, { name: '赵敏' });
+
+    const { nextCursor } = await backend.runAsUser(admin, context => {
+      async function queryAfterDeletion(statement) {
+        await admin.delete(path);
+        return context.db.queryRows(statement);
+      }
+      const db = { ...context.db, prepared: { queryRows: queryAfterDeletion } };
+      return listEmployees({ ...context, db }, { limit: 1 });
+    });
+
+    assert.notEqual(nextCursor, null);
+  });
 
   test('pages in pinyin order', async () => {
     const { nextCursor } = await admin.get('/employees', { limit: 1 });

@@ -21,19 +21,20 @@ export function findExit(db, employeeId) {
   `);
 }
 
-export async function selectExitPage(db, { search, cursor, limit }) {
-  // The IDs come first, so that the stage is calculated only for the rows of the page.
-  const periodIds = await db.queryValue(sql`
-    SELECT ARRAY(
-      SELECT id
-      FROM employment_periods period
-      WHERE is_latest AND exit_date IS NOT NULL AND (SELECT true FROM exits WHERE employment_period_id = period.id)
-        AND ${await buildEmployeeSearchFilter(db, sql`employee_id`, search)}
-        ${cursor ? sql`AND (exit_date, employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-      ORDER BY exit_date DESC, employee_id DESC
-      LIMIT ${limit + 1}
-    )
+export async function selectExitKeyPage(db, { search, cursor, limit }) {
+  return db.queryRows(sql`
+    SELECT id AS period_id, exit_date, employee_id
+    FROM employment_periods period
+    WHERE is_latest AND exit_date IS NOT NULL AND (SELECT true FROM exits WHERE employment_period_id = period.id)
+      AND ${await buildEmployeeSearchFilter(db, sql`employee_id`, search)}
+      ${cursor ? sql`AND (exit_date, employee_id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY exit_date DESC, employee_id DESC
+    LIMIT ${limit + 1}
   `);
+}
+
+// A statement of its own, so that the stage is calculated only for the rows of the page.
+export function selectSortedExits(db, periodIds) {
   return db.prepared.queryRows(sql`
     SELECT exit.employee_id, (SELECT name FROM employees WHERE id = exit.employee_id), exit_date, exit_reason, stage
     FROM exit_statuses exit

@@ -10,7 +10,7 @@ import {
   getPayrollRun,
   recalculatePayrollRun,
 } from '../payroll-runs/payrollRuns.service.js';
-import { findExit, selectExitPage, updateExitRow } from './exits.queries.js';
+import { findExit, selectExitKeyPage, selectSortedExits, updateExitRow } from './exits.queries.js';
 import {
   getCityWages,
   isSettlementApproved,
@@ -43,7 +43,11 @@ export function assertOnPayroll({ isOnPayroll, name }) {
 }
 
 export async function listExits({ db }, query) {
-  return buildPage(await selectExitPage(db, query), query.limit, exit => [exit.exitDate, exit.employeeId]);
+  const keys = await selectExitKeyPage(db, query);
+  // nextCursor comes from the keys, because an exit can be cancelled before the rows are read.
+  const { items, nextCursor } = buildPage(keys, query.limit, key => [key.exitDate, key.employeeId]);
+  const periodIds = items.map(key => key.periodId);
+  return { items: await selectSortedExits(db, periodIds), nextCursor };
 }
 
 /** A settlement is outdated if pay or leave records have changed since HR confirmed it. */

@@ -18,6 +18,7 @@ import {
 } from '@lingban/dev/testing/payrollBuilders';
 import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import { listExits } from './exits.service.js';
 
 const backend = await startTestBackend({ now: '2026-03-13T18:00:00+08:00' });
 const EXIT = { exitDate: '2026-03-13', exitReason: 'mutual_agreement' };
@@ -399,4 +400,22 @@ describe('changing an exit', () => {
     const [line] = await listRunLines(admin, await admin.post(`${path}/final-pay`));
     assert.equal(line.gross, '400.00');
   });
+});
+
+test('the list has a next page if an exit is cancelled while the page is read', async () => {
+  const admin = await backend.createCompany();
+  const earlierLeaver = await backend.createEmployee(admin);
+  const laterLeaver = await backend.createEmployee(admin);
+  await admin.post(`/employees/${earlierLeaver.id}/exit`, EXIT);
+  await admin.post(`/employees/${laterLeaver.id}/exit`, { ...EXIT, exitDate: '2026-03-31' });
+
+  const { nextCursor } = await backend.runAsUser(admin, ({ db }) => {
+    async function queryAfterCancellation(statement) {
+      await admin.delete(`/employees/${laterLeaver.id}/exit`);
+      return db.queryRows(statement);
+    }
+    return listExits({ db: { ...db, prepared: { queryRows: queryAfterCancellation } } }, { limit: 1 });
+  });
+
+  assert.notEqual(nextCursor, null);
 });
