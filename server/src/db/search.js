@@ -50,8 +50,8 @@ export function buildSuffixQuery(tableName, search, idType = sql`uuid`) {
   `;
 }
 
-export function searchTable(db, tableName, search, idType) {
-  return resolveMatches(db.prepared, buildSuffixQuery(tableName, search, idType));
+export function searchTable(db, tableName, search) {
+  return resolveMatches(db.prepared, buildSuffixQuery(tableName, search));
 }
 
 /** Matches name, pinyin, initials or phone, whether or not the employee has been indexed yet. */

@@ -73,26 +73,27 @@ function buildRecipientCondition({ employeeId, userId }) {
   `;
 }
 
-export async function selectDocumentPage(
+export async function selectDocumentKeyPage(
   db,
   { recipient, employeeId, batchId, kind, status, search, matchingTitles, cursor, limit },
 ) {
-  const documentIds = await db.queryValue(sql`
-    SELECT ARRAY(
-      SELECT id
-      FROM documents
-      WHERE true
-        ${recipient ? buildRecipientCondition(recipient) : empty}
-        ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
-        ${batchId ? sql`AND batch_id = ${batchId}` : empty}
-        ${kind ? sql`AND kind = ${kind}` : empty}
-        ${status ? sql`AND status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
-        ${search ? sql`AND ${await buildSearchCondition(db, search, matchingTitles)}` : empty}
-        ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
-      ORDER BY sequence_id DESC
-      LIMIT ${limit + 1}
-    )
+  return db.queryRows(sql`
+    SELECT id, sequence_id
+    FROM documents
+    WHERE true
+      ${recipient ? buildRecipientCondition(recipient) : empty}
+      ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
+      ${batchId ? sql`AND batch_id = ${batchId}` : empty}
+      ${kind ? sql`AND kind = ${kind}` : empty}
+      ${status ? sql`AND status = ANY (${status === 'unsigned' ? ['draft', 'sent'] : [status]})` : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search, matchingTitles)}` : empty}
+      ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
+    ORDER BY sequence_id DESC
+    LIMIT ${limit + 1}
   `);
+}
+
+export function selectSortedDocuments(db, documentIds) {
   return db.prepared.queryRows(sql`
     ${SELECT_DOCUMENTS}
     WHERE documents.id = ANY (${buildOpaqueIdArray(documentIds)})

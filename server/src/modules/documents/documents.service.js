@@ -11,7 +11,8 @@ import {
   findDocument,
   insertPaperDocument,
   lockDocumentRow,
-  selectDocumentPage,
+  selectDocumentKeyPage,
+  selectSortedDocuments,
 } from './documents.queries.js';
 import { loadDrafts } from './draftContent.service.js';
 
@@ -107,8 +108,13 @@ export async function downloadDocumentFile(context, documentId, fileId) {
 export async function listDocuments({ db, actor, language }, query) {
   const recipient = actor.isManager && !query.isOwn ? undefined : actor;
   const matchingTitles = query.search && findTitlesByTranslation(query.search, language);
-  const rows = await selectDocumentPage(db, { ...query, recipient, matchingTitles });
-  return buildPage(rows.map(formatDocument), query.limit, document => [document.sequenceId]);
+  const keys = await selectDocumentKeyPage(db, { ...query, recipient, matchingTitles });
+  // nextCursor comes from the keys, because a draft can be deleted before the rows are read.
+  const { items, nextCursor } = buildPage(keys, query.limit, key => [key.sequenceId]);
+  const documentIds = items.map(key => key.id);
+  const rows = await selectSortedDocuments(db, documentIds);
+  // A document that was withdrawn in between is a draft again, which its recipient may not see.
+  return { items: rows.filter(row => !recipient || row.status !== 'draft').map(formatDocument), nextCursor };
 }
 
 /** Files a document that was signed on paper. Its probation is a fact, so it is recorded even if unlawful. */

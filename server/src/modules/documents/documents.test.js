@@ -16,6 +16,7 @@ import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
 import sql, { raw } from 'sql-template-tag';
 import { assertUsableSeal } from '../../adapters/pdf/seal.js';
+import { listDocuments } from './documents.service.js';
 import { createDraftContract } from './drafts.service.js';
 
 const backend = await startTestBackend();
@@ -348,6 +349,38 @@ describe('sending', () => {
       assert.equal((await client.sendRequest('get', `/documents/${document.id}`)).status, 404);
       assert.equal((await client.sendRequest('get', document.fileUrl)).status, 404);
     }
+  });
+});
+
+describe('a page that changes while it is read', () => {
+  /** Calls `applyChange` between the statements for the page's keys and for its rows. */
+  function listDuringChange(client, applyChange) {
+    return backend.runAsUser(client, context => {
+      async function queryAfterChange(statement) {
+        await applyChange();
+        return context.db.queryRows(statement);
+      }
+      const db = { ...context.db, prepared: { queryRows: queryAfterChange } };
+      return listDocuments({ ...context, db }, { limit: 1 });
+    });
+  }
+
+  test('keeps its next page if a draft is deleted', async () => {
+    const { admin, employeeId } = await createParties();
+    await uploadPaperContract(admin, employeeId);
+    const draft = await draftContract(admin, employeeId);
+
+    const { nextCursor } = await listDuringChange(admin, () => admin.delete(`/documents/${draft.id}`));
+
+    assert.notEqual(nextCursor, null);
+  });
+
+  test('hides a withdrawn document from its recipient', async () => {
+    const { admin, worker, document } = await createSentContract();
+
+    const { items } = await listDuringChange(worker, () => admin.post(`/documents/${document.id}/withdraw`));
+
+    assert.deepEqual(items, []);
   });
 });
 
