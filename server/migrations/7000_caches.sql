@@ -38,6 +38,13 @@ BEGIN
   RETURN NULL;
 END $$;
 
+CREATE FUNCTION invalidate_company_unless_draft() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO cache_invalidations (company_id, cache_name)
+  SELECT DISTINCT company_id, TG_ARGV[0] FROM changed_rows WHERE state <> 'draft';
+  RETURN NULL;
+END $$;
+
 CREATE FUNCTION invalidate_employees() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
@@ -51,6 +58,16 @@ BEGIN
   RETURN NULL;
 END $$;
 
+CREATE FUNCTION invalidate_employees_by_period() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
+  SELECT company_id, TG_ARGV[0], (
+    SELECT employee_id FROM employment_periods WHERE company_id = changed_rows.company_id AND id = employment_period_id
+  )
+  FROM changed_rows;
+  RETURN NULL;
+END $$;
+
 CREATE FUNCTION invalidate_previous_employee() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
@@ -58,8 +75,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
--- trigger_function is invalidate_company, invalidate_employees for tables that have an employee_id, or
--- invalidate_employees_by_id for employees.
+-- trigger_function is usually invalidate_company, or invalidate_employees for tables that have an employee_id.
 CREATE PROCEDURE add_cache_sources(cache_name text, trigger_function regproc, table_names regclass[])
 LANGUAGE plpgsql AS $$
 DECLARE
@@ -94,10 +110,12 @@ CALL add_cache_sources('stage_counts', 'invalidate_company', '{candidates}');
 CALL add_cache_sources('company_alerts', 'invalidate_company', '{
   employees, employment_periods, contribution_rates, calendar_days, calendar_years
 }');
--- Only approved pay_lines are read. They are immutable, and approval changes payroll_runs.
 CALL add_cache_sources('employee_alerts', 'invalidate_company', '{
-  exits, contribution_rates, calendar_days, payroll_runs, probation_confirmations
+  contribution_rates, calendar_days, probation_confirmations
 }');
+-- Only approved pay_lines are read. They are immutable, and approval changes payroll_runs.
+CALL add_cache_sources('employee_alerts', 'invalidate_company_unless_draft', '{payroll_runs}');
+CALL add_cache_sources('employee_alerts', 'invalidate_employees_by_period', '{exits}');
 CALL add_cache_sources('employee_alerts', 'invalidate_employees_by_id', '{employees}');
 CALL add_cache_sources('employee_alerts', 'invalidate_employees', '{
   employment_periods, employment_terms, pay_rates, attendance_rule_assignments, attendance_days, documents,

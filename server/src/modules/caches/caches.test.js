@@ -133,6 +133,25 @@ describe('refreshCachedRows', () => {
     assert.deepEqual(await refreshRows(), [[employee.id]]);
   });
 
+  test('replaces only the rows of the employee whose exit changed', async () => {
+    const employee = await backend.createEmployee(admin);
+    await admin.post(`/employees/${employee.id}/exit`, { exitDate: '2026-03-31', exitReason: 'resignation' });
+    await refreshRows();
+
+    await backend.runAsUser(admin, ({ db }) => db.executeStatement(sql`UPDATE exits SET is_closed = true`));
+
+    assert.deepEqual(await refreshRows(), [[employee.id]]);
+  });
+
+  test('replaces no rows after a payroll run is drafted', async () => {
+    await backend.createEmployee(admin);
+    await refreshRows();
+
+    await admin.post('/payroll-runs', { month: '2026-03' });
+
+    assert.deepEqual(await refreshRows(), []);
+  });
+
   test('replaces all rows after changes to more than 1,000 employees', async () => {
     await refreshRows();
 
