@@ -1,11 +1,11 @@
 import { DAY_MS } from '@lingban/domain/dates';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, MutationCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../context/DeviceContext';
-import { DeletedRecordError } from './deletedRecords';
+import { DeletedRecordError, discardMissingRecord } from './deletedRecords';
 
 // A refusal is final, and after a 15 s timeout the user decides whether to retry.
 function shouldRetryQuery(failureCount, error) {
@@ -27,6 +27,7 @@ function createQueryClient() {
       // A write fails at once without a connection, instead of running later unobserved.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
+    queryCache: new QueryCache({ onError: discardMissingRecord }),
     // One write can change counts, tasks and pay on many screens, so each write refetches every mounted query.
     mutationCache: new MutationCache({
       onSettled: (data, error, variables, onMutateResult, mutation) => {

@@ -22,3 +22,10 @@ export function markRecordDeleted(queryClient, recordPath, errorCode = 'not_foun
 export function markRecordRestored(queryClient, recordPath) {
   queryClient.invalidateQueries(buildRecordFilter(recordPath));
 }
+
+/** Discards the cached result of a record that another user deleted or withdrew, so that it offers no actions. */
+export function discardMissingRecord(error, query) {
+  if (error.status === 404 && !query.meta?.isPersisted) {
+    query.setState({ data: undefined });
+  }
+}

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionButton, AppText, QueryBoundary } from '../components/ui';
+import { buildRefusal } from '../testing/apiStub';
 import { renderScreen } from '../testing/renderScreen';
 import { useApiQuery } from './apiHooks';
 import { useDeleteEmployee } from './employees.service';
@@ -85,4 +86,23 @@ test('loads an exit that is started after a cancelled one', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
 
   expect(await screen.findByText('Loaded')).toBeOnTheScreen();
+});
+
+test('discards a cached record that the server no longer finds', async () => {
+  function RecordScreen() {
+    const query = useApiQuery(EMPLOYEE_PATH);
+    return (
+      <QueryBoundary query={query}>
+        {() => <ActionButton label="Refresh" onPress={query.refetch} />}
+      </QueryBoundary>
+    );
+  }
+  const { api } = await renderScreen(RecordScreen, { responses: { [`GET ${EMPLOYEE_PATH}`]: {} } });
+  const refreshButton = await screen.findByRole('button', { name: 'Refresh' });
+  api.responses[`GET ${EMPLOYEE_PATH}`] = buildRefusal(404, { message: 'Not found.' });
+
+  fireEvent.press(refreshButton);
+
+  await screen.findByText('Not found.');
+  expect(refreshButton).not.toBeOnTheScreen();
 });
