@@ -11,6 +11,7 @@ import { ClockInScreen } from './ClockInScreen';
 const SESSION = buildSession({ role: 'employee', employeeId: 'employee-1' });
 const PLAN = {
   date: '2026-03-02',
+  isEmployed: true,
   shifts: [buildShift({ name: 'Day', start: '09:00', end: '18:00', breakMin: 60 }, '2026-03-02')],
   rule: { sites: [{ name: 'the shop', lat: 31.2304, lng: 121.4737, radiusM: 200 }] },
 };
@@ -210,4 +211,38 @@ test('the home of a user without an employee record requests no shifts', async (
 
   expect(await screen.findByText('Test Company')).toBeOnTheScreen();
   expect(api.listRequests('GET /clock-status')).toEqual([]);
+});
+
+describe('before the first day', () => {
+  const responses = {
+    'GET /clock-status': { plans: [{ ...PLAN, isEmployed: false }], events: [] },
+    'GET /employees/employee-1': { hireDate: '2026-03-09' },
+  };
+
+  test.each([
+    ['Go to clock-in', MyHomeScreen],
+    ['Clock in', ClockInScreen],
+  ])('the hire date replaces the "%s" button', async (name, Screen) => {
+    await renderScreen(Screen, { session: SESSION, responses });
+
+    expect(await screen.findByText('Your first day is Mon 9 Mar')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name })).toBeNull();
+  });
+
+  test('a cached plan does not block an offline clock-in', async () => {
+    const { device } = await renderClockIn({ responses });
+    await waitFor(async () => {
+      const cacheText = await device.storage.getItem('lingban.queryCache');
+      expect(cacheText).toContain('/clock-status');
+      expect(cacheText).toContain('/consents');
+    });
+    await screen.unmountAsync();
+    device.network.setOnline(false);
+
+    await renderClockIn({ device, responses });
+    await waitForDistance();
+    pressButton('Clock in');
+
+    expect(await screen.findByText('Queued')).toBeOnTheScreen();
+  });
 });

@@ -4,14 +4,19 @@ import { View } from 'react-native';
 import { ActionButton, ListSection } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CurrentShiftItem } from '../clock/CurrentShiftItem';
+import { FirstDayAlert } from '../clock/FirstDayAlert';
 import { useAttendanceClock } from '../clock/useAttendanceClock';
 
 export function TodaySection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatWeekdayDate } = useFormatters();
-  const { clockState, query } = useAttendanceClock();
+  const { clockState, query, isBeforeFirstDay } = useAttendanceClock();
   const { workDate, nextKind } = clockState;
+
+  if (isBeforeFirstDay) {
+    return <FirstDayAlert />;
+  }
   return (
     <ListSection title={formatWeekdayDate(workDate)}>
       <CurrentShiftItem clockState={clockState} query={query} />
