@@ -5,6 +5,7 @@ import { ListSection } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useDocuments } from '../../../services/documents.service';
 import { useGigOverview } from '../../../services/gigAssignments.service';
+import { useRefetchOnFocus } from '../../../services/useRefetchOnFocus';
 
 function GigsSection({ user }) {
   const { t } = useTranslation();
@@ -34,14 +35,15 @@ function GigsSection({ user }) {
 
 function RecordsSection({ user, isStaff }) {
   const { t } = useTranslation();
-  const { data: unsignedDocuments = [] } = useDocuments({ isOwn: true, status: 'sent', limit: 1 });
+  const unsignedDocumentsQuery = useDocuments({ isOwn: true, status: 'sent', limit: 1 });
+  useRefetchOnFocus(unsignedDocumentsQuery);
   return (
     <ListSection title={user.employeeId ? t('menu.myRecords') : t('gigs.worker.recordsTitle')}>
       {user.employeeId && <NavigationItem icon="credit-card" title={t('menu.payslips')} screen="Payslips" />}
       <NavigationItem
         icon="file-text"
         title={t('menu.myDocuments')}
-        status={unsignedDocuments.length > 0 && <DocumentStatusIndicator status="sent" />}
+        status={unsignedDocumentsQuery.data?.length > 0 && <DocumentStatusIndicator status="sent" />}
         screen="MyDocuments"
       />
       {isStaff ? (
