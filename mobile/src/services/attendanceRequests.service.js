@@ -1,4 +1,4 @@
-import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { useApiMutation, useApiQuery, useListQuery, usePagedQuery } from './apiHooks';
 
 const CREATION_PATHS = {
   leave: '/leave-requests',
@@ -8,6 +8,11 @@ const CREATION_PATHS = {
 
 export function useAttendanceRequests(filters) {
   return usePagedQuery('/attendance-requests', filters);
+}
+
+/** The approved leave requests that overlap `{ from, to }`. */
+export function useApprovedLeave(employeeId, range) {
+  return useListQuery('/attendance-requests', { employeeId, kind: 'leave', status: 'approved', ...range });
 }
 
 export function useAttendanceRequest(requestId) {

@@ -195,6 +195,7 @@ export const scheduling = {
     myShifts: {
       today: '今天',
       splitShift: '两头',
+      leave: { full: '请假', first_half: '前半班请假', second_half: '后半班请假' },
       coreHours: '核心 {{hours}}',
       dayTotal: '本月排班天数',
       hourTotal: '本月排班工时',
@@ -411,6 +412,7 @@ export const scheduling = {
     myShifts: {
       today: 'Today',
       splitShift: 'Split',
+      leave: { full: 'Leave', first_half: 'First half off', second_half: 'Second half off' },
       coreHours: 'Core {{hours}}',
       dayTotal: 'Days this month',
       hourTotal: 'Hours this month',

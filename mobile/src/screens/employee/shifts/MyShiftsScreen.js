@@ -1,4 +1,5 @@
 import { addDays, getMonth, getMonthEnd, getMonthStart } from '@lingban/domain/dates';
+import { listLeavesOn } from '@lingban/domain/leave/leaveTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CalendarDay } from '../../../components/CalendarDay';
@@ -13,8 +14,11 @@ import {
   ScreenLayout,
   StatusIndicator,
 } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useApprovedLeave } from '../../../services/attendanceRequests.service';
 import { useMyShifts } from '../../../services/schedule.service';
+import { useRefetchOnFocus } from '../../../services/useRefetchOnFocus';
 import { useToday } from '../../../utils/useToday';
 
 const LISTED_DAY_COUNT = 7;
@@ -26,10 +30,48 @@ function getDayName(t, { shifts, scheduledMin }) {
   return scheduledMin > 0 ? t('scheduling.grid.flexible') : t('scheduling.grid.noShift');
 }
 
+/** Adds `leavePortion` to a working day with leave. Requests for both halves count as "full". */
+function addLeavePortion(day, leaveRequests = []) {
+  const requests = listLeavesOn(leaveRequests, day.date);
+  if (day.scheduledMin === 0 || requests.length === 0) {
+    return day;
+  }
+  return { ...day, leavePortion: requests.length > 1 ? 'full' : requests[0].portion };
+}
+
+function renderDayStatus(t, { dayType, leavePortion }) {
+  if (dayType === 'statutory_holiday') {
+    return <StatusIndicator color="danger" label={t('scheduling.dayTypes.statutory_holiday')} />;
+  }
+  return (
+    leavePortion && <StatusIndicator color="warning" label={t(`scheduling.myShifts.leave.${leavePortion}`)} />
+  );
+}
+
+function ShiftDayCell({ day, today, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { date, shifts, scheduledMin, leavePortion } = day;
+  const isOnLeave = leavePortion === 'full';
+  const description = isOnLeave ? t('scheduling.myShifts.leave.full') : getDayName(t, day);
+  const caption = shifts.length > 1 && !isOnLeave ? t('scheduling.myShifts.splitShift') : description;
+  const upcomingColor = leavePortion ? 'warning' : 'accent';
+  return (
+    <CalendarDay
+      date={date}
+      description={description}
+      caption={scheduledMin > 0 && caption}
+      captionColor={date < today ? 'tertiary' : upcomingColor}
+      isMuted={scheduledMin === 0}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}
+
 function ShiftDayItem({ day, today }) {
   const { t } = useTranslation();
   const { formatDuration, formatMonthDay, formatShiftHours, formatWeekday } = useFormatters();
-  const { date, dayType, shifts, coreHours, scheduledMin } = day;
+  const { date, shifts, coreHours, scheduledMin } = day;
   const lines = [
     ...shifts.map(formatShiftHours),
     ...(coreHours ? [t('scheduling.myShifts.coreHours', { hours: formatShiftHours(coreHours) })] : []),
@@ -42,11 +84,7 @@ function ShiftDayItem({ day, today }) {
       })}
       subtitle={scheduledMin > 0 && `${getDayName(t, day)} · ${formatDuration(scheduledMin)}`}
       value={scheduledMin > 0 ? lines.join('\n') : getDayName(t, day)}
-      status={
-        dayType === 'statutory_holiday' && (
-          <StatusIndicator color="danger" label={t('scheduling.dayTypes.statutory_holiday')} />
-        )
-      }
+      status={renderDayStatus(t, day)}
     />
   );
 }
@@ -59,15 +97,10 @@ function ShiftMonth({ days, selectedDate, today, onSelectDate }) {
   const totalMin = workingDays.reduce((total, day) => total + day.scheduledMin, 0);
 
   function renderDay(date) {
-    const day = days.find(candidate => candidate.date === date);
-    const caption = day.shifts.length > 1 ? t('scheduling.myShifts.splitShift') : getDayName(t, day);
     return (
-      <CalendarDay
-        date={date}
-        description={getDayName(t, day)}
-        caption={day.scheduledMin > 0 && caption}
-        captionColor={date < today ? 'tertiary' : 'accent'}
-        isMuted={day.scheduledMin === 0}
+      <ShiftDayCell
+        day={days.find(day => day.date === date)}
+        today={today}
         isSelected={date === selectedDate}
         onPress={() => onSelectDate(date)}
       />
@@ -109,10 +142,13 @@ export function MyShiftsScreen({ navigation, route }) {
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
   const month = getMonth(selectedDate);
-  const shiftsQuery = useMyShifts({
+  const range = {
     from: getMonthStart(month),
     to: addDays(getMonthEnd(month), LISTED_DAY_COUNT - 1),
-  });
+  };
+  const shiftsQuery = useMyShifts(range);
+  const leaveQuery = useApprovedLeave(useSession().user.employeeId, range);
+  useRefetchOnFocus(leaveQuery);
   const selectDate = date => navigation.setParams({ date });
 
   function selectMonth(nextMonth) {
@@ -123,11 +159,16 @@ export function MyShiftsScreen({ navigation, route }) {
     <ScreenLayout
       title={t('menu.myShifts')}
       toolbar={<MonthSelector month={month} onChange={selectMonth} />}
-      onRefresh={shiftsQuery.refetch}
+      onRefresh={() => Promise.all([shiftsQuery.refetch(), leaveQuery.refetch()])}
     >
       <QueryBoundary query={shiftsQuery}>
         {({ items }) => (
-          <ShiftMonth days={items} selectedDate={selectedDate} today={today} onSelectDate={selectDate} />
+          <ShiftMonth
+            days={items.map(day => addLeavePortion(day, leaveQuery.data))}
+            selectedDate={selectedDate}
+            today={today}
+            onSelectDate={selectDate}
+          />
         )}
       </QueryBoundary>
     </ScreenLayout>
