@@ -12,10 +12,13 @@ import {
   ScreenLayout,
 } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useAssignmentAction, useTakeGigTask } from '../../../services/gigAssignments.service';
 import { useGigTask } from '../../../services/gigTasks.service';
 import { useServiceFees } from '../../../services/serviceFees.service';
 import { useToday } from '../../../utils/useToday';
+import { applyOfferStatus } from './applyOfferStatus';
+import { isUpcomingAssignment } from './isUpcomingAssignment';
 import { OwnFeeItem } from './OwnFeeItem';
 import { PayeeProfileAlert } from './PayeeProfileAlert';
 
@@ -33,10 +36,17 @@ function TakeAction({ task }) {
   );
 }
 
-function WorkActions({ assignment: { taskId, status, submittedAt } }) {
+function WorkActions({ assignment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatWeekdayDate } = useFormatters();
+  const today = useToday();
+  const { taskId, status, start, submittedAt } = assignment;
   const hasStarted = status !== 'assigned';
+
+  if (isUpcomingAssignment(assignment, today)) {
+    return <ActionButton label={t('gigs.worker.startsOn', { date: formatWeekdayDate(start) })} isDisabled />;
+  }
   return (
     <>
       <ActionButton
@@ -89,10 +99,11 @@ function FeeSection({ assignment: { taskId, workerId } }) {
 
 function GigDetails({ task }) {
   const { t } = useTranslation();
+  const today = useToday();
   const { assignment, mode } = task;
   return (
     <>
-      <GigSummary task={task} assignment={assignment} />
+      <GigSummary task={applyOfferStatus(task, today)} assignment={assignment} />
       {mode === 'subcontract' ? (
         <InlineAlert message={t('gigs.worker.paidByPartner')} />
       ) : (

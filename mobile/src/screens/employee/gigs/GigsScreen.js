@@ -8,9 +8,12 @@ import { useSession } from '../../../context/SessionContext';
 import { useAssignments } from '../../../services/gigAssignments.service';
 import { useGigTasks } from '../../../services/gigTasks.service';
 import { buildTranslatedOptions } from '../../../utils/translatedOptions';
+import { useToday } from '../../../utils/useToday';
+import { applyOfferStatus } from './applyOfferStatus';
 
 function AvailableTaskList({ search }) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <PagedList
       query={useGigTasks({ scope: 'available', search })}
@@ -22,7 +25,7 @@ function AvailableTaskList({ search }) {
           message={t('gigs.worker.emptyMessage')}
         />
       }
-      renderItem={task => <GigTaskItem task={task} screen="Gig" />}
+      renderItem={task => <GigTaskItem task={applyOfferStatus(task, today)} screen="Gig" />}
     />
   );
 }
