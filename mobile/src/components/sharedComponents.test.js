@@ -4,7 +4,7 @@ import { AxiosError } from 'axios';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { z } from 'zod';
-import { useApiQuery } from '../services/apiHooks';
+import { useApiMutation, useApiQuery } from '../services/apiHooks';
 import { createHttpClient } from '../services/httpClient';
 import { buildRefusal, startApiStub } from '../testing/apiStub';
 import { createFakeDevice } from '../testing/fakeDevice';
@@ -198,6 +198,58 @@ describe('FormScreen', () => {
 
     await waitFor(() => expect(onSubmit).toHaveBeenCalled());
     expect(toast).not.toBeOnTheScreen();
+  });
+
+  test('hides the validation toast when the form closes', async () => {
+    function NameForm({ onClose }) {
+      const form = useSchemaForm(z.object({ name: z.string().min(1) }), { name: '' });
+      return (
+        <FormScreen title="Rename" form={form}>
+          <ActionButton label="Leave" onPress={onClose} />
+        </FormScreen>
+      );
+    }
+    function NameScreen() {
+      const [isOpen, setOpen] = useState(true);
+      return isOpen && <NameForm onClose={() => setOpen(false)} />;
+    }
+    await renderScreen(NameScreen);
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByText('Check the marked fields');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
+
+    expect(screen.queryByText('Check the marked fields')).toBeNull();
+  });
+
+  async function submitRefusedForm(fieldName) {
+    function NameScreen() {
+      const form = useSchemaForm(z.object({ name: z.string() }), { name: 'Kitchen' });
+      const saveName = useApiMutation((httpClient, values) => httpClient.post('/names', values));
+      return (
+        <FormScreen title="Rename" form={form} onSubmit={saveName.mutateAsync}>
+          <FormTextInput name="name" label="Name" />
+          {form.formState.isSubmitted && <AppText>Submitted</AppText>}
+        </FormScreen>
+      );
+    }
+    const message = 'This name is taken.';
+    const refusal = buildRefusal(409, { code: 'name_taken', message, fields: { [fieldName]: message } });
+    await renderScreen(NameScreen, { responses: { 'POST /names': refusal } });
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByText('Submitted');
+  }
+
+  test('shows a refusal once when its field is on the form', async () => {
+    await submitRefusedForm('name');
+
+    await waitFor(() => expect(screen.getByText('This name is taken.')).toBeOnTheScreen());
+  });
+
+  test('keeps the toast of a refusal whose field is not on the form', async () => {
+    await submitRefusedForm('parentId');
+
+    expect(screen.getByText('This name is taken.')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,11 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { hideToast } from '../../utils/toast';
 import { AppText, useScrollIntoView } from '../ui';
+
+/** The `type` of a field error that holds the whole message of a refusal. */
+export const REFUSAL_ERROR_TYPE = 'refusal';
 
 export function getInputClasses(error) {
   return `min-h-12 rounded-[10px] border bg-surface ${error ? 'border-danger' : 'border-outline'}`;
@@ -15,6 +19,14 @@ export function FieldLayout({ ref, label, isOptional = false, hint, error, child
   const { t } = useTranslation();
   const scrollIntoView = useScrollIntoView();
   const containerRef = useRef(null);
+  const showsRefusal = error?.type === REFUSAL_ERROR_TYPE;
+
+  // The refusal's toast would repeat the message, and cover a field at the top of the screen.
+  useEffect(() => {
+    if (showsRefusal) {
+      hideToast();
+    }
+  }, [showsRefusal]);
 
   useImperativeHandle(ref, () => ({
     focus() {
@@ -34,7 +46,7 @@ export function FieldLayout({ ref, label, isOptional = false, hint, error, child
       )}
       {children}
       {error && (
-        <AppText role="alert" variant="footnote" color="danger" className="px-1">
+        <AppText role="alert" aria-live="polite" variant="footnote" color="danger" className="px-1">
           {error.message}
         </AppText>
       )}
