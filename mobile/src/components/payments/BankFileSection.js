@@ -16,8 +16,8 @@ function BankFileItem({ bankFile, onPress }) {
     );
   return (
     <ListItem
-      title={t('payments.bank.fileName', { reference: bankFile.reference })}
-      subtitle={t('payments.paymentCount', { count: bankFile.lineCount })}
+      title={t('payments.paymentCount', { count: bankFile.lineCount })}
+      subtitle={bankFile.reference}
       value={formatYuan(bankFile.totalAmount)}
       status={status}
       onPress={() => onPress(bankFile)}

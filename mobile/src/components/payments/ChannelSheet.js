@@ -1,6 +1,8 @@
 import { formatYuan } from '@lingban/domain/money';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/SessionContext';
 import { usePaymentChannels } from '../../services/payments.service';
 import {
   BottomSheet,
@@ -47,6 +49,8 @@ function ChannelConfirmation({ option, onResult }) {
 /** Pays the batch's unstarted and failed payments, or only `payment`. `onPay(channel)` returns a promise. */
 export function ChannelSheet({ batchId, payment, onPay, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useSession().user.role === 'admin';
   const channelsQuery = usePaymentChannels(batchId, payment?.id);
   const [selectedOption, setSelectedOption] = useState(null);
   const [isExternalOpen, setExternalOpen] = useState(false);
@@ -59,6 +63,11 @@ export function ChannelSheet({ batchId, payment, onPay, onClose }) {
       // The caller's mutation shows its own error.
       onPay(selectedOption.channel).then(onClose, () => setPaying(false));
     }
+  }
+
+  function openSettings() {
+    onClose();
+    navigation.navigate('PaymentSettings');
   }
 
   function renderOptions(options) {
@@ -76,6 +85,9 @@ export function ChannelSheet({ batchId, payment, onPay, onClose }) {
               title={t('payments.external.action')}
               onPress={() => setExternalOpen(true)}
             />
+            {isAdmin && options.some(option => !option.isAvailable) && (
+              <ListItem icon="settings" title={t('menu.paymentSettings')} onPress={openSettings} />
+            )}
           </ListSection>
         )}
       </>

@@ -54,17 +54,24 @@ function waitForUpload(device) {
 }
 
 describe('DisburseAction', () => {
-  async function openChannelSheet() {
+  async function openChannelSheet(role = 'admin') {
     const onDisburse = jest.fn(async () => {});
-    await renderScreen(() => <DisburseAction batchId="batch-1" onDisburse={onDisburse} />, {
-      responses: { 'GET /payment-batches/batch-1': BATCH, 'GET /payment-batches/batch-1/channels': CHANNELS },
-    });
+    const { onNavigate } = await renderScreen(
+      () => <DisburseAction batchId="batch-1" onDisburse={onDisburse} />,
+      {
+        session: buildSession({ role }),
+        responses: {
+          'GET /payment-batches/batch-1': BATCH,
+          'GET /payment-batches/batch-1/channels': CHANNELS,
+        },
+      },
+    );
     await pressButton('Disburse');
-    return onDisburse;
+    return { onDisburse, onNavigate };
   }
 
   test('pays only after a confirmation that names the total and the headcount', async () => {
-    const onDisburse = await openChannelSheet();
+    const { onDisburse } = await openChannelSheet();
 
     await pressButton(/Alipay/);
     expect(screen.getByText('Pay ¥412,380.50 to 86 people')).toBeOnTheScreen();
@@ -80,6 +87,21 @@ describe('DisburseAction', () => {
 
     expect(await screen.findByText('WeChat Pay is not connected.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /WeChat Pay/ })).toBeNull();
+  });
+
+  test('opens the payment settings for an Admin', async () => {
+    const { onNavigate } = await openChannelSheet();
+
+    await pressButton(/Payment channels/);
+
+    expect(onNavigate.mock.lastCall[0].payload.name).toBe('PaymentSettings');
+  });
+
+  test('offers HR no link to the payment settings', async () => {
+    await openChannelSheet('hr');
+
+    await screen.findByText('WeChat Pay is not connected.');
+    expect(screen.queryByText('Payment channels')).toBeNull();
   });
 });
 
