@@ -19,7 +19,7 @@ export function DocumentItem({ document, showsRecipient = false }) {
   return (
     <NavigationItem
       title={showsRecipient ? recipientName : title}
-      subtitle={showsRecipient ? `${title} · ${date}` : date}
+      subtitle={showsRecipient ? `${title}\n${date}` : date}
       status={<DocumentStatusIndicator status={status} />}
       screen="Document"
       params={{ documentId }}

@@ -6,7 +6,7 @@ export const exits = {
     emptyMessage: '登记最后工作日和原因后，灵班会算出补偿和未休年假工资，并起草离职证明。',
     lastDay: '{{date}}离职',
     openBeforeRehire: '上次离职尚未办结。重新入职后将无法再确认补偿或开具离职证明，请先办完。',
-    cancelled: '离职已撤销',
+    notLeaving: '该员工目前在职，无需办理离职',
     stages: { settlement: '待确认金额', final_pay: '待发薪', certificate: '待开证明', complete: '已办结' },
     notOnPayroll: '该员工不由本公司发薪，无需结算或开具离职证明。',
     suggestedHint: '以上金额根据档案计算，确认后才会计入离职工资。',
@@ -60,7 +60,7 @@ export const exits = {
     lastDay: 'Last day {{date}}',
     openBeforeRehire:
       'The earlier exit is not complete. Finish it first: after a rehire, you cannot confirm its amounts or issue its certificate.',
-    cancelled: 'This exit was cancelled',
+    notLeaving: 'This person is employed and is not leaving',
     stages: {
       settlement: 'To confirm',
       final_pay: 'To pay',

@@ -65,10 +65,11 @@ export function ExitScreen({ navigation, route }) {
   });
   const isOpen = exitQuery.data && exitQuery.data.stage !== 'complete';
 
+  // Both a cancellation and a rehire remove the exit.
   if (exitQuery.error?.code === 'exit_not_found') {
     return (
       <ScreenLayout title={t('exits.title')}>
-        <EmptyPlaceholder icon="user-check" title={t('exits.cancelled')} />
+        <EmptyPlaceholder icon="user-check" title={t('exits.notLeaving')} />
       </ScreenLayout>
     );
   }
