@@ -39,6 +39,7 @@ export const dashboard = {
     setup: {
       progress: '从建部门到第一次发薪，已完成 {{doneCount}} / {{stepCount}} 步',
       showAll: '全部步骤',
+      adminOnly: '这一步需由管理员完成',
       showNext: '收起',
       done: '已完成',
       department: { title: '添加部门', hint: '例如门店、后厨或仓库' },
@@ -97,6 +98,7 @@ export const dashboard = {
     setup: {
       progress: '{{doneCount}} of {{stepCount}} steps to your first payday',
       showAll: 'All steps',
+      adminOnly: 'Ask an Admin to do this step',
       showNext: 'Next steps',
       done: 'Done',
       department: { title: 'Add a department', hint: 'Such as a shop, a kitchen or a warehouse' },

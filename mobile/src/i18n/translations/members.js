@@ -16,6 +16,7 @@ export const members = {
     invitationPhoneHint: '邀请码会以短信发出，只有这个手机号可以使用。',
     sendInvitation: '发送邀请',
     adminOnly: '只有管理员可以修改管理员和人事账号。',
+    ownRecord: '这是你本人的记录，需由其他管理员或人事处理。',
     roleDescriptions: {
       admin: '全部功能，包括成员权限、发薪渠道和操作日志',
       hr: '员工、招聘、排班、考勤、薪资、合同和零工',
@@ -36,6 +37,7 @@ export const members = {
       unlinkMessage: '{{phone}} 将不能再以{{name}}的身份打卡或查看工资条。员工档案不受影响。',
       remove: '移出公司',
       removeTitle: '将{{name}}移出公司？',
+      soleAdmin: '这是唯一的管理员。如需更改其角色或移出公司，请先将另一位成员设为管理员。',
       removeMessage: '对方会立即退出登录，也无法再查看工资条和文件。员工档案会保留，这不等于办理离职。',
       removeConfirm: '移出',
     },
@@ -123,6 +125,7 @@ export const members = {
     invitationPhoneHint: 'The code is sent by text message, and works only for this number.',
     sendInvitation: 'Send invitation',
     adminOnly: 'Only an Admin can change Admin and HR members.',
+    ownRecord: 'This is yours, so another Admin or HR member reviews it.',
     roleDescriptions: {
       admin: 'Everything, including roles, payment channels and the audit log',
       hr: 'People, recruiting, scheduling, attendance, payroll, contracts and gigs',
@@ -144,6 +147,8 @@ export const members = {
         '{{phone}} will no longer clock in as {{name}} or see their payslips. The employee record stays as it is.',
       remove: 'Remove from the company',
       removeTitle: 'Remove {{name}}?',
+      soleAdmin:
+        'This is the only Admin. To change their role or remove them, first make another member an Admin.',
       removeMessage:
         'They are signed out at once and lose access to their payslips and documents. Their employee record stays: this does not end their employment.',
       removeConfirm: 'Remove',

@@ -108,6 +108,7 @@ export const people = {
       cancel: '撤销离职',
       cancelMessage: '{{name}}将继续在职。已删除的排班不会恢复。',
       keepEmployed: '继续在职',
+      adminOnly: '管理员和人事的离职、再次入职，只能由管理员办理。',
     },
     deletion: {
       action: '删除档案',
@@ -291,6 +292,7 @@ export const people = {
       cancel: 'Cancel exit',
       cancelMessage: '{{name}} stays employed. Shifts that were removed are not restored.',
       keepEmployed: 'Keep employed',
+      adminOnly: 'Only an Admin can handle the exit or rehire of an Admin or HR member.',
     },
     deletion: {
       action: 'Delete employee',

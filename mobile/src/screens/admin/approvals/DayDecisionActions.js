@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton, useConfirmation } from '../../../components/ui';
+import { ActionButton, InlineAlert, useConfirmation } from '../../../components/ui';
 import { useDecideDays } from '../../../services/attendance.service';
 import { showSuccessToast } from '../../../utils/toast';
+import { useCanReviewRecord } from '../members/managerPermissions';
 
 const BUTTON_VARIANTS = { dock: 'secondary', pay: 'primary' };
 
@@ -11,6 +12,7 @@ export function DayDecisionActions({ days, onDecided }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const decideDays = useDecideDays();
+  const canReviewRecord = useCanReviewRecord();
 
   function finishDecision(result) {
     showSuccessToast(result.skippedCount > 0 ? t('approvals.days.partlySaved', result) : t('common.saved'));
@@ -30,6 +32,9 @@ export function DayDecisionActions({ days, onDecided }) {
     }
   }
 
+  if (days.length > 0 && !days.some(canReviewRecord)) {
+    return <InlineAlert message={t('members.ownRecord')} />;
+  }
   return (
     <View className="flex-row gap-3">
       {Object.entries(BUTTON_VARIANTS).map(([decision, variant]) => (

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderScreen } from '../../../testing/renderScreen';
+import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { DashboardLayoutScreen } from './DashboardLayoutScreen';
 import { DashboardScreen } from './DashboardScreen';
 
@@ -7,8 +7,9 @@ function buildLayout(widgets) {
   return widgets.map(widget => ({ widget, isVisible: true }));
 }
 
-function renderDashboard(widgets) {
+function renderDashboard(widgets, user) {
   return renderScreen(DashboardScreen, {
+    session: buildSession(user),
     responses: { 'GET /dashboard': { layout: buildLayout(Object.keys(widgets)), widgets } },
   });
 }
@@ -46,6 +47,12 @@ test('opens the screen of an incomplete set-up step', async () => {
   fireEvent.press(await screen.findByText('Create an attendance rule'));
 
   expect(onNavigate.mock.lastCall[0].payload.name).toBe('AttendanceRules');
+});
+
+test('refers HR to an Admin for a set-up step that needs one', async () => {
+  await renderDashboard({ setup: [{ step: 'attendanceRule', isDone: false }] }, { role: 'hr' });
+
+  expect(await screen.findByText('Ask an Admin to do this step')).toBeOnTheScreen();
 });
 
 test('omits the set-up checklist once every step is done', async () => {

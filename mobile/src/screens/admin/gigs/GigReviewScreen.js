@@ -3,16 +3,19 @@ import { formatYuan } from '@lingban/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssignmentEvidence, AssignmentItem } from '../../../components/gigs';
-import { ActionButton, ListSection, QueryBoundary, ScreenLayout } from '../../../components/ui';
+import { ActionButton, InlineAlert, ListSection, QueryBoundary, ScreenLayout } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useAssignment, useAssignmentAction } from '../../../services/gigAssignments.service';
 import { useGigTask } from '../../../services/gigTasks.service';
 import { EvidenceExportSection } from '../evidence/EvidenceExportSection';
+import { useCanReviewRecord } from '../members/managerPermissions';
 import { RejectionSheet } from './RejectionSheet';
 
 function ReviewActions({ assignment, task }) {
   const { t } = useTranslation();
   const { id, workerName: name, submittedAt } = assignment;
+  const canReviewRecord = useCanReviewRecord();
+  const canReview = canReviewRecord({ userId: assignment.workerId });
   const [isRejecting, setRejecting] = useState(false);
   const rejectWork = useAssignmentAction(id, 'reject');
   const restoreWorker = useAssignmentAction(id, 'restore');
@@ -32,14 +35,15 @@ function ReviewActions({ assignment, task }) {
   });
   return (
     <>
-      {canChangeStatus(assignment, 'accepted') && (
+      {!canReview && <InlineAlert message={t('members.ownRecord')} />}
+      {canReview && canChangeStatus(assignment, 'accepted') && (
         <ActionButton
           label={submittedAt ? t('gigs.review.accept') : t('gigs.review.acceptWithoutProof')}
           variant={submittedAt ? 'primary' : 'secondary'}
           {...acceptance}
         />
       )}
-      {canChangeStatus(assignment, 'rejected') && (
+      {canReview && canChangeStatus(assignment, 'rejected') && (
         <ActionButton
           label={t('gigs.review.reject')}
           variant="secondary"

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmployeePickerSheet } from '../../../components/EmployeePickerSheet';
-import { ListItem, ListSection, OptionSheet, useConfirmation } from '../../../components/ui';
+import { InlineAlert, ListItem, ListSection, OptionSheet, useConfirmation } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useChangeMemberAccess, useRemoveMember } from '../../../services/members.service';
 import { showSuccessToast } from '../../../utils/toast';
+import { useIsSoleAdmin } from './managerPermissions';
 import { useRoleOptions } from './useRoleOptions';
 
 export function MemberActions({ member }) {
@@ -13,6 +14,7 @@ export function MemberActions({ member }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const roleOptions = useRoleOptions();
+  const isSoleAdmin = useIsSoleAdmin(member.id);
   const changeAccess = useChangeMemberAccess(member.id);
   const removeMember = useRemoveMember(member.id);
   const [openSheet, setOpenSheet] = useState(null);
@@ -55,12 +57,14 @@ export function MemberActions({ member }) {
   return (
     <>
       <ListSection note={!member.employeeId && t('members.employeeRecordHint')}>
-        <ListItem
-          icon="key"
-          color="accent"
-          title={t('members.member.changeRole')}
-          onPress={() => setOpenSheet('role')}
-        />
+        {!isSoleAdmin && (
+          <ListItem
+            icon="key"
+            color="accent"
+            title={t('members.member.changeRole')}
+            onPress={() => setOpenSheet('role')}
+          />
+        )}
         {member.employeeId ? (
           <ListItem icon="slash" color="accent" title={t('members.member.unlink')} onPress={unlinkEmployee} />
         ) : (
@@ -72,14 +76,18 @@ export function MemberActions({ member }) {
           />
         )}
       </ListSection>
-      <ListSection>
-        <ListItem
-          icon="user-x"
-          color="danger"
-          title={t('members.member.remove')}
-          onPress={removeAction.onPress}
-        />
-      </ListSection>
+      {isSoleAdmin ? (
+        <InlineAlert message={t('members.member.soleAdmin')} />
+      ) : (
+        <ListSection>
+          <ListItem
+            icon="user-x"
+            color="danger"
+            title={t('members.member.remove')}
+            onPress={removeAction.onPress}
+          />
+        </ListSection>
+      )}
       {openSheet === 'role' && (
         <OptionSheet
           title={t('members.member.changeRole')}

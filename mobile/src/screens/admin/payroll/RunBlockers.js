@@ -2,12 +2,14 @@ import { getYear } from '@lingban/domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListItem, ListSection, OutlineIcon, useConfirmation } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
 import { useConfirmNegativeNets, useZeroOpeningBalances } from '../../../services/payrollRuns.service';
 
 /** Each reason that a draft cannot be approved, followed by the actions that resolve it. */
 export function RunBlockers({ run }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useSession().user.role === 'admin';
   const requestConfirmation = useConfirmation();
   const zeroOpeningBalances = useZeroOpeningBalances(run.id);
   const confirmNegativeNets = useConfirmNegativeNets(run.id);
@@ -51,12 +53,20 @@ export function RunBlockers({ run }) {
     }
   }
 
-  return run.blockers.map((blocker, index) => (
-    <ListSection key={blocker.code} title={index === 0 && t('payroll.blockers.title')}>
-      <ListItem leading={<OutlineIcon name="alert-triangle" color="warning" />} title={blocker.message} />
-      {listActions(blocker).map(({ label, onPress }) => (
-        <ListItem key={label} icon="arrow-right" color="accent" title={label} onPress={onPress} />
-      ))}
-    </ListSection>
-  ));
+  return run.blockers.map((blocker, index) => {
+    const needsAdmin = blocker.code === 'missing_contribution_rates' && !isAdmin;
+    const actions = needsAdmin ? [] : listActions(blocker);
+    return (
+      <ListSection key={blocker.code} title={index === 0 && t('payroll.blockers.title')}>
+        <ListItem
+          leading={<OutlineIcon name="alert-triangle" color="warning" />}
+          title={blocker.message}
+          subtitle={needsAdmin && t('payrollSettings.rates.adminOnly')}
+        />
+        {actions.map(({ label, onPress }) => (
+          <ListItem key={label} icon="arrow-right" color="accent" title={label} onPress={onPress} />
+        ))}
+      </ListSection>
+    );
+  });
 }

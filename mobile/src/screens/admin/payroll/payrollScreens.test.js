@@ -63,10 +63,11 @@ async function waitForRequestBody(api, key) {
   return api.listRequests(key)[0].body;
 }
 
-function renderDraft(fields, responses) {
+function renderDraft(fields, responses, user) {
   const run = { ...DRAFT, ...fields };
   return renderScreen(PayrollRunScreen, {
     params: { runId: run.id },
+    session: buildSession(user),
     responses: { 'GET /payroll-runs/run-1': run, 'POST /payroll-runs/run-1/recalculate': run, ...responses },
   });
 }
@@ -105,6 +106,15 @@ describe('runs', () => {
       name: 'Approvals',
       params: { tab: 'days', from: '2026-02-01', to: '2026-03-31' },
     });
+  });
+
+  test('HR is referred to an Admin for missing contribution rates', async () => {
+    const blockers = [{ code: 'missing_contribution_rates', message: 'No rates' }];
+
+    await renderDraft({ blockers, citiesWithoutRates: ['上海'] }, {}, { role: 'hr' });
+
+    await screen.findByText(/^Only an Admin/);
+    expect(screen.queryByText('Add the rates')).toBeNull();
   });
 
   test('a draft whose tax month has ended asks for a new pay date', async () => {

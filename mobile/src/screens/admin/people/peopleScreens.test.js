@@ -46,6 +46,7 @@ const RESPONSES = {
   'GET /employees/employee-1': EMPLOYEE,
   'GET /tax-cities': buildList([]),
 };
+const HR_SESSION = buildSession({ role: 'hr' });
 const WORKER_SESSION = buildSession({ role: 'employee', employeeId: EMPLOYEE.id });
 
 function renderWithEmployee(Screen, { responses, ...options } = {}) {
@@ -111,6 +112,14 @@ describe('the edit form', () => {
 
     expect(await screen.findByRole('button', { name: /^Changes apply from/ })).toBeOnTheScreen();
   });
+});
+
+test('the employee form refers HR to an Admin for the first attendance rule', async () => {
+  await renderWithEmployee(EmployeeFormScreen, { params: {}, session: HR_SESSION });
+
+  await pressButton(/^Attendance rule/);
+
+  expect(await screen.findByText('Ask an Admin to add one.')).toBeOnTheScreen();
 });
 
 test('the profile fetches the full ID number on request', async () => {

@@ -5,10 +5,11 @@ import { GigStatus } from '../../../components/gigs';
 import { NavigationItem } from '../../../components/NavigationItem';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { ReferralItem } from '../../../components/referrals/ReferralItem';
-import { ActionButton, ListItem, ListSection, ScreenLayout } from '../../../components/ui';
+import { ActionButton, InlineAlert, ListItem, ListSection, ScreenLayout } from '../../../components/ui';
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useApproveReward, useReferral } from '../../../services/referrals.service';
+import { useCanReviewRecord } from '../members/managerPermissions';
 
 function ReferralDetails({ referral, onRefresh }) {
   const { t } = useTranslation();
@@ -25,14 +26,17 @@ function ReferralDetails({ referral, onRefresh }) {
     },
     () => navigation.navigate('FeePayment', { batchId: id }),
   );
+  const canReviewRecord = useCanReviewRecord();
+  const approvalAction = canReviewRecord({ userId: referral.referrerUserId }) ? (
+    <ActionButton label={t('referrals.approve')} {...approval} />
+  ) : (
+    <InlineAlert message={t('members.ownRecord')} />
+  );
   return (
     <ScreenLayout
       title={t('referrals.detailTitle')}
       onRefresh={onRefresh}
-      footer={
-        rewardStatus === 'earned' &&
-        !feeStatus && <ActionButton label={t('referrals.approve')} {...approval} />
-      }
+      footer={rewardStatus === 'earned' && !feeStatus && approvalAction}
     >
       <ListSection note={t('referrals.rewardRule')}>
         <ReferralItem referral={referral} />

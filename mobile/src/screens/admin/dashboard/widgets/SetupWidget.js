@@ -2,9 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NavigationItem } from '../../../../components/NavigationItem';
-import { AppText, ListSection, ProgressIndicator, StatusIndicator } from '../../../../components/ui';
+import {
+  AppText,
+  ListItem,
+  ListSection,
+  ProgressIndicator,
+  StatusIndicator,
+} from '../../../../components/ui';
+import { useSession } from '../../../../context/SessionContext';
 
 const MAX_LISTED_STEPS = 3;
+const ADMIN_STEPS = ['attendanceRule', 'contributionRates'];
 
 const STEP_TARGETS = {
   department: { screen: 'PeopleTab', params: { view: 'organization' } },
@@ -17,6 +25,24 @@ const STEP_TARGETS = {
   payrollRun: { screen: 'PayrollRuns' },
   payment: { screen: 'PayrollRuns' },
 };
+
+function StepItem({ step, isDone }) {
+  const { t } = useTranslation();
+  const isAdmin = useSession().user.role === 'admin';
+  const title = t(`dashboard.setup.${step}.title`);
+  if (!isDone && !isAdmin && ADMIN_STEPS.includes(step)) {
+    return <ListItem icon="circle" title={title} subtitle={t('dashboard.setup.adminOnly')} />;
+  }
+  return (
+    <NavigationItem
+      icon={isDone ? 'check-circle' : 'circle'}
+      title={title}
+      subtitle={!isDone && t(`dashboard.setup.${step}.hint`)}
+      status={isDone && <StatusIndicator label={t('dashboard.setup.done')} color="success" />}
+      {...STEP_TARGETS[step]}
+    />
+  );
+}
 
 /** Lists the next steps of a new company, and renders nothing once all are done. */
 export function SetupWidget({ title, data: steps }) {
@@ -42,14 +68,7 @@ export function SetupWidget({ title, data: steps }) {
         <ProgressIndicator progress={doneCount / steps.length} label={progressText} />
       </View>
       {listedSteps.map(({ step, isDone }) => (
-        <NavigationItem
-          key={step}
-          icon={isDone ? 'check-circle' : 'circle'}
-          title={t(`dashboard.setup.${step}.title`)}
-          subtitle={!isDone && t(`dashboard.setup.${step}.hint`)}
-          status={isDone && <StatusIndicator label={t('dashboard.setup.done')} color="success" />}
-          {...STEP_TARGETS[step]}
-        />
+        <StepItem key={step} step={step} isDone={isDone} />
       ))}
     </ListSection>
   );

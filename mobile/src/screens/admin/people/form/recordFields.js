@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FormDepartmentSelect, FormSelect, FormTextInput } from '../../../../components/form';
 import { AppText } from '../../../../components/ui';
+import { useSession } from '../../../../context/SessionContext';
 import { useAttendanceRules } from '../../../../services/attendanceRules.service';
 import { useTaxCities } from '../../../../services/employees.service';
 import { usePartners } from '../../../../services/partners.service';
@@ -68,15 +69,16 @@ export function DepartmentField() {
 export function AttendanceRuleField(fieldProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useSession().user.role === 'admin';
   const { data: rules } = useAttendanceRules();
   const addLink = { label: t('people.form.addRule'), onPress: () => navigation.navigate('AttendanceRules') };
   return (
-    <FieldLinks links={rules?.length === 0 ? [addLink] : []}>
+    <FieldLinks links={isAdmin && rules?.length === 0 ? [addLink] : []}>
       <FormSelect
         name="attendanceRuleId"
         label={t('people.fields.attendanceRule')}
         options={buildRecordOptions(rules)}
-        emptyMessage={t('people.form.emptyOptions')}
+        emptyMessage={isAdmin ? t('people.form.emptyOptions') : t('scheduling.rules.adminOnly')}
         {...fieldProps}
       />
     </FieldLinks>

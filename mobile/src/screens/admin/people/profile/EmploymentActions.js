@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationItem } from '../../../../components/NavigationItem';
-import { ListItem, ListSection } from '../../../../components/ui';
+import { InlineAlert, ListItem, ListSection } from '../../../../components/ui';
 import { useConfirmedAction } from '../../../../components/useConfirmedAction';
 import { useCancelExit } from '../../../../services/employment.service';
+import { useCanChangeEmployment } from '../../members/managerPermissions';
 import { ExitSheet } from './ExitSheet';
 
 export function EmploymentActions({ employee }) {
@@ -15,22 +16,17 @@ export function EmploymentActions({ employee }) {
     confirmLabel: t('people.exit.keepEmployed'),
   });
   const [isEditingExit, setEditingExit] = useState(false);
+  const canChangeEmployment = useCanChangeEmployment(employeeId);
   const hasLeft = employee.status === 'left';
   // An imported last day has no reason, and nothing is prepared for the exit until HR gives one.
   const recordedExitLabel = exitReason ? t('people.exit.correct') : t('people.exit.complete');
 
+  if (!canChangeEmployment) {
+    return <InlineAlert message={t('people.exit.adminOnly')} />;
+  }
   return (
     <>
       <ListSection>
-        {employee.status === 'onboarding' && (
-          <NavigationItem
-            icon="user-check"
-            color="accent"
-            title={t('onboarding.checklist')}
-            screen="Onboarding"
-            params={{ employeeId }}
-          />
-        )}
         {hasLeft && (
           <NavigationItem
             icon="user-plus"

@@ -3,24 +3,34 @@ import { exitSchema } from '@lingban/domain/employees/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FormDateInput, FormSelect, FormSheet, useSchemaForm } from '../../../../components/form';
-import { InlineAlert } from '../../../../components/ui';
+import { BottomSheet, InlineAlert } from '../../../../components/ui';
 import { useStartExit } from '../../../../services/employment.service';
 import { buildTranslatedOptions } from '../../../../utils/translatedOptions';
+import { useCanChangeEmployment } from '../../members/managerPermissions';
 
 export function ExitSheet({ employee: { id, name, exitDate, exitReason }, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(exitSchema, { exitDate, exitReason });
   const startExit = useStartExit(id);
   const navigation = useNavigation();
+  const canChangeEmployment = useCanChangeEmployment(id);
+  const title = t('people.exit.title', { name });
 
   async function submitExit(exit) {
     await startExit.mutateAsync(exit);
     navigation.navigate('Exit', { employeeId: id }, { pop: true });
   }
 
+  if (!canChangeEmployment) {
+    return (
+      <BottomSheet title={title} onClose={onClose}>
+        <InlineAlert message={t('people.exit.adminOnly')} />
+      </BottomSheet>
+    );
+  }
   return (
     <FormSheet
-      title={t('people.exit.title', { name })}
+      title={title}
       form={form}
       submitLabel={t('people.exit.confirm')}
       isDestructive

@@ -36,14 +36,19 @@ export function JobTab({ employee }) {
       </ListSection>
       <PayHistory employee={employee} />
       <EmploymentHistory employeeId={employeeId} />
-      {employee.exitReason && (
+      {employee.status === 'onboarding' && (
         <ListSection>
           <NavigationItem
-            icon="check-square"
-            title={t('exits.open')}
-            screen="Exit"
-            params={{ employeeId: employee.id }}
+            icon="user-check"
+            title={t('onboarding.checklist')}
+            screen="Onboarding"
+            params={{ employeeId }}
           />
+        </ListSection>
+      )}
+      {employee.exitReason && (
+        <ListSection>
+          <NavigationItem icon="check-square" title={t('exits.open')} screen="Exit" params={{ employeeId }} />
         </ListSection>
       )}
       <EmploymentActions employee={employee} />
