@@ -99,6 +99,12 @@ test('finds an entry by the translated title of its document', async () => {
   assert.deepEqual(await searchActions('fixed-term'), ['document_drafted']);
 });
 
+test('formats the month of a fee export', async () => {
+  await admin.downloadFile('/service-fees/export?month=2026-03');
+
+  assert.equal((await getLatestEntry()).recordName, 'Fees and rewards · Mar 2026');
+});
+
 test('keeps the title of a paper document', async () => {
   await uploadPaperContract(admin, (await backend.createEmployee(admin)).id);
 

@@ -1,4 +1,5 @@
 import { toBusinessDate } from '@lingban/domain/dates';
+import { formatMonth } from '@lingban/domain/formatting';
 import { writeSpreadsheet } from '../../adapters/spreadsheets/writeSpreadsheet.js';
 import { decryptField } from '../../db/encryption.js';
 import { translateMessage } from '../../i18n/translate.js';
@@ -59,7 +60,6 @@ export async function exportFees(context, { kind, month }) {
   const { language } = context;
   const { listRows, columnTypes } = EXPORTS[kind];
   const name = translateMessage(language, `fee_export_${kind}`);
-  const fileName = `${name} ${month}`;
   const columns = Object.entries(columnTypes).map(([key, type]) => ({
     key,
     type,
@@ -69,7 +69,7 @@ export async function exportFees(context, { kind, month }) {
   await recordAuditEntry(context, {
     action: 'fees_exported',
     recordType: 'service_fee',
-    recordName: fileName,
+    recordName: `${name} · ${formatMonth(month, language)}`,
   });
-  return writeSpreadsheet(fileName, [{ name, columns, rows: await listRows(context, month) }]);
+  return writeSpreadsheet(`${name} ${month}`, [{ name, columns, rows: await listRows(context, month) }]);
 }
