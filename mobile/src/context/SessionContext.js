@@ -86,6 +86,7 @@ export function SessionProvider({ children }) {
     return {
       session,
       user,
+      isAdmin: user?.role === 'admin' && !user.hasLeft,
       isManager: isManagerRole(user?.role) && !user.hasLeft,
       isStaff: Boolean(user?.employeeId) && !user.hasLeft,
       company: session?.company,
@@ -99,8 +100,8 @@ export function SessionProvider({ children }) {
 }
 
 /**
- * `user` is `{ id, companyId, phone, name, role, employeeId, hasLeft }`. `isManager` (Admin or HR) and `isStaff`
- * (linked to an employee) are false once the user has left.
+ * `user` is `{ id, companyId, phone, name, role, employeeId, hasLeft }`. `isAdmin`, `isManager` (Admin or HR) and
+ * `isStaff` (linked to an employee) are false once the user has left.
  */
 export function useSession() {
   return useContext(SessionContext);

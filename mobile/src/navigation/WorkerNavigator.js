@@ -9,6 +9,9 @@ import { MyHomeScreen } from '../screens/employee/home/MyHomeScreen';
 import { buildTabOptions, STACK_OPTIONS, useTabBarOptions } from './navigatorOptions';
 import { SHARED_SCREENS } from './stackScreens';
 
+// Unregistered after an exit, so that an earlier notification opens the inbox instead of a refusal.
+const CURRENT_WORKER_SCREENS = ['MyShifts', 'AttendanceRequest', 'SupervisedTask'];
+
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
@@ -47,10 +50,12 @@ function WorkerTabs() {
 }
 
 export function WorkerNavigator() {
+  const { hasLeft } = useSession().user;
+  const screens = SHARED_SCREENS.filter(([name]) => !hasLeft || !CURRENT_WORKER_SCREENS.includes(name));
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={WorkerTabs} />
-      {SHARED_SCREENS.map(([name, component]) => (
+      {screens.map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccountScreen } from '../screens/account/AccountScreen';
 import { buildList, buildRefusal } from '../testing/apiStub';
 import { createFakeDevice } from '../testing/fakeDevice';
-import { buildSession, renderWithProviders } from '../testing/renderScreen';
+import { buildSession, renderScreen, renderWithProviders } from '../testing/renderScreen';
 import { RootNavigator } from './RootNavigator';
 
 const INVITATION_URL = 'lingban://join/ABCD2345';
@@ -30,6 +31,12 @@ async function pressButton(name) {
 }
 
 describe('session', () => {
+  test('labels a user without an employee record as a member of the talent pool', async () => {
+    await renderScreen(AccountScreen, { session: buildSession({ role: 'employee', employeeId: null }) });
+
+    expect(await screen.findByText(/Talent pool/)).toBeOnTheScreen();
+  });
+
   test('returns to sign-in after a 401', async () => {
     await renderApp({ responses: { 'GET /dashboard': buildRefusal(401, { code: 'unauthenticated' }) } });
 
@@ -163,6 +170,32 @@ describe('notifications', () => {
     await pressButton(/Title 1/);
 
     await waitFor(() => expect(api.listRequests('POST /notifications/1/read')).toHaveLength(1));
+  });
+
+  test("keeps a former employee's shift notification in the inbox", async () => {
+    const { api } = await renderApp({
+      session: buildSession({ role: 'employee', employeeId: 'employee-1', hasLeft: true }),
+      responses: buildInboxResponses([buildNotification('1', { screen: 'MyShifts' })]),
+    });
+
+    await pressButton('Notifications, 1 unread');
+    await pressButton(/Title 1/);
+
+    await waitFor(() => expect(api.listRequests('POST /notifications/1/read')).toHaveLength(1));
+    expect(screen.queryByRole('heading', { name: 'My shifts' })).toBeNull();
+  });
+
+  test('offers no retry for a target that no longer exists', async () => {
+    const refusal = buildRefusal(404, { code: 'not_found', message: 'It was deleted.' });
+    await renderApp({
+      responses: { ...buildInboxResponses([buildNotification('1')]), 'GET /audit-entries': refusal },
+    });
+
+    await pressButton('Notifications, 1 unread');
+    await pressButton(/Title 1/);
+
+    await screen.findByText('It was deleted.');
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
   test('offers the phone settings in the inbox when the permission is blocked', async () => {

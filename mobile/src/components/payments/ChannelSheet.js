@@ -50,7 +50,7 @@ function ChannelConfirmation({ option, onResult }) {
 export function ChannelSheet({ batchId, payment, onPay, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const channelsQuery = usePaymentChannels(batchId, payment?.id);
   const [selectedOption, setSelectedOption] = useState(null);
   const [isExternalOpen, setExternalOpen] = useState(false);

@@ -7,6 +7,9 @@ import { EmptyPlaceholder } from './EmptyPlaceholder';
 import { InlineAlert } from './InlineAlert';
 import { LoadingIndicator } from './LoadingIndicator';
 
+// A retry would get the same response.
+const FINAL_STATUSES = [403, 404];
+
 /** Shows a query's loading, offline, deleted or error state, else `children(data)`. Refetches when its screen regains focus. */
 export function QueryBoundary({ query, children }) {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function QueryBoundary({ query, children }) {
         icon="alert-circle"
         title={t('common.loadFailed')}
         message={describeError(t, error)}
-        action={retryAction}
+        action={FINAL_STATUSES.includes(error.status) ? undefined : retryAction}
       />
     );
   }

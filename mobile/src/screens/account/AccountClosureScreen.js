@@ -18,10 +18,11 @@ import { RetainedDataSection } from './RetainedDataSection';
 
 function RefusalAlert({ refusal, navigation }) {
   const { t } = useTranslation();
-  const { employeeId } = useSession().user;
+  const { employeeId, hasLeft } = useSession().user;
   const actions = {
     closure_last_admin: { label: t('menu.members'), onPress: () => navigation.navigate('Members') },
-    closure_payout_account_required: {
+    // Only HR can change the accounts of someone who has left.
+    closure_payout_account_required: !hasLeft && {
       label: t('privacy.closure.addPayoutAccount'),
       onPress: () => navigation.navigate(employeeId ? 'PayoutAccounts' : 'PayeeProfile', { employeeId }),
     },

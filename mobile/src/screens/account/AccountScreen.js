@@ -10,6 +10,13 @@ import { useSession } from '../../context/SessionContext';
 import { useSignOutEverywhere } from '../../services/auth.service';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
+function getRoleKey({ role, employeeId, hasLeft }) {
+  if (hasLeft) {
+    return 'common.employeeStatuses.left';
+  }
+  return role === 'employee' && !employeeId ? 'menu.talentPool' : `common.roles.${role}`;
+}
+
 export function AccountScreen() {
   const { t, i18n } = useTranslation();
   const { user, company, signOut } = useSession();
@@ -17,7 +24,7 @@ export function AccountScreen() {
   const signOutEverywhere = useSignOutEverywhere();
   const queuedCount = useClockQueue().entries.filter(entry => entry.status === 'queued').length;
   const [openSheet, setOpenSheet] = useState(null);
-  const roleName = user.hasLeft ? t('common.employeeStatuses.left') : t(`common.roles.${user.role}`);
+  const roleName = t(getRoleKey(user));
 
   async function confirmSignOut() {
     const isConfirmed =

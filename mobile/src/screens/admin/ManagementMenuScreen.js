@@ -5,7 +5,7 @@ import { useSession } from '../../context/SessionContext';
 
 export function ManagementMenuScreen() {
   const { t } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   return (
     <ScreenLayout title={t('menu.manage')}>
       <ListSection title={t('menu.attendance')}>

@@ -11,8 +11,8 @@ export const messages = {
     en: 'You are the only Admin, and the company still has other people or unfinished payments or exits. First make someone else an Admin under Members and roles.',
   },
   closure_payout_account_required: {
-    zh: '公司还要向你付款，注销后只能付到银行卡或支付宝。请先添加其中一种收款账户，或等款项结清后再注销。',
-    en: 'The company still has to pay you, and after closing it can pay only to a bank card or Alipay. Add one of them first, or wait until you have been paid in full.',
+    zh: '公司还要向你付款，注销后只能付到银行卡或支付宝。请先添加其中一种收款账户，或等款项结清后再注销。已离职的请联系人事添加。',
+    en: 'The company still has to pay you, and after closing it can pay only to a bank card or Alipay. Add one of them first, or wait until you have been paid in full. If you have left, ask HR to add it.',
   },
   candidate_not_erasable: {
     zh: '只能删除已标记为不合适的候选人的资料。',

@@ -14,12 +14,12 @@ import { VoidRunSheet } from './VoidRunSheet';
 export function RunActions({ run }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useSession();
+  const { isAdmin } = useSession();
   const shareDownload = useShareDownload();
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isDraft = run.status === 'draft';
-  const canVoid = user.role === 'admin' && run.isVoidable;
+  const canVoid = isAdmin && run.isVoidable;
 
   const deletion = useConfirmedAction(
     useDeletePayrollRun(run.id),

@@ -11,7 +11,7 @@ import { VoidRunSheet } from './VoidRunSheet';
 
 function TaxYearAlert({ run }) {
   const { t } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const [isVoiding, setVoiding] = useState(false);
   return (
     <>

@@ -9,7 +9,7 @@ import { useConfirmNegativeNets, useZeroOpeningBalances } from '../../../service
 export function RunBlockers({ run }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const requestConfirmation = useConfirmation();
   const zeroOpeningBalances = useZeroOpeningBalances(run.id);
   const confirmNegativeNets = useConfirmNegativeNets(run.id);

@@ -44,7 +44,7 @@ function CityRatesSection({ rates, onEdit }) {
 export function ContributionRatesScreen({ navigation, route }) {
   const { missingCity } = route.params ?? {};
   const { t, i18n } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const ratesQuery = useContributionRates();
   const [addition, setAddition] = useState(isAdmin && missingCity ? { city: missingCity } : null);
   const createAction = isAdmin && { label: t('payrollSettings.rates.add'), onPress: () => setAddition({}) };

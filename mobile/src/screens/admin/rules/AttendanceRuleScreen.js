@@ -91,7 +91,7 @@ function RuleDetails({ rule }) {
 export function AttendanceRuleScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { ruleId } = route.params;
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const requestConfirmation = useConfirmation();
   const ruleQuery = useAttendanceRule(ruleId);
   const deleteRule = useDeleteAttendanceRule();

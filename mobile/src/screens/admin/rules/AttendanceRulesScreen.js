@@ -5,7 +5,7 @@ import { useAttendanceRules } from '../../../services/attendanceRules.service';
 
 export function AttendanceRulesScreen({ navigation }) {
   const { t } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const rulesQuery = useAttendanceRules();
   const addAction = isAdmin && {
     label: t('scheduling.rules.add'),

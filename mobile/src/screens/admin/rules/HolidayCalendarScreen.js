@@ -104,7 +104,7 @@ function CalendarMonth({ month, days, onSelectDay }) {
 
 export function HolidayCalendarScreen() {
   const { t } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const [month, setMonth] = useState(getMonth(useToday()));
   const [editedDay, setEditedDay] = useState(null);
   const yearQuery = useCalendarYear(getYear(month));

@@ -7,14 +7,14 @@ import { useSession } from '../../../context/SessionContext';
 export function DocumentAlerts({ document }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useSession();
+  const { isAdmin } = useSession();
   const { status, employeeId, signerUserId, recipientName, recipientPhone, problems = [] } = document;
   const buildAction = (label, screen, params) => ({
     label,
     onPress: () => navigation.navigate(screen, params),
   });
   const actionsByTarget = {
-    company: user.role === 'admin' && buildAction(t('documents.openCompanySettings'), 'CompanySettings'),
+    company: isAdmin && buildAction(t('documents.openCompanySettings'), 'CompanySettings'),
     record: employeeId && buildAction(t('documents.completeRecord'), 'EmployeeForm', { employeeId }),
     draft: buildAction(t('documents.editDraft'), 'DraftForm', { draft: document }),
   };

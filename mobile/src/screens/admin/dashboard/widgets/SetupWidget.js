@@ -28,7 +28,7 @@ const STEP_TARGETS = {
 
 function StepItem({ step, isDone }) {
   const { t } = useTranslation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const title = t(`dashboard.setup.${step}.title`);
   if (!isDone && !isAdmin && ADMIN_STEPS.includes(step)) {
     return <ListItem icon="circle" title={title} subtitle={t('dashboard.setup.adminOnly')} />;

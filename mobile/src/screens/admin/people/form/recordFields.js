@@ -69,7 +69,7 @@ export function DepartmentField() {
 export function AttendanceRuleField(fieldProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useSession().user.role === 'admin';
+  const { isAdmin } = useSession();
   const { data: rules } = useAttendanceRules();
   const addLink = { label: t('people.form.addRule'), onPress: () => navigation.navigate('AttendanceRules') };
   return (
