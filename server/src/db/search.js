@@ -2,6 +2,7 @@
 // query. PostgreSQL can count a list of IDs, so it chooses well between look-ups and a scan in page order.
 import { normalizePhone } from '@lingban/domain/identifiers/phone';
 import sql, { join, raw } from 'sql-template-tag';
+import { buildOpaqueIdArray } from './fragments.js';
 
 const MAX_LISTED_ID_COUNT = 1000;
 const MAX_SUFFIX_LENGTH = 100;
@@ -24,6 +25,16 @@ export function buildMatchCondition(column, matches) {
     return sql`(${condition}) IS TRUE`;
   }
   return matches.length > 0 ? condition : sql`false`;
+}
+
+/**
+ * For a `column` that has one row per match. It makes PostgreSQL look the rows up, because the matches of a name are
+ * adjacent in page order, where a scan could read the whole list before the first one.
+ */
+export function buildLookupCondition(column, matches) {
+  return Array.isArray(matches)
+    ? sql`${column} = ANY (${buildOpaqueIdArray(matches)})`
+    : buildMatchCondition(column, matches);
 }
 
 /** Matches a row if any of its columns is among the matches given for it. */
@@ -64,6 +75,11 @@ export function buildEmployeeIdQuery(search) {
 
 export function searchEmployees(db, search) {
   return resolveMatches(db.prepared, buildEmployeeIdQuery(search));
+}
+
+/** Matches the rows of `employees`, or all of them without `search`. */
+export async function buildEmployeeLookupFilter(db, search) {
+  return search ? buildLookupCondition(sql`employees.id`, await searchEmployees(db, search)) : sql`true`;
 }
 
 /** Matches the rows whose `column` is the ID of a matching employee, or every row without `search`. */

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildEmployedCondition } from '../../db/fragments.js';
-import { buildEmployeeSearchFilter } from '../../db/search.js';
+import { buildEmployeeLookupFilter } from '../../db/search.js';
 
 /** Matches the employees of the filter who were employed at some time from `from` to `to`. */
 async function buildEmployeeCondition(
@@ -13,7 +13,7 @@ async function buildEmployeeCondition(
     ${departmentIds ? sql`AND employees.department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND employees.partner_id = ${partnerId}` : empty}
     ${hasPartner ? sql`AND employees.partner_id IS NOT NULL` : empty}
-    AND ${await buildEmployeeSearchFilter(db, sql`employees.id`, search)}
+    AND ${await buildEmployeeLookupFilter(db, search)}
     ${cursor ? sql`AND (employees.name_pinyin, employees.id) > (${cursor[0]}, ${cursor[1]})` : empty}
   `;
 }
@@ -57,13 +57,16 @@ export function selectUnrecordedGroups(db, date) {
 }
 
 /** `statuses` limits the stored status; its "none" matches an employee without one. */
-export async function selectDailyRows(db, { date, statuses, limit, ...filter }) {
+export async function selectDailyRows(db, { date, statuses, search, limit, ...filter }) {
+  // The employees are sorted first, so that the look-ups stop at `limit`.
   // LIMIT 1 keeps one look-up per employee. A plain join is quadratic for a `date` that the statistics lack.
   return db.queryRows(sql`
     SELECT employees.id AS employee_id, employees.name AS employee_name, employees.name_pinyin,
       (SELECT name FROM departments WHERE id = employees.department_id) AS department_name,
       status, decision, first_in_at, last_out_at, worked_min, late_min, early_min
-    FROM employees
+    FROM (
+      SELECT * FROM employees WHERE ${await buildEmployeeLookupFilter(db, search)} ORDER BY name_pinyin, id
+    ) employees
     LEFT JOIN LATERAL (
       SELECT * FROM attendance_days WHERE employee_id = employees.id AND date = ${date} LIMIT 1
     ) day ON true

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildEmployeeSearchFilter } from '../../db/search.js';
+import { buildEmployeeLookupFilter } from '../../db/search.js';
 
 // Before the hire date, the rate that starts on the hire date is the current one.
 const SELECT_EMPLOYEES = sql`
@@ -54,7 +54,7 @@ function buildStatusCondition(status) {
 
 async function buildFilterConditions(db, { search, workerType, status, departmentIds, partnerId }) {
   return sql`true
-    AND ${await buildEmployeeSearchFilter(db, sql`employees.id`, search)}
+    AND ${await buildEmployeeLookupFilter(db, search)}
     ${workerType ? sql`AND worker_type = ${workerType}` : empty}
     ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
     ${partnerId ? sql`AND partner_id = ${partnerId}` : empty}

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildEmployedCondition } from '../../db/fragments.js';
-import { buildEmployeeSearchFilter } from '../../db/search.js';
+import { buildEmployeeLookupFilter } from '../../db/search.js';
 
 export async function selectScheduleRowPage(db, { from, to, departmentIds, search, cursor, limit }) {
   return db.queryRows(sql`
@@ -13,7 +13,7 @@ export async function selectScheduleRowPage(db, { from, to, departmentIds, searc
     FROM employees
     WHERE ${buildEmployedCondition(from, to)}
       ${departmentIds ? sql`AND department_id = ANY (${departmentIds})` : empty}
-      AND ${await buildEmployeeSearchFilter(db, sql`employees.id`, search)}
+      AND ${await buildEmployeeLookupFilter(db, search)}
       ${cursor ? sql`AND (name_pinyin, id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY name_pinyin, id
     LIMIT ${limit + 1}

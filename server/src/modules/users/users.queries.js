@@ -1,13 +1,13 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildAnyMatchCondition, searchEmployees, searchTable } from '../../db/search.js';
+import { buildLookupCondition, searchEmployees, searchTable } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
 
+// Subqueries instead of joins, so that they run only for the rows of one page.
 const SELECT_USERS = sql`
-  SELECT users.id, users.company_id, users.phone, coalesce(employees.name, users.name) AS name,
-    users.role, users.role_rank, users.employee_id, employment.status AS employee_status, users.created_at
+  SELECT id, company_id, phone, role, role_rank, employee_id, created_at,
+    coalesce((SELECT name FROM employees WHERE id = users.employee_id), name) AS name,
+    (SELECT status FROM employment_statuses WHERE employee_id = users.employee_id) AS employee_status
   FROM users
-  LEFT JOIN employees ON employees.id = users.employee_id
-  LEFT JOIN employment_statuses employment ON employment.employee_id = users.employee_id
   WHERE users.removed_at IS NULL
 `;
 
@@ -16,7 +16,9 @@ async function buildSearchCondition(db, search) {
     searchEmployees(db, search),
     searchTable(db, 'users', search),
   ]);
-  return buildAnyMatchCondition({ 'users.id': userIds, 'users.employee_id': employeeIds });
+  return sql`(
+    ${buildLookupCondition(sql`users.id`, userIds)} OR ${buildLookupCondition(sql`users.employee_id`, employeeIds)}
+  )`;
 }
 
 export async function selectUserPage(db, { search, role, cursor, limit }) {
@@ -80,5 +82,8 @@ export function markUserRemoved(db, userId) {
 }
 
 export function selectAdminsWithoutExit(db) {
-  return db.queryRows(sql`${SELECT_USERS} AND users.role = 'admin' AND employment.exit_date IS NULL`);
+  return db.queryRows(sql`
+    ${SELECT_USERS} AND users.role = 'admin'
+      AND (SELECT exit_date FROM employment_statuses WHERE employee_id = users.employee_id) IS NULL
+  `);
 }
