@@ -3,8 +3,10 @@
 CREATE TABLE probation_confirmations (
   company_id uuid NOT NULL,
   document_id uuid NOT NULL,
+  employee_id uuid NOT NULL,
   PRIMARY KEY (company_id, document_id),
-  FOREIGN KEY (company_id, document_id) REFERENCES documents
+  FOREIGN KEY (company_id, document_id) REFERENCES documents,
+  FOREIGN KEY (company_id, employee_id) REFERENCES employees
 );
 CALL enable_tenant_isolation('probation_confirmations');
 

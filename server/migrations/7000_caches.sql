@@ -110,14 +110,12 @@ CALL add_cache_sources('stage_counts', 'invalidate_company', '{candidates}');
 CALL add_cache_sources('company_alerts', 'invalidate_company', '{
   employees, employment_periods, contribution_rates, calendar_days, calendar_years
 }');
-CALL add_cache_sources('employee_alerts', 'invalidate_company', '{
-  contribution_rates, calendar_days, probation_confirmations
-}');
+CALL add_cache_sources('employee_alerts', 'invalidate_company', '{contribution_rates, calendar_days}');
 -- Only approved pay_lines are read. They are immutable, and approval changes payroll_runs.
 CALL add_cache_sources('employee_alerts', 'invalidate_company_unless_draft', '{payroll_runs}');
 CALL add_cache_sources('employee_alerts', 'invalidate_employees_by_period', '{exits}');
 CALL add_cache_sources('employee_alerts', 'invalidate_employees_by_id', '{employees}');
 CALL add_cache_sources('employee_alerts', 'invalidate_employees', '{
   employment_periods, employment_terms, pay_rates, attendance_rule_assignments, attendance_days, documents,
-  contribution_bases, contribution_overrides, pay_items, payments
+  contribution_bases, contribution_overrides, pay_items, payments, probation_confirmations
 }');

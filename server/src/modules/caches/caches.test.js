@@ -143,6 +143,16 @@ describe('refreshCachedRows', () => {
     assert.deepEqual(await refreshRows(), [[employee.id]]);
   });
 
+  test('replaces only the rows of the employee whose probation was confirmed', async () => {
+    const employee = await backend.createEmployee(admin);
+    await uploadPaperContract(admin, employee.id, { probationEnd: '2026-03-31' });
+    await refreshRows();
+
+    await admin.post(`/employees/${employee.id}/confirm-probation`);
+
+    assert.deepEqual(await refreshRows(), [[employee.id]]);
+  });
+
   test('replaces no rows after a payroll run is drafted', async () => {
     await backend.createEmployee(admin);
     await refreshRows();

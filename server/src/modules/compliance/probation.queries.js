@@ -15,8 +15,8 @@ export function selectUnconfirmedProbations(db, employeeIds) {
 /** Returns 0 if the employee has no running probation that is unconfirmed. */
 export function insertProbationConfirmations(db, employeeId) {
   return db.executeStatement(sql`
-    INSERT INTO probation_confirmations (document_id)
-    SELECT id FROM (${UNCONFIRMED_PROBATIONS}) probation WHERE employee_id = ${employeeId}
+    INSERT INTO probation_confirmations (document_id, employee_id)
+    SELECT id, employee_id FROM (${UNCONFIRMED_PROBATIONS}) probation WHERE employee_id = ${employeeId}
     ON CONFLICT DO NOTHING
   `);
 }
