@@ -67,6 +67,7 @@ END $$;
 
 CALL enable_search('employees', 'id', '{search_keys}');
 CALL enable_search('users', 'id', '{name, phone}');
+CALL enable_search('invitations', 'id', '{name, phone}');
 CALL enable_search('payee_profiles', 'user_id', '{legal_name}');
 CALL enable_search('pool_members', 'user_id', '{search_keys}');
 CALL enable_search('candidates', 'id', '{search_keys}');

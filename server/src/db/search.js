@@ -8,11 +8,6 @@ const MAX_LISTED_ID_COUNT = 1000;
 const MAX_SUFFIX_LENGTH = 100;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
-/** Returns a LIKE pattern that matches `text` literally, anywhere in a value. */
-export function buildContainsPattern(text) {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}
-
 export async function resolveMatches(db, idQuery) {
   const ids = await db.queryValue(sql`SELECT to_json(ARRAY(${idQuery} LIMIT ${MAX_LISTED_ID_COUNT + 1}))`);
   return ids.length > MAX_LISTED_ID_COUNT ? idQuery : ids;
@@ -28,8 +23,8 @@ export function buildMatchCondition(column, matches) {
 }
 
 /**
- * For a `column` that has one row per match. It makes PostgreSQL look the rows up, because the matches of a name are
- * adjacent in page order, where a scan could read the whole list before the first one.
+ * For a `column` that has one row per match. It makes PostgreSQL look up a list of IDs, because the matches of a name
+ * are adjacent in page order, where a scan could read the whole list before the first one.
  */
 export function buildLookupCondition(column, matches) {
   return Array.isArray(matches)
@@ -49,6 +44,14 @@ export function buildAnyMatchCondition(matchesByColumn) {
 // the value from the planner, which then reuses a prepared plan.
 function buildSearchText(search) {
   return sql`(SELECT left(normalize_search_text(${normalizePhone(search) ?? search}), ${MAX_SUFFIX_LENGTH}))`;
+}
+
+/** Matches a row if one of `columns` contains `search`. It uses no index, so it is for short lists. */
+export function buildContainsCondition(columns, search) {
+  const conditions = columns.map(
+    column => sql`strpos(normalize_search_text(${column}), ${buildSearchText(search)}) > 0`,
+  );
+  return sql`(${join(conditions, ' OR ')})`;
 }
 
 /** Selects the matching IDs of a table that the migrations have passed to enable_search. */
@@ -77,18 +80,18 @@ export function searchEmployees(db, search) {
   return resolveMatches(db.prepared, buildEmployeeIdQuery(search));
 }
 
-/** Matches the rows of `employees`, or all of them without `search`. */
+/** For a list of `employees` in name order. Without `search`, it matches every row. */
 export async function buildEmployeeLookupFilter(db, search) {
   return search ? buildLookupCondition(sql`employees.id`, await searchEmployees(db, search)) : sql`true`;
 }
 
-/** Matches the rows whose `column` is the ID of a matching employee, or every row without `search`. */
+/** For a list of other records, whose `column` is an employee's ID. Without `search`, it matches every row. */
 export async function buildEmployeeSearchFilter(db, column, search) {
   return search ? buildMatchCondition(column, await searchEmployees(db, search)) : sql`true`;
 }
 
 export function buildPartnerIdQuery(search) {
-  return sql`SELECT id FROM partners WHERE name ILIKE ${buildContainsPattern(search)}`;
+  return sql`SELECT id FROM partners WHERE ${buildContainsCondition([sql`name`], search)}`;
 }
 
 /** Matches account name, phone, legal name or employee record. */

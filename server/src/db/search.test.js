@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { uploadPaperContract } from '@lingban/dev/testing/documentBuilders';
-import { createAcceptedTask, createPoolMember, savePayeeProfile } from '@lingban/dev/testing/gigBuilders';
+import {
+  createAcceptedTask,
+  createGigTask,
+  createPoolMember,
+  savePayeeProfile,
+} from '@lingban/dev/testing/gigBuilders';
 import { approveMonth, createSimpleRates } from '@lingban/dev/testing/payrollBuilders';
 import { addCandidate, createPosition } from '@lingban/dev/testing/recruitingBuilders';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
@@ -282,6 +287,24 @@ describe('searched fields', () => {
     assert.deepEqual(await countEachSearch('/invitations', [phone, '喆', '李']), [1, 1, 0]);
   });
 
+  test('invitations match by name, ignoring case, spaces and character width', async () => {
+    await admin.post('/invitations', { name: 'Mary Ann', phone: '13912345678', role: 'hr' });
+
+    assert.deepEqual(await countEachSearch('/invitations', ['ｍａｒｙann', 'Anna']), [1, 0]);
+  });
+
+  test('positions match by title, ignoring case, spaces and character width', async () => {
+    await createPosition(admin, { title: '服务员（Night Shift）' });
+
+    assert.deepEqual(await countEachSearch('/positions', ['(nightshift)', 'day']), [1, 0]);
+  });
+
+  test('gig tasks match by title or site, but not across both', async () => {
+    await createGigTask(backend, admin, { title: '盘点', siteName: '仓库' });
+
+    assert.deepEqual(await countEachSearch('/gig-tasks', ['盘点', '仓库', '点仓']), [1, 1, 0]);
+  });
+
   test('pay lines match by name or pinyin', async () => {
     const run = await approveMarch();
 
@@ -349,5 +372,23 @@ describe('referrals', () => {
     const referrer = await backend.createWorker(admin);
 
     assert.deepEqual(await searchReferral({ referrer, searcher: referrer }), [1, 0, 0]);
+  });
+
+  test('ignore case, spaces and character width for their referrer', async () => {
+    const referrer = await backend.createWorker(admin);
+    await createPoolMember(backend, referrer, { name: 'Liu Yang' });
+
+    const { items } = await referrer.get('/referrals', { search: 'ｌｉｕyang' });
+
+    assert.equal(items.length, 1);
+  });
+
+  test('treat wildcard characters as text for their referrer', async () => {
+    const referrer = await backend.createWorker(admin);
+    await createPoolMember(backend, referrer, { name: 'Liu Yang' });
+
+    const { items } = await referrer.get('/referrals', { search: 'L_u%' });
+
+    assert.deepEqual(items, []);
   });
 });

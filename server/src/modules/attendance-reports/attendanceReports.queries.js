@@ -58,7 +58,7 @@ export function selectUnrecordedGroups(db, date) {
 
 /** `statuses` limits the stored status; its "none" matches an employee without one. */
 export async function selectDailyRows(db, { date, statuses, search, limit, ...filter }) {
-  // The employees are sorted first, so that the look-ups stop at `limit`.
+  // The employees are searched and sorted first, so that the look-ups stop at `limit`.
   // LIMIT 1 keeps one look-up per employee. A plain join is quadratic for a `date` that the statistics lack.
   return db.queryRows(sql`
     SELECT employees.id AS employee_id, employees.name AS employee_name, employees.name_pinyin,

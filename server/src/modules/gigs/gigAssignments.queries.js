@@ -1,6 +1,6 @@
 import { PREVIOUS_STATUSES } from '@lingban/domain/gigs/statuses';
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildContainsCondition } from '../../db/search.js';
 
 const WORKER_NAME = sql`(SELECT name FROM user_names WHERE user_id = assignment.worker_id)`;
 const CHANGED_COLUMNS = sql`
@@ -25,6 +25,7 @@ export function selectAssignments(
   db,
   { assignmentId, taskId, workerId, statuses, minEndDate, search, cursor, limit },
 ) {
+  const searchedColumn = taskId ? WORKER_NAME : sql`task.title`;
   return db.queryRows(sql`
     SELECT assignment.id, assignment.sequence_id, task_id, worker_id, assignment.status, proof_file_ids, proof_note,
       submitted_at, rejection_reason, ${WORKER_NAME} AS worker_name,
@@ -38,7 +39,7 @@ export function selectAssignments(
       ${workerId ? sql`AND worker_id = ${workerId}` : empty}
       ${statuses ? sql`AND assignment.status = ANY (${statuses})` : empty}
       ${minEndDate ? sql`AND task.end_date >= ${minEndDate}` : empty}
-      ${search ? sql`AND ${taskId ? WORKER_NAME : sql`task.title`} ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? sql`AND ${buildContainsCondition([searchedColumn], search)}` : empty}
       ${cursor ? sql`AND assignment.sequence_id < ${cursor[0]}` : empty}
     ORDER BY assignment.sequence_id DESC
     ${limit ? sql`LIMIT ${limit + 1}` : empty}

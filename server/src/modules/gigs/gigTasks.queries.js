@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildContainsCondition } from '../../db/search.js';
 
 const TASK_COLUMNS = sql`
   id, sequence_id, title, description, mode, partner_id, site_name, site_lat, site_lng, radius_m, fee,
@@ -68,7 +68,7 @@ export function selectTaskPage(
       ${hasVacancy ? sql`AND ${HAS_VACANCY}` : empty}
       ${needsInvoice ? sql`AND id IN (SELECT id FROM uninvoiced_gig_tasks)` : empty}
       ${status ? sql`AND status = ${status}` : empty}
-      ${search ? sql`AND concat_ws(' ', title, site_name) ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? sql`AND ${buildContainsCondition([sql`title`, sql`site_name`], search)}` : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC
     LIMIT ${limit + 1}

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern, buildEmployeeSearchFilter } from '../../db/search.js';
+import { buildAnyMatchCondition, searchEmployees, searchTable } from '../../db/search.js';
+import { waitForAll } from '../../db/waitForAll.js';
 
 const SELECT_INVITATIONS = sql`
   SELECT invitations.id, invitations.phone, coalesce(employees.name, invitations.name) AS name,
@@ -10,18 +11,18 @@ const SELECT_INVITATIONS = sql`
 `;
 
 async function buildSearchCondition(db, search) {
-  const pattern = buildContainsPattern(search);
-  return sql`AND (
-    ${await buildEmployeeSearchFilter(db, sql`invitations.employee_id`, search)}
-    OR invitations.name ILIKE ${pattern} OR invitations.phone LIKE ${pattern}
-  )`;
+  const [invitationIds, employeeIds] = await waitForAll([
+    searchTable(db, 'invitations', search),
+    searchEmployees(db, search),
+  ]);
+  return buildAnyMatchCondition({ 'invitations.id': invitationIds, 'invitations.employee_id': employeeIds });
 }
 
 export async function selectInvitationPage(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_INVITATIONS}
     WHERE true
-      ${search ? await buildSearchCondition(db, search) : empty}
+      ${search ? sql`AND ${await buildSearchCondition(db, search)}` : empty}
       ${cursor ? sql`AND (invitations.created_at, invitations.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY invitations.created_at DESC, invitations.id DESC
     LIMIT ${limit + 1}

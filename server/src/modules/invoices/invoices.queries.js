@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildContainsCondition } from '../../db/search.js';
 
 const SELECT_INVOICES = sql`
   SELECT id, sequence_id, invoice_no, invoice_code, invoice_type, issuer, issue_date, amount, vat_amount,
@@ -29,7 +29,7 @@ export function selectInvoices(db, { search, cursor, limit }) {
   return db.queryRows(sql`
     ${SELECT_INVOICES}
     WHERE true
-      ${search ? sql`AND concat_ws(' ', invoice_no, issuer) ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? sql`AND ${buildContainsCondition([sql`invoice_no`, sql`issuer`], search)}` : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC
     ${limit ? sql`LIMIT ${limit + 1}` : empty}

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { buildContainsPattern } from '../../db/search.js';
+import { buildContainsCondition } from '../../db/search.js';
 
 const SELECT_POSITIONS = sql`
   SELECT positions.id, positions.company_id, sequence_id, title, department_id, departments.name AS department_name,
@@ -17,7 +17,7 @@ export function selectPositionPage(db, { status, search, cursor, limit }) {
     ${SELECT_POSITIONS}
     WHERE true
       ${status ? sql`AND status = ${status}` : empty}
-      ${search ? sql`AND title ILIKE ${buildContainsPattern(search)}` : empty}
+      ${search ? sql`AND ${buildContainsCondition([sql`title`], search)}` : empty}
       ${cursor ? sql`AND sequence_id < ${cursor[0]}` : empty}
     ORDER BY sequence_id DESC
     LIMIT ${limit + 1}
