@@ -38,6 +38,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- For a table with a state column.
 CREATE FUNCTION invalidate_company_unless_draft() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name)
@@ -45,6 +46,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- For a table with an employee_id column.
 CREATE FUNCTION invalidate_employees() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
@@ -52,12 +54,14 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- For the employees table.
 CREATE FUNCTION invalidate_employees_by_id() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name, employee_id) SELECT company_id, TG_ARGV[0], id FROM changed_rows;
   RETURN NULL;
 END $$;
 
+-- For a table with an employment_period_id column. A deleted period yields NULL, which invalidates the whole cache.
 CREATE FUNCTION invalidate_employees_by_period() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO cache_invalidations (company_id, cache_name, employee_id)
@@ -75,7 +79,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
--- trigger_function is usually invalidate_company, or invalidate_employees for tables that have an employee_id.
+-- trigger_function is one of the functions above that read changed_rows.
 CREATE PROCEDURE add_cache_sources(cache_name text, trigger_function regproc, table_names regclass[])
 LANGUAGE plpgsql AS $$
 DECLARE
