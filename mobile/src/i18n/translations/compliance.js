@@ -29,6 +29,8 @@ export const compliance = {
     disclaimer: '根据灵班中的记录自动判断，不构成法律意见。',
     emptyTitle: '没有发现合规风险',
     emptyMessage: '灵班会持续检查合同、社保、工资和工时，发现问题就在这里提醒你。',
+    ratesNeedAdmin: '只有管理员能设置缴费比例和基数，请联系管理员处理。',
+    calendarNeedsAdmin: '只有管理员能录入节假日，请联系管理员处理。',
     passProbation: '确认转正',
     probationPassed: '已确认{{name}}转正',
   },
@@ -63,6 +65,8 @@ export const compliance = {
     emptyTitle: 'No compliance risks found',
     emptyMessage:
       'Lingban keeps checking contracts, insurance, pay and working hours, and lists any problem here.',
+    ratesNeedAdmin: 'Only an Admin can set contribution rates. Ask an Admin to do this.',
+    calendarNeedsAdmin: 'Only an Admin can enter the holidays. Ask an Admin to do this.',
     passProbation: 'Confirm that they passed',
     probationPassed: '{{name}} has passed probation',
   },

@@ -1,10 +1,17 @@
 import { formatYuan } from '@lingban/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, BottomSheet, ListItem, ListSection } from '../../../components/ui';
+import { ActionButton, BottomSheet, InlineAlert, ListItem, ListSection } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
 import { useConfirmProbation } from '../../../services/compliance.service';
 import { showSuccessToast } from '../../../utils/toast';
 import { AlertDeadline } from './AlertItem';
+
+// These screens are read-only for HR users.
+const ADMIN_MESSAGE_KEYS = {
+  ContributionRates: 'compliance.ratesNeedAdmin',
+  HolidayCalendar: 'compliance.calendarNeedsAdmin',
+};
 
 function ProbationAction({ alert, onClose }) {
   const { t } = useTranslation();
@@ -27,15 +34,19 @@ function ProbationAction({ alert, onClose }) {
 export function AlertSheet({ alert, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isAdmin } = useSession();
   const { kind, employeeName, detail, rule, amountAtRisk, amountBasis, action } = alert;
   const isProbation = kind === 'probation_ending';
+  const adminMessageKey = !isAdmin && ADMIN_MESSAGE_KEYS[action.screen];
 
   function openAction() {
     onClose();
     navigation.navigate(action.screen, action.params, { pop: true });
   }
 
-  const footer = (
+  const footer = adminMessageKey ? (
+    <InlineAlert message={t(adminMessageKey)} />
+  ) : (
     <>
       {isProbation && <ProbationAction alert={alert} onClose={onClose} />}
       <ActionButton

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildList } from '../../../testing/apiStub';
-import { renderScreen } from '../../../testing/renderScreen';
+import { buildSession, renderScreen } from '../../../testing/renderScreen';
 import { ComplianceAlertsScreen } from './ComplianceAlertsScreen';
 
 function buildAlert(fields) {
@@ -18,8 +18,9 @@ function buildAlert(fields) {
   };
 }
 
-function renderAlerts(alert) {
+function renderAlerts(alert, user) {
   return renderScreen(ComplianceAlertsScreen, {
+    session: buildSession(user),
     responses: { 'GET /compliance-alerts': buildList([alert]) },
   });
 }
@@ -41,6 +42,27 @@ test('opens the screen that fixes an alert', async () => {
   expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
     name: 'EmployeeProfile',
     params: { employeeId: 'leo' },
+  });
+});
+
+describe.each(['ContributionRates', 'HolidayCalendar'])('an action that opens %s', screenName => {
+  const alert = buildAlert({ action: { label: 'Enter the figures', screen: screenName } });
+
+  test('is offered to an Admin', async () => {
+    await renderAlerts(alert, { role: 'admin' });
+
+    fireEvent.press(await screen.findByRole('button', { name: /Leo Zhao/ }));
+
+    expect(screen.getByText('Enter the figures')).toBeOnTheScreen();
+  });
+
+  test('is replaced for HR by a message to ask an Admin', async () => {
+    await renderAlerts(alert, { role: 'hr' });
+
+    fireEvent.press(await screen.findByRole('button', { name: /Leo Zhao/ }));
+
+    expect(screen.getByText(/Ask an Admin/)).toBeOnTheScreen();
+    expect(screen.queryByText('Enter the figures')).toBeNull();
   });
 });
 
