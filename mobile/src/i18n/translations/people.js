@@ -109,6 +109,7 @@ export const people = {
       cancelMessage: '{{name}}将继续在职。已删除的排班不会恢复。',
       keepEmployed: '继续在职',
       adminOnly: '管理员和人事的离职、再次入职，只能由管理员办理。',
+      soleAdmin: '公司至少要保留一位未在办理离职的管理员。请先在“成员与权限”中将另一位成员设为管理员。',
     },
     deletion: {
       action: '删除档案',
@@ -293,6 +294,8 @@ export const people = {
       cancelMessage: '{{name}} stays employed. Shifts that were removed are not restored.',
       keepEmployed: 'Keep employed',
       adminOnly: 'Only an Admin can handle the exit or rehire of an Admin or HR member.',
+      soleAdmin:
+        'The company needs an Admin who is not leaving. First make someone else an Admin under Members and roles.',
     },
     deletion: {
       action: 'Delete employee',

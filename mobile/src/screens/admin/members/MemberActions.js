@@ -6,7 +6,7 @@ import { InlineAlert, ListItem, ListSection, OptionSheet, useConfirmation } from
 import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useChangeMemberAccess, useRemoveMember } from '../../../services/members.service';
 import { showSuccessToast } from '../../../utils/toast';
-import { useIsSoleAdmin } from './managerPermissions';
+import { useSoleAdmin } from './managerPermissions';
 import { useRoleOptions } from './useRoleOptions';
 
 export function MemberActions({ member }) {
@@ -14,7 +14,7 @@ export function MemberActions({ member }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const roleOptions = useRoleOptions();
-  const isSoleAdmin = useIsSoleAdmin(member.id);
+  const isSoleAdmin = useSoleAdmin()?.id === member.id;
   const changeAccess = useChangeMemberAccess(member.id);
   const removeMember = useRemoveMember(member.id);
   const [openSheet, setOpenSheet] = useState(null);

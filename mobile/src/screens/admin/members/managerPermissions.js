@@ -30,7 +30,10 @@ export function useCanReviewRecord() {
   };
 }
 
-export function useIsSoleAdmin(userId) {
-  const admins = useCurrentManagers().filter(manager => manager.role === 'admin');
-  return admins.length === 1 && admins[0].id === userId;
+/** Returns the company's only Admin who is not leaving, or null if there are several. */
+export function useSoleAdmin() {
+  const admins = useCurrentManagers().filter(
+    manager => manager.role === 'admin' && manager.employeeStatus !== 'leaving',
+  );
+  return admins.length === 1 ? admins[0] : null;
 }

@@ -48,6 +48,27 @@ describe('the exit of an HR user', () => {
   });
 });
 
+describe('the exit of an Admin', () => {
+  const exitSheet = <ExitSheet employee={{ id: ADMIN.employeeId, name: 'Leo Zhao' }} />;
+  const otherAdmin = { ...HR_USER, role: 'admin' };
+
+  test.each([
+    ['there is no other Admin', [ADMIN, HR_USER]],
+    ['the other Admin is leaving', [ADMIN, { ...otherAdmin, employeeStatus: 'leaving' }]],
+  ])('has no form if %s', async (condition, members) => {
+    await renderForUser(ADMIN, exitSheet, { members });
+
+    await screen.findByText(/First make someone else an Admin/);
+    expect(screen.queryByText('Confirm exit')).toBeNull();
+  });
+
+  test('has a form while another Admin remains', async () => {
+    await renderForUser(ADMIN, exitSheet, { members: [ADMIN, otherAdmin] });
+
+    expect(await screen.findByText('Confirm exit')).toBeOnTheScreen();
+  });
+});
+
 describe("a manager's own", () => {
   const ownDay = { employeeId: ADMIN.employeeId, date: '2026-03-02' };
 

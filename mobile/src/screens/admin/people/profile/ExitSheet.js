@@ -6,7 +6,7 @@ import { FormDateInput, FormSelect, FormSheet, useSchemaForm } from '../../../..
 import { BottomSheet, InlineAlert } from '../../../../components/ui';
 import { useStartExit } from '../../../../services/employment.service';
 import { buildTranslatedOptions } from '../../../../utils/translatedOptions';
-import { useCanChangeEmployment } from '../../members/managerPermissions';
+import { useCanChangeEmployment, useSoleAdmin } from '../../members/managerPermissions';
 
 export function ExitSheet({ employee: { id, name, exitDate, exitReason }, onClose }) {
   const { t } = useTranslation();
@@ -14,6 +14,7 @@ export function ExitSheet({ employee: { id, name, exitDate, exitReason }, onClos
   const startExit = useStartExit(id);
   const navigation = useNavigation();
   const canChangeEmployment = useCanChangeEmployment(id);
+  const isSoleAdmin = useSoleAdmin()?.employeeId === id;
   const title = t('people.exit.title', { name });
 
   async function submitExit(exit) {
@@ -21,10 +22,12 @@ export function ExitSheet({ employee: { id, name, exitDate, exitReason }, onClos
     navigation.navigate('Exit', { employeeId: id }, { pop: true });
   }
 
-  if (!canChangeEmployment) {
+  if (!canChangeEmployment || isSoleAdmin) {
     return (
       <BottomSheet title={title} onClose={onClose}>
-        <InlineAlert message={t('people.exit.adminOnly')} />
+        <InlineAlert
+          message={canChangeEmployment ? t('people.exit.soleAdmin') : t('people.exit.adminOnly')}
+        />
       </BottomSheet>
     );
   }
