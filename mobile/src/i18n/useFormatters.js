@@ -14,6 +14,11 @@ import { formatShiftHours } from '@lingban/domain/scheduling/shifts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+/** Replaces the space after each number with a no-break space, so that a line never wraps before a unit. */
+function joinUnits(text) {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 export function useFormatters() {
   const { language } = useTranslation().i18n;
   return useMemo(
@@ -22,7 +27,7 @@ export function useFormatters() {
       formatDateRange: (from, to) => formatDateRange(from, to, language),
       formatDateTime: instant => formatDateTime(instant, language),
       formatDocumentTitle: document => formatDocumentTitle(document, language),
-      formatDuration: minutes => formatDuration(minutes, language),
+      formatDuration: minutes => joinUnits(formatDuration(minutes, language)),
       formatMonth: month => formatMonth(month, language),
       formatMonthDay: date => formatMonthDay(date, language),
       formatShiftHours: shift => formatShiftHours(shift, language),
