@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionButton, AppText, QueryBoundary } from '../components/ui';
 import { buildRefusal } from '../testing/apiStub';
@@ -65,6 +66,40 @@ test.each([
   await waitFor(() => expect(api.listRequests('GET /auth/session')).toHaveLength(2));
 
   expect(api.listRequests(`GET ${path}`)).toHaveLength(1);
+});
+
+test('does not refetch an exit when its screen regains focus after a rehire', async () => {
+  const Stack = createNativeStackNavigator();
+  function ExitScreen({ navigation }) {
+    return (
+      <>
+        <RecordStatus path={EXIT_PATH} />
+        <ActionButton label="Open" onPress={() => navigation.navigate('Rehire')} />
+      </>
+    );
+  }
+  function RehireScreen({ navigation }) {
+    const { mutateAsync } = useRehireEmployee(RECORD_ID);
+    return <ActionButton label="Rehire" onPress={() => mutateAsync().then(navigation.goBack)} />;
+  }
+  function ExitNavigator() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Exit" component={ExitScreen} />
+        <Stack.Screen name="Rehire" component={RehireScreen} />
+      </Stack.Navigator>
+    );
+  }
+  const responses = { [`GET ${EXIT_PATH}`]: {}, [`POST ${EMPLOYEE_PATH}/rehire`]: {} };
+  const { api } = await renderScreen(ExitNavigator, { responses });
+  await screen.findByText('Loaded');
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Rehire' }));
+  await screen.findByRole('button', { name: 'Open' });
+  await waitFor(() => expect(api.listRequests('GET /auth/session')).toHaveLength(2));
+
+  expect(api.listRequests(`GET ${EXIT_PATH}`)).toHaveLength(1);
 });
 
 test('loads an exit that is started after a cancelled one', async () => {

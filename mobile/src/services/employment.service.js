@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, useListQuery } from './apiHooks';
 import { markRecordDeleted, markRecordRestored } from './deletedRecords';
 
@@ -54,6 +54,10 @@ export function useCancelExit(employeeId) {
 export function useRehireEmployee(employeeId) {
   const queryClient = useQueryClient();
   return useApiMutation((httpClient, rehire) => httpClient.post(`/employees/${employeeId}/rehire`, rehire), {
-    onSuccess: () => markExitDeleted(queryClient, employeeId),
+    onSuccess: async () => {
+      markExitDeleted(queryClient, employeeId);
+      // Wait for react-query to notify components: the Exit screen would otherwise regain focus first, and refetch.
+      await new Promise(resolve => notifyManager.schedule(resolve));
+    },
   });
 }
