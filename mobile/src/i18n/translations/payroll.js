@@ -123,6 +123,8 @@ export const payroll = {
       title: '工资条',
       emptyTitle: '还没有工资条',
       emptyMessage: '工资审批后，工资条会出现在这里。',
+      unlinkedTitle: '你的账号已不再关联员工档案',
+      unlinkedMessage: '如需查看工资条，请联系人事重新关联。',
       transferFor: '{{month}}实发',
       hint: '发薪日 {{payDate}}\n点按下方金额，查看计算过程',
       netFormula: '应发工资 {{gross}}\n− 社保 {{siEmployee}}\n− 公积金 {{hfEmployee}}\n− 个税 {{tax}}',
@@ -282,6 +284,8 @@ export const payroll = {
       title: 'Payslip',
       emptyTitle: 'No payslips yet',
       emptyMessage: 'A payslip appears here once payroll is approved.',
+      unlinkedTitle: 'Your account is no longer linked to an employee record',
+      unlinkedMessage: 'To see your payslips, ask HR to link it again.',
       transferFor: 'Take-home pay for {{month}}',
       hint: 'Pay date {{payDate}}\nTap an amount below to see its calculation',
       netFormula:

@@ -12,6 +12,7 @@ import { useConfirmedAction } from '../../../components/useConfirmedAction';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useConfirmPayslip, useCreatePayslipQuestion, usePayslip } from '../../../services/payslips.service';
 import { showSuccessToast } from '../../../utils/toast';
+import { UnlinkedAccountScreen } from './UnlinkedAccountScreen';
 
 function QuestionSheet({ payslipId, onClose }) {
   const { t } = useTranslation();
@@ -53,6 +54,9 @@ export function PayslipScreen({ route }) {
   const payslip = payslipQuery.data;
   const payment = payslip?.hasPayment && <PaymentSection paymentId={payslipId} />;
 
+  if (payslipQuery.error?.status === 403) {
+    return <UnlinkedAccountScreen title={t('payroll.payslip.title')} />;
+  }
   return (
     <ScreenLayout
       title={t('payroll.payslip.title')}

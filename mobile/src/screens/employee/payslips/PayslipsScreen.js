@@ -6,6 +6,7 @@ import { EmptyPlaceholder, PagedList, ScreenLayout } from '../../../components/u
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePayslips } from '../../../services/payslips.service';
 import { joinDetails } from '../../../utils/joinDetails';
+import { UnlinkedAccountScreen } from './UnlinkedAccountScreen';
 
 /** The user's own payslips. With `employeeId`, HR's list of that employee's. */
 export function PayslipsScreen({ route }) {
@@ -34,6 +35,9 @@ export function PayslipsScreen({ route }) {
     );
   }
 
+  if (payslipsQuery.error?.status === 403) {
+    return <UnlinkedAccountScreen title={t('menu.payslips')} />;
+  }
   return (
     <ScreenLayout title={t('menu.payslips')} isScrollable={false}>
       <PagedList
