@@ -10,9 +10,9 @@ const ENGLISH_TITLES = new Map(
   }),
 );
 
-/** Translates the title of a built-in template for display. A paper document has no template, so it keeps its title. */
-export function formatDocumentTitle({ title, isPaper }, language) {
-  return language === 'en' && !isPaper ? (ENGLISH_TITLES.get(title) ?? title) : title;
+/** Translates the title of a built-in template for display. A title that a user typed, as on a paper document, is kept. */
+export function formatDocumentTitle({ title, isPaper, hasCustomTitle }, language) {
+  return language === 'en' && !isPaper && !hasCustomTitle ? (ENGLISH_TITLES.get(title) ?? title) : title;
 }
 
 /** Returns the stored titles whose translation into `language` contains `search`. */

@@ -105,24 +105,24 @@ export const messages = {
   sms_signing_request: {
     zh: ({ companyName, title }) =>
       `【灵班】${companyName}请你签署《${title}》。请用本手机号登录灵班，在“我的文件”中查看。`,
-    en: ({ companyName, title }) =>
-      `[Lingban] ${companyName} asks you to sign "${formatDocumentTitle({ title }, 'en')}". Sign in to Lingban with this number and open My documents.`,
+    en: ({ companyName, ...document }) =>
+      `[Lingban] ${companyName} asks you to sign "${formatDocumentTitle(document, 'en')}". Sign in to Lingban with this number and open My documents.`,
   },
   sms_signing_code: {
     zh: ({ code, title }) =>
       `【灵班】验证码 ${code}，用于签署《${title}》，5 分钟内有效。请勿告诉任何人，包括公司人员。`,
-    en: ({ code, title }) =>
-      `[Lingban] ${code} is your code to sign "${formatDocumentTitle({ title }, 'en')}". It is valid for 5 minutes. Do not share it, even with your employer.`,
+    en: ({ code, ...document }) =>
+      `[Lingban] ${code} is your code to sign "${formatDocumentTitle(document, 'en')}". It is valid for 5 minutes. Do not share it, even with your employer.`,
   },
   notification_document_sent_title: { zh: '有文件待你签署', en: 'A document needs your signature' },
   notification_document_sent_body: {
     zh: ({ title }) => `请阅读并签署《${title}》`,
-    en: ({ title }) => `Read and sign "${formatDocumentTitle({ title }, 'en')}".`,
+    en: document => `Read and sign "${formatDocumentTitle(document, 'en')}".`,
   },
   notification_document_withdrawn_title: { zh: '文件已撤回', en: 'Document withdrawn' },
   notification_document_withdrawn_body: {
     zh: ({ title }) => `《${title}》已撤回，无需签署`,
-    en: ({ title }) => `You no longer need to sign "${formatDocumentTitle({ title }, 'en')}".`,
+    en: document => `You no longer need to sign "${formatDocumentTitle(document, 'en')}".`,
   },
   notification_document_voided_title: { zh: '文件已作废', en: 'Document voided' },
   notification_document_voided_body: {
@@ -133,7 +133,7 @@ export const messages = {
   notification_document_signed_title: { zh: '文件已签署', en: 'Document signed' },
   notification_document_signed_body: {
     zh: ({ name, title }) => `${name}已签署《${title}》`,
-    en: ({ name, title }) => `${name} signed "${formatDocumentTitle({ title }, 'en')}".`,
+    en: ({ name, ...document }) => `${name} signed "${formatDocumentTitle(document, 'en')}".`,
   },
 
   task_unsigned_contracts: { zh: '待签合同', en: 'Unsigned contracts' },
@@ -183,9 +183,9 @@ export const messages = {
   audit_document_voided: { zh: '作废文件', en: 'Voided a document' },
   audit_document_batch_created: { zh: '批量起草文件', en: 'Drafted a batch of documents' },
   audit_document_batch_deleted: { zh: '批量删除文件草稿', en: 'Deleted the drafts of a batch' },
-  audit_field_document_termStart: { zh: '开始日期', en: 'Start date' },
-  audit_field_document_termEnd: { zh: '结束日期', en: 'End date' },
-  audit_field_document_probationEnd: { zh: '试用期截止日期', en: 'Last day of probation' },
+  audit_field_termStart: { zh: '开始日期', en: 'Start date' },
+  audit_field_termEnd: { zh: '结束日期', en: 'End date' },
+  audit_field_probationEnd: { zh: '试用期截止日期', en: 'Last day of probation' },
   audit_field_voidReason: { zh: '作废原因', en: 'Reason' },
-  audit_field_document_batch_documentCount: { zh: '份数', en: 'Documents' },
+  audit_field_documentCount: { zh: '份数', en: 'Documents' },
 };

@@ -15,6 +15,10 @@ import {
   listPlaceholders,
 } from './templateText.js';
 
+function isCustomTitle({ id, title }) {
+  return !BUILT_IN_TEMPLATES.some(template => template.id === id && template.title === title);
+}
+
 /** Returns the built-in templates as the company has edited them, then the company's own. */
 export async function listTemplates({ db, language }) {
   const templatesById = indexBy(
@@ -26,7 +30,7 @@ export async function listTemplates({ db, language }) {
   }
   return [...templatesById.values()].map(template => ({
     ...template,
-    name: formatDocumentTitle(template, language),
+    name: isCustomTitle(template) ? template.title : formatDocumentTitle(template, language),
     formFields: listFormFields(template.body, language),
   }));
 }
@@ -35,8 +39,9 @@ export async function getTemplate(context, templateId) {
   return requireRecord((await listTemplates(context)).find(template => template.id === templateId));
 }
 
-function recordTemplateChange(context, action, { title }) {
-  return recordAuditEntry(context, { action, recordType: 'document_template', recordName: title });
+function recordTemplateChange(context, action, template) {
+  const recordType = isCustomTitle(template) ? 'custom_document_template' : 'document_template';
+  return recordAuditEntry(context, { action, recordType, recordName: template.title });
 }
 
 async function storeTemplate(context, template) {

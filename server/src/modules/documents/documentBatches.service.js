@@ -22,10 +22,10 @@ export async function getBatch({ db }, batchId) {
   return requireRecord(await findBatch(db, batchId));
 }
 
-function recordBatchChange(context, action, { id, title }, documentCount) {
+function recordBatchChange(context, action, { id, title, hasCustomTitle }, documentCount) {
   return recordAuditEntry(context, {
     action,
-    recordType: 'document_batch',
+    recordType: hasCustomTitle ? 'custom_document_batch' : 'document_batch',
     recordId: id,
     recordName: title,
     changes: describeChanges({}, { documentCount }),

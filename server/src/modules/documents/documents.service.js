@@ -27,15 +27,23 @@ export function isRecipient(actor, { employeeId, userId }) {
   return employeeId ? employeeId === actor.employeeId : userId === actor.userId;
 }
 
+// The audit log translates the title of a "document" only.
+function getAuditRecordType({ isPaper, hasCustomTitle }) {
+  if (isPaper) {
+    return 'paper_document';
+  }
+  return hasCustomTitle ? 'custom_document' : 'document';
+}
+
 export function recordDocumentChanges(context, action, documents, changes) {
   return recordAuditEntries(
     context,
-    documents.map(({ id, title, employeeId, isPaper }) => ({
+    documents.map(document => ({
       action,
-      recordType: isPaper ? 'paper_document' : 'document',
-      recordId: id,
-      recordName: title,
-      employeeId,
+      recordType: getAuditRecordType(document),
+      recordId: document.id,
+      recordName: document.title,
+      employeeId: document.employeeId,
       changes,
     })),
   );

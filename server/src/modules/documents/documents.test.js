@@ -14,6 +14,7 @@ import {
 import { hasValidSeal } from '@lingban/dev/testing/pdfSeal';
 import { extractPdfText } from '@lingban/dev/testing/pdfText';
 import { startTestBackend } from '@lingban/dev/testing/testBackend';
+import { formatDocumentTitle } from '@lingban/domain/documents/documentTitles';
 import sql, { raw } from 'sql-template-tag';
 import { assertUsableSeal } from '../../adapters/pdf/seal.js';
 import { listDocuments } from './documents.service.js';
@@ -86,6 +87,87 @@ describe('templates', () => {
       items.map(document => document.title),
       ['劳动合同'],
     );
+  });
+
+  test('keeps the English name of a built-in template whose text is edited', async () => {
+    const admin = await backend.createCompany();
+
+    const template = await admin.patch('/document-templates/fixed_term_contract', {
+      body: '{{姓名}}的新条款',
+    });
+
+    assert.equal(template.name, 'Fixed-term contract');
+  });
+
+  describe("a company's own template with the title of a built-in one", () => {
+    const title = '劳动合同';
+
+    async function createOwnTemplate() {
+      const parties = await createParties();
+      const template = await parties.admin.post('/document-templates', {
+        kind: 'other',
+        title,
+        body: '{{姓名}}',
+      });
+      return { ...parties, template };
+    }
+
+    async function sendOwnDocument() {
+      const { admin, worker, employeeId, template } = await createOwnTemplate();
+      const draft = await admin.post('/documents', { templateId: template.id, employeeId });
+      return { admin, worker, document: await admin.post(`/documents/${draft.id}/send`) };
+    }
+
+    test('keeps the title as its English name', async () => {
+      const { template } = await createOwnTemplate();
+
+      assert.equal(template.name, title);
+    });
+
+    test('keeps the title on a document', async () => {
+      const { document } = await sendOwnDocument();
+
+      assert.equal(formatDocumentTitle(document, 'en'), title);
+    });
+
+    test('keeps the title on a batch', async () => {
+      const { admin, employeeId, template } = await createOwnTemplate();
+
+      const batch = await admin.post('/document-batches', {
+        templateId: template.id,
+        employeeIds: [employeeId],
+      });
+
+      assert.equal(formatDocumentTitle(batch, 'en'), title);
+    });
+
+    test("labels a batch's count in the audit log", async () => {
+      const { admin, employeeId, template } = await createOwnTemplate();
+      await admin.post('/document-batches', { templateId: template.id, employeeIds: [employeeId] });
+
+      const { items } = await admin.get('/audit-entries', { limit: 1 });
+
+      assert.equal(items[0].changes[0].label, 'Documents');
+    });
+
+    test('keeps the title in the signing request', async () => {
+      const { worker } = await sendOwnDocument();
+
+      const { items } = await worker.get('/notifications');
+
+      assert.equal(items[0].body, 'Read and sign "劳动合同".');
+    });
+
+    test('keeps the title in the audit entries of saving, drafting and sending', async () => {
+      const { admin } = await sendOwnDocument();
+
+      const { items } = await admin.get('/audit-entries', { limit: 3 });
+
+      assert.deepEqual(
+        items.map(entry => entry.recordName),
+        [title, title, title],
+      );
+    });
   });
 
   test('applies an edit to new drafts only', async () => {

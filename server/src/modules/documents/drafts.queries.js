@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { JOIN_RECIPIENT } from './documents.queries.js';
+import { HAS_CUSTOM_TITLE, JOIN_RECIPIENT } from './documents.queries.js';
 
 /** Inserts one draft for each `{ employeeId | userId, termStart }` of `recipients`. */
 export function insertDrafts(db, { template, recipients, termEnd, probationEnd, fields, batchId }) {
@@ -12,7 +12,7 @@ export function insertDrafts(db, { template, recipients, termEnd, probationEnd, 
     FROM json_to_recordset(${JSON.stringify(recipients)}) AS recipient (
       "employeeId" uuid, "userId" uuid, "termStart" date
     )
-    RETURNING id, employee_id, title
+    RETURNING id, employee_id, title, ${HAS_CUSTOM_TITLE} AS has_custom_title
   `);
 }
 
@@ -56,6 +56,7 @@ export function selectDrafts(db, documentIds) {
   return db.queryRows(sql`
     SELECT documents.id, documents.employee_id, documents.user_id, documents.title, documents.body,
       documents.fields, documents.term_start, documents.term_end, documents.probation_end,
+      ${HAS_CUSTOM_TITLE} AS has_custom_title,
       coalesce(employees.name, payee_profiles.legal_name) AS legal_name,
       coalesce(employees.id_number_encrypted, payee_profiles.id_number_encrypted) AS id_number_encrypted,
       coalesce(signers.phone, employees.phone) AS phone,

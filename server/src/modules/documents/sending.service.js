@@ -23,12 +23,12 @@ import {
 } from './documents.service.js';
 import { loadDrafts } from './draftContent.service.js';
 
-function buildNotification(kind, { id, employeeId, userId, title, isPaper }) {
+function buildNotification(kind, { id, employeeId, userId, title, isPaper, hasCustomTitle }) {
   return {
     employeeId,
     userId,
     kind,
-    parameters: { title, isPaper },
+    parameters: { title, isPaper, hasCustomTitle },
     target: { screen: 'Document', params: { documentId: id } },
   };
 }
@@ -41,10 +41,10 @@ async function requestSignatures(context, company, documents) {
   );
   await enqueueSmsMessages(
     context,
-    documents.map(({ phone, title }) => ({
+    documents.map(({ phone, title, hasCustomTitle }) => ({
       phone,
       messageKey: 'sms_signing_request',
-      parameters: { companyName: company.name, title },
+      parameters: { companyName: company.name, title, hasCustomTitle },
     })),
   );
 }

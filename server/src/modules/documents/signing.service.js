@@ -36,7 +36,7 @@ export async function sendSigningCode(context, documentId, { sha256 }) {
   await sendOneTimeCode(context, {
     ...buildCodeScope(context, document),
     messageKey: 'sms_signing_code',
-    parameters: { title: document.title },
+    parameters: { title: document.title, hasCustomTitle: document.hasCustomTitle },
   });
 }
 
@@ -98,7 +98,11 @@ export async function signDocument(context, documentId, { sha256, signatureUrl, 
   if (!document.batchId) {
     await notifyManagers(context, {
       kind: 'document_signed',
-      parameters: { title: document.title, name: document.recipientName },
+      parameters: {
+        title: document.title,
+        hasCustomTitle: document.hasCustomTitle,
+        name: document.recipientName,
+      },
       target: { screen: 'Document', params: { documentId } },
     });
   }
