@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Modal } from 'react-native';
 import { z } from 'zod';
 import { useApiMutation, useApiQuery } from '../services/apiHooks';
-import { createHttpClient } from '../services/httpClient';
+import { BULK_REQUEST_CONFIG, createHttpClient } from '../services/httpClient';
 import { buildRefusal, startApiStub } from '../testing/apiStub';
 import { createFakeDevice } from '../testing/fakeDevice';
 import { renderScreen, renderWithProviders } from '../testing/renderScreen';
@@ -71,14 +71,14 @@ describe('httpClient', () => {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
   afterEach(() => jest.useRealTimers());
 
-  async function sendDelayedRequest(delayMs) {
+  async function sendDelayedRequest(delayMs, config) {
     const api = await startApiStub({
       'GET /company': () => {
         jest.advanceTimersByTime(delayMs);
         return COMPANY;
       },
     });
-    return createHttpClient({ baseUrl: api.url }).get('/company');
+    return createHttpClient({ baseUrl: api.url }).get('/company', config);
   }
 
   test('accepts a response just within 15 s', async () => {
@@ -87,6 +87,10 @@ describe('httpClient', () => {
 
   test('rejects with the code timeout after 15 s', async () => {
     await expect(sendDelayedRequest(15_000)).rejects.toMatchObject({ code: 'timeout' });
+  });
+
+  test('accepts the response to a bulk request just within 120 s', async () => {
+    await expect(sendDelayedRequest(119_999, BULK_REQUEST_CONFIG)).resolves.toEqual(COMPANY);
   });
 
   test.each([

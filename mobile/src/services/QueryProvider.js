@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { useDevice } from '../context/DeviceContext';
 import { DeletedRecordError, discardMissingRecord } from './deletedRecords';
 
-// A refusal is final, and after a 15 s timeout the user decides whether to retry.
+// A refusal is final, and after a timeout the user decides whether to retry.
 function shouldRetryQuery(failureCount, error) {
   return failureCount < 1 && (error.code === 'offline' || error.status >= 500);
 }

@@ -5,6 +5,7 @@ import {
   useListQuery,
   usePagedQuery,
 } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function useClockStatus() {
   return useApiQuery('/clock-status', undefined, PERSISTED_QUERY_OPTIONS);
@@ -40,5 +41,7 @@ export function useUndecidedDays(filters) {
 
 /** The mutation takes `{ decision, days }`. */
 export function useDecideDays() {
-  return useApiMutation((httpClient, body) => httpClient.put('/attendance-days/decisions', body));
+  return useApiMutation((httpClient, body) =>
+    httpClient.put('/attendance-days/decisions', body, BULK_REQUEST_CONFIG),
+  );
 }

@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery, useListQuery, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 const CREATION_PATHS = {
   leave: '/leave-requests',
@@ -25,7 +26,9 @@ export function useCreateRequest(kind) {
 
 /** The mutation takes `{ ids, decision, note? }`. */
 export function useReviewRequests() {
-  return useApiMutation((httpClient, review) => httpClient.post('/attendance-requests/reviews', review));
+  return useApiMutation((httpClient, review) =>
+    httpClient.post('/attendance-requests/reviews', review, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useCancelRequest(requestId) {

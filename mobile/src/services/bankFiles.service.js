@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery, useListQuery, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function useBankFiles(batchId) {
   return useListQuery('/bank-files', { batchId });
@@ -13,7 +14,9 @@ export function useBankFileLines(bankFileId, search) {
 }
 
 export function useCreateBankFile(batchId) {
-  return useApiMutation((httpClient, layout) => httpClient.post('/bank-files', { batchId, layout }));
+  return useApiMutation((httpClient, layout) =>
+    httpClient.post('/bank-files', { batchId, layout }, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useWithdrawBankPayments(batchId) {
@@ -21,12 +24,14 @@ export function useWithdrawBankPayments(batchId) {
 }
 
 export function useConfirmBankResults(bankFileId) {
-  return useApiMutation((httpClient, body) => httpClient.post(`/bank-files/${bankFileId}/results`, body));
+  return useApiMutation((httpClient, body) =>
+    httpClient.post(`/bank-files/${bankFileId}/results`, body, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useImportBankResults(bankFileId) {
   return useApiMutation((httpClient, body) =>
-    httpClient.post(`/bank-files/${bankFileId}/result-imports`, body),
+    httpClient.post(`/bank-files/${bankFileId}/result-imports`, body, BULK_REQUEST_CONFIG),
   );
 }
 

@@ -3,6 +3,7 @@ import { useDevice } from '../context/DeviceContext';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
 import { markRecordDeleted } from './deletedRecords';
 import { useUploadFile } from './files.service';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 const PROGRESS_INTERVAL_MS = 1000;
 
@@ -73,7 +74,9 @@ export function useDocumentBatch(batchId) {
 }
 
 export function useCreateDocumentBatch() {
-  return useApiMutation((httpClient, batch) => httpClient.post('/document-batches', batch));
+  return useApiMutation((httpClient, batch) =>
+    httpClient.post('/document-batches', batch, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useSendDocumentBatch(batchId) {

@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery, useListQuery, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function useEmployees(filters) {
   return usePagedQuery('/employees', filters);
@@ -37,6 +38,6 @@ export function useRevealField(employeeId) {
 
 export function useAssignAttendanceRule() {
   return useApiMutation((httpClient, assignment) =>
-    httpClient.post('/attendance-rule-assignments', assignment),
+    httpClient.post('/attendance-rule-assignments', assignment, BULK_REQUEST_CONFIG),
   );
 }

@@ -1,6 +1,8 @@
 import axios from 'axios';
 
 const TIMEOUT_MS = 15_000;
+/** The axios config of a request that can change every employee, such as an import of 20,000 rows. */
+export const BULK_REQUEST_CONFIG = { timeout: 120_000 };
 // A path without a final UUID, such as /wechat-link, names a setting that can be read or set again.
 const RECORD_PATH_PATTERN = /\/[0-9a-f-]{36}$/;
 
@@ -46,7 +48,7 @@ export function createHttpClient({
     headers: buildRequestHeaders({ token, language }),
     transitional: { clarifyTimeoutError: true },
   });
-  httpClient.interceptors.request.use(config => ({ ...config, deadline: Date.now() + TIMEOUT_MS }));
+  httpClient.interceptors.request.use(config => ({ ...config, deadline: Date.now() + config.timeout }));
   httpClient.interceptors.response.use(
     response => {
       onReachabilityChange?.(true);

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
 import { markRecordDeleted } from './deletedRecords';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function useInvitations(filters) {
   return usePagedQuery('/invitations', filters);
@@ -28,6 +29,6 @@ export function useRevokeInvitation(invitationId) {
 
 export function useInviteDepartment() {
   return useApiMutation((httpClient, { departmentId }) =>
-    httpClient.post(`/departments/${departmentId}/invitations`),
+    httpClient.post(`/departments/${departmentId}/invitations`, undefined, BULK_REQUEST_CONFIG),
   );
 }

@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function usePaySettings(employeeId) {
   return useApiQuery(`/employees/${employeeId}/pay-settings`);
@@ -33,5 +34,7 @@ export function useSaveOpeningBalance() {
 }
 
 export function useImportOpeningBalances() {
-  return useApiMutation((httpClient, request) => httpClient.post('/opening-balance-imports', request));
+  return useApiMutation((httpClient, request) =>
+    httpClient.post('/opening-balance-imports', request, BULK_REQUEST_CONFIG),
+  );
 }

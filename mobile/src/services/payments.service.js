@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApiMutation, useApiQuery, useListQuery, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 const SENDING_POLL_MS = 1000;
 const WAITING_POLL_MS = 5000;
@@ -57,6 +58,6 @@ export function usePaymentChannels(batchId, paymentId) {
 
 export function useRecordExternalPayments(batchId) {
   return useApiMutation((httpClient, body) =>
-    httpClient.post(`/payment-batches/${batchId}/external-payments`, body),
+    httpClient.post(`/payment-batches/${batchId}/external-payments`, body, BULK_REQUEST_CONFIG),
   );
 }

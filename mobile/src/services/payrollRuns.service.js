@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function usePayrollRuns() {
   return usePagedQuery('/payroll-runs');
@@ -21,7 +22,7 @@ export function usePayLine(payLineId) {
 }
 
 export function useCreatePayrollRun() {
-  return useApiMutation((httpClient, run) => httpClient.post('/payroll-runs', run));
+  return useApiMutation((httpClient, run) => httpClient.post('/payroll-runs', run, BULK_REQUEST_CONFIG));
 }
 
 export function useDeletePayrollRun(runId) {
@@ -29,7 +30,9 @@ export function useDeletePayrollRun(runId) {
 }
 
 function useRunAction(runId, action) {
-  return useApiMutation((httpClient, body) => httpClient.post(`/payroll-runs/${runId}/${action}`, body));
+  return useApiMutation((httpClient, body) =>
+    httpClient.post(`/payroll-runs/${runId}/${action}`, body, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useRecalculateRun(runId) {

@@ -2,6 +2,7 @@ import { applyScheduleEdits } from '@lingban/domain/scheduling/scheduleEdits';
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
 import { PERSISTED_QUERY_OPTIONS, useApiMutation, useApiQuery, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 const ROW_PAGE_SIZE = 30;
 
@@ -33,12 +34,10 @@ export function useMyShifts(range) {
   return useApiQuery('/my-shifts', range, PERSISTED_QUERY_OPTIONS);
 }
 
-function postEdits(httpClient, edits) {
-  return httpClient.post('/shift-assignments', edits);
-}
-
 export function useSaveAssignments() {
-  return useApiMutation(postEdits);
+  return useApiMutation((httpClient, edits) =>
+    httpClient.post('/shift-assignments', edits, BULK_REQUEST_CONFIG),
+  );
 }
 
 function applyRowEdits(row, edits) {
@@ -66,7 +65,7 @@ export function useEditScheduleRow() {
     await queryClient.cancelQueries(rowQueries);
     replaceRow(applyRowEdits(row, edits));
     try {
-      await postEdits(httpClient, edits);
+      await httpClient.post('/shift-assignments', edits);
     } catch (error) {
       replaceRow(row);
       throw error;
@@ -75,15 +74,21 @@ export function useEditScheduleRow() {
 }
 
 export function useCopyPreviousWeek() {
-  return useApiMutation((httpClient, week) => httpClient.post('/shift-assignments/copy-week', week));
+  return useApiMutation((httpClient, week) =>
+    httpClient.post('/shift-assignments/copy-week', week, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useDiscardDrafts() {
-  return useApiMutation((httpClient, scope) => httpClient.post('/shift-assignments/discard', scope));
+  return useApiMutation((httpClient, scope) =>
+    httpClient.post('/shift-assignments/discard', scope, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function usePublishSchedule() {
-  return useApiMutation((httpClient, scope) => httpClient.post('/shift-assignments/publish', scope));
+  return useApiMutation((httpClient, scope) =>
+    httpClient.post('/shift-assignments/publish', scope, BULK_REQUEST_CONFIG),
+  );
 }
 
 export function useSaveScheduleRule() {

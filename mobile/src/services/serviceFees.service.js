@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
 import { useApiMutation, usePagedQuery } from './apiHooks';
+import { BULK_REQUEST_CONFIG } from './httpClient';
 
 export function useServiceFees(filters) {
   return usePagedQuery('/service-fees', filters);
@@ -15,7 +16,7 @@ export function useFeeBatch(batchId) {
 
 export function useDisburseFees(batchId) {
   return useApiMutation((httpClient, channel) =>
-    httpClient.post(`/fee-batches/${batchId}/disburse`, { channel }),
+    httpClient.post(`/fee-batches/${batchId}/disburse`, { channel }, BULK_REQUEST_CONFIG),
   );
 }
 
