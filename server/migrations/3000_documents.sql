@@ -20,6 +20,8 @@ CREATE TABLE documents (
   kind text NOT NULL CHECK (kind IN ('contract', 'certificate', 'confirmation', 'other')),
   status text NOT NULL CHECK (status IN ('draft', 'sent', 'signed', 'voided')),
   title text NOT NULL,
+  -- True if a user typed the title. Only a built-in title is translated for display.
+  has_custom_title boolean NOT NULL,
   -- A copy of the template's text. NULL for an uploaded paper document.
   body text,
   fields jsonb NOT NULL DEFAULT '{}',

@@ -11,8 +11,8 @@ const ENGLISH_TITLES = new Map(
 );
 
 /** Translates the title of a built-in template for display. A title that a user typed, as on a paper document, is kept. */
-export function formatDocumentTitle({ title, isPaper, hasCustomTitle }, language) {
-  return language === 'en' && !isPaper && !hasCustomTitle ? (ENGLISH_TITLES.get(title) ?? title) : title;
+export function formatDocumentTitle({ title, hasCustomTitle }, language) {
+  return language === 'en' && !hasCustomTitle ? (ENGLISH_TITLES.get(title) ?? title) : title;
 }
 
 /** Returns the stored titles whose translation into `language` contains `search`. */

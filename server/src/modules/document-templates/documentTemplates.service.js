@@ -19,6 +19,16 @@ function isCustomTitle({ id, title }) {
   return !BUILT_IN_TEMPLATES.some(template => template.id === id && template.title === title);
 }
 
+function describeTemplate(template, language) {
+  const hasCustomTitle = isCustomTitle(template);
+  return {
+    ...template,
+    hasCustomTitle,
+    name: formatDocumentTitle({ title: template.title, hasCustomTitle }, language),
+    formFields: listFormFields(template.body, language),
+  };
+}
+
 /** Returns the built-in templates as the company has edited them, then the company's own. */
 export async function listTemplates({ db, language }) {
   const templatesById = indexBy(
@@ -28,11 +38,7 @@ export async function listTemplates({ db, language }) {
   for (const row of await selectTemplates(db)) {
     templatesById.set(row.id, { isBuiltIn: false, ...templatesById.get(row.id), ...row, isEdited: true });
   }
-  return [...templatesById.values()].map(template => ({
-    ...template,
-    name: isCustomTitle(template) ? template.title : formatDocumentTitle(template, language),
-    formFields: listFormFields(template.body, language),
-  }));
+  return [...templatesById.values()].map(template => describeTemplate(template, language));
 }
 
 export async function getTemplate(context, templateId) {

@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { HAS_CUSTOM_TITLE } from './documents.queries.js';
 
 /**
  * Returns the named employees, and the departments' current employees of `workerTypes`.
@@ -20,7 +19,7 @@ export function selectBatchRecipients(db, { employeeIds, departmentIds, workerTy
 
 export function findBatch(db, batchId) {
   return db.queryRow(sql`
-    SELECT batch_id AS id, min(title) AS title, bool_or(${HAS_CUSTOM_TITLE}) AS has_custom_title,
+    SELECT batch_id AS id, min(title) AS title, bool_or(has_custom_title) AS has_custom_title,
       count(*)::integer AS total_count,
       count(*) FILTER (WHERE status = 'draft' AND NOT is_queued)::integer AS draft_count,
       count(*) FILTER (WHERE is_queued)::integer AS queued_count,

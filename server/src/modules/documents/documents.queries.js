@@ -8,14 +8,6 @@ import {
   searchUsers,
 } from '../../db/search.js';
 import { waitForAll } from '../../db/waitForAll.js';
-import { BUILT_IN_TEMPLATES } from '../document-templates/builtInTemplates.js';
-
-const BUILT_IN_TITLE_ROWS = join(BUILT_IN_TEMPLATES.map(({ id, title }) => sql`(${id}, ${title})`));
-
-/** A document does not record its template, so its title is custom while the company has typed it in any template. */
-export const HAS_CUSTOM_TITLE = sql`
-  documents.title IN (SELECT title FROM document_templates WHERE (id, title) NOT IN (${BUILT_IN_TITLE_ROWS}))
-`;
 
 /**
  * Joins the recipient of `documents` as `employees`, their current user as `signers`, and `payee_profiles`.
@@ -35,7 +27,7 @@ const SELECT_DOCUMENTS = sql`
     documents.kind, documents.status, documents.title, documents.body IS NULL AS is_paper,
     documents.term_start, documents.term_end, documents.probation_end, documents.batch_id, documents.is_queued,
     documents.verification_code, documents.created_at, documents.sent_at, documents.reminded_at,
-    documents.signed_at, documents.voided_at, documents.void_reason, ${HAS_CUSTOM_TITLE} AS has_custom_title,
+    documents.signed_at, documents.voided_at, documents.void_reason, documents.has_custom_title,
     coalesce(employees.name, payee_profiles.legal_name, signers.name, signers.phone) AS recipient_name,
     coalesce(signers.phone, employees.phone) AS recipient_phone, signers.id AS signer_user_id,
     files.id AS file_id, files.name AS file_name, files.sha256
@@ -113,9 +105,11 @@ export function insertPaperDocument(db, document) {
   const { employeeId, kind, title, termStart, termEnd, probationEnd, fileId, signedAt } = document;
   return db.queryValue(sql`
     INSERT INTO documents (
-      status, employee_id, kind, title, term_start, term_end, probation_end, signed_file_id, signed_at
+      status, employee_id, kind, title, has_custom_title, term_start, term_end, probation_end, signed_file_id, signed_at
     )
-    VALUES ('signed', ${employeeId}, ${kind}, ${title}, ${termStart}, ${termEnd}, ${probationEnd}, ${fileId}, ${signedAt})
+    VALUES (
+      'signed', ${employeeId}, ${kind}, ${title}, true, ${termStart}, ${termEnd}, ${probationEnd}, ${fileId}, ${signedAt}
+    )
     RETURNING id
   `);
 }

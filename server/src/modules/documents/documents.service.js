@@ -27,20 +27,13 @@ export function isRecipient(actor, { employeeId, userId }) {
   return employeeId ? employeeId === actor.employeeId : userId === actor.userId;
 }
 
-// The audit log translates the title of a "document" only.
-function getAuditRecordType({ isPaper, hasCustomTitle }) {
-  if (isPaper) {
-    return 'paper_document';
-  }
-  return hasCustomTitle ? 'custom_document' : 'document';
-}
-
 export function recordDocumentChanges(context, action, documents, changes) {
   return recordAuditEntries(
     context,
     documents.map(document => ({
       action,
-      recordType: getAuditRecordType(document),
+      // The audit log translates the title of a "document" only.
+      recordType: document.hasCustomTitle ? 'custom_document' : 'document',
       recordId: document.id,
       recordName: document.title,
       employeeId: document.employeeId,
@@ -140,6 +133,6 @@ export async function filePaperDocument(
   const file = await attachUpload(context, fileUrl, { readers: DOCUMENT_FILE_READERS });
   const signedAt = signedDate ? toInstant(signedDate) : context.now;
   const id = await insertPaperDocument(context.db, { ...document, ...term, fileId: file.id, signedAt });
-  await recordDocumentChanges(context, 'document_uploaded', [{ ...document, id, isPaper: true }]);
+  await recordDocumentChanges(context, 'document_uploaded', [{ ...document, id, hasCustomTitle: true }]);
   return getDocument(context, id);
 }

@@ -130,6 +130,23 @@ describe('templates', () => {
       assert.equal(formatDocumentTitle(document, 'en'), title);
     });
 
+    test('keeps the title on a document after the template is deleted', async () => {
+      const { admin, employeeId, template } = await createOwnTemplate();
+      const draft = await admin.post('/documents', { templateId: template.id, employeeId });
+
+      await admin.delete(`/document-templates/${template.id}`);
+
+      assert.equal(formatDocumentTitle(await admin.get(`/documents/${draft.id}`), 'en'), title);
+    });
+
+    test("does not stop the translation of the built-in template's documents", async () => {
+      const { admin, employeeId } = await createOwnTemplate();
+
+      const draft = await draftContract(admin, employeeId);
+
+      assert.equal(formatDocumentTitle(draft, 'en'), 'Fixed-term contract');
+    });
+
     test('keeps the title on a batch', async () => {
       const { admin, employeeId, template } = await createOwnTemplate();
 

@@ -1,18 +1,19 @@
 import sql from 'sql-template-tag';
-import { HAS_CUSTOM_TITLE, JOIN_RECIPIENT } from './documents.queries.js';
+import { JOIN_RECIPIENT } from './documents.queries.js';
 
 /** Inserts one draft for each `{ employeeId | userId, termStart }` of `recipients`. */
 export function insertDrafts(db, { template, recipients, termEnd, probationEnd, fields, batchId }) {
   return db.queryRows(sql`
     INSERT INTO documents (
-      status, employee_id, user_id, kind, title, body, fields, term_start, term_end, probation_end, batch_id
+      status, employee_id, user_id, kind, title, has_custom_title, body, fields, term_start, term_end, probation_end,
+      batch_id
     )
-    SELECT 'draft', "employeeId", "userId", ${template.kind}, ${template.title}, ${template.body},
-      ${JSON.stringify(fields)}, "termStart", ${termEnd}, ${probationEnd}, ${batchId}
+    SELECT 'draft', "employeeId", "userId", ${template.kind}, ${template.title}, ${template.hasCustomTitle},
+      ${template.body}, ${JSON.stringify(fields)}, "termStart", ${termEnd}, ${probationEnd}, ${batchId}
     FROM json_to_recordset(${JSON.stringify(recipients)}) AS recipient (
       "employeeId" uuid, "userId" uuid, "termStart" date
     )
-    RETURNING id, employee_id, title, ${HAS_CUSTOM_TITLE} AS has_custom_title
+    RETURNING id, employee_id, title, has_custom_title
   `);
 }
 
@@ -55,8 +56,7 @@ export function deleteDraftRow(db, documentId) {
 export function selectDrafts(db, documentIds) {
   return db.queryRows(sql`
     SELECT documents.id, documents.employee_id, documents.user_id, documents.title, documents.body,
-      documents.fields, documents.term_start, documents.term_end, documents.probation_end,
-      ${HAS_CUSTOM_TITLE} AS has_custom_title,
+      documents.fields, documents.term_start, documents.term_end, documents.probation_end, documents.has_custom_title,
       coalesce(employees.name, payee_profiles.legal_name) AS legal_name,
       coalesce(employees.id_number_encrypted, payee_profiles.id_number_encrypted) AS id_number_encrypted,
       coalesce(signers.phone, employees.phone) AS phone,

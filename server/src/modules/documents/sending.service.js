@@ -23,12 +23,12 @@ import {
 } from './documents.service.js';
 import { loadDrafts } from './draftContent.service.js';
 
-function buildNotification(kind, { id, employeeId, userId, title, isPaper, hasCustomTitle }) {
+function buildNotification(kind, { id, employeeId, userId, title, hasCustomTitle }) {
   return {
     employeeId,
     userId,
     kind,
-    parameters: { title, isPaper, hasCustomTitle },
+    parameters: { title, hasCustomTitle },
     target: { screen: 'Document', params: { documentId: id } },
   };
 }

@@ -268,7 +268,7 @@ describe('a Chinese title in English', () => {
   });
 
   test("the header keeps a paper document's title", async () => {
-    await renderDocument({ isPaper: true });
+    await renderDocument({ isPaper: true, hasCustomTitle: true });
 
     expect(await screen.findByRole('heading', { name: '劳动合同' })).toBeOnTheScreen();
   });
