@@ -2,15 +2,24 @@
 import Big from 'big.js';
 
 const ZERO = new Big(0);
+const AMOUNT_PATTERN = /^-?(0|[1-9]\d*)\.\d\d$/;
 
 // A quantity such as 478/480 of a shift is inexact, so an amount of exactly half a fen can come out just below it.
 // Rounding to this many decimals first removes that error.
 const EXACT_DECIMAL_COUNT = 10;
-const QuotientBig = Big();
-QuotientBig.DP = EXACT_DECIMAL_COUNT;
+
+const parsedConstants = new Map();
 
 function toBig(value) {
   return value instanceof Big ? value : new Big(value);
+}
+
+/** For a rate or limit that is the same for many employees. It is parsed once, and kept. */
+export function parseConstant(value) {
+  if (!parsedConstants.has(value)) {
+    parsedConstants.set(value, new Big(value));
+  }
+  return parsedConstants.get(value);
 }
 
 export function roundToFen(value) {
@@ -18,7 +27,7 @@ export function roundToFen(value) {
 }
 
 export function divideToFen(dividend, divisor) {
-  return toAmount(new QuotientBig(dividend).div(divisor));
+  return toAmount(toBig(dividend).div(divisor).round(EXACT_DECIMAL_COUNT));
 }
 
 /** For factors that are the results of divisions. */
@@ -35,7 +44,8 @@ export function toAmount(value) {
   if (isKnownZero(value)) {
     return '0.00';
   }
-  const amount = toBig(value).toFixed(2, Big.roundHalfUp);
+  const isFormatted = typeof value === 'string' && AMOUNT_PATTERN.test(value);
+  const amount = isFormatted ? value : toBig(value).toFixed(2, Big.roundHalfUp);
   return amount === '-0.00' ? '0.00' : amount;
 }
 
@@ -47,6 +57,11 @@ export function sumAmounts(values) {
     }
   }
   return total;
+}
+
+export function subtractAmounts(minuend, values) {
+  const total = sumAmounts(values);
+  return total === ZERO ? toBig(minuend) : toBig(minuend).minus(total);
 }
 
 /** Formats for display: "-1750" becomes "-¥1,750.00". */

@@ -1,9 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { divideToFen, formatYuan, multiplyToFen, sumAmounts, toAmount } from './money.js';
+import { divideToFen, formatYuan, multiplyToFen, subtractAmounts, sumAmounts, toAmount } from './money.js';
 
 test('rounds half a fen up', () => {
   assert.equal(toAmount('1.005'), '1.01');
+});
+
+test('drops leading zeros', () => {
+  assert.equal(toAmount('007.50'), '7.50');
+});
+
+test('drops the sign of "-0.00"', () => {
+  assert.equal(toAmount('-0.00'), '0.00');
+});
+
+test('subtracts several amounts exactly', () => {
+  assert.equal(subtractAmounts('0.30', ['0.10', '0.00', '0.15']).toString(), '0.05');
 });
 
 test('drops the sign of an amount that rounds to zero', () => {

@@ -1,7 +1,7 @@
 // `minimumWage` is a result of findMinimumWage, and null for an unknown city.
 import Big from 'big.js';
 import { calculateContributions } from '../contributions/contributions.js';
-import { sumAmounts, toAmount } from '../money.js';
+import { parseConstant, sumAmounts, toAmount } from '../money.js';
 import { getMonthlyWage, HOURS_PER_PAY_UNIT } from '../payroll/payRates.js';
 
 /** The kinds of pay item that count toward the minimum wage. Overtime never does. */
@@ -23,10 +23,9 @@ export function findWageShortfall({ workerType, payRate, minimumWage, payItemTot
   if (!minimumWage?.monthly) {
     return null;
   }
-  const wage = new Big(getMonthlyWage(payRate))
-    .plus(payItemTotal)
-    .minus(minimumWage.isNet ? contributionTotal : 0);
-  return wage.lt(minimumWage.monthly)
+  const grossWage = sumAmounts([getMonthlyWage(payRate), payItemTotal]);
+  const wage = minimumWage.isNet ? grossWage.minus(contributionTotal) : grossWage;
+  return wage.lt(parseConstant(minimumWage.monthly))
     ? { unit: 'month', wage: toAmount(wage), requiredWage: minimumWage.monthly }
     : null;
 }

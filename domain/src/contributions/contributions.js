@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sumAmounts } from '../money.js';
+import { parseConstant, sumAmounts } from '../money.js';
 
 const ROUNDING_DECIMALS = { 0.01: 2, '0.10': 1, '1.00': 0 };
 export const ROUNDING_UNITS = Object.keys(ROUNDING_DECIMALS);
@@ -20,13 +20,17 @@ function clampBase(base, { baseMin, baseMax }) {
   return Number(base) > Number(baseMax) ? { base: baseMax, limit: 'max' } : { base };
 }
 
+function calculateShare(baseAmount, rate, roundingUnit) {
+  return baseAmount
+    .times(parseConstant(rate))
+    .round(ROUNDING_DECIMALS[roundingUnit ?? '0.01'], Big.roundHalfUp);
+}
+
 function calculateScheme(schemeRates, unclampedBase) {
   const { scheme, employeeRate, employerRate, fixedAmount, roundingUnit } = schemeRates;
   const { base, limit } = clampBase(unclampedBase, schemeRates);
-  const decimalCount = ROUNDING_DECIMALS[roundingUnit ?? '0.01'];
   const baseAmount = new Big(base);
-  const calculateShare = rate => baseAmount.times(rate).round(decimalCount, Big.roundHalfUp);
-  const employeeShare = calculateShare(employeeRate);
+  const employeeShare = calculateShare(baseAmount, employeeRate, roundingUnit);
   return {
     scheme,
     base,
@@ -34,7 +38,7 @@ function calculateScheme(schemeRates, unclampedBase) {
     rate: employeeRate,
     fixedAmount: fixedAmount ?? undefined,
     amount: (fixedAmount ? employeeShare.plus(fixedAmount) : employeeShare).toFixed(2),
-    employerAmount: calculateShare(employerRate).toFixed(2),
+    employerAmount: calculateShare(baseAmount, employerRate, roundingUnit).toFixed(2),
   };
 }
 

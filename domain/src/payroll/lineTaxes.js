@@ -1,5 +1,5 @@
 import { getYear } from '../dates.js';
-import { sumAmounts, toAmount } from '../money.js';
+import { subtractAmounts, toAmount } from '../money.js';
 import {
   calculateAnnualBonusTax,
   calculateSeveranceTax,
@@ -22,7 +22,7 @@ export function calculateLineTaxes({ taxMonth, earnings, gross, contributions, e
   const severanceItems = filterByTaxMethod(earnings, 'severance');
   const annualBonus = sumItems(bonusItems);
   const severance = sumItems(severanceItems);
-  const wageIncome = toAmount(gross.minus(sumAmounts([annualBonus, severance])));
+  const wageIncome = toAmount(subtractAmounts(gross, [annualBonus, severance]));
 
   const taxes = {
     wages: calculateWageTax({

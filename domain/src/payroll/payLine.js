@@ -1,6 +1,6 @@
 // Objects built once per employee put a spread last: V8 is far slower to add properties after a leading one.
 import { isHousingFund } from '../contributions/contributions.js';
-import { sumAmounts, toAmount } from '../money.js';
+import { parseConstant, subtractAmounts, sumAmounts, toAmount } from '../money.js';
 import { MIN_TRANSFER_AMOUNT } from '../payments/channels.js';
 import { calculateEarnedItems } from './earnedItems.js';
 import { subtractApprovedItems, sumItems } from './itemDifferences.js';
@@ -37,7 +37,7 @@ export function sumContributions(items) {
 function calculateTransfer(net, items, carriedIn) {
   const afterTaxTotal = sumItems(items.filter(item => getItemSection(item) === 'adjustments'));
   const balance = sumAmounts([net, afterTaxTotal, carriedIn]);
-  const isTransferable = balance.gte(MIN_TRANSFER_AMOUNT);
+  const isTransferable = balance.gte(parseConstant(MIN_TRANSFER_AMOUNT));
   return {
     afterTaxTotal: toAmount(afterTaxTotal),
     carriedIn,
@@ -60,7 +60,7 @@ function calculateAmounts(run, employee, months) {
     employee,
   });
   const tax = sumItems(Object.values(taxes));
-  const net = gross.minus(contributions).minus(tax);
+  const net = subtractAmounts(gross, [contributions, tax]);
   return {
     gross: toAmount(gross),
     overtimePay: toAmount(sumItems(earnings.filter(item => item.code === 'overtime'))),

@@ -12,5 +12,6 @@ export function findPayRate(payRates, date) {
 }
 
 export function getMonthlyWage({ payBasis, baseSalary }) {
-  return toAmount(new Big(baseSalary).times(HOURS_PER_PAY_UNIT.monthly / HOURS_PER_PAY_UNIT[payBasis]));
+  const unitCount = HOURS_PER_PAY_UNIT.monthly / HOURS_PER_PAY_UNIT[payBasis];
+  return toAmount(unitCount === 1 ? baseSalary : new Big(baseSalary).times(unitCount));
 }

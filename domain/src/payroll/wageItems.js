@@ -127,7 +127,13 @@ function listSickPayItems(segment, basePay, minimumWage) {
   if (sickMin === 0 || !minimumWage || Number(segment.baseSalary) === 0) {
     return [];
   }
-  const floorRatio = new Big(minimumWage).times(SICK_PAY_FLOOR_RATIO).div(getMonthlyWage(segment));
+  const monthlyFloor = new Big(minimumWage).times(SICK_PAY_FLOOR_RATIO);
+  const monthlyWage = new Big(getMonthlyWage(segment));
+  // paidSickMin / sickMin >= floorRatio, without the divisions, which are slow.
+  if (monthlyWage.times(paidSickMin).gte(monthlyFloor.times(sickMin))) {
+    return [];
+  }
+  const floorRatio = monthlyFloor.div(monthlyWage);
   const missingRatio = new Big(floorRatio.gt(1) ? 1 : floorRatio).minus(new Big(paidSickMin).div(sickMin));
   const amount = multiplyToFen(missingRatio, calculateFullSickPay(segment, basePay));
   return Number(amount) > 0 ? [{ code: 'sick_pay_supplement', minutes: sickMin, minimumWage, amount }] : [];

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { toAmount } from '../money.js';
+import { parseConstant, subtractAmounts, toAmount } from '../money.js';
 
 function buildTaxTable(rows) {
   return rows.map(([upperBound, rate, quickDeduction]) => ({ upperBound, rate, quickDeduction }));
@@ -40,8 +40,10 @@ export function findTaxBracket(taxTable, taxableIncome) {
 
 /** Returns the tax on `taxableIncome` less `withheldTax` as `amount`, which is never negative. */
 export function applyTaxTable(taxTable, taxableIncome, withheldTax = '0.00') {
-  const taxable = Number(taxableIncome) > 0 ? toAmount(taxableIncome) : '0.00';
+  const income = toAmount(taxableIncome);
+  const taxable = Number(income) > 0 ? income : '0.00';
   const { rate, quickDeduction } = findTaxBracket(taxTable, taxable);
-  const dueTax = new Big(taxable).times(rate).minus(quickDeduction).minus(withheldTax);
+  const totalTax = new Big(taxable).times(parseConstant(rate)).minus(parseConstant(quickDeduction));
+  const dueTax = subtractAmounts(totalTax, [withheldTax]);
   return { amount: dueTax.gt(0) ? toAmount(dueTax) : '0.00', taxable, rate, quickDeduction, withheldTax };
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sumAmounts, toAmount } from '../money.js';
+import { parseConstant, subtractAmounts, sumAmounts, toAmount } from '../money.js';
 import { ANNUAL_TAX_TABLE, applyTaxTable, findTaxBracket } from './taxTables.js';
 
 export const MONTHLY_BASIC_DEDUCTION = 5000;
@@ -89,10 +89,10 @@ export function calculateWageTax({
     openingBalance.specialDeductions ?? 0,
     ...Object.values(deductionsByCategory),
   ]);
-  const basicDeduction = MONTHLY_BASIC_DEDUCTION * monthCount;
+  const basicDeduction = parseConstant(MONTHLY_BASIC_DEDUCTION * monthCount);
   const tax = applyTaxTable(
     ANNUAL_TAX_TABLE,
-    totalIncome.minus(basicDeduction).minus(totalContributions).minus(specialDeductions),
+    subtractAmounts(totalIncome, [basicDeduction, totalContributions, specialDeductions]),
     toAmount(sumAmounts([openingBalance.tax, history.tax])),
   );
 
