@@ -759,6 +759,14 @@ describe('a signed document', () => {
     );
   });
 
+  test('keeps the title of a paper contract untranslated', async () => {
+    const { admin, employeeId } = await createParties();
+
+    const document = await uploadPaperContract(admin, employeeId, { title: '劳动合同' });
+
+    assert.equal(formatDocumentTitle(document, 'en'), '劳动合同');
+  });
+
   test('is filed from paper with its term, and its employee can download it', async () => {
     const { admin, worker, employeeId } = await createParties();
 
