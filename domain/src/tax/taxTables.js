@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { parseConstant, subtractAmounts, toAmount } from '../money.js';
+import { parseConstant, toAmount } from '../money.js';
 
 function buildTaxTable(rows) {
   return rows.map(([upperBound, rate, quickDeduction]) => ({ upperBound, rate, quickDeduction }));
@@ -44,6 +44,6 @@ export function applyTaxTable(taxTable, taxableIncome, withheldTax = '0.00') {
   const taxable = Number(income) > 0 ? income : '0.00';
   const { rate, quickDeduction } = findTaxBracket(taxTable, taxable);
   const totalTax = new Big(taxable).times(parseConstant(rate)).minus(parseConstant(quickDeduction));
-  const dueTax = subtractAmounts(totalTax, [withheldTax]);
+  const dueTax = totalTax.minus(withheldTax);
   return { amount: dueTax.gt(0) ? toAmount(dueTax) : '0.00', taxable, rate, quickDeduction, withheldTax };
 }
