@@ -80,12 +80,12 @@ export function searchEmployees(db, search) {
   return resolveMatches(db.prepared, buildEmployeeIdQuery(search));
 }
 
-/** For a list of `employees` in name order. Without `search`, it matches every row. */
+/** Matches the rows of `employees`, or all of them without `search`. It is for a list in name order. */
 export async function buildEmployeeLookupFilter(db, search) {
   return search ? buildLookupCondition(sql`employees.id`, await searchEmployees(db, search)) : sql`true`;
 }
 
-/** For a list of other records, whose `column` is an employee's ID. Without `search`, it matches every row. */
+/** Matches the rows of another table whose `column` is the ID of a matching employee, or all without `search`. */
 export async function buildEmployeeSearchFilter(db, column, search) {
   return search ? buildMatchCondition(column, await searchEmployees(db, search)) : sql`true`;
 }
